@@ -1,0 +1,76 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+
+const FOLDERS = ['league', 'server', 'src', 'scripts', 'dev', 'test', 'bench'];
+
+/** `target` may import from the listed top-level folders and no others. */
+const border = (target, allowed) => ({
+  target,
+  from: FOLDERS.filter((folder) => !allowed.includes(folder)),
+});
+
+const SRC_LAYERS = ['app', 'components', 'hooks', 'alerts', 'store', 'services'];
+
+/** Inside `src/`, a layer never imports one above it. */
+const layers = SRC_LAYERS.slice(1).map((layer, index) => ({
+  target: `src/${layer}`,
+  from: SRC_LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/']),
+  expo,
+  {
+    settings: {
+      'import/resolver': { typescript: true },
+      'import/internal-regex': '^@(league|server|dev|scripts|test)?/',
+    },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            border('league', ['league']),
+            border('server', ['server', 'league']),
+            border('src', ['src', 'league']),
+            border('index.ts', ['src']),
+            border('scripts', ['scripts', 'src', 'league']),
+            border('dev', ['dev', 'scripts', 'src', 'server', 'league']),
+            ...layers,
+          ],
+        },
+      ],
+      'no-restricted-globals': ['error', { name: '__DEV__', message: 'Hand a service in.' }],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['test/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['src/{app,components}/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Take colours from the theme.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);

@@ -1,0 +1,43 @@
+const { paths } = require('./tsconfig.json').compilerOptions;
+
+const shared = {
+  roots: ['<rootDir>/test'],
+  modulePathIgnorePatterns: ['<rootDir>/test/e2e/app'],
+  moduleNameMapper: Object.fromEntries(
+    Object.entries(paths).map(([alias, [folder]]) => [
+      `^${alias.replace('*', '(.*)')}$`,
+      `<rootDir>/${folder.replace('*', '$1')}`,
+    ]),
+  ),
+};
+
+const node = {
+  ...shared,
+  displayName: 'node',
+  testMatch: ['**/*.test.ts'],
+  setupFiles: ['<rootDir>/test/setup/storage.ts'],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: ['@babel/preset-typescript'],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!(chokidar|readdirp|uuid)/)'],
+};
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['**/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/setup/storage.ts', '<rootDir>/test/setup/phone.ts'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|standard-navigation|uuid))',
+  ],
+});
+
+module.exports = { testTimeout: 60_000, projects: [node, phone('ios'), phone('android')] };
