@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import {
+  badgeSchema,
+  depthEntrySchema,
+  gameSchema,
+  instantSchema,
+  lineSchema,
+  playerSchema,
+  playSchema,
+  standingSchema,
+  teamSchema,
+  updateSchema,
+} from './model';
+
+/** The most league dates in one request: enough for 15 local days in any zone. */
+export const MAX_DAYS = 17;
+
+/** Leaves out items that this version cannot read, so one of them never blanks a list. */
+function readableItems<T>(item: z.ZodType<T>): z.ZodType<T[]> {
+  return z
+    .array(item.nullable().catch(null))
+    .transform((items) => items.filter((each) => each !== null));
+}
+
+const reply = z.object({ updatedAt: instantSchema });
+
+export const gamesReplySchema = reply.extend({
+  games: readableItems(gameSchema),
+  milestones: readableItems(badgeSchema),
+});
+
+export const gameReplySchema = reply.extend({
+  game: gameSchema,
+  players: z.array(playerSchema).optional(),
+  lines: z.array(lineSchema),
+  badges: readableItems(badgeSchema),
+  playsFrom: z.int().nonnegative(),
+  plays: z.array(playSchema),
+});
+
+export const standingsReplySchema = reply.extend({ standings: z.array(standingSchema) });
+
+export const teamReplySchema = reply.extend({
+  team: teamSchema,
+  roster: readableItems(playerSchema),
+  depthChart: readableItems(depthEntrySchema),
+  games: readableItems(gameSchema),
+});
+
+export const updatesReplySchema = reply.extend({ updates: readableItems(updateSchema) });
+
+export const playersReplySchema = reply.extend({ players: readableItems(playerSchema) });
+
+export type Reply = z.infer<typeof reply>;
+export type GamesReply = z.infer<typeof gamesReplySchema>;
+export type GameReply = z.infer<typeof gameReplySchema>;
+export type StandingsReply = z.infer<typeof standingsReplySchema>;
+export type TeamReply = z.infer<typeof teamReplySchema>;
+export type UpdatesReply = z.infer<typeof updatesReplySchema>;
+export type PlayersReply = z.infer<typeof playersReplySchema>;
+
+export function isNewer(a: Reply, b: Reply): boolean {
+  return Date.parse(a.updatedAt) > Date.parse(b.updatedAt);
+}

@@ -1,0 +1,67 @@
+import { create, type AxiosResponse } from 'axios';
+import { io } from 'socket.io-client';
+import type { z } from 'zod';
+import { SECOND } from '@league/calendar';
+import {
+  gameReplySchema,
+  gamesReplySchema,
+  playersReplySchema,
+  standingsReplySchema,
+  teamReplySchema,
+  updatesReplySchema,
+} from '@league/replies';
+import type { Answer, LeagueApi, StreamListener } from './LeagueApi';
+
+const TIMEOUT = 8 * SECOND;
+const LONGEST_STREAM_RETRY = 15 * SECOND;
+
+function openStream(baseURL: string, listener: StreamListener): () => void {
+  const { origin, pathname } = new URL(baseURL);
+  const socket = io(origin, {
+    path: `${pathname.replace(/\/$/, '')}/socket.io`,
+    transports: ['websocket'],
+    reconnectionDelayMax: LONGEST_STREAM_RETRY,
+    forceNew: true,
+  });
+
+  function listen<T>(event: string, schema: z.ZodType<T>, receive: (message: T) => void): void {
+    socket.on(event, (message: unknown) => {
+      const { data } = schema.safeParse(message);
+      if (data) receive(data);
+    });
+  }
+
+  socket.on('connect', listener.onConnect);
+  socket.on('connect_error', listener.onAttemptFailed);
+  listen('games', gamesReplySchema, listener.onGames);
+  listen('updates', updatesReplySchema, listener.onUpdates);
+  return () => socket.close();
+}
+
+export function httpLeagueApi(baseURL: string): LeagueApi {
+  const http = create({ baseURL, validateStatus: (status) => status === 200 || status === 404 });
+
+  async function get<T>(path: string, schema: z.ZodType<T>, params?: object): Promise<Answer<T>> {
+    // axios's own timeout counts only idle time on iOS, so a trickling reply would never end.
+    const abort = new AbortController();
+    const timer = setTimeout(() => abort.abort(), TIMEOUT);
+    const { status, data, headers }: AxiosResponse<unknown> = await http
+      .get(path, { params, signal: abort.signal })
+      .finally(() => clearTimeout(timer));
+
+    return {
+      body: schema.parse(status === 404 ? null : data),
+      serverTime: Date.parse(String(headers.date)) || Date.now(),
+    };
+  }
+
+  return {
+    getGames: (date, days) => get('/games', gamesReplySchema, { date, days }),
+    getGame: (id, since) => get(`/games/${id}`, gameReplySchema.nullable(), { since }),
+    getStandings: () => get('/standings', standingsReplySchema),
+    getTeam: (id) => get(`/teams/${id}`, teamReplySchema.nullable()),
+    getUpdates: () => get('/updates', updatesReplySchema),
+    getPlayers: () => get('/players', playersReplySchema),
+    openStream: (listener) => openStream(baseURL, listener),
+  };
+}
