@@ -1,0 +1,26 @@
+// An id is a type digit, the season's two digits and a five-digit serial: 2 24 00740.
+const SERIALS = 100_000;
+const FIRST_SEASON = 1946;
+
+const GAME_TYPES = ['Preseason', 'Regular', 'AllStar', 'Playoffs', 'PlayIn', 'CupFinal'] as const;
+
+export type GameType = (typeof GAME_TYPES)[number];
+
+export function gameTypeOf(gameId: number): GameType | undefined {
+  return GAME_TYPES[Math.floor(gameId / (100 * SERIALS)) - 1];
+}
+
+/** The year in which the game's season began: 2024 for 2024-25. */
+export function seasonOf(gameId: number): number {
+  const year = 1900 + (Math.floor(gameId / SERIALS) % 100);
+  return year < FIRST_SEASON ? year + 100 : year;
+}
+
+export function gameIdOf(type: GameType, season: number, serial: number): number {
+  return ((GAME_TYPES.indexOf(type) + 1) * 100 + (season % 100)) * SERIALS + serial;
+}
+
+/** The id as the league's files spell it: `0022400740`. */
+export function formatGameId(gameId: number): string {
+  return String(gameId).padStart(10, '0');
+}

@@ -1,0 +1,12 @@
+import { Migrator, type Migration } from 'kysely';
+import * as league from './migrations/001League';
+import type { Database } from './schema';
+
+const MIGRATIONS: Record<string, Migration> = { '001-league': league };
+
+/** Applies pending migrations. Kysely holds a lock meanwhile, so processes may start together. */
+export async function migrate(db: Database): Promise<void> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db: db.withoutPlugins(), provider }).migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,84 @@
+import type { Generated, JSONColumnType, Kysely } from 'kysely';
+import type {
+  DepthEntry,
+  Game,
+  Play,
+  Player,
+  PlayerGameLine,
+  Severity,
+  Update,
+} from '@league/model';
+import type { Topic } from './changes';
+import type { PlayEdit } from './playEdits';
+
+// Names are camelCase here and snake_case in SQL. Dates and instants are read as ISO text.
+
+export interface GamesTable extends Omit<Game, 'homeTeamName' | 'awayTeamName'> {
+  homeTeamName: string | null;
+  awayTeamName: string | null;
+  /** The revision at which the players in its box score last changed; 0 with no box score. */
+  playersRevision: number;
+}
+
+export type CareerStat = 'PTS' | 'REB' | 'AST';
+
+/** A line, and its player as that game's box score had him. */
+export interface LinesTable
+  extends Omit<PlayerGameLine, 'oreb' | 'dreb' | 'pf'>, Omit<Player, 'id'> {
+  /** The place in the box score: the away team first, each team in the league's order. */
+  boxOrder: number;
+  oreb: number | null;
+  dreb: number | null;
+  pf: number | null;
+  /** When PTS, REB, AST, STL or BLK last changed; for a late import, no later than the game. */
+  statsChangedAt: string;
+  /** The stats in which this line beat his imported high and every earlier stored game. */
+  careerHighs: Generated<CareerStat[]>;
+}
+
+/** A game's plays, never empty. They may be stored before the game itself is known. */
+export interface PlayListsTable {
+  gameId: number;
+  plays: JSONColumnType<Play[]>;
+  edits: JSONColumnType<PlayEdit[]>;
+}
+
+export interface PlayersTable extends Player {
+  /** False once his team's roster leaves him out; `teamId` is then his last team. */
+  onRoster: boolean;
+  /** When he was last known to be with the team: a roster's import, or a game's tip. */
+  teamAsOf: string;
+  /** Whether a roster gave his name and position, which box scores then leave alone. */
+  namedByRoster: boolean;
+  highPts: number | null;
+  highReb: number | null;
+  highAst: number | null;
+}
+
+/** News, and current injuries only: a cleared or replaced injury is deleted. */
+export interface UpdatesTable extends Omit<Update, 'playerId' | 'playerName' | 'severity'> {
+  playerId: number | null;
+  playerName: string | null;
+  severity: Severity | null;
+}
+
+export interface Tables {
+  games: GamesTable;
+  lines: LinesTable;
+  playLists: PlayListsTable;
+  players: PlayersTable;
+  /** As imported: an entry counts only while its player is on that team's roster. */
+  depthEntries: DepthEntry;
+  updates: UpdatesTable;
+  /** When each topic last changed, removals included. A topic with no row never has. */
+  topics: { topic: Topic; updatedAt: string };
+
+  // The importer's own records.
+  importClock: { latest: string };
+  importedFiles: { name: string; digest: string };
+  gameEvidence: { gameId: number; evidence: unknown };
+  rosterImports: { teamId: number; importedAt: string };
+  injuryReports: { teamId: number; gameDate: string };
+}
+
+export type Database = Kysely<Tables>;
