@@ -1,0 +1,39 @@
+import { shortName } from '@league/names';
+import type { Scorebook } from '../scorebook';
+import type { Stats } from '../stats';
+import type { Athlete } from './rosters';
+import type { Squad } from './squad';
+
+/** What the simulator calls out to the scorer's table. */
+export interface Call {
+  actionType: string;
+  subType?: string;
+  /** What happened, without the player's name or his running total. */
+  text: string;
+  by?: Athlete;
+  /** Whose action it is, when it is no one player's. */
+  squad?: Squad;
+  made?: boolean;
+  passer?: Athlete;
+}
+
+const RUNNING_TOTALS: Record<string, (stats: Stats) => string> = {
+  rebound: (stats) => `Off:${stats.reboundsOffensive} Def:${stats.reboundsDefensive}`,
+  steal: (stats) => `${stats.steals} STL`,
+  block: (stats) => `${stats.blocks} BLK`,
+  turnover: (stats) => `${stats.turnovers} TO`,
+  foul: (stats) => `${stats.foulsPersonal} PF`,
+};
+
+/** Words a call that the book has recorded, in the league's manner. */
+export function playText({ actionType, text, by, made, passer }: Call, book: Scorebook): string {
+  if (!by) return text;
+  if (actionType === 'substitution' || actionType === 'jumpball') return `${text} ${shortName(by)}`;
+
+  const stats = book.statsOf(by.id);
+  const total = made ? `${stats.points} PTS` : RUNNING_TOTALS[actionType]?.(stats);
+  const assist = passer && `(${shortName(passer)} ${book.statsOf(passer.id).assists} AST)`;
+  return [made === false && 'MISS', shortName(by), text, total && `(${total})`, assist]
+    .filter(Boolean)
+    .join(' ');
+}
