@@ -1,0 +1,48 @@
+import { sql, type SqlBool } from 'kysely';
+import { MILESTONES } from '@league/badges';
+import type { Badge } from '@league/model';
+import type { GamesReply } from '@league/replies';
+import { dateTopic } from '../changes';
+import type { GamesTable } from '../schema';
+import { toBadges, toGame } from './rows';
+import { lastChanged, type Snapshot } from './snapshot';
+
+async function readMilestones(snapshot: Snapshot, gameIds: number[]): Promise<Badge[]> {
+  if (gameIds.length === 0) return [];
+  const lines = await snapshot
+    .selectFrom('lines')
+    .selectAll()
+    .where(sql<SqlBool>`game_id = any(${gameIds})`)
+    .where((eb) =>
+      eb.or([
+        sql<SqlBool>`career_highs <> '{}'`,
+        ...MILESTONES.map(({ column, bigNight }) => eb(column, '>=', bigNight)),
+      ]),
+    )
+    .orderBy('gameId')
+    .orderBy('boxOrder')
+    .execute();
+  return lines.flatMap(toBadges).filter(({ kind }) => kind === 'Milestone');
+}
+
+export async function withMilestones(
+  snapshot: Snapshot,
+  rows: GamesTable[],
+  updatedAt: string,
+): Promise<GamesReply> {
+  const gameIds = rows.map(({ id }) => id);
+  const milestones = await readMilestones(snapshot, gameIds);
+  return { updatedAt, games: rows.map(toGame), milestones };
+}
+
+export async function readGames(snapshot: Snapshot, dates: string[]): Promise<GamesReply> {
+  const rows = await snapshot
+    .selectFrom('games')
+    .selectAll()
+    .where('date', 'in', dates)
+    .orderBy('date')
+    .orderBy('tipTime')
+    .orderBy('id')
+    .execute();
+  return withMilestones(snapshot, rows, await lastChanged(snapshot, dates.map(dateTopic)));
+}

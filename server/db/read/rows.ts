@@ -1,0 +1,46 @@
+import type { Selectable } from 'kysely';
+import { featsOf } from '@league/badges';
+import type { Badge, Game, Player, PlayerGameLine, Update } from '@league/model';
+import { fullName } from '@league/names';
+import type { GamesTable, LinesTable, UpdatesTable } from '../schema';
+
+type LineRow = Selectable<LinesTable>;
+
+export function toGame({ playersRevision, ...row }: GamesTable): Game {
+  return {
+    ...row,
+    homeTeamName: row.homeTeamName ?? undefined,
+    awayTeamName: row.awayTeamName ?? undefined,
+  };
+}
+
+export function toLine(row: LineRow): PlayerGameLine {
+  const { boxOrder, firstName, lastName, position, jersey, statsChangedAt, careerHighs, ...line } =
+    row;
+  return {
+    ...line,
+    oreb: row.oreb ?? undefined,
+    dreb: row.dreb ?? undefined,
+    pf: row.pf ?? undefined,
+  };
+}
+
+export function toPlayer(row: LineRow): Player {
+  const { playerId, firstName, lastName, position, jersey, teamId } = row;
+  return { id: playerId, firstName, lastName, position, jersey, teamId };
+}
+
+export function toBadges(row: LineRow): Badge[] {
+  const { playerId, teamId, gameId, statsChangedAt } = row;
+  const holder = { playerId, playerName: fullName(row), teamId, gameId };
+  return featsOf(row).map((feat) => ({ ...holder, ...feat, earnedAt: statsChangedAt }));
+}
+
+export function toUpdate(row: UpdatesTable): Update {
+  return {
+    ...row,
+    playerId: row.playerId ?? undefined,
+    playerName: row.playerName ?? undefined,
+    severity: row.severity ?? undefined,
+  };
+}

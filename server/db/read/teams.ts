@@ -1,0 +1,64 @@
+import type { DepthEntry, Game, Player, Team } from '@league/model';
+import type { PlayersReply, TeamReply } from '@league/replies';
+import { TEAMS } from '@league/teams';
+import { teamTopic } from '../changes';
+import { toGame } from './rows';
+import { lastChanged, type Snapshot } from './snapshot';
+
+/** Enough for a whole season, from the preseason to a seventh game of the Finals. */
+const MOST_GAMES = 120;
+
+function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
+  return snapshot
+    .selectFrom('players')
+    .select(['id', 'firstName', 'lastName', 'position', 'jersey', 'teamId'])
+    .where('onRoster', '=', true)
+    .where('teamId', 'in', teamIds)
+    .orderBy('lastName')
+    .orderBy('firstName')
+    .orderBy('id')
+    .execute();
+}
+
+function readDepthChart(snapshot: Snapshot, teamId: number): Promise<DepthEntry[]> {
+  return snapshot
+    .selectFrom('depthEntries')
+    .innerJoin('players', 'players.id', 'playerId')
+    .selectAll('depthEntries')
+    .where('depthEntries.teamId', '=', teamId)
+    .where('players.teamId', '=', teamId)
+    .where('onRoster', '=', true)
+    .orderBy('depthEntries.position')
+    .orderBy('order')
+    .execute();
+}
+
+async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]> {
+  const latestFirst = await snapshot
+    .selectFrom('games')
+    .selectAll()
+    .where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId }))
+    .orderBy('date', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MOST_GAMES)
+    .execute();
+  return latestFirst.reverse().map(toGame);
+}
+
+export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamReply> {
+  return {
+    updatedAt: await lastChanged(snapshot, [teamTopic(team.id)]),
+    team,
+    roster: await readRosters(snapshot, [team.id]),
+    depthChart: await readDepthChart(snapshot, team.id),
+    games: await readSchedule(snapshot, team.id),
+  };
+}
+
+export async function readPlayers(snapshot: Snapshot): Promise<PlayersReply> {
+  const teamIds = TEAMS.map(({ id }) => id);
+  return {
+    updatedAt: await lastChanged(snapshot, ['players']),
+    players: await readRosters(snapshot, teamIds),
+  };
+}
