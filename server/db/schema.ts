@@ -8,6 +8,7 @@ import type {
   Severity,
   Update,
 } from '@league/model';
+import type { Evidence } from '@server/importer/evidence';
 import type { Topic } from './changes';
 import type { PlayEdit } from './playEdits';
 
@@ -76,7 +77,7 @@ export interface Tables {
   // The importer's own records.
   importClock: { latest: string };
   importedFiles: { name: string; digest: string };
-  gameEvidence: { gameId: number; evidence: unknown };
+  gameEvidence: { gameId: number; evidence: JSONColumnType<Evidence> };
   rosterImports: { teamId: number; importedAt: string };
   injuryReports: { teamId: number; gameDate: string };
 }

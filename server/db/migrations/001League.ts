@@ -22,6 +22,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       updated_at timestamptz not null
     );
     create index on games (date);
+    create index on games (updated_at);
     create index on games (home_team_id, date);
     create index on games (away_team_id, date);
 
@@ -57,10 +58,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       career_highs text[] not null default '{}',
       primary key (game_id, player_id)
     );
-    create index on lines (player_id, pts);
-    create index on lines (player_id, reb);
-    create index on lines (player_id, ast);
-    create index on lines (player_id) where career_highs <> '{}';
+    create index on lines (player_id);
 
     create table play_lists (
       game_id integer primary key,

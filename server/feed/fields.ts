@@ -1,0 +1,51 @@
+import { z } from 'zod';
+
+// PostgreSQL can store neither.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+export function textUpTo(length: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(length, `is longer than ${length} characters`)
+    .refine((value) => !UNSTORABLE.test(value), 'holds a character that is not text');
+}
+
+export const shortText = textUpTo(100);
+export const id = z.int32().nonnegative();
+export const count = z.int().min(0).max(999);
+export const period = z.int().min(0).max(20);
+
+/** Spreadsheets drop the leading zeros. */
+export const gameId = z
+  .string()
+  .regex(/^(00)?[1-9]\d{7}$/, 'is not a game id such as 0022400740')
+  .transform(Number);
+
+/** Null for the far-off years that the league uses as placeholders. */
+export const instant = z.iso
+  .datetime({ offset: true, error: 'is not a time such as 2025-02-08T03:00:00Z' })
+  .transform((text) => (text > '1946' && text < '2200' ? new Date(text).toISOString() : null));
+
+const DURATION = /^(?:PT(\d{1,3})M(?:([0-6]?\d(?:\.\d+)?)S)?)?$/;
+
+/** A clock or a player's minutes, in seconds. Blank is 0. */
+export const duration = z
+  .string()
+  .trim()
+  .regex(DURATION, 'is not a clock such as PT04M12.00S')
+  .transform((text) => {
+    const [, minutes = 0, seconds = 0] = DURATION.exec(text) ?? [];
+    return Number(minutes) * 60 + Number(seconds);
+  });
+
+/** Checks the length first, so that a huge list is refused before its items are read. */
+export function listOf<Item extends z.ZodType>(
+  item: Item,
+  most: number,
+): z.ZodType<z.output<Item>[], z.input<Item>[]> {
+  return z
+    .custom<z.input<Item>[]>(Array.isArray, 'is not a list')
+    .refine((list) => list.length <= most, `has more than ${most} items`)
+    .pipe(z.array(item));
+}

@@ -1,0 +1,115 @@
+import { z } from 'zod';
+import { leagueDate } from '@league/calendar';
+import { REGULATION_PERIODS } from '@league/clock';
+import type { Game, Score } from '@league/model';
+import { teamById } from '@league/teams';
+import { count, duration, gameId, id, instant, listOf, period, shortText } from './fields';
+
+/** How far a game has got. */
+export interface GamePoint {
+  period: number;
+  final: boolean;
+  secondsLeft: number;
+}
+
+export interface Progress extends GamePoint, Score, Pick<Game, 'periodScores'> {}
+
+export interface Listing extends Pick<Game, 'date' | 'tipTime' | 'homeTeamId' | 'awayTeamId'> {
+  homeTeamName: string | null;
+  awayTeamName: string | null;
+}
+
+/** What one file says of one game. */
+export interface GameReport {
+  gameId: number;
+  source: 'schedule' | 'scoreboard' | 'boxScore';
+  postponed: boolean;
+  listing: Listing;
+  progress: Progress;
+}
+
+export const NOT_STARTED: Progress = {
+  period: 0,
+  final: false,
+  secondsLeft: 0,
+  homeScore: 0,
+  awayScore: 0,
+  periodScores: { home: [], away: [] },
+};
+
+export const GAME_STATUS = { scheduled: 1, live: 2, final: 3 } as const;
+
+export const leagueTeam = z.object({
+  teamId: id,
+  teamCity: shortText.nullish(),
+  teamName: shortText.nullish(),
+  score: count,
+  periods: listOf(z.object({ score: count }), 20).optional(),
+});
+
+export const leagueGame = z.object({
+  gameId,
+  gameStatus: z.literal(Object.values(GAME_STATUS)),
+  gameStatusText: shortText.default(''),
+  period,
+  gameClock: duration,
+  gameTimeUTC: instant,
+  homeTeam: leagueTeam,
+  awayTeam: leagueTeam,
+});
+
+type LeagueTeam = z.output<typeof leagueTeam>;
+type LeagueGame = z.output<typeof leagueGame>;
+
+/** An undecided team has the id 0. */
+export function hasBothTeams(game: Pick<LeagueGame, 'homeTeam' | 'awayTeam'>): boolean {
+  return game.homeTeam.teamId > 0 && game.awayTeam.teamId > 0;
+}
+
+function guestName({ teamId, teamCity, teamName }: LeagueTeam): string | null {
+  if (teamById(teamId)) return null;
+  const parts = teamCity && teamName?.includes(teamCity) ? [teamName] : [teamCity, teamName];
+  return parts.filter(Boolean).join(' ') || null;
+}
+
+function progressOf({ gameStatus, homeTeam, awayTeam, ...game }: LeagueGame): Progress {
+  const over = gameStatus === GAME_STATUS.final;
+  const period = game.period || (over ? REGULATION_PERIODS : 0);
+  if (gameStatus === GAME_STATUS.scheduled || period === 0) return NOT_STARTED;
+
+  // The files list all four quarters from the start.
+  const started = ({ periods = [] }: LeagueTeam): number[] =>
+    periods.slice(0, period).map(({ score }) => score);
+  return {
+    period,
+    final: over && homeTeam.score !== awayTeam.score,
+    secondsLeft: over ? 0 : game.gameClock,
+    homeScore: homeTeam.score,
+    awayScore: awayTeam.score,
+    periodScores: { home: started(homeTeam), away: started(awayTeam) },
+  };
+}
+
+/** `listedDate` is the day that the file puts the game under, which counts when it has no tip. */
+export function reportOf(
+  source: GameReport['source'],
+  game: LeagueGame,
+  listedDate: string,
+): GameReport {
+  const tipTime = /^TB[AD]/i.test(game.gameStatusText) ? null : game.gameTimeUTC;
+  const progress = progressOf(game);
+  return {
+    gameId: game.gameId,
+    source,
+    postponed: progress.period === 0 && /^(PPD|Postponed)/i.test(game.gameStatusText),
+    listing: {
+      date: tipTime ? leagueDate(Date.parse(tipTime)) : listedDate,
+      tipTime,
+      homeTeamId: game.homeTeam.teamId,
+      awayTeamId: game.awayTeam.teamId,
+      homeTeamName: guestName(game.homeTeam),
+      awayTeamName: guestName(game.awayTeam),
+    },
+    progress,
+  };
+}

@@ -1,0 +1,88 @@
+import has from 'lodash/has';
+import { z } from 'zod';
+import { BadFile } from './badFile';
+import { boxScoreFile, type BoxScore } from './boxScore';
+import { readRows } from './csvRows';
+import { readTable } from './csvTable';
+import { DEPTH_CHARTS, type DepthRow } from './depthCharts';
+import type { GameReport } from './gameReport';
+import { INJURY_REPORT, type InjuryRow } from './injuryReport';
+import { NEWS, type NewsRow } from './news';
+import { playByPlayFile, type PlayByPlay } from './playByPlay';
+import { RESULTS, type ResultRow } from './results';
+import { ROSTERS, type RosterRow } from './rosters';
+import { scheduleFile } from './schedule';
+import { scoreboardFile } from './scoreboard';
+
+export type Feed =
+  | { kind: 'games'; reports: GameReport[] }
+  | { kind: 'boxScore'; boxScore: BoxScore }
+  | { kind: 'playByPlay'; playByPlay: PlayByPlay }
+  | { kind: 'results'; rows: ResultRow[] }
+  | { kind: 'rosters'; rows: RosterRow[] }
+  | { kind: 'depthCharts'; rows: DepthRow[] }
+  | { kind: 'injuryReport'; rows: InjuryRow[] }
+  | { kind: 'news'; rows: NewsRow[] };
+
+function decode(bytes: Uint8Array): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+  } catch {
+    throw new BadFile('is not UTF-8 text: save it as JSON or as "CSV UTF-8"');
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new BadFile(`is cut off or is not valid JSON (${(error as Error).message})`);
+  }
+}
+
+function readJson(json: unknown): Feed {
+  const read = <Content>(schema: z.ZodType<Content>): Content => {
+    const result = schema.safeParse(json);
+    if (result.success) return result.data;
+    const { path, message } = result.error.issues[0]!;
+    throw new BadFile(`${z.core.toDotPath(path)}: ${has(json, path) ? message : 'is missing'}`);
+  };
+  if (has(json, 'scoreboard')) return { kind: 'games', reports: read(scoreboardFile) };
+  if (has(json, 'leagueSchedule')) return { kind: 'games', reports: read(scheduleFile) };
+  if (has(json, 'game.actions')) return { kind: 'playByPlay', playByPlay: read(playByPlayFile) };
+  if (has(json, 'game')) return { kind: 'boxScore', boxScore: read(boxScoreFile) };
+  throw new BadFile('is JSON, but not a scoreboard, box score, play-by-play or schedule');
+}
+
+function readCsv(text: string): Feed {
+  const table = readTable(text, [RESULTS, ROSTERS, DEPTH_CHARTS, INJURY_REPORT, NEWS]);
+  switch (table?.format) {
+    case RESULTS:
+      return { kind: 'results', rows: readRows(table, RESULTS) };
+    case ROSTERS:
+      return { kind: 'rosters', rows: readRows(table, ROSTERS) };
+    case DEPTH_CHARTS:
+      return { kind: 'depthCharts', rows: readRows(table, DEPTH_CHARTS) };
+    case INJURY_REPORT:
+      return { kind: 'injuryReport', rows: readRows(table, INJURY_REPORT) };
+    case NEWS:
+      return { kind: 'news', rows: readRows(table, NEWS) };
+    default:
+      throw new BadFile(
+        'is neither league JSON nor CSV with the header of results, rosters, depth charts, an injury report or news',
+      );
+  }
+}
+
+export function isJson(bytes: Uint8Array): boolean {
+  return /^\s*\{/.test(new TextDecoder().decode(bytes.subarray(0, 1000)));
+}
+
+/** Reads a league file of any kind, which its content tells. Throws `BadFile`. */
+export function readFeed(bytes: Uint8Array): Feed {
+  const text = decode(bytes);
+  if (isJson(bytes)) return readJson(parseJson(text));
+  if (!text.trim()) throw new BadFile('is empty');
+  if (/^\s*</.test(text)) throw new BadFile('is XML or HTML, as a failed download leaves behind');
+  return readCsv(text);
+}

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { REGULATION_PERIODS } from '@league/clock';
+import { dateCell, inDateOrder } from './dates';
+import { instant, listOf } from './fields';
+import { GAME_STATUS, hasBothTeams, leagueGame, reportOf } from './gameReport';
+
+const scheduledGame = leagueGame
+  .omit({ period: true, gameClock: true, gameTimeUTC: true })
+  .extend({ gameDateTimeUTC: instant });
+
+const scheduledDay = z.object({
+  gameDate: z
+    .string()
+    .transform((text) => inDateOrder(text, 'monthFirst'))
+    .pipe(dateCell),
+  games: listOf(scheduledGame, 2000),
+});
+
+/** A schedule has no period or clock, so it tells of finals but not of games in play. */
+function periodOf({ gameStatus, gameStatusText }: z.output<typeof scheduledGame>): number {
+  if (gameStatus !== GAME_STATUS.final) return 0;
+  const overtime = /(\d?)OT(\d?)/.exec(gameStatusText);
+  return REGULATION_PERIODS + (overtime ? Number(overtime[1] || overtime[2] || 1) : 0);
+}
+
+export const scheduleFile = z
+  .object({ leagueSchedule: z.object({ gameDates: listOf(scheduledDay, 1000) }) })
+  .transform(({ leagueSchedule }) =>
+    leagueSchedule.gameDates.flatMap(({ gameDate, games }) =>
+      games.filter(hasBothTeams).map((game) => {
+        const timing = { period: periodOf(game), gameClock: 0, gameTimeUTC: game.gameDateTimeUTC };
+        return reportOf('schedule', { ...game, ...timing }, gameDate);
+      }),
+    ),
+  );
+
+export type ScheduleFile = z.input<typeof scheduleFile>;

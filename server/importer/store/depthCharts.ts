@@ -1,0 +1,39 @@
+import groupBy from 'lodash/groupBy';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
+import type { DepthEntry } from '@league/model';
+import { teamTopic } from '@server/db/changes';
+import { upsert } from '@server/db/write/statements';
+import type { Write } from '@server/db/write/transaction';
+import { BadFile } from '@server/feed/badFile';
+import type { DepthRow } from '@server/feed/depthCharts';
+import { loadPlayerFinder } from '../playerFinder';
+
+/** A fault that importing a roster may mend, so the file is worth another try. */
+export class NeedsRoster extends BadFile {}
+
+const inOrder = (chart?: DepthEntry[]): DepthEntry[] => sortBy(chart, 'position', 'order');
+
+/** Replaces the depth chart of each team that the file names. */
+export async function storeDepthCharts(
+  { db, changedTopics }: Write,
+  rows: DepthRow[],
+): Promise<void> {
+  const findPlayer = await loadPlayerFinder(db);
+  const entries = rows.map(({ team: teamId, position, order, player: name, row }): DepthEntry => {
+    const player = findPlayer(name, teamId);
+    if (player) return { teamId, position, order, playerId: player.id };
+    throw new NeedsRoster(
+      `player "${name}" is on no roster: check the name, or import the roster`,
+      row,
+    );
+  });
+  const stored = groupBy(await db.selectFrom('depthEntries').selectAll().execute(), 'teamId');
+
+  for (const [team, chart] of Object.entries(groupBy(entries, 'teamId'))) {
+    if (isEqual(inOrder(chart), inOrder(stored[team]))) continue;
+    await db.deleteFrom('depthEntries').where('teamId', '=', Number(team)).execute();
+    await upsert(db, 'depthEntries', ['teamId', 'position', 'order'], chart);
+    changedTopics.add(teamTopic(Number(team)));
+  }
+}
