@@ -21,6 +21,7 @@ function openStream(baseURL: string, listener: StreamListener): () => void {
     path: `${pathname.replace(/\/$/, '')}/socket.io`,
     transports: ['websocket'],
     reconnectionDelayMax: LONGEST_STREAM_RETRY,
+    timeout: TIMEOUT,
     forceNew: true,
   });
 

@@ -1,0 +1,3 @@
+import type { Services } from '@/services/services';
+
+export function defineCatchUpTask(_services: Services): void {}

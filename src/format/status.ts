@@ -1,0 +1,38 @@
+import { clockSeconds, isOvertime, periodName } from '@league/clock';
+import { hasTippedOff } from '@league/game';
+import type { Game } from '@league/model';
+import { clubOf } from '@league/teams';
+import { formatTime, type LocalClock } from './time';
+
+export interface Status {
+  label: string;
+  /** Set while a period is under way. */
+  gameClock?: string;
+}
+
+export function statusOf(game: Game, localClock: LocalClock): Status {
+  const { status, period, clock, tipTime } = game;
+  switch (status) {
+    case 'Scheduled':
+      return { label: tipTime ? formatTime(Date.parse(tipTime), localClock) : 'Time TBD' };
+    case 'Live':
+      if (period === 0) return { label: 'Live' };
+      return clockSeconds(clock) > 0
+        ? { label: `Live ${periodName(period)}`, gameClock: clock }
+        : { label: `End ${periodName(period)}` };
+    case 'Final':
+      return { label: isOvertime(period) ? 'Final OT' : 'Final' };
+    default:
+      return { label: status };
+  }
+}
+
+/** A game in one sentence, for screen readers. */
+export function describeGame(game: Game, localClock: LocalClock): string {
+  const [away, home] = [clubOf(game, 'away').name, clubOf(game, 'home').name];
+  const { label, gameClock = '' } = statusOf(game, localClock);
+  const matchup = hasTippedOff(game)
+    ? `${away} ${game.awayScore} at ${home} ${game.homeScore}`
+    : `${away} at ${home}`;
+  return `${matchup}, ${label} ${gameClock}`.trim();
+}

@@ -1,0 +1,29 @@
+import dayjs from 'dayjs';
+import { wallTime } from '@league/calendar';
+
+/** How the fan's device tells the time. */
+export interface LocalClock {
+  zone: string;
+  uses24Hours: boolean;
+}
+
+/** `19:30` as `7:30 PM` or as it is. */
+export function formatWallTime(time: string, { uses24Hours }: LocalClock): string {
+  return uses24Hours ? time : dayjs(`2000-01-01T${time}`).format('h:mm A');
+}
+
+export function formatTime(instant: number, clock: LocalClock): string {
+  return formatWallTime(wallTime(instant, clock.zone).time, clock);
+}
+
+/** `2027-01-12` as `Tue, Jan 12`. */
+export function formatDay(date: string): string {
+  return dayjs(date).format('ddd, MMM D');
+}
+
+/** The time, with the date when that is not today. */
+export function formatMoment(instant: number, clock: LocalClock, today: string): string {
+  const { date, time } = wallTime(instant, clock.zone);
+  const hour = formatWallTime(time, clock);
+  return date === today ? hour : `${hour} on ${formatDay(date)}`;
+}

@@ -1,0 +1,3 @@
+export interface Billing {
+  getProduct(): Promise<{ price: string }>;
+}

@@ -1,0 +1,3 @@
+export interface PushGateway {
+  getToken(): Promise<string | null>;
+}
