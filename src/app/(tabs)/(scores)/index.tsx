@@ -1,0 +1,1 @@
+export { ScoresScreen as default } from '@/components/scores/ScoresScreen';

@@ -1,0 +1,1 @@
+export { TrackerFormScreen as default } from '@/components/tracker/TrackerFormScreen';

@@ -1,0 +1,93 @@
+import dayjs from 'dayjs';
+import range from 'lodash/range';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { formatDay } from '@/format/time';
+import { themedStyles } from '@/hooks/useTheme';
+import { useLocalClock } from '@/store/device';
+import { useGames } from '@/store/scoreboard';
+import { localDay } from '@/store/slate';
+import { addDays, daysBetween } from '@league/calendar';
+
+const REACH = 7;
+const DAY_WIDTH = 58;
+
+interface Props {
+  today: string;
+  selected: string;
+  onSelect(day: string): void;
+}
+
+export function DateStrip({ today, selected, onSelect }: Props): ReactNode {
+  const styles = useStyles();
+  const { zone } = useLocalClock();
+  const gameDays = useGames(
+    useShallow(({ byId }) => new Set(Object.values(byId).map((game) => localDay(game, zone)))),
+  );
+
+  const scroller = useRef<ScrollView>(null);
+  const placed = useRef(false);
+  const reducedMotion = useReducedMotion();
+  const [width, setWidth] = useState(0);
+  const middle = SPACE.gutter + (daysBetween(today, selected) + REACH + 0.5) * DAY_WIDTH;
+  useEffect(() => {
+    if (width === 0) return;
+    const x = Math.max(0, middle - width / 2);
+    scroller.current?.scrollTo({ x, animated: placed.current && !reducedMotion });
+    placed.current = true;
+  }, [middle, width, reducedMotion]);
+
+  return (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
+        <View role="tablist" aria-label="Days" style={styles.days}>
+          {range(-REACH, REACH + 1).map((offset) => {
+            const day = addDays(today, offset);
+            const active = day === selected;
+            return (
+              <Touchable
+                key={day}
+                role="tab"
+                aria-label={offset === 0 ? `Today, ${formatDay(day)}` : formatDay(day)}
+                aria-selected={active}
+                onPress={() => onSelect(day)}
+                style={[styles.day, active && styles.active]}
+              >
+                <Text
+                  size={12}
+                  weight={offset === 0 ? 600 : 400}
+                  tone={active ? 'page' : 'secondary'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {offset === 0 ? 'Today' : dayjs(day).format('ddd')}
+                </Text>
+                <Text
+                  size={18}
+                  weight={500}
+                  tone={active ? 'page' : 'ink'}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {dayjs(day).date()}
+                </Text>
+                <View style={[styles.dot, gameDays.has(day) && styles.gameDay]} />
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  days: { flexDirection: 'row', paddingHorizontal: SPACE.gutter, paddingBottom: 4 },
+  day: { width: DAY_WIDTH, alignItems: 'center', paddingVertical: 6, borderRadius: RADIUS.date },
+  active: { backgroundColor: colours.ink },
+  dot: { width: 4, height: 4, marginTop: 1, borderRadius: 2 },
+  gameDay: { backgroundColor: colours.outline },
+}));

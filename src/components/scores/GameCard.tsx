@@ -1,0 +1,122 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Crest } from '@/components/ui/Crest';
+import { Icon } from '@/components/ui/Icon';
+import { Bone, Skeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADIUS } from '@/constants/theme';
+import { describeGame } from '@/format/status';
+import { useRecord } from '@/hooks/useStandings';
+import { themedStyles } from '@/hooks/useTheme';
+import { useLocalClock } from '@/store/device';
+import { favouriteIds, useFavourites, useIsFavourite } from '@/store/favourites';
+import { hasTippedOff, involvesAny, winner } from '@league/game';
+import type { Game, Side } from '@league/model';
+import { clubOf } from '@league/teams';
+import { StatusChip } from './StatusChip';
+
+function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
+  const styles = useStyles();
+  const club = clubOf(game, side);
+  const followed = useIsFavourite(club.id);
+  const record = useRecord(club.id);
+  const lost = (winner(game) ?? side) !== side;
+
+  return (
+    <View style={[styles.side, side === 'home' && styles.mirrored]}>
+      <View style={styles.team}>
+        <Crest teamId={club.id} size={40} />
+        <Text size={12} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
+          {club.name}
+        </Text>
+        {followed && (
+          <View style={[styles.star, styles[side]]}>
+            <Icon name="star" size={14} tone="orange" />
+          </View>
+        )}
+      </View>
+      <View style={styles.figure}>
+        {hasTippedOff(game) ? (
+          <Text size={28} weight={700} tone={lost ? 'idle' : 'ink'} maxFontSizeMultiplier={1.1}>
+            {game[`${side}Score`]}
+          </Text>
+        ) : (
+          <Text size={18} weight={700} tone="secondary" maxFontSizeMultiplier={1.1}>
+            {record}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+export const GameCard = memo(function GameCard({ game }: { game: Game }): ReactNode {
+  const styles = useStyles();
+  const summary = describeGame(game, useLocalClock());
+  const followed = useFavourites((state) => involvesAny(game, favouriteIds(state)));
+  return (
+    <Touchable
+      testID="game-card"
+      aria-label={followed ? `${summary}, favourite` : summary}
+      onPress={() => router.navigate(`/game/${game.id}`)}
+      style={styles.card}
+    >
+      <CardSide game={game} side="away" />
+      <View style={styles.centre}>
+        <StatusChip game={game} />
+      </View>
+      <CardSide game={game} side="home" />
+    </Touchable>
+  );
+});
+
+export function GameCardsSkeleton(): ReactNode {
+  const styles = useStyles();
+  const side = (
+    <>
+      <View style={[styles.team, styles.bones]}>
+        <Bone width={40} height={40} />
+        <Bone width={44} />
+      </View>
+      <Bone width={44} height={22} />
+    </>
+  );
+  return (
+    <Skeleton count={6} style={styles.card}>
+      <View style={styles.side}>{side}</View>
+      <View style={[styles.centre, styles.bones]}>
+        <Bone width={48} height={14} />
+        <Bone width={36} />
+      </View>
+      <View style={[styles.side, styles.mirrored]}>{side}</View>
+    </Skeleton>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 14,
+    paddingHorizontal: 2,
+    borderRadius: RADIUS.card,
+    backgroundColor: colours.card,
+  },
+  side: {
+    flexGrow: 1,
+    flexBasis: 112,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+  },
+  mirrored: { flexDirection: 'row-reverse' },
+  team: { width: 66, alignItems: 'center', gap: 4 },
+  figure: { minWidth: 46, alignItems: 'center' },
+  centre: { flexGrow: 0.6, flexShrink: 1, flexBasis: 68, alignItems: 'center' },
+  star: { position: 'absolute', top: -7 },
+  away: { left: 2 },
+  home: { right: 2 },
+  bones: { gap: 8 },
+}));

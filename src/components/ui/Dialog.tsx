@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { Button } from './Button';
+import { Frost } from './Frost';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A card that floats over the screen for as long as it is mounted. */
+export function Dialog({ title, onClose, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.scrim, { paddingTop: top + 16, paddingBottom: bottom + 16 }]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View style={styles.card}>
+          <Frost />
+          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+            <Text role="heading" size={28} weight={700} align="center">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<Props, 'children'> {
+  message: string;
+  confirmLabel: string;
+  onConfirm(): unknown;
+}
+
+/** Asks before something that cannot be undone. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: ConfirmProps): ReactNode {
+  return (
+    <Dialog title={title} onClose={onClose}>
+      <Text size={16} align="center">
+        {message}
+      </Text>
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
+      <Button label={confirmLabel} variant="danger" onPress={onConfirm} />
+    </Dialog>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingHorizontal: 16,
+    backgroundColor: colours.scrim,
+  },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZE.column - 32,
+    borderRadius: RADIUS.sheet,
+    overflow: 'hidden',
+  },
+  content: { gap: SPACE.gutter, padding: SPACE.form },
+}));

@@ -1,0 +1,103 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { DURATION } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** How much of the previous word stays in view when the row has to scroll. */
+const PEEK = 72;
+
+interface Props<T extends string> {
+  options: readonly T[];
+  selected: T;
+  onSelect(option: T): void;
+}
+
+export function SegmentedTabs<T extends string>({
+  options,
+  selected,
+  onSelect,
+}: Props<T>): ReactNode {
+  const styles = useStyles();
+  const animated = !useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
+  const [frames, setFrames] = useState<Partial<Record<T, LayoutRectangle>>>({});
+  const [wordWidths, setWordWidths] = useState<Partial<Record<T, number>>>({});
+  const frame = frames[selected];
+  const wordWidth = wordWidths[selected];
+
+  useEffect(() => {
+    if (frame) scroller.current?.scrollTo({ x: Math.max(0, frame.x - PEEK), animated });
+  }, [frame, animated]);
+
+  return (
+    <View>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.row}
+      >
+        <View role="tablist" style={styles.row}>
+          {options.map((option) => (
+            <Touchable
+              key={option}
+              role="tab"
+              aria-selected={option === selected}
+              onPress={() => onSelect(option)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setFrames((all) => ({ ...all, [option]: layout }))
+              }
+              style={styles.tab}
+            >
+              <Text
+                size={18}
+                tone={option === selected ? 'ink' : 'idle'}
+                style={styles.word}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setWordWidths((all) => ({ ...all, [option]: layout.width }))
+                }
+              >
+                {option}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        {frame && wordWidth !== undefined && (
+          <Animated.View
+            style={[
+              styles.underline,
+              {
+                left: frame.x + (frame.width - wordWidth) / 2,
+                width: wordWidth,
+                transitionProperty: ['left', 'width'],
+                transitionDuration: animated ? DURATION.underline : 0,
+              },
+            ]}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: { flexGrow: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingBottom: 6,
+    paddingHorizontal: 12,
+  },
+  word: { textTransform: 'uppercase' },
+  underline: {
+    position: 'absolute',
+    bottom: 0,
+    height: 2,
+    borderRadius: 1,
+    backgroundColor: colours.ink,
+  },
+}));
