@@ -1,0 +1,126 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { HOUR, MINUTE, SECOND } from '@league/calendar';
+import { aGame, aLiveGame, DEN, GAME_ID, NOW } from '@test/fixtures/model';
+import { putSlate } from '@test/fixtures/slate';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { pass, renderApp, setAppState } from '@test/support/renderApp';
+
+const cards = () =>
+  screen.queryAllByTestId('game-card').map(({ props }) => props.accessibilityLabel);
+const selectedDay = () =>
+  screen.getByRole('tab', { name: /Jan/, selected: true }).props.accessibilityLabel;
+
+test('lists favourites, then live, scheduled, final and postponed games, each with its chip', async () => {
+  await renderApp('/', { league: putSlate(new FixedLeague()), favourites: [DEN] });
+
+  expect(cards()).toEqual([
+    'Lakers at Nuggets, 10:30 PM, favourite',
+    'Celtics 71 at Knicks 68, Live Q3 4:12',
+    'Bulls 71 at Bucks 68, Halftime',
+    'Warriors 71 at Suns 68, End Q3',
+    'Timberwolves 108 at Trail Blazers 106, Live OT1 3:10',
+    'Magic 102 at Heat 99, Final',
+    'Cavaliers 128 at Pistons 130, Final OT',
+    'Grizzlies at Pelicans, Postponed',
+  ]);
+  expect(screen.getByText('Live Q3 4:12')).toBeOnTheScreen();
+  expect(screen.getByText('29-11')).toBeOnTheScreen();
+  expect(screen.getAllByRole('tab', { name: /Jan/ })).toHaveLength(15);
+  expect(screen.queryByText('Follow teams')).toBeNull();
+});
+
+test('a card opens its game', async () => {
+  const app = await renderApp('/', { league: new FixedLeague().putGame(aLiveGame()) });
+  fireEvent.press(screen.getByTestId('game-card'));
+  await pass();
+  expect(app.getPathname()).toBe(`/game/${GAME_ID}`);
+});
+
+test('invites a fan with no favourites to follow teams', async () => {
+  const app = await renderApp('/');
+  expect(screen.getByText('No games scheduled')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('Follow teams'));
+  await pass();
+  expect(app.getPathname()).toBe('/teams');
+});
+
+test('a team outside the 30 shows its own name', async () => {
+  const game = aGame({ awayTeamId: 15016, awayTeamName: 'Harbour Kings' });
+  await renderApp('/', { league: new FixedLeague().putGame(game), uses24Hours: true });
+  expect(cards()).toEqual(['Harbour Kings at Knicks, 19:30']);
+});
+
+test('shows skeletons until the first reply', async () => {
+  const league = new FixedLeague();
+  league.getGames = () =>
+    new Promise((resolve) => setTimeout(resolve, SECOND)).then(() =>
+      new FixedLeague().getGames('2027-01-04', 17),
+    );
+  await renderApp('/', { league });
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  await pass(3 * SECOND);
+  expect(screen.queryByLabelText('Loading')).toBeNull();
+});
+
+test('a failed first load is an error with Retry, never an empty day', async () => {
+  const league = new FixedLeague().putGame(aLiveGame());
+  league.down = true;
+  await renderApp('/', { league });
+  expect(screen.queryByText('No games scheduled')).toBeNull();
+
+  league.down = false;
+  fireEvent.press(screen.getByText('Retry'));
+  await pass();
+  expect(cards()).toHaveLength(1);
+});
+
+test('pulling down refreshes', async () => {
+  const league = new FixedLeague();
+  league.streaming = false;
+  await renderApp('/', { league });
+  league.putGame(aLiveGame());
+  act(() => screen.getByTestId('slate').props.refreshControl.props.onRefresh());
+  await pass();
+  expect(cards()).toHaveLength(1);
+});
+
+test("a stalled feed is measured on the server's clock, not the phone's", async () => {
+  const league = new FixedLeague().putGame(aLiveGame());
+  await renderApp('/', { league, time: new Date(Date.parse(NOW) + HOUR).toISOString() });
+  expect(screen.queryByText(/Last updated/)).toBeNull();
+
+  league.now += 10 * MINUTE;
+  await pass(15 * SECOND);
+  expect(screen.getByText('Last updated 9:00 PM')).toBeOnTheScreen();
+
+  league.putGame(aLiveGame({ awayScore: 73 }));
+  await pass();
+  expect(screen.queryByText(/Last updated/)).toBeNull();
+});
+
+describe('a game that tips at 23:00 in Berlin', () => {
+  const launch = (time: string) => {
+    const league = new FixedLeague().putGame(aLiveGame({ tipTime: '2027-01-12T22:00:00.000Z' }));
+    return renderApp('/', { league, time, zone: 'Europe/Berlin' }).then(() => league);
+  };
+
+  test('is on today and polling after a cold start at 00:05', async () => {
+    const league = await launch('2027-01-12T23:05:00Z');
+    expect(selectedDay()).toBe('Today, Wed, Jan 13');
+    expect(cards()).toHaveLength(1);
+    league.requests.length = 0;
+    await pass(15 * SECOND);
+    expect(league.requests).toEqual(['/games?date=2027-01-12&days=1']);
+  });
+
+  test('keeps its day selected past midnight, until the app next comes to the front', async () => {
+    await launch('2027-01-12T22:59:00Z');
+    await pass(2 * MINUTE);
+    expect(selectedDay()).toBe('Tue, Jan 12');
+
+    await setAppState('background');
+    await setAppState('active');
+    expect(selectedDay()).toBe('Today, Wed, Jan 13');
+    expect(cards()).toHaveLength(1);
+  });
+});

@@ -1,0 +1,60 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as localization from 'expo-localization';
+import { act, renderRouter } from 'expo-router/testing-library';
+import { AppState, type AppStateStatus } from 'react-native';
+import { ServicesContext, type Services } from '@/services/services';
+import { useDevice } from '@/store/device';
+import { forgetReplies } from '@/store/replies';
+import { useSaveStatus } from '@/store/savedStore';
+import { storageOf, type Fan } from '@test/fixtures/fan';
+import { NOW } from '@test/fixtures/model';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+
+interface Launch extends Fan, Partial<Services> {
+  time?: string;
+  zone?: string;
+  uses24Hours?: boolean;
+}
+
+const appStateListeners = new Set<(state: AppStateStatus) => void>();
+
+/** Lets fake time pass, and everything that it sets off finish. */
+export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  act(() => appStateListeners.forEach((listener) => listener(state)));
+  await pass();
+}
+
+/** Launches the whole app at a route, on a fake clock, with storage as a fan left it. */
+export async function renderApp(initialUrl: string, launch: Launch = {}) {
+  const { time = NOW, zone = 'America/New_York', uses24Hours = false } = launch;
+  const services = { league: new FixedLeague(), ...launch };
+
+  await forgetReplies();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(storageOf(launch));
+  useSaveStatus.setState({}, true);
+  useDevice.setState(useDevice.getInitialState());
+
+  jest
+    .mocked(localization.getCalendars)
+    .mockReturnValue([
+      { timeZone: zone, uses24hourClock: uses24Hours, calendar: null, firstWeekday: null },
+    ]);
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+
+  jest.useFakeTimers({ now: Date.parse(time) });
+  const app = renderRouter('src/app', {
+    initialUrl,
+    wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
+  });
+  await pass();
+  await pass();
+  return app;
+}
