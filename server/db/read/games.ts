@@ -4,6 +4,7 @@ import type { Badge } from '@league/model';
 import type { GamesReply } from '@league/replies';
 import { dateTopic } from '../changes';
 import type { GamesTable } from '../schema';
+import { anyOf } from '../write/statements';
 import { toBadges, toGame } from './rows';
 import { lastChanged, type Snapshot } from './snapshot';
 
@@ -12,7 +13,7 @@ async function readMilestones(snapshot: Snapshot, gameIds: number[]): Promise<Ba
   const lines = await snapshot
     .selectFrom('lines')
     .selectAll()
-    .where(sql<SqlBool>`game_id = any(${gameIds})`)
+    .where('gameId', '=', anyOf(gameIds))
     .where((eb) =>
       eb.or([
         sql<SqlBool>`career_highs <> '{}'`,

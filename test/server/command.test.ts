@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import noop from 'lodash/noop';
+import { gameFiles } from '@dev/league/files/json';
+import { startBackend } from '@test/support/backend';
+import { startCommand, startServerCommand } from '@test/support/commands';
+import { eventually } from '@test/support/eventually';
+import { rawReply } from '@test/support/wire';
+import { aFan, afterTest, aLeague, aServer, routesAt } from './harness';
+import { boxFile, GAME, GAME_ID, TONIGHT } from './night';
+
+async function aProcess(databaseUrl: string) {
+  const server = await startServerCommand({ DATABASE_URL: databaseUrl });
+  afterTest(() => server.stop('SIGKILL'));
+  return server;
+}
+
+it('ends cleanly on SIGTERM, even with a client that never hangs up, having logged no fan', async () => {
+  const server = await aProcess((await aLeague()).databaseUrl);
+  const straggler = connect(Number(new URL(server.url).port), '127.0.0.1').on('error', noop);
+  await once(straggler, 'connect');
+  straggler.write('GET /health HTTP/1.1\r\n');
+  const fan = await aFan(server.url);
+  const dropped = new Promise((resolve) => fan.socket.once('disconnect', resolve));
+  for (const path of ['/players', '/games?date=soon', '/nowhere']) {
+    await rawReply(server.url, path, { headers: { 'user-agent': 'a fan' } });
+  }
+
+  expect(await server.stop('SIGTERM')).toBe(0);
+  expect(await dropped).toBe('transport close');
+  expect(server.output()).toBe(`Rimlight is serving at ${server.url}\n`);
+});
+
+it.each(['SIGTERM', 'SIGKILL'] as const)(
+  'takes fans back after %s, and still knows the revisions that they hold',
+  async (signal) => {
+    const backend = await startBackend();
+    afterTest(backend.stop);
+    const routes = routesAt(backend.url);
+    const fan = await aFan(backend.url);
+    const play = (count?: number) =>
+      Promise.all(gameFiles(GAME, count).map(({ name, text }) => backend.write(name, text)));
+
+    await play(100);
+    await eventually(async () => expect((await routes.game(GAME_ID)).plays).toHaveLength(100));
+    const { revision } = (await routes.game(GAME_ID)).game;
+
+    await backend.stopServer(signal);
+    await play(110);
+    await backend.restartServer();
+    await eventually(async () => {
+      const { playsFrom, plays } = await routes.game(GAME_ID, revision);
+      expect([playsFrom, plays.length, fan.socket.connected]).toEqual([100, 10, true]);
+    });
+
+    await play();
+    await eventually(() => expect(fan.lastGame()?.status).toBe('Final'));
+  },
+);
+
+it('delivers every change, and the same replies, from two processes on one database', async () => {
+  const league = await aLeague();
+  const servers = await Promise.all([1, 2].map(() => aProcess(league.databaseUrl)));
+  const fans = await Promise.all(servers.map(({ url }) => aFan(url)));
+
+  for (const [index, count] of [50, 150, 250, undefined].entries()) {
+    await league.load(boxFile(GAME, count));
+    await eventually(() => fans.forEach((fan) => expect(fan.games).toHaveLength(index + 1)));
+    for (const { url } of servers) {
+      expect(await routesAt(url).games(TONIGHT)).toEqual(fans[0].games[index]);
+    }
+  }
+  expect(fans[1].games).toEqual(fans[0].games);
+});
+
+it('says in one line what to set when it cannot start', async () => {
+  const { url, databaseUrl, proxy } = await aServer();
+  proxy.goAway();
+  const failures = [
+    [{ DATABASE_URL: '' }, /set DATABASE_URL/],
+    [{ DATABASE_URL: proxy.url }, /^Cannot reach PostgreSQL.*set DATABASE_URL/],
+    [{ PORT: new URL(url).port }, /^Cannot listen.*set HOST or PORT/],
+    [{ PORT: 'web' }, /^PORT must be a whole number/],
+  ] as const;
+
+  for (const [settings, message] of failures) {
+    const environment = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', ...settings };
+    const command = startCommand('server/serve.ts', [], environment);
+    expect(await command.exited).toBe(1);
+    expect(command.output().trim().split('\n')).toEqual([expect.stringMatching(message)]);
+  }
+});

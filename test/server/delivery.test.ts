@@ -1,0 +1,89 @@
+import { gunzipSync } from 'node:zlib';
+import range from 'lodash/range';
+import { gameFiles } from '@dev/league/files/json';
+import { BOS } from '@test/fixtures/model';
+import { eventually } from '@test/support/eventually';
+import { GZIP, rawReply } from '@test/support/wire';
+import { aServer } from './harness';
+import { boxFile, GAME, GAME_ID, idOf, OTHER_GAME, TONIGHT } from './night';
+
+const SCORES = `/games?date=${TONIGHT}`;
+
+it('compresses a reply only for a client that accepts gzip', async () => {
+  const { url } = await aServer(gameFiles(GAME));
+  const accepting = (encodings: string) =>
+    rawReply(url, SCORES, { headers: { 'accept-encoding': encodings } });
+  const plain = await rawReply(url, SCORES);
+
+  for (const encodings of ['gzip', 'br, GZIP;q=0.5']) {
+    const { headers, body } = await accepting(encodings);
+    expect(headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'accept-encoding' });
+    expect(gunzipSync(body)).toEqual(plain.body);
+  }
+  for (const encodings of ['identity', 'br', 'gzip;q=0, identity']) {
+    expect((await accepting(encodings)).body).toEqual(plain.body);
+  }
+});
+
+it('sends no field beyond the data model', async () => {
+  const server = await aServer(gameFiles(GAME));
+  const { body } = await rawReply(server.url, `/games/${GAME_ID}`);
+  expect(JSON.parse(body.toString())).toEqual(await server.game(GAME_ID));
+});
+
+it('answers 304, with the time, until the content changes', async () => {
+  const server = await aServer([boxFile(GAME, 50)]);
+  const { etag } = (await rawReply(server.url, SCORES)).headers;
+  const revalidate = () => rawReply(server.url, SCORES, { headers: { 'if-none-match': etag } });
+
+  expect(await revalidate()).toMatchObject({
+    status: 304,
+    headers: { etag, date: expect.any(String), 'access-control-expose-headers': 'Date' },
+  });
+  await server.load(boxFile(GAME, 60));
+  await eventually(async () => expect((await revalidate()).status).toBe(200));
+});
+
+it('lets any origin read each route and its date, lets only a CDN reuse it, and sets no cookie', async () => {
+  const { url } = await aServer([boxFile(GAME)]);
+  const paths = [
+    SCORES,
+    `/games/${GAME_ID}`,
+    `/teams/${BOS}`,
+    '/standings',
+    '/updates',
+    '/players',
+  ];
+  for (const path of paths) {
+    const { headers } = await rawReply(url, path, { headers: { origin: 'http://localhost:8081' } });
+    expect(headers).toMatchObject({
+      'content-type': 'application/json; charset=utf-8',
+      'access-control-allow-origin': '*',
+      'access-control-expose-headers': 'Date',
+      'cache-control': 'public, max-age=0, s-maxage=1, must-revalidate',
+    });
+    expect(headers).not.toHaveProperty('set-cookie');
+  }
+});
+
+it('lets no CDN answer "nothing new" or "no stats yet" unasked', async () => {
+  const server = await aServer([boxFile(GAME)]);
+  const { revision } = (await server.game(GAME_ID)).game;
+  for (const path of [`/games/${GAME_ID}?since=${revision}`, `/games/${idOf(OTHER_GAME)}`]) {
+    expect((await rawReply(server.url, path)).headers['cache-control']).toBe('public, no-cache');
+  }
+});
+
+it('reads a game as often for a crowd holding many revisions as for one fan', async () => {
+  const { url, proxy } = await aServer([...gameFiles(GAME), ...gameFiles(OTHER_GAME)]);
+  const atStart = proxy.reads();
+  await rawReply(url, `/games/${idOf(OTHER_GAME)}`);
+  const forOne = proxy.reads() - atStart;
+
+  const crowd = () =>
+    Promise.all(range(60).map((fan) => rawReply(url, `/games/${GAME_ID}?since=${fan % 6}`, GZIP)));
+  await crowd();
+  await crowd();
+  expect(forOne).toBeGreaterThan(0);
+  expect(proxy.reads() - atStart).toBe(2 * forOne);
+});

@@ -1,0 +1,73 @@
+import { httpLeagueApi } from '@/services/httpLeagueApi';
+import type { LeagueFile } from '@dev/league/feed';
+import type { GamesReply, UpdatesReply } from '@league/replies';
+import { openDatabase } from '@server/db/open';
+import { startServer } from '@server/http/startServer';
+import { importContent } from '@server/importer/importContent';
+import type { Settings } from '@server/settings';
+import { createTestDatabase } from '@test/support/database';
+import { startDatabaseProxy } from '@test/support/databaseProxy';
+import { joinStream, rawReply } from '@test/support/wire';
+
+const undoSteps: (() => unknown)[] = [];
+
+export const afterTest = (undo: () => unknown) => void undoSteps.unshift(undo);
+
+afterEach(async () => {
+  for (const undo of undoSteps.splice(0)) await undo();
+});
+
+/** The routes, through the app's own client, so each reply is also checked against its schema. */
+export function routesAt(url: string) {
+  const api = httpLeagueApi(url);
+  return {
+    games: async (date: string, days = 1) => (await api.getGames(date, days)).body,
+    game: async (id: number, since?: number) => (await api.getGame(id, since)).body!,
+    standings: async () => (await api.getStandings()).body,
+    team: async (id: number) => (await api.getTeam(id)).body!,
+    updates: async () => (await api.getUpdates()).body,
+    players: async () => (await api.getPlayers()).body,
+    statusOf: async (path: string) => (await rawReply(url, path)).status,
+  };
+}
+
+/** A stream client and all that it has heard. */
+export async function aFan(url: string) {
+  const socket = await joinStream(url);
+  afterTest(() => socket.close());
+  const games: GamesReply[] = [];
+  const updates: UpdatesReply[] = [];
+  socket.on('games', (message) => games.push(message));
+  socket.on('updates', (message) => updates.push(message));
+  return { socket, games, updates, lastGame: () => games.at(-1)?.games[0] };
+}
+
+/** A database that holds these files. */
+export async function aLeague(...files: LeagueFile[]) {
+  const database = await createTestDatabase();
+  afterTest(database.drop);
+  const db = await openDatabase(database.url);
+  afterTest(() => db.destroy());
+
+  async function load(...more: LeagueFile[]) {
+    for (const { name, text } of more) await importContent(db, name, text);
+  }
+  await load(...files);
+  return { databaseUrl: database.url, db, load };
+}
+
+/** A server in this process, which reaches its database through a proxy. */
+export async function aServer(files: LeagueFile[] = [], settings: Partial<Settings> = {}) {
+  const league = await aLeague(...files);
+  const proxy = await startDatabaseProxy(league.databaseUrl);
+  const { url, close } = await startServer(proxy.url, { port: 0, ...settings });
+  afterTest(async () => {
+    const closed = close();
+    await proxy.close();
+    await closed;
+  });
+  return { ...league, ...routesAt(url), url, proxy };
+}
+
+// The server reports each outage, and every test ends with one.
+beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());
