@@ -1,6 +1,11 @@
 /** An expo-secure-store that keeps what it is given. */
 export const keychain = new Map<string, string>();
 
+export function fillKeychain(items: [string, string][]) {
+  keychain.clear();
+  for (const [key, value] of items) keychain.set(key, value);
+}
+
 export const AFTER_FIRST_UNLOCK = 0;
 
 export const getItemAsync = jest.fn(async (key: string) => keychain.get(key) ?? null);

@@ -4,11 +4,13 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 import { ServicesContext, type Services } from '@/services/services';
 import { useDevice } from '@/store/device';
+import { useEntitlement } from '@/store/entitlement';
 import { forgetReplies } from '@/store/replies';
 import { useSaveStatus } from '@/store/savedStore';
-import { storageOf, type Fan } from '@test/fixtures/fan';
+import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
 import { NOW } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
+import { fillKeychain } from '@test/standIns/keychain';
 
 interface Launch extends Fan, Partial<Services> {
   time?: string;
@@ -35,7 +37,9 @@ export async function renderApp(initialUrl: string, launch: Launch = {}) {
   await forgetReplies();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storageOf(launch));
+  fillKeychain(secureStorageOf(launch, Date.parse(time)));
   useSaveStatus.setState({}, true);
+  useEntitlement.setState(useEntitlement.getInitialState(), true);
   useDevice.setState(useDevice.getInitialState());
 
   jest

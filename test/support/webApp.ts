@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 import sirv from 'sirv';
 import { runExpo } from '@scripts/expo';
-import { storageOf, type Fan } from '@test/fixtures/fan';
+import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
 import { listen } from './listen';
 
 const PROJECT = path.join(__dirname, '../e2e/app');
@@ -19,6 +19,8 @@ export function serveWebApp(folder = path.join(PROJECT, 'dist')) {
 
 /** Points the page at a league, and fills its storage on the first load only. */
 export async function prepareFan(page: Page, leagueUrl: string, fan: Fan = {}) {
+  const now = await page.evaluate(() => Date.now());
+  const secure = secureStorageOf(fan, now).map(([key, value]) => [`secure:${key}`, value]);
   await page.addInitScript(
     ({ url, storage }) => {
       Object.assign(globalThis, { leagueUrl: url });
@@ -26,6 +28,6 @@ export async function prepareFan(page: Page, leagueUrl: string, fan: Fan = {}) {
       sessionStorage.setItem('prepared', 'yes');
       for (const [key, value] of storage) localStorage.setItem(key, value);
     },
-    { url: leagueUrl, storage: storageOf(fan) },
+    { url: leagueUrl, storage: [...storageOf(fan), ...secure] },
   );
 }

@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import { hasPremium, noteTime } from '@/store/entitlement';
+
+let waiting: (() => void) | undefined;
+
+/** The one gate. Call it from a tap: it runs the action now, or after the paywall has unlocked. */
+export function withPremium(action?: () => void): void {
+  noteTime();
+  if (hasPremium()) return action?.();
+  waiting = action;
+  router.navigate('/paywall');
+}
+
+/** Hands over what the fan tapped on the way to the paywall, once. */
+export function takeWaitingAction(): (() => void) | undefined {
+  const action = waiting;
+  waiting = undefined;
+  return action;
+}
