@@ -1,9 +1,34 @@
 import { z } from 'zod';
 import { savedStore } from './savedStore';
 
-export const usePrefs = savedStore({
+export const START_LEADS = [0, 5, 15, 30] as const;
+
+/** The premium options, as they act for a fan without premium. */
+export const PREMIUM_DEFAULTS = { closeMargin: 5, closeMinutes: 5, startLeadMinutes: 0 } as const;
+
+const on = z.boolean().default(true);
+const timeOfDay = z.iso.time({ precision: -1 });
+
+const prefsSchema = z.object({
+  alerts: z.object({ start: on, end: on, close: on, injury: on, milestone: on }).prefault({}),
+  showScores: on,
+  /** The two times are kept while quiet hours are off. */
+  quietOn: z.boolean().default(false),
+  quietStart: timeOfDay.default('22:00'),
+  quietEnd: timeOfDay.default('07:00'),
+  closeMargin: z.int().nonnegative().default(PREMIUM_DEFAULTS.closeMargin),
+  closeMinutes: z.int().positive().default(PREMIUM_DEFAULTS.closeMinutes),
+  startLeadMinutes: z.literal(START_LEADS).default(PREMIUM_DEFAULTS.startLeadMinutes),
+  pushToken: z.string().optional(),
+});
+
+export type Prefs = z.infer<typeof prefsSchema>;
+
+export const DEFAULT_PREFS: Prefs = prefsSchema.parse({});
+
+export const usePrefs = savedStore<Prefs>({
   name: 'prefs',
   version: 1,
-  schema: z.object({}),
-  initial: {},
+  schema: prefsSchema,
+  initial: DEFAULT_PREFS,
 });
