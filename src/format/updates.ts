@@ -1,0 +1,25 @@
+import dayjs from 'dayjs';
+import { wallTime } from '@league/calendar';
+import type { Update } from '@league/model';
+import { formatWallTime, type LocalClock } from './time';
+
+/** An injury's link names the player, so it still leads somewhere once the item has gone. */
+export function updateLink({ id, type, playerName }: Update): `/update/${string}` {
+  const query = type === 'Injury' && playerName ? `?player=${encodeURIComponent(playerName)}` : '';
+  return `/update/${encodeURIComponent(id)}${query}`;
+}
+
+/** An injury's reason, without the category that official reports put before it. */
+export function ailmentOf({ body }: Update): string {
+  return body.replace(/^Injury\/Illness\s*-\s*(N\/A;\s*)?/i, '');
+}
+
+/** The time of an item from today, or else its date. */
+export function formatPublished({ publishedAt }: Update, clock: LocalClock, today: string): string {
+  const { date, time } = wallTime(Date.parse(publishedAt), clock.zone);
+  return date === today ? formatWallTime(time, clock) : dayjs(date).format('MMM D');
+}
+
+export function countUpdates({ length }: readonly Update[]): string {
+  return `${length} ${length === 1 ? 'update' : 'updates'}`;
+}
