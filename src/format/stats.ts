@@ -1,0 +1,32 @@
+import { isOvertime, periodName, REGULATION_PERIODS, type GameTime } from '@league/clock';
+import type { Score } from '@league/model';
+
+export const NO_FIGURE = '–';
+
+export function formatTenths(figure: number | null): string {
+  return figure === null ? NO_FIGURE : figure.toFixed(1);
+}
+
+/** `0.5212` as `52.1%`. */
+export function formatPercentage(share: number | null): string {
+  return share === null ? NO_FIGURE : `${formatTenths(Math.round(share * 1000) / 10)}%`;
+}
+
+export function formatSigned(figure: number): string {
+  return figure > 0 ? `+${figure}` : String(figure);
+}
+
+/** Away first, as everywhere in the app. */
+export function formatScore({ awayScore, homeScore }: Score): string {
+  return `${awayScore}–${homeScore}`;
+}
+
+export function formatGameTime({ period, clock }: GameTime): string {
+  return `${periodName(period)} ${clock}`;
+}
+
+export function periodTitle(period: number): string {
+  const count = isOvertime(period) ? period - REGULATION_PERIODS : period;
+  const ordinal = ['1st', '2nd', '3rd'][count - 1] ?? `${count}th`;
+  return `${ordinal} ${isOvertime(period) ? 'Overtime' : 'Quarter'}`;
+}
