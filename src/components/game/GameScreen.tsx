@@ -1,5 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BackButton, Header } from '@/components/navigation/Header';
+import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { Loaded } from '@/components/ui/Loaded';
+import { useGameDetail } from '@/hooks/useGameDetail';
+import { usePolling } from '@/hooks/usePolling';
+import { useStandings } from '@/hooks/useStandings';
+import { GamePage } from './GamePage';
+import { GameSkeleton } from './GameSkeleton';
+import { StatsPending } from './StatsPending';
+
+/** With or without the league's two leading zeros. */
+const GAME_ID = /^(00)?\d{1,8}$/;
 
 export function GameScreen(): ReactNode {
-  return null;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return GAME_ID.test(id) ? <FollowedGame key={id} id={Number(id)} /> : <NotFoundScreen />;
+}
+
+function FollowedGame({ id }: { id: number }): ReactNode {
+  const { game, ...fetched } = useGameDetail(id);
+  const stalledSince = usePolling(game ? [game] : []);
+  useStandings();
+
+  const detail = { ...fetched, staleSince: stalledSince ?? fetched.staleSince };
+  if (game) return <GamePage game={game} detail={detail} />;
+  return (
+    <>
+      <Header title="Game" left={<BackButton />} />
+      <Loaded from={detail} subject="this game" skeleton={<GameSkeleton />}>
+        {() => <StatsPending />}
+      </Loaded>
+    </>
+  );
 }

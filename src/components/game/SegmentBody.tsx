@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PremiumOnly } from '@/components/premium/PremiumOnly';
+import { Loaded } from '@/components/ui/Loaded';
+import { SPACE } from '@/constants/theme';
+import type { Fetched } from '@/hooks/useResource';
+import type { GameDetail } from '@/store/gameDetail';
+import { hasTippedOff, SIDES } from '@league/game';
+import type { Game } from '@league/model';
+import { BoxPanel } from './box/BoxPanel';
+import { GameFlow } from './flow/GameFlow';
+import { StatsSkeleton } from './GameSkeleton';
+import { Insights } from './insights/Insights';
+import { TopPerformers } from './performers/TopPerformers';
+import type { Segment } from './SegmentBar';
+import { StatsPending } from './StatsPending';
+
+interface Props {
+  segment: Segment;
+  game: Game;
+  detail: Fetched<GameDetail | null>;
+  /** Heads the play-by-play, whose plays are rows of the page's own list. */
+  playFilters: ReactNode;
+}
+
+/** The box score and the plays arrive apart, so a game can have either without the other. */
+function canShow(segment: Segment, { lines, plays }: GameDetail): boolean {
+  const fromPlays = segment === 'Play-by-play' || segment === 'Flow';
+  return fromPlays ? plays.length > 0 : lines.some(({ played }) => played);
+}
+
+export function SegmentBody({ segment, game, detail, playFilters }: Props): ReactNode {
+  const pending = <StatsPending status={game.status} />;
+
+  function content(stats: GameDetail): ReactNode {
+    switch (segment) {
+      case 'Box score':
+        return SIDES.map((side) => <BoxPanel key={side} game={game} side={side} stats={stats} />);
+      case 'Play-by-play':
+        return playFilters;
+      case 'Top performers':
+        return SIDES.map((side) => (
+          <TopPerformers key={side} game={game} side={side} stats={stats} />
+        ));
+      case 'Flow':
+        return <GameFlow game={game} plays={stats.plays} />;
+      case 'Insights':
+        return (
+          <PremiumOnly subject="runs, pace and shooting efficiency">
+            <Insights detail={stats} />
+          </PremiumOnly>
+        );
+    }
+  }
+
+  return (
+    <Loaded
+      // The page shows the age of the data where it cannot scroll away.
+      from={{ ...detail, staleSince: undefined }}
+      subject="the stats"
+      skeleton={hasTippedOff(game) ? <StatsSkeleton /> : pending}
+    >
+      {(stats) =>
+        stats && canShow(segment, stats) ? (
+          <View style={segment !== 'Play-by-play' && styles.sections}>{content(stats)}</View>
+        ) : (
+          pending
+        )
+      }
+    </Loaded>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { gap: 24, paddingTop: 16, paddingHorizontal: SPACE.gutter },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Crest } from '@/components/ui/Crest';
+import { Text } from '@/components/ui/Text';
+import { teamAccent, teamInk } from '@/constants/teamColours';
+import { RADIUS } from '@/constants/theme';
+import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { teamBox, type GameStats } from '@league/boxScore';
+import type { Game, Side } from '@league/model';
+import { fullName } from '@league/names';
+import { clubOf } from '@league/teams';
+import { boxRows } from './boxRows';
+import { BoxTable } from './BoxTable';
+
+export interface TeamStatsProps {
+  game: Game;
+  side: Side;
+  stats: GameStats;
+}
+
+export function BoxPanel({ game, side, stats }: TeamStatsProps): ReactNode {
+  const styles = useStyles();
+  const theme = useTheme();
+  const { id, name } = clubOf(game, side);
+  const box = teamBox(stats, id);
+  const unused = box.didNotPlay.map(({ player }) => fullName(player)).join(', ');
+
+  return (
+    <View testID={`box-${side}`} style={[styles.panel, { borderColor: teamAccent(id, theme) }]}>
+      <View style={styles.title}>
+        <Crest teamId={id} size={28} />
+        <Text
+          role="heading"
+          aria-level={2}
+          size={20}
+          weight={700}
+          style={[styles.name, { color: teamInk(id, theme) }]}
+        >
+          {name}
+        </Text>
+      </View>
+      <BoxTable label={`${name} box score`} rows={boxRows(box)} />
+      {unused !== '' && (
+        <Text size={13} tone="secondary" style={styles.unused}>
+          {game.status === 'Final' ? 'Did not play' : 'Has not played'}: {unused}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  panel: { borderWidth: 1, borderRadius: RADIUS.table, overflow: 'hidden' },
+  title: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 10 },
+  name: { flex: 1 },
+  unused: { padding: 10, borderTopWidth: 1, borderColor: colours.rule },
+}));

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '@/constants/theme';
+import { formatPercentage, formatTenths, NO_FIGURE } from '@/format/stats';
+import type { GameDetail } from '@/store/gameDetail';
+import { teamTotals } from '@league/boxScore';
+import {
+  effectiveFieldGoals,
+  pace,
+  possessions,
+  runsOf,
+  SHORTEST_RUN,
+  trueShooting,
+} from '@league/insights';
+import type { Side } from '@league/model';
+import { FigureCards } from '../FigureCards';
+import { ScoringRuns } from './ScoringRuns';
+import { TeamComparison, type Measure } from './TeamComparison';
+
+export function Insights({ detail: { game, lines, plays } }: { detail: GameDetail }): ReactNode {
+  const totals = {
+    away: teamTotals(lines, game.awayTeamId),
+    home: teamTotals(lines, game.homeTeamId),
+  };
+  const runs = runsOf(plays);
+  const runSizes = (side: Side): number[] =>
+    runs.filter((run) => run.side === side).map(({ points }) => points);
+
+  const shooting: Measure[] = [
+    {
+      label: 'True shooting',
+      of: (side) => trueShooting(totals[side]),
+      format: formatPercentage,
+    },
+    {
+      label: 'Effective field goals',
+      of: (side) => effectiveFieldGoals(totals[side]),
+      format: formatPercentage,
+    },
+  ];
+  const streaks: Measure[] = [
+    {
+      label: `Runs of ${SHORTEST_RUN} or more`,
+      of: (side) => runSizes(side).length,
+      format: String,
+    },
+    {
+      label: 'Longest run',
+      of: (side) => Math.max(0, ...runSizes(side)),
+      format: (points) => (points ? `${points}–0` : NO_FIGURE),
+    },
+  ];
+  const hasPlays = plays.length > 0;
+
+  return (
+    <>
+      <View testID="insights" style={styles.figures}>
+        <TeamComparison game={game} measures={hasPlays ? [...shooting, ...streaks] : shooting} />
+        <FigureCards
+          figures={[
+            {
+              label: 'Pace',
+              value: formatTenths(pace(totals, game)),
+              note: 'Possessions per 48 min',
+            },
+            {
+              label: 'Possessions',
+              value: formatTenths(possessions(totals)),
+              note: 'Estimate for each team',
+            },
+          ]}
+        />
+      </View>
+      {hasPlays && <ScoringRuns game={game} runs={runs} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { gap: SPACE.gutter },
+});

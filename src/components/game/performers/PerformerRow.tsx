@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { BadgePill } from '@/components/ui/BadgePill';
+import { Crest } from '@/components/ui/Crest';
+import { Portrait } from '@/components/ui/Portrait';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { formatTenths } from '@/format/stats';
+import { themedStyles } from '@/hooks/useTheme';
+import type { BoxEntry } from '@league/boxScore';
+import { gameScore } from '@league/gameScore';
+import { fullName } from '@league/names';
+
+export function PerformerRow({ player, line, badges }: BoxEntry): ReactNode {
+  const styles = useStyles();
+  const figures = {
+    PTS: line.pts,
+    REB: line.reb,
+    AST: line.ast,
+    'GAME SCORE': formatTenths(gameScore(line)),
+  };
+
+  return (
+    <View accessible testID="performer" style={styles.row}>
+      <Portrait name={fullName(player)} />
+      <View style={styles.body}>
+        <Text weight={700}>
+          {fullName(player)}
+          {player.jersey !== '' && <Text size={12} tone="secondary">{`  #${player.jersey}`}</Text>}
+        </Text>
+        <View style={styles.wrap}>
+          {Object.entries(figures).map(([label, figure]) => (
+            <View key={label} style={styles.figure}>
+              <Text size={10} weight={500} tone="secondary">
+                {label}
+              </Text>
+              <Text size={16}>{figure}</Text>
+            </View>
+          ))}
+        </View>
+        {badges.length > 0 && (
+          <View style={styles.wrap}>
+            {badges.map((badge) => (
+              <BadgePill key={badge.stat ?? badge.kind} badge={badge} />
+            ))}
+          </View>
+        )}
+      </View>
+      <Crest teamId={line.teamId} size={28} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACE.gutter,
+    paddingVertical: 8,
+    paddingHorizontal: 4,
+    borderBottomWidth: 1,
+    borderColor: colours.rowRule,
+  },
+  body: { flex: 1, gap: 2 },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+  figure: { minWidth: 38 },
+}));
