@@ -1,7 +1,11 @@
 import dayjs from 'dayjs';
 import { wallTime } from '@league/calendar';
 import type { Update } from '@league/model';
+import { teamById } from '@league/teams';
+import type { UpdateFilter } from '@league/updateFilter';
 import { formatWallTime, type LocalClock } from './time';
+
+const MOST_TEAMS_NAMED = 3;
 
 /** An injury's link names the player, so it still leads somewhere once the item has gone. */
 export function updateLink({ id, type, playerName }: Update): `/update/${string}` {
@@ -22,4 +26,13 @@ export function formatPublished({ publishedAt }: Update, clock: LocalClock, toda
 
 export function countUpdates({ length }: readonly Update[]): string {
   return `${length} ${length === 1 ? 'update' : 'updates'}`;
+}
+
+/** As in `Injury · Out, Doubtful · Celtics`. */
+export function describeFilter({ type, severities, teamIds }: UpdateFilter): string {
+  const teams =
+    teamIds.length > MOST_TEAMS_NAMED
+      ? `${teamIds.length} teams`
+      : teamIds.map((id) => teamById(id)?.name).join(', ');
+  return [type, severities.join(', '), teams].filter(Boolean).join(' · ');
 }

@@ -1,5 +1,62 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { BackButton, Header } from '@/components/navigation/Header';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useEntry, useResource } from '@/hooks/useResource';
+import { teamResource } from '@/store/resources';
+import { scoreboard } from '@/store/scoreboard';
+import type { Team } from '@league/model';
+import { teamById } from '@league/teams';
+import { DepthChart } from './DepthChart';
+import { Roster } from './Roster';
+import { SwipePages } from './SwipePages';
+import { TeamGames } from './TeamGames';
+import { TeamHeader } from './TeamHeader';
+import { TeamPage } from './TeamPage';
+import { TeamUpdates } from './TeamUpdates';
+
+function KnownTeam({ team }: { team: Team }): ReactNode {
+  // Asking again when polls recover takes the "Last updated" banner off scores that are live.
+  const pollsFailing = useEntry(scoreboard, ({ failures }) => failures > 0);
+  const fetched = useResource(teamResource(team.id), pollsFailing);
+
+  return (
+    <>
+      <TeamHeader team={team} />
+      <SwipePages
+        pages={{
+          Games: <TeamGames teamId={team.id} from={fetched} />,
+          Roster: (
+            <TeamPage from={fetched} subject="the roster">
+              {({ roster }) => <Roster roster={roster} />}
+            </TeamPage>
+          ),
+          Depth: (
+            <TeamPage from={fetched} subject="the depth chart">
+              {(squad) => <DepthChart teamId={team.id} {...squad} />}
+            </TeamPage>
+          ),
+          Updates: <TeamUpdates teamId={team.id} />,
+        }}
+      />
+    </>
+  );
+}
 
 export function TeamScreen(): ReactNode {
-  return null;
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const team = teamById(Number(id));
+  if (team) return <KnownTeam key={team.id} team={team} />;
+
+  return (
+    <>
+      <Header title="Team" left={<BackButton />} />
+      <EmptyState
+        icon="help-circle-outline"
+        title="Team not found"
+        message="That is not one of the league's 30 teams."
+        action={{ label: 'See all teams', onPress: () => router.replace('/teams') }}
+      />
+    </>
+  );
 }

@@ -1,5 +1,103 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Header, SettingsButton } from '@/components/navigation/Header';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
+import { SearchField } from '@/components/ui/SearchField';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { countUpdates, describeFilter } from '@/format/updates';
+import { useUpdateFeed } from '@/hooks/useUpdateFeed';
+import type { Update } from '@league/model';
+import { isFiltering, NO_FILTER } from '@league/updateFilter';
+import { FilterSheet } from './FilterSheet';
+import { NoUpdates, UpdateList } from './UpdateList';
 
 export function UpdatesScreen(): ReactNode {
-  return null;
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [choosing, setChoosing] = useState(false);
+  const focused = useIsFocused();
+  const feed = useUpdateFeed(query, filter);
+  const filtering = isFiltering(filter);
+
+  const list = useRef<FlashListRef<Update>>(null);
+  useEffect(() => list.current?.scrollToTop({ animated: false }), [query, filter]);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setChoosing(true);
+  }
+
+  function showAll(): void {
+    setQuery('');
+    setFilter(NO_FILTER);
+  }
+
+  const noMatch = (
+    <EmptyState
+      icon="search-outline"
+      title="No matching updates"
+      message={filtering ? 'Try fewer filters.' : 'Try a surname, a team or a word of a headline.'}
+      action={{ label: 'Show all updates', onPress: showAll }}
+    />
+  );
+
+  return (
+    <>
+      <Header
+        title="Updates"
+        left={
+          <IconButton
+            icon={filtering ? 'funnel' : 'funnel-outline'}
+            label="Filters"
+            onPress={openSheet}
+          />
+        }
+        right={<SettingsButton />}
+      />
+      <View style={styles.controls}>
+        <SearchField label="Search player, team or headline" value={query} onChange={setQuery} />
+        {filtering && (
+          <Notice
+            icon="funnel-outline"
+            message={describeFilter(filter)}
+            action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
+          />
+        )}
+        {feed.fuzzy && (
+          <Text role="status" tone="secondary">
+            No exact match. These are the closest.
+          </Text>
+        )}
+      </View>
+      <Loaded from={feed} subject="updates" skeleton={<RowsSkeleton />}>
+        {(updates) => (
+          <UpdateList
+            ref={list}
+            updates={updates}
+            empty={filtering || query.trim() ? noMatch : <NoUpdates />}
+            onRefresh={feed.refresh}
+          />
+        )}
+      </Loaded>
+      {choosing && focused && (
+        <FilterSheet
+          filter={filter}
+          caption={feed.data ? countUpdates(feed.data) : 'Not loaded yet'}
+          onChange={setFilter}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: 8, paddingHorizontal: SPACE.gutter, paddingBottom: 2 },
+});

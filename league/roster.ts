@@ -1,0 +1,52 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import type { DepthEntry, Player } from './model';
+
+/** From the backcourt to the basket. */
+const POSITION_NAMES = new Map([
+  ['PG', 'Point Guard'],
+  ['SG', 'Shooting Guard'],
+  ['G', 'Guard'],
+  ['SF', 'Small Forward'],
+  ['PF', 'Power Forward'],
+  ['F', 'Forward'],
+  ['C', 'Centre'],
+]);
+const POSITIONS = [...POSITION_NAMES.keys()];
+
+const DEPTHS = ['Starter', '2nd', '3rd'] as const;
+
+export interface Place {
+  depth: (typeof DEPTHS)[number];
+  /** Absent when the chart names nobody, or a player who has left. */
+  player?: Player;
+}
+
+interface PositionDepth {
+  position: string;
+  places: Place[];
+}
+
+/** `G-F` as `Guard-Forward`. */
+export function positionName(position: string): string {
+  return position.replace(/\w+/g, (code) => POSITION_NAMES.get(code) ?? code);
+}
+
+/** 0 comes before 00, and players with no number come last. */
+export function byJersey(roster: readonly Player[]): Player[] {
+  return sortBy(roster, ({ jersey }) => parseInt(jersey, 10), 'jersey');
+}
+
+export function depthByPosition(
+  chart: readonly DepthEntry[],
+  roster: readonly Player[],
+): PositionDepth[] {
+  const positions = Object.entries(groupBy(chart, 'position')).map(([position, entries]) => ({
+    position,
+    places: DEPTHS.map((depth, index) => {
+      const entry = entries.find(({ order }) => order === index + 1);
+      return { depth, player: roster.find(({ id }) => id === entry?.playerId) };
+    }),
+  }));
+  return sortBy(positions, ({ position }) => [...POSITIONS, position].indexOf(position));
+}

@@ -1,0 +1,41 @@
+import xor from 'lodash/xor';
+import type { Severity, Update, UpdateType } from './model';
+
+/** An update passes if it meets each part that is set, and any one entry of a list. */
+export interface UpdateFilter {
+  type?: UpdateType;
+  severities: readonly Severity[];
+  teamIds: readonly number[];
+}
+
+export const NO_FILTER: UpdateFilter = { severities: [], teamIds: [] };
+
+function allows<T>(chosen: readonly T[], value: T): boolean {
+  return chosen.length === 0 || chosen.includes(value);
+}
+
+export function applyFilter(updates: readonly Update[], filter: UpdateFilter): Update[] {
+  return updates.filter(
+    ({ type, severity, teamId }) =>
+      type === (filter.type ?? type) &&
+      allows(filter.severities, severity) &&
+      allows(filter.teamIds, teamId),
+  );
+}
+
+export function isFiltering({ type, teamIds }: UpdateFilter): boolean {
+  return type !== undefined || teamIds.length > 0;
+}
+
+/** Only injuries have a severity, so any other choice of type drops them. */
+export function chooseType(filter: UpdateFilter, type: UpdateType | undefined): UpdateFilter {
+  return { ...filter, type, severities: type === 'Injury' ? filter.severities : [] };
+}
+
+export function toggleSeverity(filter: UpdateFilter, severity: Severity): UpdateFilter {
+  return { ...filter, type: 'Injury', severities: xor(filter.severities, [severity]) };
+}
+
+export function toggleTeam(filter: UpdateFilter, teamId: number): UpdateFilter {
+  return { ...filter, teamIds: xor(filter.teamIds, [teamId]) };
+}

@@ -1,0 +1,45 @@
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BackButton, Header } from '@/components/navigation/Header';
+import { FollowButton } from '@/components/teams/FollowButton';
+import { Crest } from '@/components/ui/Crest';
+import { Text } from '@/components/ui/Text';
+import { teamColours } from '@/constants/teamColours';
+import { formatPlace } from '@/format/standings';
+import { useStandings } from '@/hooks/useStandings';
+import type { Team } from '@league/model';
+import { fullTeamName } from '@league/teams';
+
+export function TeamHeader({ team }: { team: Team }): ReactNode {
+  const focused = useIsFocused();
+  const standing = useStandings().data?.standings.find(({ teamId }) => teamId === team.id);
+
+  return (
+    <View style={[styles.band, { backgroundColor: teamColours(team.id).primary }]}>
+      {focused && <StatusBar style="light" />}
+      <View style={styles.crest}>
+        <Crest teamId={team.id} size={200} />
+      </View>
+      <Header
+        left={<BackButton tone="onColour" />}
+        right={<FollowButton team={team} tone="onColour" />}
+      />
+      <View style={styles.words}>
+        <Text role="heading" size={24} weight={700} tone="onColour" maxFontSizeMultiplier={1.3}>
+          {fullTeamName(team)}
+        </Text>
+        <Text tone="onColour" maxFontSizeMultiplier={1.4}>
+          {standing ? formatPlace(team, standing) : `${team.division} Division`}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { overflow: 'hidden' },
+  crest: { position: 'absolute', right: -36, bottom: -52, opacity: 0.25 },
+  words: { paddingHorizontal: 16, paddingBottom: 14 },
+});

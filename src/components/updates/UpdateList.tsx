@@ -1,0 +1,42 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useScrollProps } from '@/components/ui/useScrollProps';
+import type { Update } from '@league/model';
+import { UpdateRow } from './UpdateRow';
+
+/** Holding a row in place would hide the new items and search results that land above it. */
+const UNANCHORED = { disabled: true };
+
+const renderUpdate: ListRenderItem<Update> = ({ item }) => <UpdateRow update={item} />;
+
+interface Props {
+  ref?: Ref<FlashListRef<Update>>;
+  updates: readonly Update[];
+  empty: ReactElement;
+  onRefresh(): Promise<unknown>;
+}
+
+export function UpdateList({ ref, updates, empty, onRefresh }: Props): ReactNode {
+  return (
+    <FlashList
+      ref={ref}
+      data={updates}
+      keyExtractor={({ id }) => id}
+      renderItem={renderUpdate}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={UNANCHORED}
+      {...useScrollProps({ onRefresh })}
+    />
+  );
+}
+
+export function NoUpdates(): ReactNode {
+  return (
+    <EmptyState
+      icon="newspaper-outline"
+      title="No updates"
+      message="Injuries, trades and lineup changes appear here as they are reported."
+    />
+  );
+}

@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Crest } from '@/components/ui/Crest';
+import { Portrait } from '@/components/ui/Portrait';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/theme';
+import { ailmentOf, formatPublished, updateLink } from '@/format/updates';
+import { themedStyles } from '@/hooks/useTheme';
+import { useDevice, useLocalClock } from '@/store/device';
+import type { Update } from '@league/model';
+import { teamById } from '@league/teams';
+
+export function UpdateRow({ update }: { update: Update }): ReactNode {
+  const styles = useStyles();
+  const today = useDevice((device) => device.today);
+  const published = formatPublished(update, useLocalClock(), today);
+  const { type, severity, teamId, playerName, headline } = update;
+  const source = [teamById(teamId)?.name, type].filter(Boolean);
+  const ailment = type === 'Injury' ? ailmentOf(update) : '';
+
+  return (
+    <Touchable
+      testID="update-row"
+      aria-label={[headline, ailment, ...source, published].filter(Boolean).join(', ')}
+      onPress={() => router.navigate(updateLink(update))}
+      style={styles.row}
+    >
+      <View>
+        {playerName ? <Portrait name={playerName} /> : null}
+        <View style={playerName ? styles.corner : null}>
+          <Crest teamId={teamId} size={playerName ? 24 : 50} />
+        </View>
+      </View>
+      <View style={styles.words}>
+        <Text size={15} weight={500} numberOfLines={3}>
+          {(severity && playerName) || headline}
+        </Text>
+        {ailment !== '' && (
+          <Text size={12} tone="red" numberOfLines={2}>
+            {ailment}
+          </Text>
+        )}
+        <Text size={12} tone="secondary">
+          {source.join(' · ')}
+        </Text>
+      </View>
+      <View style={styles.status}>
+        {severity && (
+          <Text weight={500} maxFontSizeMultiplier={1.3}>
+            {severity}
+          </Text>
+        )}
+        <Text size={12} tone="secondary" maxFontSizeMultiplier={1.3}>
+          {published}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gutter,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderColor: colours.rowRule,
+  },
+  corner: { position: 'absolute', right: -6, bottom: -6 },
+  words: { flex: 1, paddingLeft: 2 },
+  status: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,90 @@
+import sortBy from 'lodash/sortBy';
+import type { Standing, Team } from '@league/model';
+import { CONFERENCE_OF_DIVISION, fullTeamName, teamById } from '@league/teams';
+
+export const GROUPINGS = ['Conference', 'Division'] as const;
+export const COLUMNS = ['W', 'L', 'PCT', 'GB', 'STRK', 'L10'] as const;
+
+const DASH = '–';
+
+export type Grouping = (typeof GROUPINGS)[number];
+
+export interface StandingsRow {
+  team: Team;
+  rank: number;
+  cells: Record<(typeof COLUMNS)[number], string>;
+}
+
+export interface StandingsTable {
+  title: string;
+  rows: StandingsRow[];
+}
+
+function formatPercentage({ wins, losses }: Standing): string {
+  // Rounded as a whole number, because `toFixed` takes some exact halves down.
+  const thousandths = wins && Math.round((1000 * wins) / (wins + losses));
+  return (thousandths / 1000).toFixed(3).replace(/^0/, '');
+}
+
+/** Early on, a team can be behind the leader on percentage and ahead on games. */
+function formatGamesBack(games: number): string {
+  if (games === 0) return DASH;
+  return `${games < 0 ? '+' : ''}${Math.abs(games).toFixed(1)}`;
+}
+
+function rowOf(team: Team, standing: Standing, grouping: Grouping): StandingsRow {
+  const inDivision = grouping === 'Division';
+  return {
+    team,
+    rank: inDivision ? standing.divRank : standing.confRank,
+    cells: {
+      W: String(standing.wins),
+      L: String(standing.losses),
+      PCT: formatPercentage(standing),
+      GB: formatGamesBack(inDivision ? standing.divGamesBack : standing.gamesBack),
+      STRK: standing.streak || DASH,
+      L10: standing.last10,
+    },
+  };
+}
+
+export function standingsTables(
+  standings: readonly Standing[],
+  grouping: Grouping,
+): StandingsTable[] {
+  const rows = standings.flatMap((standing) => {
+    const team = teamById(standing.teamId);
+    return team ? rowOf(team, standing, grouping) : [];
+  });
+  const groups = grouping === 'Division' ? Object.keys(CONFERENCE_OF_DIVISION) : ['East', 'West'];
+  return groups
+    .map((group) => ({
+      title: grouping === 'Division' ? group : `${group}ern Conference`,
+      rows: sortBy(rows, 'rank').filter(({ team }) =>
+        [team.conference, team.division].includes(group),
+      ),
+    }))
+    .filter((table) => table.rows.length > 0);
+}
+
+/** A row in one sentence, for screen readers. */
+export function describeRow({ team, rank, cells }: StandingsRow): string {
+  const gap = cells.GB.startsWith('+')
+    ? `${cells.GB.slice(1)} games ahead`
+    : `${cells.GB} games back`;
+  return [
+    `${rank}. ${fullTeamName(team)}`,
+    `won ${cells.W}, lost ${cells.L}, ${cells.PCT}`,
+    cells.GB !== DASH && gap,
+    cells.STRK !== DASH && `streak ${cells.STRK}`,
+    `last ten ${cells.L10}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** As in `27-11 · 2nd in the East`. */
+export function formatPlace({ conference }: Team, { wins, losses, confRank }: Standing): string {
+  const suffix = ['st', 'nd', 'rd'][confRank - 1] ?? 'th';
+  return `${wins}-${losses} · ${confRank}${suffix} in the ${conference}`;
+}

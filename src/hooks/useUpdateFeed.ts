@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+import { updatesResource } from '@/store/resources';
+import type { Update } from '@league/model';
+import { updateSearchOf } from '@league/search';
+import { applyFilter, type UpdateFilter } from '@league/updateFilter';
+import { useResource, type Fetched } from './useResource';
+
+interface UpdateFeed extends Fetched<Update[]> {
+  /** Whether the updates are near matches of the query. */
+  fuzzy: boolean;
+}
+
+/** The search comes before the filter, so a name that is filtered out brings no lookalikes. */
+export function useUpdateFeed(query: string, filter: UpdateFilter): UpdateFeed {
+  const feed = useResource(updatesResource);
+  const all = feed.data?.updates;
+  // Left to itself, the compiler would build the index again for each query.
+  const search = useMemo(() => updateSearchOf(all ?? []), [all]);
+  const { items, fuzzy } = search(query);
+  const updates = applyFilter(items, filter);
+  return { ...feed, data: all && updates, fuzzy: fuzzy && updates.length > 0 };
+}
