@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '@league/model';
-import { STATS } from '@league/tracker/stats';
+import { STATS, type Stat } from '@league/tracker/stats';
 import { savedStore } from './savedStore';
 
 const trackerSchema = z.object({
@@ -26,8 +26,12 @@ export const useTrackers = savedStore<{ trackers: Tracker[] }>({
 
 export const FREE_TRACKERS = 3;
 
-export function isPremiumLine({ stat, isProp }: Pick<Tracker, 'stat' | 'isProp'>): boolean {
-  return isProp || stat === 'STL' || stat === 'BLK' || stat === '3PM';
+export function isPremiumStat(stat: Stat): boolean {
+  return stat === 'STL' || stat === 'BLK' || stat === '3PM';
+}
+
+function isPremiumLine({ stat, isProp }: Tracker): boolean {
+  return isProp || isPremiumStat(stat);
 }
 
 /** The trackers that work. Without premium the rest are locked, never deleted. */
@@ -40,23 +44,24 @@ export function trackedPlayerIds(premium: boolean): number[] {
   return activeTrackers(useTrackers.getState().trackers, premium).map(({ playerId }) => playerId);
 }
 
-/** The list as it would be with this tracker added or, if its id is there, replaced. */
-function listWith(tracker: Tracker): Tracker[] {
-  const { trackers } = useTrackers.getState();
-  return trackers.some(({ id }) => id === tracker.id)
-    ? trackers.map((each) => (each.id === tracker.id ? tracker : each))
-    : [...trackers, tracker];
+/** Whether a free place is open, to a new tracker or to the one with this id. */
+export function hasFreePlace(id?: string): boolean {
+  const free = activeTrackers(useTrackers.getState().trackers, false);
+  return free.filter((tracker) => tracker.id !== id).length < FREE_TRACKERS;
 }
 
-export function isFreeToSave(tracker: Tracker): boolean {
-  const others = activeTrackers(useTrackers.getState().trackers, false).filter(
-    ({ id }) => id !== tracker.id,
-  );
-  return !isPremiumLine(tracker) && others.length < FREE_TRACKERS;
+export function needsPremium(tracker: Tracker): boolean {
+  return isPremiumLine(tracker) || !hasFreePlace(tracker.id);
 }
 
+/** Adds the tracker, or replaces the one with its id. */
 export function saveTracker(tracker: Tracker): void {
-  void useTrackers.save({ trackers: listWith(tracker) });
+  const { trackers } = useTrackers.getState();
+  void useTrackers.save({
+    trackers: trackers.some(({ id }) => id === tracker.id)
+      ? trackers.map((each) => (each.id === tracker.id ? tracker : each))
+      : [...trackers, tracker],
+  });
 }
 
 export function deleteTracker(id: string): void {

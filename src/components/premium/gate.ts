@@ -11,6 +11,12 @@ export function withPremium(action?: () => void): void {
   router.navigate('/paywall');
 }
 
+/** For a control that is free in some cases. */
+export function withPremiumIf(needed: boolean, action: () => void): void {
+  if (needed) withPremium(action);
+  else action();
+}
+
 /** Hands over what the fan tapped on the way to the paywall, once. */
 export function takeWaitingAction(): (() => void) | undefined {
   const action = waiting;

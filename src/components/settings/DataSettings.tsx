@@ -1,5 +1,65 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { clearAlerts } from '@/alerts/clearAlerts';
+import { ConfirmDialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SPACE } from '@/constants/theme';
+import { useServices, type Services } from '@/services/services';
+import { useFavourites } from '@/store/favourites';
+import { usePrefs } from '@/store/prefs';
+import { forgetReplies } from '@/store/replies';
+import { useTrackers } from '@/store/trackers';
+
+const RESULTS = {
+  cleared: { icon: 'checkmark-circle-outline', message: 'All data is cleared.' },
+  failed: { icon: 'alert-circle-outline', message: "Couldn't clear everything. Try again." },
+} as const;
+
+/** Leaves the trial and the unlock alone. */
+async function clearAllData(services: Services): Promise<boolean> {
+  // The fan's choices go first, or the alerts would be planned again from them.
+  const saved = await Promise.all([useFavourites.reset(), useTrackers.reset(), usePrefs.reset()]);
+  await Promise.all([forgetReplies(), clearAlerts(services)]);
+  return saved.every(Boolean);
+}
 
 export function DataSettings(): ReactNode {
-  return null;
+  const services = useServices();
+  const [step, setStep] = useState<'asking' | keyof typeof RESULTS>();
+
+  async function clear(): Promise<void> {
+    const cleared = await clearAllData(services).catch(() => false);
+    setStep(cleared ? 'cleared' : 'failed');
+  }
+
+  return (
+    <View>
+      <SectionHeading title="Your Data" />
+      <SettingsRow
+        destructive
+        label="Clear all data"
+        caption="It is kept only on this device. Rimlight collects nothing."
+        trailing={null}
+        onPress={() => setStep('asking')}
+      />
+      {step === 'asking' && (
+        <ConfirmDialog
+          title="Clear all data?"
+          message="This removes your favourites, trackers, settings, saved games, badges and pending alerts. Your trial or purchase is kept."
+          confirmLabel="Clear"
+          onConfirm={clear}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+      {step && step !== 'asking' && (
+        <View style={styles.result}>
+          <Notice {...RESULTS[step]} />
+        </View>
+      )}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ result: { marginTop: SPACE.gutter } });

@@ -1,5 +1,94 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { withPremium } from '@/components/premium/gate';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Icon } from '@/components/ui/Icon';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { usePremium } from '@/store/entitlement';
+import { PREMIUM_DEFAULTS, START_LEADS, usePrefs } from '@/store/prefs';
+
+interface Option {
+  pref: keyof typeof PREMIUM_DEFAULTS;
+  label: string;
+  caption: string;
+  choices: readonly number[];
+  describe(choice: number): string;
+}
+
+const OPTIONS: Option[] = [
+  {
+    pref: 'startLeadMinutes',
+    label: 'Start alert timing',
+    caption: 'Before the listed tip-off',
+    choices: START_LEADS,
+    describe: (minutes) => (minutes ? `${minutes} min early` : 'At tip-off'),
+  },
+  {
+    pref: 'closeMargin',
+    label: 'Close-game margin',
+    caption: 'The widest lead that is close',
+    choices: [2, 3, 5, 8, 10],
+    describe: (points) => `${points} points`,
+  },
+  {
+    pref: 'closeMinutes',
+    label: 'Close-game minutes',
+    caption: 'Of Q4 or an overtime',
+    choices: [1, 2, 3, 5, 8],
+    describe: (minutes) => `Last ${minutes} min`,
+  },
+];
+
+function OptionRow({ pref, label, caption, choices, describe }: Option): ReactNode {
+  const premium = usePremium();
+  const current = usePrefs((prefs) => (premium ? prefs : PREMIUM_DEFAULTS)[pref]);
+  const [choosing, setChoosing] = useState(false);
+  const close = (): void => setChoosing(false);
+
+  function choose(choice: number): void {
+    void usePrefs.save({ [pref]: choice });
+    close();
+  }
+
+  return (
+    <>
+      <SettingsRow
+        label={label}
+        caption={premium ? caption : 'Needs Premium'}
+        value={describe(current)}
+        trailing={premium ? undefined : <Icon name="lock-closed-outline" size={20} tone="idle" />}
+        onPress={() => withPremium(() => setChoosing(true))}
+      />
+      {choosing && (
+        <Dialog title={label} onClose={close}>
+          <View role="radiogroup" aria-label={label}>
+            {choices.map((choice) => (
+              <SettingsRow
+                key={choice}
+                role="radio"
+                aria-checked={choice === current}
+                label={describe(choice)}
+                trailing={choice === current && <Icon name="checkmark" />}
+                onPress={() => choose(choice)}
+              />
+            ))}
+          </View>
+          <Button label="Cancel" variant="secondary" onPress={close} />
+        </Dialog>
+      )}
+    </>
+  );
+}
 
 export function PremiumAlertOptions(): ReactNode {
-  return null;
+  return (
+    <View>
+      <SectionHeading title="Premium Alerts" />
+      {OPTIONS.map((option) => (
+        <OptionRow key={option.pref} {...option} />
+      ))}
+    </View>
+  );
 }

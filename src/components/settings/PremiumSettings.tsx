@@ -1,5 +1,45 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { PremiumStatus } from '@/components/premium/PremiumStatus';
+import { useCheckout } from '@/components/premium/useCheckout';
+import { SectionHeading } from '@/components/ui/SectionHeading';
+import { SettingsRow } from '@/components/ui/SettingsRow';
+import { SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import { useServices } from '@/services/services';
+import { useEntitlement } from '@/store/entitlement';
 
 export function PremiumSettings(): ReactNode {
-  return null;
+  const { billing } = useServices();
+  const { colours } = useTheme();
+  const unlocked = useEntitlement((state) => state.unlocked);
+  const { busy, notice, run } = useCheckout();
+
+  return (
+    <View>
+      <SectionHeading title="Premium" />
+      <View style={styles.notice}>
+        <PremiumStatus />
+      </View>
+      {!unlocked && (
+        <SettingsRow
+          label="Unlock Premium"
+          caption="One purchase for life, with no subscription"
+          onPress={() => router.navigate('/paywall')}
+        />
+      )}
+      {billing && (
+        <SettingsRow
+          label="Restore purchase"
+          disabled={busy}
+          trailing={busy && <ActivityIndicator aria-hidden color={colours.ink} />}
+          onPress={() => run('restore')}
+        />
+      )}
+      {notice && <View style={styles.notice}>{notice}</View>}
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ notice: { marginTop: SPACE.gutter } });

@@ -1,5 +1,80 @@
-import type { ReactNode } from 'react';
+import { getRandomBytes } from 'expo-crypto';
+import { router, useLocalSearchParams } from 'expo-router';
+import isEqual from 'lodash/isEqual';
+import { useEffect, useState, type ReactNode } from 'react';
+import { v4 as uuid } from 'uuid';
+import { BackButton, Header } from '@/components/navigation/Header';
+import { withPremiumIf } from '@/components/premium/gate';
+import { IconButton } from '@/components/ui/IconButton';
+import {
+  draftOf,
+  newDraft,
+  trackerFrom,
+  type Draft,
+  type TrackedPlayer,
+} from '@/store/trackerDraft';
+import { needsPremium, saveTracker, useTrackers, type Tracker } from '@/store/trackers';
+import { DiscardGuard } from './DiscardGuard';
+import { PlayerPicker } from './PlayerPicker';
+import { TrackerForm } from './TrackerForm';
 
+/** Adds a tracker or, given `?id=`, edits one. */
 export function TrackerFormScreen(): ReactNode {
-  return null;
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const original = useTrackers(({ trackers }) => trackers.find((tracker) => tracker.id === id));
+  return <TrackerEditor key={original?.id} original={original} />;
+}
+
+function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNode {
+  const start = original && draftOf(original);
+  const [id] = useState(() => original?.id ?? uuid({ random: getRandomBytes(16) }));
+  const [draft, setDraft] = useState(start);
+  const [changingPlayer, setChangingPlayer] = useState(false);
+  const [done, setDone] = useState(false);
+  const changed = !isEqual(draft, start);
+
+  // In an effect, so that the guard has stood down by the time the screen is left.
+  useEffect(() => {
+    if (done) router.dismissTo('/tracker');
+  }, [done]);
+
+  function pick(player: TrackedPlayer): void {
+    setDraft(draft ? { ...draft, player } : newDraft(player));
+    setChangingPlayer(false);
+  }
+
+  function save(finished: Draft): void {
+    if (!changed) return setDone(true);
+    const tracker = trackerFrom(id, finished);
+    withPremiumIf(needsPremium(tracker), () => {
+      saveTracker(tracker);
+      setDone(true);
+    });
+  }
+
+  return (
+    <>
+      <Header
+        title={original ? 'Edit Tracker' : 'New Tracker'}
+        left={
+          changingPlayer ? (
+            <IconButton icon="arrow-back" label="Back" onPress={() => setChangingPlayer(false)} />
+          ) : (
+            <BackButton />
+          )
+        }
+      />
+      {draft && !changingPlayer ? (
+        <TrackerForm
+          draft={draft}
+          onChange={setDraft}
+          onChangePlayer={() => setChangingPlayer(true)}
+          onSave={save}
+        />
+      ) : (
+        <PlayerPicker onPick={pick} />
+      )}
+      <DiscardGuard unsaved={changed && !done} />
+    </>
+  );
 }

@@ -1,5 +1,62 @@
+import { router } from 'expo-router';
+import difference from 'lodash/difference';
 import type { ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { Header, SettingsButton } from '@/components/navigation/Header';
+import { withPremiumIf } from '@/components/premium/gate';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { useScrollProps } from '@/components/ui/useScrollProps';
+import { SPACE } from '@/constants/theme';
+import { useAutoRefresh } from '@/hooks/useResource';
+import { useServices } from '@/services/services';
+import { usePremium } from '@/store/entitlement';
+import { playersResource } from '@/store/resources';
+import { refreshTracked } from '@/store/trackedGames';
+import { activeTrackers, hasFreePlace, useTrackers } from '@/store/trackers';
+import { TrackerFeed } from './TrackerFeed';
+import { TrackerRow } from './TrackerRow';
+
+function addTracker(): void {
+  withPremiumIf(!hasFreePlace(), () => router.navigate('/track'));
+}
 
 export function TrackerScreen(): ReactNode {
-  return null;
+  const { league } = useServices();
+  const trackers = useTrackers((state) => state.trackers);
+  const active = activeTrackers(trackers, usePremium());
+  const locked = difference(trackers, active);
+  const scrollProps = useScrollProps({
+    gap: SPACE.gutter,
+    onRefresh: () => refreshTracked(league, active),
+  });
+  // It tells of trades, and leaves a copy for adding a tracker offline.
+  useAutoRefresh(playersResource);
+
+  return (
+    <>
+      <Header
+        title="Tracker"
+        left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
+        right={<SettingsButton />}
+      />
+      {active.length > 0 && <TrackerFeed trackers={active} />}
+      <FlatList
+        {...scrollProps}
+        testID="trackers"
+        data={[...locked, ...active].reverse()}
+        renderItem={({ item }) => <TrackerRow tracker={item} locked={locked.includes(item)} />}
+        initialNumToRender={5}
+        maxToRenderPerBatch={3}
+        ListEmptyComponent={
+          <EmptyState
+            icon="speedometer-outline"
+            title="No trackers yet"
+            message="Pick a player and a stat, and watch it climb as he plays."
+            action={{ label: 'Add a player', onPress: addTracker }}
+          />
+        }
+      />
+    </>
+  );
 }

@@ -1,0 +1,43 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import { DAY, HOUR } from '../calendar';
+import { involvesAny, isInPlay } from '../game';
+import type { Game } from '../model';
+
+const SHORTEST_GAME = 2 * HOUR;
+/** A game still listed as Scheduled this long after its tip was never reported on. */
+const OVERDUE = 12 * HOUR;
+
+export interface Following {
+  /** The player's team now. */
+  teamId: number;
+  /** His team when the tracker was made. */
+  firstTeamId: number;
+  madeAt: number;
+  /** Whether a game's box score names him, if it is known. */
+  isListed(gameId: number): boolean | undefined;
+}
+
+/** With no tip time, the evening of the league date. */
+function startOf({ tipTime, date }: Game): number {
+  return tipTime ? Date.parse(tipTime) : Date.parse(date) + DAY;
+}
+
+export function endOf(game: Game): number {
+  return game.endedAt ? Date.parse(game.endedAt) : startOf(game) + SHORTEST_GAME;
+}
+
+function isHis(game: Game, { teamId, firstTeamId, isListed }: Following): boolean {
+  if (!involvesAny(game, [teamId, firstTeamId])) return false;
+  if (teamId === firstTeamId) return true;
+  // He was traded, and only a box score can tell on which side of the trade a final fell.
+  return isListed(game.id) ?? (game.status === 'Final' || involvesAny(game, [teamId]));
+}
+
+/** His game in play; else his latest final, if it ended after the tracker was made; else his next. */
+export function followedGame(games: Game[], following: Following, now: number): Game | undefined {
+  const his = games.filter((game) => isHis(game, following));
+  const finals = his.filter((game) => game.status === 'Final' && endOf(game) > following.madeAt);
+  const coming = his.filter((game) => game.status === 'Scheduled' && startOf(game) > now - OVERDUE);
+  return maxBy(his.filter(isInPlay), startOf) ?? maxBy(finals, endOf) ?? minBy(coming, startOf);
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Crest } from '@/components/ui/Crest';
+import { Text } from '@/components/ui/Text';
+import { SPACE, type ColourRole } from '@/constants/theme';
+
+interface Props {
+  name: string;
+  teamId: number;
+  caption?: string;
+  captionTone?: ColourRole;
+  trailing?: ReactNode;
+}
+
+export function PlayerLabel(props: Props): ReactNode {
+  const { name, teamId, caption, captionTone = 'secondary', trailing } = props;
+  return (
+    <View style={styles.label}>
+      <Crest teamId={teamId} size={40} />
+      <View style={styles.words}>
+        <Text size={16} weight={600}>
+          {name}
+        </Text>
+        {caption ? (
+          <Text size={13} tone={captionTone}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
+  words: { flex: 1 },
+});

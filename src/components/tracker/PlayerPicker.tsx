@@ -1,0 +1,100 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import compact from 'lodash/compact';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Loaded } from '@/components/ui/Loaded';
+import { SearchField } from '@/components/ui/SearchField';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Touchable } from '@/components/ui/Touchable';
+import { useScrollProps } from '@/components/ui/useScrollProps';
+import { SPACE } from '@/constants/theme';
+import { useResource } from '@/hooks/useResource';
+import { themedStyles } from '@/hooks/useTheme';
+import { playersResource } from '@/store/resources';
+import type { TrackedPlayer } from '@/store/trackerDraft';
+import type { Player } from '@league/model';
+import { fullName } from '@league/names';
+import { searchOf } from '@league/search';
+import { teamById } from '@league/teams';
+import { PlayerLabel } from './PlayerLabel';
+
+interface Props {
+  onPick(player: TrackedPlayer): void;
+}
+
+function nameAndTeam(player: Player): string {
+  return `${fullName(player)} ${teamById(player.teamId)?.name ?? ''}`;
+}
+
+function PlayerOption({ player, onPick }: Props & { player: Player }): ReactNode {
+  const { id, teamId, position, jersey } = player;
+  const playerName = fullName(player);
+  const facts = compact([teamById(teamId)?.name, position, jersey && `#${jersey}`]);
+  return (
+    <Touchable
+      onPress={() => onPick({ playerId: id, playerName, teamId })}
+      style={useStyles().option}
+    >
+      <PlayerLabel name={playerName} teamId={teamId} caption={facts.join(' · ')} />
+    </Touchable>
+  );
+}
+
+function PlayerList({
+  players,
+  query,
+  onPick,
+}: Props & { players: Player[]; query: string }): ReactNode {
+  const scrollProps = useScrollProps({ gutter: SPACE.form });
+  const list = useRef<FlashListRef<Player>>(null);
+  // The compiler would rebuild the index with each keystroke.
+  const search = useMemo(() => searchOf(players, nameAndTeam), [players]);
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <FlashList
+      {...scrollProps}
+      ref={list}
+      maintainVisibleContentPosition={{ disabled: true }}
+      data={search(query).items}
+      keyExtractor={({ id }) => String(id)}
+      renderItem={({ item }) => <PlayerOption player={item} onPick={onPick} />}
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title="No players found"
+          message={
+            players.length > 0
+              ? 'Check the spelling, or type a team such as Celtics.'
+              : 'Rosters are not available yet. Try again later.'
+          }
+        />
+      }
+    />
+  );
+}
+
+export function PlayerPicker({ onPick }: Props): ReactNode {
+  const styles = useStyles();
+  const [query, setQuery] = useState('');
+  const fetched = useResource(playersResource);
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField autoFocus label="Search players" value={query} onChange={setQuery} />
+      </View>
+      <Loaded from={fetched} subject="players" skeleton={<RowsSkeleton />}>
+        {({ players }) => <PlayerList players={players} query={query} onPick={onPick} />}
+      </Loaded>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  search: { paddingHorizontal: SPACE.form, paddingVertical: 4 },
+  option: { paddingVertical: 10, borderBottomWidth: 1, borderColor: colours.rowRule },
+}));

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import { memo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { SPACE } from '@/constants/theme';
+import { formatLine } from '@/format/tracker';
+import { themedStyles } from '@/hooks/useTheme';
+import { deleteTracker, type Tracker } from '@/store/trackers';
+import { SwipeActions } from './SwipeActions';
+import { LiveTracker, LockedTracker } from './TrackerCard';
+
+interface Props {
+  tracker: Tracker;
+  locked: boolean;
+}
+
+/** A tracker with its actions: behind a swipe, and in a menu for a mouse or a screen reader. */
+export const TrackerRow = memo(function TrackerRow({ tracker, locked }: Props): ReactNode {
+  const styles = useStyles();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const closeMenu = (): void => setMenuOpen(false);
+  const remove = (): void => deleteTracker(tracker.id);
+  const Content = locked ? LockedTracker : LiveTracker;
+
+  function edit(): void {
+    closeMenu();
+    router.navigate({ pathname: '/track', params: { id: tracker.id } });
+  }
+
+  return (
+    <View testID="tracker">
+      <SwipeActions onEdit={edit} onDelete={remove}>
+        <View style={styles.card}>
+          <Content
+            tracker={tracker}
+            menu={
+              <IconButton
+                icon="ellipsis-horizontal"
+                tone="idle"
+                label={`Edit or delete ${tracker.playerName} ${formatLine(tracker)}`}
+                onPress={() => setMenuOpen(true)}
+              />
+            }
+          />
+        </View>
+      </SwipeActions>
+      {menuOpen && (
+        <Dialog title={tracker.playerName} onClose={closeMenu}>
+          <Text size={16} align="center">
+            {formatLine(tracker)}
+          </Text>
+          <Button label="Edit" onPress={edit} />
+          <Button label="Cancel" variant="secondary" onPress={closeMenu} />
+          <Button label="Delete" variant="danger" onPress={remove} />
+        </Dialog>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  card: { gap: 8, padding: SPACE.gutter, backgroundColor: colours.card },
+}));

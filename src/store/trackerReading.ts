@@ -1,0 +1,90 @@
+import isEqual from 'lodash/isEqual';
+import type { Feat } from '@league/badges';
+import { hasTippedOff } from '@league/game';
+import type { Game, PlayerGameLine } from '@league/model';
+import { clubOf } from '@league/teams';
+import { followedGame } from '@league/tracker/followedGame';
+import { progressOf, type Progress } from '@league/tracker/progress';
+import { gameResource } from './gameDetail';
+import { entryOf, type Replies } from './replies';
+import { playersResource } from './resources';
+import { heldGames, scoreboard } from './scoreboard';
+import type { Tracker } from './trackers';
+
+export interface Matchup extends Pick<Game, 'id' | 'date' | 'tipTime' | 'status'> {
+  atHome: boolean;
+  opponent: string;
+}
+
+/** What a tracker shows. It leaves out score and clock, which change with everyone's plays. */
+export interface Reading {
+  teamId: number;
+  matchup?: Matchup;
+  progress?: Progress;
+  badges: Feat[];
+  /** Why there is no progress. */
+  gap?: 'loading' | 'failed' | 'noGame' | 'noStats';
+}
+
+function teamIdOf({ playerId, teamId }: Tracker, replies: Replies): number {
+  const players = entryOf(playersResource, replies).data?.players;
+  return players?.find(({ id }) => id === playerId)?.teamId ?? teamId;
+}
+
+export function gameOf(tracker: Tracker, replies: Replies): Game | undefined {
+  return followedGame(
+    Object.values(heldGames(replies).byId),
+    {
+      teamId: teamIdOf(tracker, replies),
+      firstTeamId: tracker.teamId,
+      madeAt: Date.parse(tracker.createdAt),
+      isListed: (id) =>
+        entryOf(gameResource(id), replies).data?.lines.some(
+          ({ playerId }) => playerId === tracker.playerId,
+        ),
+    },
+    entryOf(scoreboard, replies).confirmedAt ?? 0,
+  );
+}
+
+function matchupOf(game: Game, teamId: number): Matchup {
+  const { id, date, tipTime, status } = game;
+  const atHome = game.homeTeamId === teamId;
+  const opponent = clubOf(game, atHome ? 'away' : 'home').abbreviation;
+  return { id, date, tipTime, status, atHome, opponent };
+}
+
+function read(tracker: Tracker, replies: Replies): Reading {
+  const blank = { teamId: teamIdOf(tracker, replies), badges: [] };
+  const game = gameOf(tracker, replies);
+  if (!game) {
+    if (heldGames(replies).loadedFrom) return { ...blank, gap: 'noGame' };
+    return { ...blank, gap: entryOf(scoreboard, replies).failures ? 'failed' : 'loading' };
+  }
+
+  const isHis = ({ playerId }: Pick<PlayerGameLine, 'playerId'>): boolean =>
+    playerId === tracker.playerId;
+  const { data: box, failures } = entryOf(gameResource(game.id), replies);
+  const line = box?.lines.find(isHis);
+  const known = { ...blank, matchup: matchupOf(game, line?.teamId ?? blank.teamId) };
+  if (!hasTippedOff(game))
+    return { ...known, progress: progressOf(tracker, undefined, game.status) };
+  if (box === undefined) return { ...known, gap: failures ? 'failed' : 'loading' };
+  if (!box?.lines.length) return { ...known, gap: 'noStats' };
+  return {
+    ...known,
+    // The box score's own status: a Final from the stream must not judge last minute's line.
+    progress: progressOf(tracker, line, box.game.status),
+    badges: box.badges.filter(isHis).map(({ kind, stat, label }) => ({ kind, stat, label })),
+  };
+}
+
+const lastReadings = new WeakMap<Tracker, Reading>();
+
+/** Keeps its identity until something in it changes, so only that tracker is drawn again. */
+export function readingOf(tracker: Tracker, replies: Replies): Reading {
+  const [last, fresh] = [lastReadings.get(tracker), read(tracker, replies)];
+  if (last && isEqual(last, fresh)) return last;
+  lastReadings.set(tracker, fresh);
+  return fresh;
+}
