@@ -20,7 +20,7 @@ export function serveWebApp(folder = path.join(PROJECT, 'dist')) {
 /** Points the page at a league, and fills its storage on the first load only. */
 export async function prepareFan(page: Page, leagueUrl: string, fan: Fan = {}) {
   const now = await page.evaluate(() => Date.now());
-  const secure = secureStorageOf(fan, now).map(([key, value]) => [`secure:${key}`, value]);
+  const secure = secureStorageOf(fan, now).map(([key, value]) => [`secure:${key}`, value] as const);
   await page.addInitScript(
     ({ url, storage }) => {
       Object.assign(globalThis, { leagueUrl: url });
