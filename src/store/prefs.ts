@@ -32,3 +32,7 @@ export const usePrefs = savedStore<Prefs>({
   schema: prefsSchema,
   initial: DEFAULT_PREFS,
 });
+
+export function savePrefs(change: Partial<Prefs>): void {
+  void usePrefs.save(change);
+}

@@ -1,0 +1,13 @@
+import type { Services } from '@/services/services';
+import { usePrefs } from '@/store/prefs';
+import { reconcilerOf } from './reconciler';
+
+/** Shows the system's prompt. If that fails, Settings goes on offering it. */
+export async function askPermission(services: Services): Promise<void> {
+  const { push } = services;
+  if ((await push?.requestPermission().catch(() => undefined)) === 'granted') {
+    const pushToken = await push?.getToken().catch(() => null);
+    if (pushToken) await usePrefs.save({ pushToken });
+  }
+  await reconcilerOf(services).wake();
+}

@@ -1,0 +1,17 @@
+import type { LocalClock } from '@/format/time';
+import type { Services } from '@/services/services';
+import { tick } from '@/store/device';
+import { flushCache } from '@/store/deviceCache';
+import { loadFanData } from '@/store/fanData';
+import { refreshLeague } from '@/store/sync';
+import { readContact } from './readFacts';
+import { reconcilerOf } from './reconciler';
+
+/** One wake-up with no screen: fetches, reconciles, and tells whether the server answered. */
+export async function catchUp(services: Services, clock: LocalClock): Promise<boolean> {
+  tick(clock);
+  await Promise.all([loadFanData(), refreshLeague(services.league)]);
+  await reconcilerOf(services).wake();
+  await flushCache();
+  return readContact() !== undefined;
+}

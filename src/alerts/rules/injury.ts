@@ -1,0 +1,36 @@
+import unionBy from 'lodash/unionBy';
+import { ailmentOf, updateLink } from '@/format/updates';
+import type { Ledger } from '@/store/ledger';
+import type { Update } from '@league/model';
+import { teamById } from '@league/teams';
+import { happenedAt, type Facts } from '../facts';
+import type { Rule } from './cue';
+
+/**
+ * The server lists one injury a player, so one that leaves the list was changed or cleared.
+ * A list from before the injury shows neither.
+ */
+function currentInjuries({ updates: list }: Facts, { pending }: Ledger): Update[] {
+  const listedAt = list ? Date.parse(list.updatedAt) : 0;
+  const newer = Object.values(pending).flatMap(({ update }) =>
+    update && Date.parse(update.publishedAt) > listedAt ? [update] : [],
+  );
+  return unionBy(
+    list?.updates.filter(({ type }) => type === 'Injury'),
+    newer,
+    'id',
+  );
+}
+
+export const injuryRule: Rule = (facts, ledger) =>
+  currentInjuries(facts, ledger).map((update) => ({
+    id: `injury:${update.id}`,
+    type: 'injury',
+    title: update.headline,
+    link: updateLink(update),
+    teamIds: [update.teamId],
+    update,
+    happensAt: happenedAt(update.publishedAt, facts),
+    keepsUntil: Infinity,
+    body: () => [teamById(update.teamId)?.name, ailmentOf(update)].filter(Boolean).join(' · '),
+  }));
