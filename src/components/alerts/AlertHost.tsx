@@ -1,5 +1,23 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { requestWakeUps } from '@/alerts/catchUpTask';
+import { watchAlerts } from '@/alerts/watchAlerts';
+import { useServices } from '@/services/services';
+import { AlertBanner } from './AlertBanner';
+import { openAlert } from './openAlert';
 
+/** Keeps alerts coming on every screen, shows those that fall due, and follows taps on them. */
 export function AlertHost(): ReactNode {
-  return null;
+  const services = useServices();
+  const { push } = services;
+
+  useEffect(() => watchAlerts(services), [services]);
+
+  useEffect(() => {
+    if (!push) return;
+    // Without wake-ups, what was scheduled ahead still arrives.
+    requestWakeUps().catch(() => {});
+    return push.onTap(openAlert);
+  }, [push]);
+
+  return <AlertBanner />;
 }

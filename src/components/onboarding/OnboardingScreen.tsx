@@ -1,5 +1,19 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { startTrial } from '@/store/entitlement';
+import { useOnboarding } from '@/store/onboarding';
+import { AlertsStep } from './AlertsStep';
+import { TeamsStep } from './TeamsStep';
+
+async function finish(): Promise<void> {
+  await startTrial();
+  await useOnboarding.save({ done: true });
+}
 
 export function OnboardingScreen(): ReactNode {
-  return null;
+  const [step, setStep] = useState<'teams' | 'alerts'>('teams');
+  return step === 'teams' ? (
+    <TeamsStep onDone={() => setStep('alerts')} />
+  ) : (
+    <AlertsStep onBack={() => setStep('teams')} onDone={finish} />
+  );
 }

@@ -1,0 +1,95 @@
+import { useEffect, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { askPermission } from '@/alerts/askPermission';
+import { QuietHoursToggle } from '@/components/settings/QuietHoursSettings';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
+import { useServices } from '@/services/services';
+import { Step } from './Step';
+
+const OCCASIONS = [
+  { icon: 'basketball-outline', title: 'Tip-off and final', detail: 'As games start and end' },
+  { icon: 'flame-outline', title: 'Close finishes', detail: 'In time to catch the last minutes' },
+  {
+    icon: 'medkit-outline',
+    title: 'Injuries and milestones',
+    detail: 'Who is out, who is on fire',
+  },
+] as const;
+
+interface Props {
+  onBack(): void;
+  onDone(): Promise<void>;
+}
+
+export function AlertsStep({ onBack, onDone }: Props): ReactNode {
+  const styles = useStyles();
+  const services = useServices();
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
+  return (
+    <Step
+      number={2}
+      title="Never miss a finish"
+      message={
+        services.push
+          ? 'Get a notification for the moments that matter.'
+          : 'Alerts show while Rimlight is open.'
+      }
+      onBack={onBack}
+      actions={
+        services.push ? (
+          <>
+            <Button
+              label="Allow notifications"
+              onPress={() => askPermission(services).then(onDone)}
+            />
+            <Button label="Skip" variant="secondary" onPress={onDone} />
+          </>
+        ) : (
+          <Button label="See the scores" onPress={onDone} />
+        )
+      }
+    >
+      <View style={styles.occasions}>
+        {OCCASIONS.map(({ icon, title, detail }) => (
+          <View key={title} style={styles.occasion}>
+            <Icon name={icon} size={28} tone="orange" />
+            <View style={styles.words}>
+              <Text size={16} weight={500}>
+                {title}
+              </Text>
+              <Text tone="secondary">{detail}</Text>
+            </View>
+          </View>
+        ))}
+      </View>
+      <QuietHoursToggle />
+      <Text size={13} tone="secondary" align="center">
+        No account, no ads. Your teams and settings stay on this device.
+      </Text>
+    </Step>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  occasions: {
+    gap: 16,
+    padding: SPACE.form,
+    borderRadius: RADIUS.card,
+    backgroundColor: colours.card,
+  },
+  occasion: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  words: { flex: 1 },
+}));

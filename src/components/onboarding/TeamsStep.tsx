@@ -1,0 +1,46 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SearchField } from '@/components/ui/SearchField';
+import { useFavouriteIds } from '@/store/favourites';
+import { searchTeams } from '@league/search';
+import { Step } from './Step';
+import { TeamTile, TILE_GAP } from './TeamTile';
+
+function continueLabel(count: number): string {
+  if (count === 0) return 'Continue without teams';
+  return `Continue with ${count} ${count === 1 ? 'team' : 'teams'}`;
+}
+
+export function TeamsStep({ onDone }: { onDone(): void }): ReactNode {
+  const [query, setQuery] = useState('');
+  const teams = searchTeams(query).items;
+  const count = useFavouriteIds().length;
+  return (
+    <Step
+      number={1}
+      title="Pick your teams"
+      message="Their games come first, and only they send alerts."
+      actions={<Button label={continueLabel(count)} onPress={onDone} />}
+    >
+      <SearchField label="Search teams" value={query} onChange={setQuery} />
+      <View role="group" aria-label="Teams" style={styles.grid}>
+        {teams.map((team) => (
+          <TeamTile key={team.id} team={team} />
+        ))}
+      </View>
+      {teams.length === 0 && (
+        <EmptyState
+          icon="search-outline"
+          title="No team found"
+          action={{ label: 'Show all teams', onPress: () => setQuery('') }}
+        />
+      )}
+    </Step>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_GAP / 2 },
+});
