@@ -29,7 +29,8 @@ export function usePolling(games: readonly Game[]): number | undefined {
   const anyOn = useDevice(({ now }) => games.some((game) => isOn(game, now)));
   return useEntry(
     scoreboard,
-    ({ failures, confirmedAt }) =>
-      stalledSince(games, confirmedAt ?? 0) ?? (failures > 0 && anyOn ? confirmedAt : undefined),
+    ({ data, failures, confirmedAt }) =>
+      stalledSince(games, confirmedAt ?? 0, data?.frozenIds) ??
+      (failures > 0 && anyOn ? confirmedAt : undefined),
   );
 }

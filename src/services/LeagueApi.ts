@@ -13,6 +13,11 @@ export interface Answer<T> {
   serverTime: number;
 }
 
+export interface GamesList extends GamesReply {
+  /** Set when the reply also held games that this version cannot read. */
+  partial?: boolean;
+}
+
 export interface StreamListener {
   onConnect(): void;
   /** An attempt to connect failed. The stream keeps trying. */
@@ -23,7 +28,7 @@ export interface StreamListener {
 
 /** The backend. A request rejects if the server is slow, unreachable, refusing or unreadable. */
 export interface LeagueApi {
-  getGames(date: string, days: number): Promise<Answer<GamesReply>>;
+  getGames(date: string, days: number): Promise<Answer<GamesList>>;
   getGame(id: number, since?: number): Promise<Answer<GameReply | null>>;
   getStandings(): Promise<Answer<StandingsReply>>;
   getTeam(id: number): Promise<Answer<TeamReply | null>>;

@@ -1,6 +1,6 @@
 import { create, type AxiosResponse } from 'axios';
 import { io } from 'socket.io-client';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { SECOND } from '@league/calendar';
 import {
   gameReplySchema,
@@ -10,10 +10,19 @@ import {
   teamReplySchema,
   updatesReplySchema,
 } from '@league/replies';
-import type { Answer, LeagueApi, StreamListener } from './LeagueApi';
+import type { Answer, GamesList, LeagueApi, StreamListener } from './LeagueApi';
 
 const TIMEOUT = 8 * SECOND;
 const LONGEST_STREAM_RETRY = 15 * SECOND;
+
+const gamesListSchema = z
+  .looseObject({ games: z.array(z.unknown()) })
+  .transform((sent): GamesList => {
+    const reply = gamesReplySchema.parse(sent);
+    const partial = reply.games.length < sent.games.length;
+    if (partial && reply.games.length === 0) throw new Error('No game in the reply can be read.');
+    return { ...reply, partial };
+  });
 
 function openStream(baseURL: string, listener: StreamListener): () => void {
   const { origin, pathname } = new URL(baseURL);
@@ -57,7 +66,7 @@ export function httpLeagueApi(baseURL: string): LeagueApi {
   }
 
   return {
-    getGames: (date, days) => get('/games', gamesReplySchema, { date, days }),
+    getGames: (date, days) => get('/games', gamesListSchema, { date, days }),
     getGame: (id, since) => get(`/games/${id}`, gameReplySchema.nullable(), { since }),
     getStandings: () => get('/standings', standingsReplySchema),
     getTeam: (id) => get(`/teams/${id}`, teamReplySchema.nullable()),

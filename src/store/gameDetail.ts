@@ -1,17 +1,18 @@
-import isEqual from 'lodash/isEqual';
 import type { z } from 'zod';
 import { gameReplySchema, isNewer, type GameReply } from '@league/replies';
 import { deliver, type Resource } from './replies';
 import { scoreboard } from './scoreboard';
+import { unlessSame } from './unlessSame';
 
 const gameDetailSchema = gameReplySchema.omit({ playsFrom: true }).required({ players: true });
 
 export type GameDetail = z.infer<typeof gameDetailSchema>;
 
-/** Keeps the identity of what did not change, so that its rows are not drawn again. */
-function reuse<T>(held: T[] = [], fresh: T[]): T[] {
-  if (isEqual(held, fresh)) return held;
-  return fresh.map((item, index) => (isEqual(held[index], item) ? (held[index] as T) : item));
+function reuse<T>(held: T[] | undefined, fresh: T[]): T[] {
+  return unlessSame(
+    held,
+    fresh.map((item, index) => unlessSame(held?.[index], item)),
+  );
 }
 
 export function mergeGameDetail(held: GameDetail | null | undefined, reply: GameReply): GameDetail {

@@ -1,16 +1,18 @@
 import groupBy from 'lodash/groupBy';
-import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
 import { z } from 'zod';
 import { daysBetween } from '@league/calendar';
 import { badgeSchema, gameSchema, type Badge, type Game } from '@league/model';
 import { isNewer, MAX_DAYS, type Reply } from '@league/replies';
+import { unlessSame } from './unlessSame';
 
 export const gamesSchema = z.object({
   byId: z.record(z.string(), gameSchema),
   milestones: z.array(badgeSchema),
   /** The first of the `MAX_DAYS` league dates that have been loaded in full. */
   loadedFrom: z.iso.date().optional(),
+  /** Games kept as they were, because the server now sends them in a form that cannot be read. */
+  frozenIds: z.array(z.int()),
 });
 
 export type Games = z.infer<typeof gamesSchema>;
@@ -26,9 +28,11 @@ export interface GamesNews extends Reply {
   milestones?: Badge[];
   /** Set when these are all the games of some league dates. */
   span?: DateSpan;
+  /** Set when some of the span's games could not be read. */
+  partial?: boolean;
 }
 
-export const NO_GAMES: Games = { byId: {}, milestones: [] };
+export const NO_GAMES: Games = { byId: {}, milestones: [], frozenIds: [] };
 
 export function spanHolds({ from, days }: DateSpan, date: string): boolean {
   const offset = daysBetween(from, date);
@@ -44,7 +48,7 @@ export function mergeGames(held: Games, news: GamesNews): Games {
 
   function stays(game: Game): boolean {
     if (!span || listed.has(game.id)) return true;
-    return spanHolds(span, game.date) ? isNewer(game, news) : !dayChanged;
+    return spanHolds(span, game.date) ? news.partial || isNewer(game, news) : !dayChanged;
   }
 
   const byId = pickBy(held.byId, stays);
@@ -58,12 +62,18 @@ export function mergeGames(held: Games, news: GamesNews): Games {
   }
 
   const milestones = Object.keys(byId).flatMap((id) => milestonesOf[id] ?? []);
-  const sameGames = isEqual(byId, held.byId);
-  const sameMilestones = isEqual(milestones, held.milestones);
-  if (sameGames && sameMilestones && loadedFrom === held.loadedFrom) return held;
-  return {
-    byId: sameGames ? held.byId : byId,
-    milestones: sameMilestones ? held.milestones : milestones,
+  const frozenIds = Object.values(byId)
+    .filter(({ id }) => !listed.has(id))
+    .filter(
+      ({ id, date }) =>
+        held.frozenIds.includes(id) || (news.partial && span && spanHolds(span, date)),
+    )
+    .map(({ id }) => id);
+
+  return unlessSame(held, {
+    byId: unlessSame(held.byId, byId),
+    milestones: unlessSame(held.milestones, milestones),
     loadedFrom,
-  };
+    frozenIds,
+  });
 }

@@ -32,13 +32,18 @@ export function nextPollAt(
   );
 }
 
-/** The time of the data, if a game in play has been still for longer than any real pause. */
-export function stalledSince(games: readonly Game[], serverTime: number): number | undefined {
+/** The time of the data, if a game is frozen or has been still for longer than any real pause. */
+export function stalledSince(
+  games: readonly Game[],
+  serverTime: number,
+  frozenIds: readonly number[] = [],
+): number | undefined {
   return min(
-    games.filter(isInPlay).flatMap(({ status, updatedAt }) => {
-      const changedAt = Date.parse(updatedAt);
-      const longest = status === 'Halftime' ? LONGEST_HALFTIME : LONGEST_STOPPAGE;
-      return serverTime - changedAt >= longest ? [changedAt] : [];
+    games.flatMap((game) => {
+      const changedAt = Date.parse(game.updatedAt);
+      const longest = game.status === 'Halftime' ? LONGEST_HALFTIME : LONGEST_STOPPAGE;
+      const stalled = isInPlay(game) && serverTime - changedAt >= longest;
+      return stalled || frozenIds.includes(game.id) ? [changedAt] : [];
     }),
   );
 }
