@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AlertHost } from '@/components/alerts/AlertHost';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { StorageWarning } from '@/components/navigation/StorageWarning';
+import { useBillingSync } from '@/hooks/useBillingSync';
 import { useDeviceWatch } from '@/hooks/useDeviceWatch';
 import { useLaunch } from '@/hooks/useLaunch';
 import { useLeagueSync } from '@/hooks/useLeagueSync';
@@ -13,6 +14,7 @@ export { CrashScreen as ErrorBoundary } from '@/components/navigation/CrashScree
 export default function RootLayout(): ReactNode {
   useDeviceWatch();
   useLeagueSync();
+  useBillingSync();
   const needsOnboarding = useNeedsOnboarding();
   if (!useLaunch()) return null;
 

@@ -30,14 +30,19 @@ export function useAutoRefresh<T, R>(resource: Resource<T, R>, cue?: unknown): v
   }, [visible, epoch, resource.key, cue]);
 }
 
-/** Cached data at once, then the server's. */
-export function useResource<T, R>(resource: Resource<T, R>, cue?: unknown): Fetched<T> {
+/** What is held of a resource that something else keeps fresh. */
+export function useFetched<T, R>(resource: Resource<T, R>): Fetched<T> {
   const { league } = useServices();
-  useAutoRefresh(resource, cue);
   return {
     data: useEntry(resource, ({ data }) => data),
     failed: useEntry(resource, ({ failures }) => failures > 0),
     staleSince: useEntry(resource, (entry) => (entry.failures ? entry.confirmedAt : undefined)),
     refresh: () => refresh(league, resource),
   };
+}
+
+/** Cached data at once, then the server's. */
+export function useResource<T, R>(resource: Resource<T, R>, cue?: unknown): Fetched<T> {
+  useAutoRefresh(resource, cue);
+  return useFetched(resource);
 }

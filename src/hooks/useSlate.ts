@@ -6,7 +6,7 @@ import { scoreboard } from '@/store/scoreboard';
 import { hasLoaded, slateOf } from '@/store/slate';
 import type { Game } from '@league/model';
 import { usePolling } from './usePolling';
-import { useResource, type Fetched } from './useResource';
+import { useFetched, type Fetched } from './useResource';
 
 /** The day on show. It moves to a new today when the app returns, never at midnight itself. */
 export function useSelectedDay(): [day: string, select: (day: string) => void] {
@@ -23,7 +23,7 @@ export function useSlate(day: string): Fetched<Game[]> {
   const today = useDevice((device) => device.today);
   const { zone } = useLocalClock();
   const favourites = useFavouriteIds();
-  const fetched = useResource(scoreboard);
+  const fetched = useFetched(scoreboard);
   const games = fetched.data ?? NO_GAMES;
   const slate = slateOf(games, { day, today, zone, favourites });
   const stalledSince = usePolling(slate);
