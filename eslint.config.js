@@ -26,6 +26,8 @@ module.exports = defineConfig([
       'import/internal-regex': '^@(league|server|dev|scripts|test)?/',
     },
     rules: {
+      // Several libraries document `library.member` on their default export.
+      'import/no-named-as-default-member': 'off',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/order': [
         'error',

@@ -1,0 +1,70 @@
+import { gameResource, mergeGameDetail } from '@/store/gameDetail';
+import { entryOf, expireReplies, forgetReplies, refresh } from '@/store/replies';
+import { heldGames, scoreboard } from '@/store/scoreboard';
+import { aLine, aLiveGame, aPlay, aPlayer, GAME_ID, NOW } from '@test/fixtures/model';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+
+afterEach(forgetReplies);
+
+test('callers share the one request in flight', async () => {
+  const league = new FixedLeague();
+  await Promise.all([1, 2, 3].map(() => refresh(league, scoreboard)));
+  expect(league.requests).toHaveLength(1);
+});
+
+test('a reconnect during a request is followed by one more, which sees what the first missed', async () => {
+  const league = new FixedLeague();
+  const first = refresh(league, scoreboard).then(() =>
+    league.putGame(aLiveGame({ date: new Date().toISOString().slice(0, 10) })),
+  );
+  expireReplies();
+  await Promise.all([first, refresh(league, scoreboard), refresh(league, scoreboard)]);
+  expect(league.requests).toHaveLength(2);
+  expect(heldGames().byId[GAME_ID]).toBeDefined();
+});
+
+test('a 404 is an answer, not a failure', async () => {
+  await refresh(new FixedLeague(), gameResource(GAME_ID));
+  expect(entryOf(gameResource(GAME_ID))).toMatchObject({ data: null, failures: 0 });
+});
+
+test('a game is asked for since the revision held', async () => {
+  const league = new FixedLeague().putGame(aLiveGame(), { plays: [aPlay()] });
+  await refresh(league, gameResource(GAME_ID));
+  await refresh(league, gameResource(GAME_ID));
+  expect(league.requests).toEqual([`/games/${GAME_ID}`, `/games/${GAME_ID}?since=1`]);
+});
+
+describe('a partial game reply', () => {
+  const plays = [1, 2, 3].map((seq) => aPlay({ seq }));
+  const lines = [aLine(), aLine({ playerId: 102 })];
+  const held = {
+    updatedAt: NOW,
+    game: aLiveGame(),
+    players: [aPlayer()],
+    lines,
+    badges: [],
+    plays,
+  };
+  const edited = aPlay({ seq: 2, text: 'M. Quill step-back three' });
+  const reply = {
+    ...held,
+    updatedAt: '2027-01-13T02:01:00.000Z',
+    players: undefined,
+    lines: [aLine({ pts: 3 }), aLine({ playerId: 102 })],
+    playsFrom: 1,
+    plays: [edited],
+  };
+
+  test('brings edits and deletions, and keeps the players and unchanged lines', () => {
+    const merged = mergeGameDetail(held, reply);
+    expect(merged.plays).toEqual([plays[0], edited]);
+    expect(merged.players).toBe(held.players);
+    expect(merged.lines[0].pts).toBe(3);
+    expect(merged.lines[1]).toBe(lines[1]);
+  });
+
+  test('is refused when the copy that it builds on has gone', () => {
+    expect(() => mergeGameDetail(undefined, reply)).toThrow('no longer held');
+  });
+});
