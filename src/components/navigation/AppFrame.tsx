@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -20,7 +19,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
         <StatusBar style="auto" />
         <GestureHandlerRootView style={[styles.window, { backgroundColor: background }]}>
           <View role="main" style={styles.column}>
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            {children}
           </View>
         </GestureHandlerRootView>
       </ThemeProvider>

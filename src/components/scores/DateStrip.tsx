@@ -1,13 +1,13 @@
 import dayjs from 'dayjs';
 import range from 'lodash/range';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { formatDay } from '@/format/time';
+import { useScrolledTo } from '@/hooks/useScrolledTo';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
 import { useGames } from '@/store/scoreboard';
@@ -30,17 +30,9 @@ export function DateStrip({ today, selected, onSelect }: Props): ReactNode {
     useShallow(({ byId }) => new Set(Object.values(byId).map((game) => localDay(game, zone)))),
   );
 
-  const scroller = useRef<ScrollView>(null);
-  const placed = useRef(false);
-  const reducedMotion = useReducedMotion();
   const [width, setWidth] = useState(0);
   const middle = SPACE.gutter + (daysBetween(today, selected) + REACH + 0.5) * DAY_WIDTH;
-  useEffect(() => {
-    if (width === 0) return;
-    const x = Math.max(0, middle - width / 2);
-    scroller.current?.scrollTo({ x, animated: placed.current && !reducedMotion });
-    placed.current = true;
-  }, [middle, width, reducedMotion]);
+  const scroller = useScrolledTo(width > 0 ? middle - width / 2 : undefined);
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { DURATION } from '@/constants/theme';
+import { useScrolledTo } from '@/hooks/useScrolledTo';
 import { themedStyles } from '@/hooks/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,15 +23,12 @@ export function SegmentedTabs<T extends string>({
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const animated = !useReducedMotion();
-  const scroller = useRef<ScrollView>(null);
+  const crowded = options.length > 4;
   const [frames, setFrames] = useState<Partial<Record<T, LayoutRectangle>>>({});
   const [wordWidths, setWordWidths] = useState<Partial<Record<T, number>>>({});
   const frame = frames[selected];
   const wordWidth = wordWidths[selected];
-
-  useEffect(() => {
-    if (frame) scroller.current?.scrollTo({ x: Math.max(0, frame.x - PEEK), animated });
-  }, [frame, animated]);
+  const scroller = useScrolledTo(frame && frame.x - PEEK);
 
   return (
     <View>
@@ -50,10 +48,10 @@ export function SegmentedTabs<T extends string>({
               onLayout={({ nativeEvent: { layout } }) =>
                 setFrames((all) => ({ ...all, [option]: layout }))
               }
-              style={styles.tab}
+              style={[styles.tab, crowded && styles.crowded]}
             >
               <Text
-                size={18}
+                size={crowded ? 15 : 18}
                 tone={option === selected ? 'ink' : 'idle'}
                 style={styles.word}
                 onLayout={({ nativeEvent: { layout } }) =>
@@ -92,6 +90,7 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingBottom: 6,
     paddingHorizontal: 12,
   },
+  crowded: { paddingHorizontal: 5 },
   word: { textTransform: 'uppercase' },
   underline: {
     position: 'absolute',

@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SIZE } from '@/constants/theme';
+import { keyboardProps } from './keyboardProps';
 
 export interface TouchableProps extends PressableProps {
   style?: StyleProp<ViewStyle>;
@@ -17,6 +18,7 @@ export function Touchable({ style, ...rest }: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
+      {...keyboardProps(rest)}
       {...rest}
       style={({ pressed }) => [styles.target, style, (pressed || rest.disabled) && styles.dimmed]}
     />
