@@ -1,6 +1,8 @@
+import { Socket } from 'node:net';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import noop from 'lodash/noop';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
+import { MINUTE } from '@league/calendar';
 import { migrate } from './migrate';
 import type { Database } from './schema';
 
@@ -26,8 +28,18 @@ function modelTypes(): TypeOverrides {
   return overrides;
 }
 
+/** Hangs up after a minute of silence, or a query lost in the network would wait for ever. */
+function impatientSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(MINUTE, () => socket.destroy());
+}
+
 async function connect(address: string): Promise<Pool> {
-  const pool = new Pool({ ...connectionConfig(address), types: modelTypes() });
+  const pool = new Pool({
+    ...connectionConfig(address),
+    types: modelTypes(),
+    stream: impatientSocket,
+  });
   // A dropped connection fails its query and is replaced. Unheard, it would end the process.
   pool.on('error', noop).on('connect', (client) => client.on('error', noop));
   try {

@@ -42,13 +42,6 @@ export function choiceCell<const Choice extends string>(
   return cell(`is not one of ${choices.join(', ')}`, (text) => bySpelling.get(squash(text)));
 }
 
-export function blankOr<Value>(filled: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
-  return z
-    .string()
-    .transform((text) => text || null)
-    .pipe(filled.nullable());
-}
-
 export const filledCell = shortText.min(1);
 
 export const teamCell = cell('is not the code or name of one of the 30 teams', teamIdNamed);

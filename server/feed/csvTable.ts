@@ -35,8 +35,15 @@ const MAX_TITLE_ROWS = 30;
 const MAX_COLUMNS = 500;
 const MAX_ROWS = 100_000;
 
+/** People type `a, "b, c"`, but a quotation mark opens a cell only as its first character. */
+function withoutSpaceBeforeQuotes(text: string, delimiter: string): string {
+  const quotedCell = new RegExp(`(^|[${delimiter}\\n]) *("[^"]*(?:""[^"]*){0,1000}")`, 'g');
+  return text.replace(quotedCell, '$1$2');
+}
+
 function split(text: string, delimiter: string, rows: number): ParseResult<string[]> {
-  return parse<string[]>(text, { delimiter, newline: '\n', preview: rows, fastMode: false });
+  const cells = withoutSpaceBeforeQuotes(text, delimiter);
+  return parse<string[]>(cells, { delimiter, newline: '\n', preview: rows, fastMode: false });
 }
 
 function matchColumns(format: CsvFormat, headings: string[]): Pick<Header, 'found' | 'missing'> {

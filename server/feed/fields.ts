@@ -11,6 +11,14 @@ export function textUpTo(length: number): z.ZodString {
     .refine((value) => !UNSTORABLE.test(value), 'holds a character that is not text');
 }
 
+export function blankOr<Value>(filled: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .trim()
+    .transform((text) => text || null)
+    .pipe(filled.nullable());
+}
+
 export const shortText = textUpTo(100);
 export const id = z.int32().nonnegative();
 export const count = z.int().min(0).max(999);

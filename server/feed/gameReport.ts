@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { leagueDate } from '@league/calendar';
-import { REGULATION_PERIODS } from '@league/clock';
+import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
 import type { Game, Score } from '@league/model';
 import { teamById } from '@league/teams';
-import { count, duration, gameId, id, instant, listOf, period, shortText } from './fields';
+import { blankOr, count, duration, gameId, id, instant, listOf, period, shortText } from './fields';
 
 /** How far a game has got. */
 export interface GamePoint {
@@ -52,7 +52,7 @@ export const leagueGame = z.object({
   gameStatus: z.literal(Object.values(GAME_STATUS)),
   gameStatusText: shortText.default(''),
   period,
-  gameClock: duration,
+  gameClock: blankOr(duration),
   gameTimeUTC: instant,
   homeTeam: leagueTeam,
   awayTeam: leagueTeam,
@@ -77,13 +77,15 @@ function progressOf({ gameStatus, homeTeam, awayTeam, ...game }: LeagueGame): Pr
   const period = game.period || (over ? REGULATION_PERIODS : 0);
   if (gameStatus === GAME_STATUS.scheduled || period === 0) return NOT_STARTED;
 
+  // Read as 0:00, a blank clock would shut out every later file of that period.
+  const blankClock = /^(Half|End)/i.test(game.gameStatusText) ? 0 : periodSeconds(period);
   // The files list all four quarters from the start.
   const started = ({ periods = [] }: LeagueTeam): number[] =>
     periods.slice(0, period).map(({ score }) => score);
   return {
     period,
     final: over && homeTeam.score !== awayTeam.score,
-    secondsLeft: over ? 0 : game.gameClock,
+    secondsLeft: over ? 0 : (game.gameClock ?? blankClock),
     homeScore: homeTeam.score,
     awayScore: awayTeam.score,
     periodScores: { home: started(homeTeam), away: started(awayTeam) },

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { SEVERITIES } from '@league/model';
-import { blankOr, choiceCell, playerNameCell, squash, teamCell } from './cells';
+import { choiceCell, playerNameCell, squash, teamCell } from './cells';
 import type { CsvRow } from './csvRows';
 import type { CsvFormat } from './csvTable';
 import { dateCell } from './dates';
-import { textUpTo } from './fields';
+import { blankOr, textUpTo } from './fields';
 
 export function isSubmitted({ reason }: { reason: string }): boolean {
   return squash(reason) !== 'notyetsubmitted';

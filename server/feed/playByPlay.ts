@@ -41,7 +41,7 @@ function textOf({ description, actionType, subType }: Action): string {
 function playsOf(game: number, actions: Action[]): Play[] {
   let homeScore = 0;
   let awayScore = 0;
-  const plays = actions.map((action): Play => {
+  const plays = actions.map((action): Omit<Play, 'isClutch'> => {
     // Other rows sometimes carry a score from earlier in the game.
     if (action.shotResult === 'Made') {
       homeScore = Number(action.scoreHome);
@@ -55,12 +55,11 @@ function playsOf(game: number, actions: Action[]): Play[] {
       text: textOf(action),
       homeScore,
       awayScore,
-      isClutch: false,
       ...(action.teamId ? { teamId: action.teamId } : {}),
     };
   });
   const clutch = swingsOf(plays).map(isClutch);
-  return plays.map((play, index) => (clutch[index] ? { ...play, isClutch: true } : play));
+  return plays.map((play, index) => ({ ...play, isClutch: clutch[index] ?? false }));
 }
 
 function progressOf(plays: Play[], latest: Action, ended: boolean): Progress {

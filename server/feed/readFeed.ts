@@ -36,7 +36,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new BadFile(`is cut off or is not valid JSON (${(error as Error).message})`);
+    const detail = (error as Error).message.replace(/[\s\p{Control}]+/gu, ' ');
+    throw new BadFile(`is cut off or is not valid JSON (${detail})`);
   }
 }
 

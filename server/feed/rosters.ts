@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { blankOr, filledCell, plainDigits, teamCell, wholeNumberCell } from './cells';
+import { filledCell, plainDigits, teamCell, wholeNumberCell } from './cells';
 import type { CsvRow } from './csvRows';
 import type { CsvFormat } from './csvTable';
-import { shortText } from './fields';
+import { blankOr, shortText } from './fields';
 
 const careerHigh = blankOr(wholeNumberCell(0, 999)).optional();
 

@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import { touchGames } from '@server/db/write/gameChanges';
 import { anyOf } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
-import { touchGames } from './games';
 
 const STATS = [
   { stat: 'PTS', value: 'pts', high: 'highPts' },

@@ -1,4 +1,4 @@
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readdir, readFile, realpath, stat } from 'node:fs/promises';
 import path from 'node:path';
 import sortBy from 'lodash/sortBy';
 import { BadFile } from '@server/feed/badFile';
@@ -15,31 +15,35 @@ export interface FoundFile {
 export class MissingFile extends BadFile {}
 
 /** Hidden files, editors' locks and backups, and downloads that are still under way. */
-export function isScratchFile(file: string): boolean {
-  return /^\.|^~\$|~$|\.(tmp|part|crdownload)$/i.test(path.basename(file));
-}
-
-/** What cannot be looked into is listed as a file, so that reading it reports the cause. */
-async function filesUnder(file: string, parents: string[] = []): Promise<FoundFile[]> {
-  try {
-    const stats = await stat(file);
-    if (!stats.isDirectory()) {
-      return [{ file, modifiedAt: stats.mtimeMs, version: `${stats.ctimeMs} ${stats.size}` }];
-    }
-    // A link may lead back to a folder above it.
-    const folder = `${stats.dev} ${stats.ino}`;
-    if (parents.includes(folder)) return [];
-    const names = (await readdir(file)).filter((name) => !isScratchFile(name));
-    const within = names.map((name) => filesUnder(path.join(file, name), [...parents, folder]));
-    return (await Promise.all(within)).flat();
-  } catch {
-    return [{ file, modifiedAt: 0, version: 'unreadable' }];
-  }
+export function isScratchFile(name: string): boolean {
+  return /^\.|^~\$|~$|\.(tmp|part|crdownload)$/i.test(name);
 }
 
 /** The files of each path in turn, a folder's oldest first. */
-export async function listFiles(paths: readonly string[]): Promise<FoundFile[]> {
-  const found = await Promise.all(paths.map((each) => filesUnder(path.resolve(each))));
+export async function listFiles(
+  paths: readonly string[],
+  beforeFolder?: (folder: string) => void,
+): Promise<FoundFile[]> {
+  async function filesUnder(file: string, parents: string[]): Promise<FoundFile[]> {
+    try {
+      const stats = await stat(file);
+      if (!stats.isDirectory()) {
+        return [{ file, modifiedAt: stats.mtimeMs, version: `${stats.ctimeMs} ${stats.size}` }];
+      }
+      // A link may lead back to a folder above it.
+      const folder = await realpath(file);
+      if (parents.includes(folder)) return [];
+      beforeFolder?.(file);
+      const names = (await readdir(file)).filter((name) => !isScratchFile(name));
+      const within = names.map((name) => filesUnder(path.join(file, name), [...parents, folder]));
+      return (await Promise.all(within)).flat();
+    } catch {
+      // Listed all the same, so that reading it reports the cause.
+      return [{ file, modifiedAt: 0, version: 'unreadable' }];
+    }
+  }
+
+  const found = await Promise.all(paths.map((each) => filesUnder(path.resolve(each), [])));
   return found.flatMap((files) => sortBy(files, 'modifiedAt', 'file'));
 }
 

@@ -4,10 +4,11 @@ import pick from 'lodash/pick';
 import { DAY, leagueDate, MINUTE } from '@league/calendar';
 import { isInPlay } from '@league/game';
 import { gameTypeOf } from '@league/gameId';
-import { dateTopic, teamTopic } from '@server/db/changes';
 import type { GamesTable } from '@server/db/schema';
+import { noteChange } from '@server/db/write/gameChanges';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
+import { reviewCareerHighs } from './careerHighs';
 import { NO_EVIDENCE, type Evidence } from './evidence';
 import { stateOf, type GameState } from './gameState';
 
@@ -19,7 +20,10 @@ export interface GameDraft {
   evidence: Evidence;
   /** Whether its lines or plays changed. */
   detailChanged?: boolean;
+  /** Whether its box score names other players than before, or names them differently. */
   playersChanged?: boolean;
+  /** The players whose lines changed or went. */
+  playersToReview?: number[];
 }
 
 // Longer than any break in a game.
@@ -41,12 +45,6 @@ function resultOf(game: GameState | undefined): Partial<GameState> | undefined {
   return pick(game, 'date', 'homeTeamId', 'awayTeamId', 'homeScore', 'awayScore');
 }
 
-function noteChange({ changedGameIds, changedTopics }: Write, game: GamesTable): void {
-  changedGameIds.add(game.id);
-  changedTopics.add(dateTopic(game.date));
-  changedTopics.add(teamTopic(game.homeTeamId)).add(teamTopic(game.awayTeamId));
-}
-
 /** The game's next revision, if anything about it changed. */
 function revise(write: Write, draft: GameDraft): GamesTable | undefined {
   const { id, stored, evidence, detailChanged, playersChanged } = draft;
@@ -64,6 +62,31 @@ function revise(write: Write, draft: GameDraft): GamesTable | undefined {
     write.changedTopics.add('standings');
   }
   return game;
+}
+
+/** A game that moves to another date changes its place in each of its players' careers. */
+async function playersToReview({ db }: Write, drafts: GameDraft[]): Promise<number[]> {
+  const moved = drafts
+    .filter(
+      ({ stored, evidence }) => stored?.playersRevision && stored.date !== stateOf(evidence)?.date,
+    )
+    .map(({ id }) => id);
+  const inMoved = db.selectFrom('lines').select('playerId').where('gameId', '=', anyOf(moved));
+  const lines = moved.length ? await inMoved.execute() : [];
+  return [
+    ...drafts.flatMap((draft) => draft.playersToReview ?? []),
+    ...lines.map(({ playerId }) => playerId),
+  ];
+}
+
+async function save(write: Write, drafts: GameDraft[]): Promise<void> {
+  const newEvidence = drafts
+    .filter((draft) => !isEqual(draft.evidence, draft.storedEvidence))
+    .map(({ id, evidence }) => ({ gameId: id, evidence: JSON.stringify(evidence) }));
+  const revised = drafts.flatMap((draft) => revise(write, draft) ?? []);
+  await upsert(write.db, 'gameEvidence', ['gameId'], newEvidence);
+  await upsert(write.db, 'games', ['id'], revised);
+  await reviewCareerHighs(write, await playersToReview(write, drafts));
 }
 
 /** Lets `apply` add each item to the draft of its game, then stores what changed. */
@@ -87,23 +110,5 @@ export async function updateGames<Item extends { gameId: number }>(
     drafts.set(id, draft);
     await apply(draft, item);
   }
-
-  const newEvidence = [...drafts.values()]
-    .filter((draft) => !isEqual(draft.evidence, draft.storedEvidence))
-    .map(({ id, evidence }) => ({ gameId: id, evidence: JSON.stringify(evidence) }));
-  const revised = [...drafts.values()].flatMap((draft) => revise(write, draft) ?? []);
-  await upsert(db, 'gameEvidence', ['gameId'], newEvidence);
-  await upsert(db, 'games', ['id'], revised);
-}
-
-/** Gives a new revision to games whose lines another game's file, or a roster, has changed. */
-export async function touchGames(write: Write, ids: readonly number[]): Promise<void> {
-  if (ids.length === 0) return;
-  const games = await write.db
-    .updateTable('games')
-    .set({ revision: write.revision, updatedAt: write.at })
-    .where('id', '=', anyOf(ids))
-    .returningAll()
-    .execute();
-  for (const game of games) noteChange(write, game);
+  await save(write, [...drafts.values()]);
 }

@@ -95,7 +95,8 @@ export async function watchPaths(
       closed = true;
       clearInterval(retries);
       wake();
-      await Promise.all([files.close(), working]);
+      files.close();
+      await working;
     },
   };
 }

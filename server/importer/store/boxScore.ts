@@ -6,7 +6,6 @@ import { HOUR } from '@league/calendar';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
 import type { BoxLine, BoxScore } from '@server/feed/boxScore';
-import { reviewCareerHighs } from '../careerHighs';
 import { isOutdated, withReport } from '../evidence';
 import { updateGames, type GameDraft } from '../games';
 import { storeBoxPlayers } from './players';
@@ -26,12 +25,11 @@ function playersIn(lines: BoxLine[]): unknown[] {
   return lines.map((line) => PLAYER_FIELDS.map((field) => line[field]));
 }
 
-/** Returns the players whose lines changed or went. */
 async function replaceLines(
   { db, at }: Write,
   draft: GameDraft,
   { lines, tipTime }: BoxScore,
-): Promise<number[]> {
+): Promise<void> {
   const stored = await db
     .selectFrom('lines')
     .selectAll()
@@ -57,18 +55,16 @@ async function replaceLines(
 
   draft.detailChanged = changed.length + gone.length > 0;
   draft.playersChanged = !isEqual(playersIn(stored), playersIn(lines));
-  return [...changed.map(({ playerId }) => playerId), ...gone];
+  draft.playersToReview = [...changed.map(({ playerId }) => playerId), ...gone];
 }
 
-export async function storeBoxScore(write: Write, boxScore: BoxScore): Promise<void> {
-  let playerIds: number[] = [];
-  await updateGames(write, [boxScore.report], async (draft, report) => {
+export function storeBoxScore(write: Write, boxScore: BoxScore): Promise<void> {
+  return updateGames(write, [boxScore.report], async (draft, report) => {
     const hasStats = report.progress.period > 0 && boxScore.lines.length > 0;
     if (hasStats && !isOutdated(report, draft.evidence.reports)) {
-      playerIds = await replaceLines(write, draft, boxScore);
+      await replaceLines(write, draft, boxScore);
       await storeBoxPlayers(write, boxScore);
     }
     draft.evidence = withReport(draft.evidence, report);
   });
-  await reviewCareerHighs(write, playerIds);
 }

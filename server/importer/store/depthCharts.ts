@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import type { DepthEntry } from '@league/model';
+import { teamById } from '@league/teams';
 import { teamTopic } from '@server/db/changes';
 import { upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
@@ -22,11 +23,11 @@ export async function storeDepthCharts(
   const findPlayer = await loadPlayerFinder(db);
   const entries = rows.map(({ team: teamId, position, order, player: name, row }): DepthEntry => {
     const player = findPlayer(name, teamId);
-    if (player) return { teamId, position, order, playerId: player.id };
-    throw new NeedsRoster(
-      `player "${name}" is on no roster: check the name, or import the roster`,
-      row,
-    );
+    if (player?.onRoster && player.teamId === teamId) {
+      return { teamId, position, order, playerId: player.id };
+    }
+    const roster = `${teamById(teamId)?.abbreviation} roster`;
+    throw new NeedsRoster(`player "${name}" is not on the ${roster} as imported so far`, row);
   });
   const stored = groupBy(await db.selectFrom('depthEntries').selectAll().execute(), 'teamId');
 
