@@ -1,0 +1,115 @@
+import { sql } from 'kysely';
+import { startCommand, type Command, type Environment } from '@test/support/commands';
+import { startDatabaseProxy } from '@test/support/databaseProxy';
+import { eventually } from '@test/support/eventually';
+import { setUpFolder, setUpLeague } from './harness';
+import { JSON_SAMPLES, SAMPLES } from './samples';
+
+const started: Command[] = [];
+afterEach(() => Promise.all(started.splice(0).map((command) => command.stop('SIGKILL'))));
+
+const league = setUpLeague();
+const folder = setUpFolder();
+
+function start(args: string[], environment: Environment = {}) {
+  const settings = { DATABASE_URL: league.url(), INIT_CWD: folder.path(), ...environment };
+  started.push(startCommand('server/import.ts', args, settings));
+  return started.at(-1)!;
+}
+
+async function run(args: string[], environment?: Environment) {
+  const command = start(args, environment);
+  return { status: await command.exited, output: command.output() };
+}
+
+describe('the import command', () => {
+  it('reads paths from where it was typed, names bad files, counts, and exits with 1', async () => {
+    await folder.write('night/bad.csv', SAMPLES.results.replace('DEN', ''), 2);
+    await folder.write('night/box.json', SAMPLES.boxScore, 1);
+    const { status, output } = await run(['night', 'gone.json']);
+    expect(output).toMatch(/^night.bad\.csv: row 3: away is empty$/m);
+    expect(output).toContain('gone.json: there is no such file or folder');
+    expect(output).toContain('1 imported, 0 unchanged, 2 refused.');
+    expect(status).toBe(1);
+    expect(await league.rows('games')).toHaveLength(1);
+  });
+
+  it.each([
+    ['no path', [], {}, /^Usage: .*\n$/],
+    ['an unknown option', ['--wacth', '.'], {}, /^There is no option "wacth"\. Usage: .*\n$/],
+    ['no folder to watch', ['--watch', 'gone'], {}, /^gone: there is no such file or folder\n$/],
+    ['no database address', ['.'], { DATABASE_URL: '' }, /^[^.]* set DATABASE_URL to \S+\n$/],
+  ])('answers %s with one line', async (_, args, environment, line) => {
+    expect(await run(args, environment)).toEqual({
+      status: 1,
+      output: expect.stringMatching(line),
+    });
+  });
+});
+
+describe('a night with a fault ends with the same data as an undisturbed one:', () => {
+  let undisturbed: unknown;
+
+  beforeEach(async () => {
+    await league.put(...Object.values(JSON_SAMPLES));
+    undisturbed = await league.served();
+    await league.clear();
+  });
+
+  async function writeNight() {
+    for (const [index, [kind, text]] of Object.entries(JSON_SAMPLES).entries()) {
+      await folder.write(`${kind}.json`, text, 10 - index);
+    }
+  }
+
+  /** Holds the importer inside the box score's transaction, its lines written, for the fault. */
+  function midFile(fault: (importer: Command, connection: number) => Promise<unknown>) {
+    return league
+      .db()
+      .transaction()
+      .execute(async (blocker) => {
+        await sql`lock table players`.execute(blocker);
+        await writeNight();
+        const importer = start(['.']);
+        const connection = await eventually(async () => {
+          const waiting = sql`select pid from pg_stat_activity
+          where datname = current_database() and wait_event = 'relation'`;
+          return (await waiting.execute(league.db())).rows[0].pid;
+        });
+        await fault(importer, connection);
+        return importer;
+      });
+  }
+
+  it('the importer killed mid-file, and run again', async () => {
+    await midFile((importer) => importer.stop('SIGKILL'));
+    expect(await league.lines()).toEqual([]);
+    expect((await league.game())?.status).toBe('Live');
+    expect((await run(['.'])).output).toContain('2 imported, 2 unchanged, 0 refused.');
+    expect(await league.served()).toEqual(undisturbed);
+  });
+
+  it('its connection dropped mid-file', async () => {
+    const importer = await midFile((_, connection) =>
+      sql`select pg_terminate_backend(${connection})`.execute(league.db()),
+    );
+    expect(await importer.exited).toBe(0);
+    expect(await league.served()).toEqual(undisturbed);
+  });
+
+  it('the database away while files arrive under --watch, which SIGTERM then ends cleanly', async () => {
+    const proxy = await startDatabaseProxy(league.url());
+    try {
+      const importer = start(['--watch', '.'], { DATABASE_URL: proxy.url });
+      await importer.printed(/Watching/);
+      proxy.goAway();
+      await writeNight();
+      await importer.printed(/still trying/);
+      proxy.comeBack();
+      await eventually(async () => expect(await league.served()).toEqual(undisturbed));
+      expect(await importer.stop()).toBe(0);
+    } finally {
+      await proxy.close();
+    }
+  });
+});

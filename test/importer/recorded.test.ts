@@ -1,0 +1,92 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import * as fc from 'fast-check';
+import differenceBy from 'lodash/differenceBy';
+import { parse } from 'papaparse';
+import { readFeed } from '@server/feed/readFeed';
+import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
+import { setUpLeague } from './harness';
+import { fromASpreadsheet } from './resave';
+
+const textOf = (...parts: string[]) => readFileSync(recordedPath(...parts), 'utf8');
+const textsIn = (folder: string) =>
+  readdirSync(recordedPath(folder)).map((name) => textOf(folder, name));
+
+describeRecorded('recorded league files', () => {
+  const league = setUpLeague();
+
+  async function servedAfter(texts: string[]) {
+    await league.clear();
+    await league.put(...texts);
+    return league.served();
+  }
+
+  it('give the same result from scoreboards, mid-game files and the schedule in any order', async () => {
+    const texts = ['scoreboards', 'mid-game', 'schedule'].flatMap(textsIn);
+    const expected = await servedAfter(texts);
+    expect(new Set(expected.games.map(({ status }) => status)).size).toBe(5);
+    const shuffles = fc.sample(fc.shuffledSubarray(texts, { minLength: texts.length }), {
+      seed: 4,
+      numRuns: 4,
+    });
+    for (const order of [[...texts].reverse(), ...shuffles]) {
+      expect(await servedAfter(order)).toEqual(expected);
+    }
+  });
+
+  it('give the same Final from each play-by-play as from its box score', () => {
+    const feeds = textsIn('games').map((text) => readFeed(Buffer.from(text)));
+    const byBox = feeds.flatMap((feed) => feed.boxScore?.report.progress ?? []);
+    expect(byBox).toHaveLength(44);
+    expect(feeds.flatMap((feed) => feed.playByPlay?.progress ?? [])).toEqual(byBox);
+  });
+
+  it('let results move the dates that the schedule had wrong, in either order', async () => {
+    const texts = [...textsIn('schedule'), textOf('seasons/2024-25/results.csv')];
+    const served = await servedAfter(texts);
+    expect(served.games.filter(({ status }) => status === 'Final')).toHaveLength(1230);
+    // 30 games were undecided in the schedule, and 18 moved.
+    expect(served.games.filter(({ tipTime }) => tipTime === null)).toHaveLength(30 + 18);
+    expect(await servedAfter(texts.reverse())).toEqual(served);
+  });
+
+  it('give the same rosters, injuries and results as they are and resaved', async () => {
+    const texts = [
+      textOf('rosters.csv'),
+      ...textsIn('injuries'),
+      textOf('seasons/2023-24/results.csv'),
+    ];
+    const served = await servedAfter(texts);
+    expect(served.players).toHaveLength(522);
+    expect(served.updates.length).toBeGreaterThan(50);
+    expect(await servedAfter(texts.map(fromASpreadsheet))).toEqual(served);
+  });
+
+  it('make new injury items only for the players that a later report adds', async () => {
+    const reports = ['1530', '1815'].map((time) => textOf(`injuries/2026-02-08_${time}.csv`));
+    const [early, late] = reports.map((text) =>
+      parse(text.trim(), { header: true }).data.filter(
+        ({ status, reason }) => status !== 'Available' && !reason.startsWith('G League'),
+      ),
+    );
+    await league.put(textOf('rosters.csv'), reports[0]);
+    const before = await league.updates();
+    await league.put(reports[1]);
+    const after = await league.updates();
+
+    expect(before).toHaveLength(early.length);
+    expect(after).toEqual(expect.arrayContaining(before));
+    expect(
+      differenceBy(after, before, 'id')
+        .map(({ body }) => body)
+        .sort(),
+    ).toEqual(
+      differenceBy(late, early, 'player')
+        .map(({ reason }) => reason)
+        .sort(),
+    );
+  });
+
+  it('refuse what a failed download leaves behind', async () => {
+    await expect(league.put(...textsIn('not-data'))).rejects.toThrow('failed download');
+  });
+});
