@@ -4,11 +4,6 @@ import type { Change, Topic } from '../db/changes';
 /** What a value is made from: a topic, or the id of a game. */
 export type Source = Topic | number;
 
-export interface Recipe<T> {
-  sources: Source[];
-  make(): Promise<T>;
-}
-
 interface Entry<T> {
   sources: Source[];
   value: T;
@@ -23,9 +18,21 @@ export class Cache<T> {
     this.ready = new LRUCache({ maxSize, sizeCalculation: ({ value }) => sizeOf(value) });
   }
 
-  /** A hit is returned at once and never looks at the recipe. Concurrent misses share the work. */
-  get(key: string, recipe: () => Recipe<T>): T | Promise<T> {
-    return (this.ready.get(key) ?? this.underWay.get(key) ?? this.start(key, recipe())).value;
+  peek(key: string): T | undefined {
+    return this.ready.get(key)?.value;
+  }
+
+  /** Concurrent misses share one call of `make`. */
+  async get(key: string, sources: Source[], make: () => Promise<T>): Promise<T> {
+    const known = this.ready.get(key) ?? this.underWay.get(key);
+    if (known) return known.value;
+
+    const work = { sources, value: make() };
+    // Work that was dropped while under way may have read the rows from before the change.
+    const finish = (): boolean => this.underWay.get(key) === work && this.underWay.delete(key);
+    this.underWay.set(key, work);
+    work.value.then((value) => finish() && this.ready.set(key, { sources, value }), finish);
+    return work.value;
   }
 
   drop({ gameIds, topics }: Change): void {
@@ -40,14 +47,5 @@ export class Cache<T> {
   clear(): void {
     this.ready.clear();
     this.underWay.clear();
-  }
-
-  private start(key: string, { sources, make }: Recipe<T>): Entry<Promise<T>> {
-    const entry = { sources, value: make() };
-    // Work that was dropped while under way may have read the rows from before the change.
-    const finish = (): boolean => this.underWay.get(key) === entry && this.underWay.delete(key);
-    this.underWay.set(key, entry);
-    entry.value.then((value) => finish() && this.ready.set(key, { sources, value }), finish);
-    return entry;
   }
 }

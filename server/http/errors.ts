@@ -1,8 +1,9 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ReadFailed } from '../db/read/snapshot';
+import { UNCACHED } from './packedReply';
 
 export function refuse(reply: FastifyReply, status: number, message: string): void {
-  reply.code(status).header('cache-control', 'no-store').send({ message });
+  reply.code(status).headers(UNCACHED).send({ message });
 }
 
 /** Nothing here logs the request: its address and headers are the fan's own. */

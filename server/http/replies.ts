@@ -9,15 +9,13 @@ import { readStandings } from '../db/read/standings';
 import { readPlayers, readTeam } from '../db/read/teams';
 import { readUpdates } from '../db/read/updates';
 import type { Database } from '../db/schema';
-import { Cache, type Recipe, type Source } from './cache';
+import { Cache, type Source } from './cache';
 import { ALWAYS_REVALIDATED, pack, SHARED_BRIEFLY, type PackedReply } from './packedReply';
 
 const MOST_REPLY_BYTES = 64 * 2 ** 20;
 /** Charged to each reply on top of its bytes, which also bounds the number of small ones. */
 const BYTES_PER_ENTRY = 8 * 2 ** 10;
 const MOST_GAME_DETAILS = 200;
-
-export type Answer = PackedReply | Promise<PackedReply>;
 
 function notFound(message: string): Promise<PackedReply> {
   return pack({ message }, ALWAYS_REVALIDATED, 404);
@@ -26,9 +24,10 @@ function notFound(message: string): Promise<PackedReply> {
 /** Every route's reply, read from the database once for each change. */
 export class Replies {
   private readonly db: Database;
+  /** By the usual spelling of each path, so that other spellings cost no further reads. */
   private readonly packed = new Cache<PackedReply>(
     MOST_REPLY_BYTES,
-    ({ plain, gzipped }) => plain.length + gzipped.length + BYTES_PER_ENTRY,
+    ({ bytes }) => bytes + BYTES_PER_ENTRY,
   );
   /** Fans hold many revisions of one game, and one read answers them all. */
   private readonly details = new Cache<GameDetail | null>(MOST_GAME_DETAILS);
@@ -37,38 +36,37 @@ export class Replies {
     this.db = db;
   }
 
-  games(date: string, days: number): Answer {
-    return this.packed.get(`games ${date} ${days}`, () => {
-      const dates = range(days).map((day) => addDays(date, day));
-      return this.recipe(dates.map(dateTopic), (snapshot) => readGames(snapshot, dates));
-    });
+  cached(path: string): PackedReply | undefined {
+    return this.packed.peek(path);
   }
 
-  game(id: number, since?: number): Answer {
-    return this.packed.get(`game ${id} ${since}`, () => ({
-      sources: [id],
-      make: () => this.packGame(id, since),
-    }));
+  games(date: string, days?: number): Promise<PackedReply> {
+    const path = `/games?date=${date}${days ? `&days=${days}` : ''}`;
+    const dates = range(days ?? 1).map((day) => addDays(date, day));
+    return this.read(path, dates.map(dateTopic), (snapshot) => readGames(snapshot, dates));
   }
 
-  team(id: number): Answer {
+  game(id: number, since?: number): Promise<PackedReply> {
+    const path = `/games/${id}${since ? `?since=${since}` : ''}`;
+    return this.packed.get(path, [id], () => this.packGame(id, since));
+  }
+
+  team(id: number): Promise<PackedReply> {
     const team = teamById(id);
     if (!team) return notFound('No team has this id.');
-    return this.packed.get(`team ${id}`, () =>
-      this.recipe([teamTopic(id)], (snapshot) => readTeam(snapshot, team)),
-    );
+    return this.read(`/teams/${id}`, [teamTopic(id)], (snapshot) => readTeam(snapshot, team));
   }
 
-  standings(): Answer {
-    return this.packed.get('standings', () => this.recipe(['standings'], readStandings));
+  standings(): Promise<PackedReply> {
+    return this.read('/standings', ['standings'], readStandings);
   }
 
-  updates(): Answer {
-    return this.packed.get('updates', () => this.recipe(['updates'], readUpdates));
+  updates(): Promise<PackedReply> {
+    return this.read('/updates', ['updates'], readUpdates);
   }
 
-  players(): Answer {
-    return this.packed.get('players', () => this.recipe(['players'], readPlayers));
+  players(): Promise<PackedReply> {
+    return this.read('/players', ['players'], readPlayers);
   }
 
   drop(change: Change): void {
@@ -81,18 +79,18 @@ export class Replies {
     this.packed.clear();
   }
 
-  private recipe(
+  private read(
+    path: string,
     sources: Source[],
-    read: (snapshot: Snapshot) => Promise<object>,
-  ): Recipe<PackedReply> {
-    return { sources, make: async () => pack(await inSnapshot(this.db, read)) };
+    query: (snapshot: Snapshot) => Promise<object>,
+  ): Promise<PackedReply> {
+    return this.packed.get(path, sources, async () => pack(await inSnapshot(this.db, query)));
   }
 
   private async packGame(id: number, since?: number): Promise<PackedReply> {
-    const detail = await this.details.get(String(id), () => ({
-      sources: [id],
-      make: () => inSnapshot(this.db, (snapshot) => readGameDetail(snapshot, id)),
-    }));
+    const detail = await this.details.get(String(id), [id], () =>
+      inSnapshot(this.db, (snapshot) => readGameDetail(snapshot, id)),
+    );
     if (!detail) return notFound('Stats are not yet available for this game.');
 
     // Fans ask for this very address the moment the game changes: no CDN may say "nothing new".

@@ -6,8 +6,8 @@ import type { ChangeListener } from '../db/read/listen';
 import { inSnapshot, lastChanged, ReadFailed } from '../db/read/snapshot';
 import type { Database } from '../db/schema';
 import { wholeNumber } from '../wholeNumber';
-import { sendPacked } from './packedReply';
-import type { Answer, Replies } from './replies';
+import { sendPacked, UNCACHED, type PackedReply } from './packedReply';
+import type { Replies } from './replies';
 
 const LARGEST_ID = 2 ** 31 - 1;
 
@@ -17,18 +17,23 @@ const gamesQuery = z.object({
   date: z.iso
     .date({ error: 'must be a date written as YYYY-MM-DD', abort: true })
     .refine((date) => date >= '1900', 'must be in 1900 or later'),
-  days: wholeNumber(1, MAX_DAYS).default(1),
+  days: wholeNumber(1, MAX_DAYS).optional(),
 });
 
 const gameQuery = z.object({ since: wholeNumber(0, Number.MAX_SAFE_INTEGER).optional() });
 
-/** A cached reply leaves at once, without a trip through the promise queue. */
-function send(reply: FastifyReply, answer: Answer): void | Promise<FastifyReply> {
-  if (!(answer instanceof Promise)) return sendPacked(reply, answer);
-  return answer.then((packed) => sendPacked(reply, packed)).then(() => reply);
+async function send(reply: FastifyReply, packing: Promise<PackedReply>): Promise<void> {
+  sendPacked(reply, await packing);
 }
 
 export function addLeagueRoutes(app: FastifyInstance, replies: Replies): void {
+  // A cached path has been validated before, so nearly every request ends here.
+  app.addHook('preParsing', ({ method, url }, reply, _payload, next) => {
+    const cached = method === 'GET' && replies.cached(url);
+    if (cached) sendPacked(reply, cached);
+    else next();
+  });
+
   app
     .setValidatorCompiler(validatorCompiler)
     .withTypeProvider<ZodTypeProvider>()
@@ -52,7 +57,7 @@ export function addHealthRoute(app: FastifyInstance, db: Database, listener: Cha
   app.get('/health', async (_request, reply) => {
     // A server that can read but hears of no changes is serving old scores.
     if (!listener.isListening()) throw new ReadFailed();
-    reply.header('cache-control', 'no-store');
+    reply.headers(UNCACHED);
     return { updatedAt: await inSnapshot(db, lastChanged) };
   });
 }

@@ -50,7 +50,7 @@ export async function startServer(
   options: Partial<Settings> = {},
 ): Promise<RunningServer> {
   const settings = { ...DEFAULT_SETTINGS, ...options };
-  const app = await createApp(settings);
+  const app = createApp(settings);
   try {
     await serveLeague(app, databaseUrl);
     const url = await app.listen({ host: settings.host, port: settings.port });

@@ -1,8 +1,11 @@
 import * as fc from 'fast-check';
 import { gameFiles } from '@dev/league/files/json';
+import { SECOND } from '@league/calendar';
+import { createApp } from '@server/http/app';
+import { DEFAULT_SETTINGS } from '@server/settings';
 import { BOS } from '@test/fixtures/model';
 import { rawReply } from '@test/support/wire';
-import { aServer } from './harness';
+import { afterTest, aServer } from './harness';
 import { GAME, GAME_ID, TONIGHT } from './night';
 
 async function ask(...request: Parameters<typeof rawReply>) {
@@ -99,6 +102,27 @@ describe('the rate limit', () => {
   it('ignores forwarded addresses unless a proxy is trusted', async () => {
     const { url } = await aServer([], { rateLimit: 1 });
     expect(await statusesFor(url, '192.0.2.1', '192.0.2.2')).toEqual([200, 429]);
+  });
+
+  it('counts the addresses of one IPv6 network together', async () => {
+    const { url } = await aServer([], { rateLimit: 1, trustProxy: true });
+    const statuses = await statusesFor(url, '2001:db8:1::1', '2001:db8:2::1', '2001:db8:1::2');
+    expect(statuses).toEqual([200, 200, 429]);
+  });
+
+  it('starts again each minute', async () => {
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    const app = createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 });
+    afterTest(() => app.close().finally(jest.useRealTimers));
+    await app.inject('/');
+
+    jest.advanceTimersByTime(45 * SECOND);
+    expect(await app.inject('/')).toMatchObject({
+      statusCode: 429,
+      headers: { 'retry-after': '15' },
+    });
+    jest.advanceTimersByTime(15 * SECOND);
+    expect((await app.inject('/')).statusCode).toBe(404);
   });
 
   it.each([[true], [['127.0.0.0/8']]])(

@@ -3,20 +3,14 @@ import { connect } from 'node:net';
 import noop from 'lodash/noop';
 import { gameFiles } from '@dev/league/files/json';
 import { startBackend } from '@test/support/backend';
-import { startCommand, startServerCommand } from '@test/support/commands';
+import { startCommand } from '@test/support/commands';
 import { eventually } from '@test/support/eventually';
 import { rawReply } from '@test/support/wire';
 import { aFan, afterTest, aLeague, aServer, routesAt } from './harness';
 import { boxFile, GAME, GAME_ID, TONIGHT } from './night';
 
-async function aProcess(databaseUrl: string) {
-  const server = await startServerCommand({ DATABASE_URL: databaseUrl });
-  afterTest(() => server.stop('SIGKILL'));
-  return server;
-}
-
 it('ends cleanly on SIGTERM, even with a client that never hangs up, having logged no fan', async () => {
-  const server = await aProcess((await aLeague()).databaseUrl);
+  const server = await (await aLeague()).serve();
   const straggler = connect(Number(new URL(server.url).port), '127.0.0.1').on('error', noop);
   await once(straggler, 'connect');
   straggler.write('GET /health HTTP/1.1\r\n');
@@ -60,7 +54,7 @@ it.each(['SIGTERM', 'SIGKILL'] as const)(
 
 it('delivers every change, and the same replies, from two processes on one database', async () => {
   const league = await aLeague();
-  const servers = await Promise.all([1, 2].map(() => aProcess(league.databaseUrl)));
+  const servers = await Promise.all([league.serve(), league.serve()]);
   const fans = await Promise.all(servers.map(({ url }) => aFan(url)));
 
   for (const [index, count] of [50, 150, 250, undefined].entries()) {

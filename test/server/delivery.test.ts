@@ -87,3 +87,16 @@ it('reads a game as often for a crowd holding many revisions as for one fan', as
   expect(forOne).toBeGreaterThan(0);
   expect(proxy.reads() - atStart).toBe(2 * forOne);
 });
+
+it('reads nothing more for another spelling of a path, or for its headers alone', async () => {
+  const { url, proxy } = await aServer([boxFile(GAME)]);
+  const { body, headers } = await rawReply(url, `${SCORES}&days=2`);
+  const reads = proxy.reads();
+
+  expect((await rawReply(url, `/games?days=02&date=${TONIGHT}&fresh=1`)).body).toEqual(body);
+  expect(await rawReply(url, `${SCORES}&days=2`, { method: 'HEAD' })).toMatchObject({
+    status: 200,
+    headers: { etag: headers.etag },
+  });
+  expect(proxy.reads()).toBe(reads);
+});

@@ -1,12 +1,10 @@
 import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { LeagueFile } from '@dev/league/feed';
 import type { GamesReply, UpdatesReply } from '@league/replies';
-import { openDatabase } from '@server/db/open';
 import { startServer } from '@server/http/startServer';
-import { importContent } from '@server/importer/importContent';
 import type { Settings } from '@server/settings';
-import { createTestDatabase } from '@test/support/database';
 import { startDatabaseProxy } from '@test/support/databaseProxy';
+import { createStoredLeague } from '@test/support/storedLeague';
 import { joinStream, rawReply } from '@test/support/wire';
 
 const undoSteps: (() => unknown)[] = [];
@@ -44,16 +42,10 @@ export async function aFan(url: string) {
 
 /** A database that holds these files. */
 export async function aLeague(...files: LeagueFile[]) {
-  const database = await createTestDatabase();
-  afterTest(database.drop);
-  const db = await openDatabase(database.url);
-  afterTest(() => db.destroy());
-
-  async function load(...more: LeagueFile[]) {
-    for (const { name, text } of more) await importContent(db, name, text);
-  }
-  await load(...files);
-  return { databaseUrl: database.url, db, load };
+  const league = await createStoredLeague();
+  afterTest(league.close);
+  await league.load(...files);
+  return league;
 }
 
 /** A server in this process, which reaches its database through a proxy. */

@@ -3,9 +3,8 @@ import mapValues from 'lodash/mapValues';
 import { clockSeconds } from '@league/clock';
 import { teamById } from '@league/teams';
 import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
-import { startCommand, startServerCommand } from '@test/support/commands';
-import { createTestDatabase } from '@test/support/database';
-import { afterTest, routesAt } from './harness';
+import { startCommand } from '@test/support/commands';
+import { aLeague, routesAt } from './harness';
 
 const STATISTICS = {
   pts: 'points',
@@ -36,13 +35,10 @@ function secondsIn(duration: string) {
 
 /** Runs the `import` command to its end, then the `server` command. */
 async function importThenServe(...paths: string[]) {
-  const database = await createTestDatabase();
-  afterTest(database.drop);
-  const environment = { DATABASE_URL: database.url };
-  expect(await startCommand('server/import.ts', paths, environment).exited).toBe(0);
-  const server = await startServerCommand(environment);
-  afterTest(() => server.stop());
-  return routesAt(server.url);
+  const { databaseUrl, serve } = await aLeague();
+  const importer = startCommand('server/import.ts', paths, { DATABASE_URL: databaseUrl });
+  expect(await importer.exited).toBe(0);
+  return routesAt((await serve()).url);
 }
 
 function gameIn({ gameId, gameCode, gameTimeUTC, period, homeTeam, awayTeam }) {
