@@ -1,19 +1,5 @@
 import { leagueDate } from '@league/calendar';
-import type { Action, LeagueGame, ScoreSheet } from './feed';
-import { Scorebook } from './scorebook';
-
-/** Something to wait for in a game, judged after each action. */
-export type Moment = (book: Scorebook, action: Action) => boolean;
-
-/** How many actions it takes to reach a moment that comes after the first `from`, if one does. */
-export function actionsUntil(game: LeagueGame, moment: Moment, from = 0): number | undefined {
-  const book = new Scorebook(game.box);
-  const index = game.actions.findIndex((action, at) => {
-    book.record(action);
-    return at >= from && moment(book, action);
-  });
-  return index < 0 ? undefined : index + 1;
-}
+import type { LeagueGame, ScoreSheet } from './feed';
 
 /** How many of a game's actions have happened by an instant. */
 export function actionsBy({ actions }: LeagueGame, instant: number): number {

@@ -1,9 +1,11 @@
 import dayjs from 'dayjs';
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 import Papa from 'papaparse';
 import { DAY, leagueDate } from '@league/calendar';
 import type { Player } from '@league/model';
 import { fullName } from '@league/names';
-import type { LeagueFile } from '../feed';
+import type { BoxTeam, LeagueFile } from '../feed';
 import { inventNews } from '../simulator/news';
 import type { Result } from '../simulator/results';
 import { ROSTERS, type Injury } from '../simulator/rosters';
@@ -50,6 +52,24 @@ export function rostersFile(): LeagueFile {
     high_pts: Math.round(14 + athlete.usage * 22),
     high_reb: Math.round(7 + athlete.rebounding * 5),
     high_ast: Math.round(6 + athlete.passing * 3),
+  }));
+  return csvFile('rosters', rows);
+}
+
+/** Rosters as box scores list them, so that players can be tracked before their game tips. */
+export function recordedRostersFile(teams: readonly BoxTeam[]): LeagueFile {
+  const listed = teams.flatMap(({ teamTricode, players }) =>
+    players.map((player) => ({ teamTricode, player })),
+  );
+  // On the day of a trade both teams may list a player.
+  const once = uniqBy(orderBy(listed, 'player.played', 'desc'), 'player.personId');
+  const rows = once.map(({ teamTricode, player }) => ({
+    team: teamTricode,
+    player_id: player.personId,
+    first_name: player.firstName,
+    last_name: player.familyName,
+    jersey: player.jerseyNum,
+    position: player.position,
   }));
   return csvFile('rosters', rows);
 }

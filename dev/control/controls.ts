@@ -1,0 +1,118 @@
+import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import type { Side } from '@league/model';
+import { fullName } from '@league/names';
+import type { BoxPlayer, BoxTeam } from '../league/feed';
+import { injuryReportFile } from '../league/files/csv';
+import { boxAsOf } from '../league/files/json';
+import { advance, isOpen, postpone, type Broadcast, type LiveLeague } from '../league/liveLeague';
+import { closeWithin, finalBuzzer, minutesPlayed, pointsReached } from '../league/moments';
+import { Random } from '../league/random';
+import { inventAilment } from '../league/simulator/rosters';
+import { CRUNCH_MINUTES, MILESTONE_POINTS } from '../league/simulator/steering';
+import { tipOf } from '../league/timeline';
+import { CONTROLS, type Control, type OpenGame, type Order } from './protocol';
+import { skipTo } from './skip';
+
+export class Refusal extends Error {
+  readonly statusCode = 409;
+}
+
+interface Target {
+  league: LiveLeague;
+  broadcast: Broadcast;
+  side: Side;
+  now: number;
+}
+
+const nameOf = ({ firstName, familyName }: BoxPlayer): string =>
+  fullName({ firstName, lastName: familyName });
+
+const teamSoFar = ({ broadcast, side }: Target): BoxTeam =>
+  boxAsOf(broadcast.game, broadcast.shown)[`${side}Team`];
+
+function raiseMilestone(target: Target): string {
+  const { broadcast, side, now } = target;
+  const soFar = teamSoFar(target).players;
+  const hopefuls = broadcast.game.box[`${side}Team`].players.filter(
+    (_, index) => (soFar[index]?.statistics.points ?? 0) < MILESTONE_POINTS,
+  );
+  const scorer = maxBy(hopefuls, ({ statistics }) => statistics.points);
+  const hotHand = scorer?.personId ?? 0;
+  if (!scorer || !skipTo(broadcast, pointsReached(hotHand, MILESTONE_POINTS), now, { hotHand })) {
+    throw new Refusal(`Nobody there will reach ${MILESTONE_POINTS} points. Pick another game.`);
+  }
+  return `${nameOf(scorer)} has reached ${MILESTONE_POINTS} points.`;
+}
+
+function reportInjury(target: Target): string {
+  const { league, now } = target;
+  const { teamTricode: team, players } = teamSoFar(target);
+  const report = league.injuries.filter((row) => row.team === team);
+  const player = players.find((each) => !report.map(fullName).includes(nameOf(each)));
+  if (!player) throw new Refusal('That whole team is injured already. Pick another game.');
+
+  const { firstName, familyName: lastName } = player;
+  const ailment = inventAilment(new Random(now));
+  const injury = { team, firstName, lastName, ailment, severity: 'Questionable' } as const;
+  league.injuries.push(injury);
+  league.outbox.push(injuryReportFile(now, [...report, injury]));
+  return `${nameOf(player)} is listed as questionable.`;
+}
+
+/** Each does its work, and says in a sentence what happened. */
+const HANDLERS: Record<Control, (target: Target) => string> = {
+  tip({ broadcast, now }) {
+    skipTo(broadcast, minutesPlayed(0), now);
+    return 'The game has tipped off.';
+  },
+  close({ broadcast, now }) {
+    if (!skipTo(broadcast, closeWithin(CRUNCH_MINUTES), now, { close: true })) {
+      throw new Refusal('That game will not be close at the end. Pick another game.');
+    }
+    return 'The game is within one basket, late on.';
+  },
+  milestone: raiseMilestone,
+  injury: reportInjury,
+  end({ broadcast, now }) {
+    skipTo(broadcast, finalBuzzer, now);
+    const { awayTeam, homeTeam } = broadcast.game.box;
+    return `Final: ${awayTeam.teamName} ${awayTeam.score}, ${homeTeam.teamName} ${homeTeam.score}.`;
+  },
+  postpone({ league, broadcast }) {
+    postpone(league, broadcast);
+    return 'The game is postponed.';
+  },
+};
+
+function controlsOf(broadcast: Broadcast): Control[] {
+  const needsNoTip = (control: Control): boolean => control === 'tip' || control === 'postpone';
+  return CONTROLS.filter((control) => broadcast.shown === 0 || !needsNoTip(control));
+}
+
+export function openGames({ broadcasts }: LiveLeague): OpenGame[] {
+  const games = sortBy(broadcasts.filter(isOpen), ({ game }) => tipOf(game)).map((broadcast) => ({
+    id: Number(broadcast.game.box.gameId),
+    awayTeamId: broadcast.game.box.awayTeam.teamId,
+    homeTeamId: broadcast.game.box.homeTeam.teamId,
+    controls: controlsOf(broadcast),
+  }));
+  const teamsOf = (game: OpenGame): number[] => [game.awayTeamId, game.homeTeamId];
+  const nextOf = (teamId: number): OpenGame | undefined =>
+    games.find((game) => teamsOf(game).includes(teamId));
+  return games.filter((game) => teamsOf(game).map(nextOf).includes(game));
+}
+
+export function applyControl(
+  league: LiveLeague,
+  { id, control, side }: Order,
+  now: number,
+): string {
+  const broadcast = league.broadcasts.find(({ game }) => Number(game.box.gameId) === id);
+  if (!broadcast || !isOpen(broadcast))
+    throw new Refusal('That game is not on. Pick another game.');
+  if (!controlsOf(broadcast).includes(control)) throw new Refusal('That game has tipped off.');
+  const message = HANDLERS[control]({ league, broadcast, side, now });
+  advance(league, now);
+  return message;
+}

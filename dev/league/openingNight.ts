@@ -1,0 +1,125 @@
+import dayjs from 'dayjs';
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import { HOUR, MINUTE } from '@league/calendar';
+import { isOvertime } from '@league/clock';
+import {
+  depthChartsFile,
+  newsFile,
+  recentInjuryFiles,
+  resultsFile,
+  rostersFile,
+  SIMULATED_INJURIES,
+} from './files/csv';
+import { scheduleFile } from './files/json';
+import { freshGameIds } from './gameIds';
+import { broadcastOf, postpone, type LiveLeague } from './liveLeague';
+import {
+  actionsUntil,
+  closeWithin,
+  finalBuzzer,
+  halftime,
+  minutesPlayed,
+  type Moment,
+} from './moments';
+import { Random } from './random';
+import type { GamePlan, SimulatedGame } from './simulator/plan';
+import { drawResults } from './simulator/results';
+import { drawMatchups, evening } from './simulator/season';
+import { retake, simulateGame } from './simulator/simulateGame';
+import { cued, listedAt, tipOf } from './timeline';
+
+const WEEK = 7;
+const HALF_HOUR = HOUR / 2;
+const EVENING_HOUR = 19;
+
+/** Where a game stands as the league opens. */
+interface Scene {
+  moment: Moment;
+  minutesAgo?: number;
+  close?: boolean;
+}
+
+const overtimeBuzzer: Moment = (book, action) =>
+  isOvertime(action.period) && finalBuzzer(book, action);
+
+const SCENES: Scene[] = [
+  { moment: closeWithin(5), close: true },
+  { moment: minutesPlayed(28) },
+  { moment: halftime, minutesAgo: 8 },
+  { moment: minutesPlayed(7) },
+  { moment: overtimeBuzzer, minutesAgo: 15, close: true },
+  { moment: finalBuzzer, minutesAgo: 40 },
+];
+const ABOUT_TO_TIP = SCENES.length;
+const POSTPONED = ABOUT_TO_TIP + 1;
+
+/** Keeps an instant on today's page of the app, also in the minutes around midnight. */
+function today(instant: number, now: number): number {
+  const day = dayjs(now);
+  return clamp(instant, +day.startOf('day'), +day.endOf('day').startOf('minute'));
+}
+
+function stage(
+  plan: GamePlan,
+  { moment, minutesAgo = 0, close }: Scene,
+  now: number,
+): SimulatedGame {
+  const whole = retake(plan, { from: 0, close }, (take) => !!actionsUntil(take, moment));
+  const count = whole && actionsUntil(whole, moment);
+  if (!count) throw new Error('The simulator could not stage the opening night: start it again.');
+  const game = cued(whole, count, today(now - minutesAgo * MINUTE, now));
+  return listedAt(game, today(+dayjs(game.actions[0]?.timeActual).startOf('minute'), now));
+}
+
+/** All 30 teams play. The games still to come tip an hour apart, so one is live for hours. */
+function tonight(now: number, random: Random, nextId: () => string): SimulatedGame[] {
+  const firstLateTip = Math.round(now / HALF_HOUR + 1) * HALF_HOUR;
+  return drawMatchups(random).map((matchup, index) => {
+    const plan = {
+      ...matchup,
+      gameId: nextId(),
+      tip: +dayjs(now).add(3, 'minute').startOf('minute'),
+    };
+    const scene = SCENES[index];
+    if (scene) return stage(plan, scene, now);
+    if (index === ABOUT_TO_TIP) return listedAt(simulateGame(plan), today(plan.tip, now));
+    if (index === POSTPONED) return simulateGame({ ...plan, tip: today(firstLateTip, now) });
+    return simulateGame({ ...plan, tip: firstLateTip + (index - POSTPONED - 1) * HOUR });
+  });
+}
+
+/** A simulated league in full swing at an instant, whatever the hour or the month. */
+export function openingNight(now: number): LiveLeague {
+  const random = new Random(now);
+  const nextId = freshGameIds(now);
+  const games = tonight(now, random, nextId);
+
+  const dayOfGames = (daysAway: number): SimulatedGame[] => {
+    const firstTip = dayjs(now).add(daysAway, 'day').hour(EVENING_HOUR).startOf('hour');
+    // Tonight's last games may tip after midnight, and no team plays twice in a day.
+    const rested = games
+      .filter((game) => !firstTip.isSame(tipOf(game), 'day'))
+      .flatMap(({ plan }) => [plan.away, plan.home]);
+    const matchups = drawMatchups(random, rested).slice(0, random.whole(5, 9));
+    return evening(matchups, +firstTip).map((each) => simulateGame({ ...each, gameId: nextId() }));
+  };
+  const lastWeek = range(-WEEK, 0).flatMap(dayOfGames);
+  const nextWeek = range(1, WEEK + 1).flatMap(dayOfGames);
+
+  const league: LiveLeague = {
+    broadcasts: [...lastWeek, ...games, ...nextWeek].map(broadcastOf),
+    injuries: [...SIMULATED_INJURIES],
+    outbox: [
+      rostersFile(),
+      depthChartsFile(),
+      resultsFile(drawResults(now, WEEK + 2)),
+      scheduleFile([...games, ...nextWeek]),
+      ...recentInjuryFiles(now),
+      newsFile(now),
+    ],
+  };
+  const calledOff = league.broadcasts.find(({ game }) => game === games[POSTPONED]);
+  if (calledOff) postpone(league, calledOff);
+  return league;
+}

@@ -1,0 +1,57 @@
+import once from 'lodash/once';
+import { SECOND } from '@league/calendar';
+import { openDatabase } from '@server/db/open';
+import { startServer } from '@server/http/startServer';
+import { readSettings } from '@server/settings';
+import { controlServer } from './control/server';
+import { recreateDatabase } from './database';
+import { startExpo, type Expo } from './launch/expo';
+import { readOptions } from './launch/options';
+import { choosePorts } from './launch/ports';
+import { stopRequest } from './launch/stopRequest';
+import { EVERY_NETWORK, welcome } from './launch/welcome';
+import { openingNight } from './league/openingNight';
+import { keepPublishing, publish } from './league/publish';
+import { readRecordedNight } from './league/recordings';
+import { REPLAY_LEAD, replayNight } from './league/replay';
+
+// Expo is the only other process. The rest lives and ends with this one.
+let expo: Expo | undefined;
+
+async function run(): Promise<void> {
+  const { replay, date, speed = 1 } = readOptions(process.argv.slice(2));
+  const settings = readSettings({ ...process.env, HOST: process.env.HOST || EVERY_NETWORK });
+  const { host } = settings;
+  // Before the database is dropped, or a second start would empty the one that is running.
+  const ports = await choosePorts(host, settings.port);
+  const night = replay ? await readRecordedNight(replay, date) : undefined;
+
+  const address = await recreateDatabase('rimlight_dev');
+  const db = await openDatabase(address);
+  console.log('Starting the league and building the app. The first build takes a minute.');
+  expo = startExpo(host, ports, night ? 'replayed' : 'simulated');
+  process.on('exit', expo.stop);
+  void expo.ended.then(() => stop('Expo has stopped: its last lines above say why.'));
+
+  // A replay waits for the app, so that its first tip can be watched.
+  if (night) await expo.bundled;
+  const league = night ? replayNight(night, Date.now(), speed) : openingNight(Date.now());
+  await publish(db, league, Date.now());
+  await startServer(address, settings);
+  await controlServer(league).listen({ host, port: ports.control });
+  void keepPublishing(db, league);
+
+  await expo.bundled;
+  const replayed = `${night?.length} replayed games, which begin in ${REPLAY_LEAD / SECOND} seconds`;
+  console.log(welcome(host, ports, night ? replayed : 'simulated games'));
+}
+
+const stop = once(async (failure?: string): Promise<void> => {
+  if (failure) console.error(failure);
+  expo?.stop();
+  await expo?.ended;
+  process.exit(failure ? 1 : 0);
+});
+
+void stopRequest().then(() => stop());
+run().catch(({ message }: Error) => stop(message));

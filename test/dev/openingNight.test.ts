@@ -1,0 +1,111 @@
+import dayjs from 'dayjs';
+import fc from 'fast-check';
+import countBy from 'lodash/countBy';
+import intersection from 'lodash/intersection';
+import range from 'lodash/range';
+import { openingNight } from '@dev/league/openingNight';
+import { actionsBy, tipOf } from '@dev/league/timeline';
+import { HOUR, MINUTE, SECOND } from '@league/calendar';
+import { isInLastMinutes } from '@league/clock';
+import { homeMargin } from '@league/game';
+import { BOS, NOW } from '@test/fixtures/model';
+import { startDevBackend, type DevBackend } from './devBackend';
+
+// With no zone in them, these are wall times wherever the tests run.
+describe.each([
+  ['on a July morning', '2025-07-15T09:20'],
+  ['just after midnight, as a new season begins', '2025-10-01T00:02'],
+  ['in the last minute of the year', '2025-12-31T23:59:30'],
+])('the league, opened %s,', (_, wallTime) => {
+  const now = Date.parse(wallTime);
+  let backend: DevBackend;
+  beforeAll(async () => {
+    backend = await startDevBackend(openingNight(now), now);
+  });
+  afterAll(() => backend.stop());
+
+  async function gamesOn(daysAway: number) {
+    const { games } = await backend.fortnight();
+    return games.filter(
+      ({ tipTime }) => tipTime && dayjs(now).add(daysAway, 'day').isSame(tipTime, 'day'),
+    );
+  }
+
+  it('has every kind of game today', async () => {
+    const games = await gamesOn(0);
+    const some = (status, test) => games.some((game) => game.status === status && test(game));
+    expect(countBy(games, 'status')).toMatchObject({
+      Live: 3,
+      Halftime: 1,
+      Final: 2,
+      Postponed: 1,
+    });
+    expect(
+      some('Live', (game) => isInLastMinutes(game, 5) && Math.abs(homeMargin(game)) <= 5),
+    ).toBe(true);
+    expect(
+      some('Scheduled', (game) => Math.abs(Date.parse(game.tipTime) - now) <= 3 * MINUTE),
+    ).toBe(true);
+    expect(some('Final', (game) => game.period > 4 && Date.parse(game.endedAt) <= now)).toBe(true);
+  });
+
+  it('has a week of finals with box scores behind it, and a week of games ahead', async () => {
+    for (const days of range(1, 8)) {
+      const past = await gamesOn(-days);
+      expect(Object.keys(countBy(past, 'status'))).toEqual(['Final']);
+      expect(Object.keys(countBy(await gamesOn(days), 'status'))).toEqual(['Scheduled']);
+      const { lines, plays } = await backend.get(`/games/${past[0].id}`);
+      expect(lines.filter(({ starter }) => starter)).toHaveLength(10);
+      expect(plays.length).toBeGreaterThan(400);
+    }
+  });
+
+  it('has standings from most of a season', async () => {
+    const { standings } = await backend.get('/standings');
+    expect(standings.filter(({ wins, losses }) => wins + losses >= 48)).toHaveLength(30);
+  });
+
+  it('has rosters, depth charts and all three kinds of update, about its own players', async () => {
+    const { roster, depthChart } = await backend.get(`/teams/${BOS}`);
+    const { updates } = await backend.get('/updates');
+    expect([roster.length, depthChart.length]).toEqual([15, 15]);
+    expect((await backend.get('/players')).players).toHaveLength(450);
+    expect(Object.keys(countBy(updates, 'type')).sort()).toEqual(['Injury', 'Lineup', 'Trade']);
+    expect(updates.filter((item) => !item.playerId || Date.parse(item.publishedAt) > now)).toEqual(
+      [],
+    );
+  });
+});
+
+describe('the league, opened at any instant,', () => {
+  const instants = fc.integer({ min: Date.parse('2026-01-01'), max: Date.parse('2030-01-01') });
+  const leagues = fc
+    .sample(fc.noBias(instants), { seed: 7, numRuns: 5 })
+    .map((now) => ({ now, ...openingNight(now) }));
+
+  it('has a game in play for the next seven hours', () => {
+    for (const { now, broadcasts } of leagues) {
+      const games = broadcasts.filter(({ postponed }) => !postponed).map(({ game }) => game);
+      const lulls = range(now, now + 7 * HOUR, 10 * MINUTE).filter((instant) =>
+        games.every((game) => [0, game.actions.length].includes(actionsBy(game, instant))),
+      );
+      expect(lulls).toEqual([]);
+    }
+  });
+
+  it('gives no team two games in a day', () => {
+    for (const { broadcasts } of leagues) {
+      const appearances = broadcasts.flatMap(({ game }) =>
+        [game.box.awayTeam, game.box.homeTeam].map(
+          ({ teamId }) => `${teamId} ${new Date(tipOf(game)).toDateString()}`,
+        ),
+      );
+      expect(new Set(appearances).size).toBe(appearances.length);
+    }
+  });
+
+  it('shares no game id with the run just before it', () => {
+    const idsAt = (now) => openingNight(now).broadcasts.map(({ game }) => game.box.gameId);
+    expect(intersection(idsAt(Date.parse(NOW)), idsAt(Date.parse(NOW) + 5 * SECOND))).toEqual([]);
+  });
+});
