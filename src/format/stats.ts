@@ -30,3 +30,10 @@ export function periodTitle(period: number): string {
   const ordinal = ['1st', '2nd', '3rd'][count - 1] ?? `${count}th`;
   return `${ordinal} ${isOvertime(period) ? 'Overtime' : 'Quarter'}`;
 }
+
+/** Closes up the league's double spaces, and keeps a tally such as `(12 PTS)` on one line. */
+export function formatPlayText(text: string): string {
+  return text
+    .replace(/ +/g, ' ')
+    .replace(/\([^)]{1,22}\)/g, (tally) => tally.replaceAll(' ', '\u00a0'));
+}

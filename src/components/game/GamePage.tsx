@@ -42,7 +42,9 @@ export function GamePage({ game, detail }: Props): ReactNode {
   const [page, measurePage] = useSize();
   const [summary, measureSummary] = useSize();
   const [bar, measureBar] = useSize();
-  const { list, pinned, scrolledIn, onScroll, scrollToSegment } = usePinning<Row>(summary.height);
+  const { list, scoreHidden, pinned, scrolledIn, onScroll, scrollToSegment } = usePinning<Row>(
+    summary.height,
+  );
   const { contentContainerStyle, refreshControl } = useScrollProps({ onRefresh: detail.refresh });
 
   function show(choice: Segment): void {
@@ -64,7 +66,7 @@ export function GamePage({ game, detail }: Props): ReactNode {
   const segmentBar = <SegmentBar selected={segment} onSelect={open} onLayout={measureBar} />;
   return (
     <>
-      <TeamBanner game={game} showsScore={pinned} />
+      <TeamBanner game={game} showsScore={scoreHidden} />
       {detail.staleSince !== undefined && (
         <LastUpdated at={detail.staleSince} onRetry={detail.refresh} />
       )}

@@ -5,12 +5,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 /** Scroll offsets are rounded to pixels, and heights are not. */
 const ROUNDING = 1;
-/** Past the filters and a period's heading, which is where new plays go in. */
-const SEGMENT_HEAD = 130;
+/** From the top of the summary to the middle of its score. */
+const SCORE_DEPTH = 56;
+/** The segments, the filters and a period's heading, below which new plays go in. */
+const SEGMENT_HEAD = 140;
 
 interface Pinning<Row> {
   list: RefObject<FlashListRef<Row> | null>;
-  /** The summary has scrolled away. */
+  /** The summary's score has scrolled away. */
+  scoreHidden: boolean;
+  /** So has the rest of the summary. */
   pinned: boolean;
   /** So has the start of the segment. */
   scrolledIn: boolean;
@@ -22,15 +26,18 @@ interface Pinning<Row> {
 export function usePinning<Row>(summaryHeight: number): Pinning<Row> {
   const list = useRef<FlashListRef<Row>>(null);
   const reducedMotion = useReducedMotion();
+  const [scoreHidden, setScoreHidden] = useState(false);
   const [pinned, setPinned] = useState(false);
   const [scrolledIn, setScrolledIn] = useState(false);
 
   return {
     list,
+    scoreHidden,
     pinned,
     scrolledIn,
     onScroll: ({ nativeEvent }) => {
       const past = nativeEvent.contentOffset.y - summaryHeight;
+      setScoreHidden(nativeEvent.contentOffset.y > SCORE_DEPTH);
       setPinned(summaryHeight > 0 && past >= -ROUNDING);
       setScrolledIn(past > SEGMENT_HEAD);
     },

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { teamAccent, teamInk } from '@/constants/teamColours';
 import { RADIUS } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/useTheme';
 import { teamBox, type GameStats } from '@league/boxScore';
 import type { Game, Side } from '@league/model';
 import { fullName } from '@league/names';
 import { clubOf } from '@league/teams';
 import { boxRows } from './boxRows';
 import { BoxTable } from './BoxTable';
+import { describeShooting } from './columns';
 
 export interface TeamStatsProps {
   game: Game;
@@ -19,7 +20,6 @@ export interface TeamStatsProps {
 }
 
 export function BoxPanel({ game, side, stats }: TeamStatsProps): ReactNode {
-  const styles = useStyles();
   const theme = useTheme();
   const { id, name } = clubOf(game, side);
   const box = teamBox(stats, id);
@@ -40,18 +40,23 @@ export function BoxPanel({ game, side, stats }: TeamStatsProps): ReactNode {
         </Text>
       </View>
       <BoxTable label={`${name} box score`} rows={boxRows(box)} />
-      {unused !== '' && (
-        <Text size={13} tone="secondary" style={styles.unused}>
-          {game.status === 'Final' ? 'Did not play' : 'Has not played'}: {unused}
+      <View style={styles.notes}>
+        <Text size={13} weight={500}>
+          {describeShooting(box.totals)}
         </Text>
-      )}
+        {unused !== '' && (
+          <Text size={13} tone="secondary">
+            {game.status === 'Final' ? 'Did not play' : 'Has not played'}: {unused}
+          </Text>
+        )}
+      </View>
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const styles = StyleSheet.create({
   panel: { borderWidth: 1, borderRadius: RADIUS.table, overflow: 'hidden' },
   title: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 10 },
   name: { flex: 1 },
-  unused: { padding: 10, borderTopWidth: 1, borderColor: colours.rule },
-}));
+  notes: { gap: 4, padding: 10 },
+});

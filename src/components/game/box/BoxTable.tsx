@@ -1,12 +1,7 @@
 import isEqual from 'lodash/isEqual';
+import sumBy from 'lodash/sumBy';
 import { memo, type ReactNode } from 'react';
-import {
-  ScrollView,
-  useWindowDimensions,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { BadgePill } from '@/components/ui/BadgePill';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/hooks/useTheme';
@@ -14,38 +9,28 @@ import { describeRow, type BoxRow } from './boxRows';
 import { COLUMNS } from './columns';
 
 const LARGEST_TEXT = 1.4;
-const COLUMN_WIDTH = 50;
+const ROW_HEIGHT = 40;
+const FIGURES_WIDTH = sumBy(COLUMNS, 'width');
 
 const LOOKS = {
   heading: {
-    height: 40,
     title: { size: 13, weight: 500, tone: 'secondary' },
     cell: { size: 12, weight: 500, tone: 'secondary', role: 'columnheader' },
   },
-  player: { height: 36, title: { weight: 700 }, cell: { tone: 'figure' } },
-  totals: { height: 36, title: { weight: 700 }, cell: { weight: 600 } },
-  shooting: { height: 36, title: { size: 13, tone: 'secondary' }, cell: { tone: 'secondary' } },
+  player: { title: { weight: 700 }, cell: { tone: 'figure' } },
+  totals: { title: { weight: 700 }, cell: { weight: 600 } },
 } as const;
-
-/** Room for badges to drop under a long name. */
-const BADGED_HEIGHT = 44;
 
 interface RowProps {
   row: BoxRow;
-  textScale: number;
+  /** The two halves of a row scroll apart, so both are told how high to be. */
+  height: number;
 }
 
-/** The two halves of a row scroll apart, so both are given the same height. */
-function useRowStyle({ row: { kind, badges }, textScale }: RowProps): StyleProp<ViewStyle> {
-  const styles = useStyles();
-  const height = Math.round((badges.length > 0 ? BADGED_HEIGHT : LOOKS[kind].height) * textScale);
-  return [styles.row, (kind === 'heading' || kind === 'totals') && styles.banded, { height }];
-}
-
-const Title = memo(function Title({ row, textScale }: RowProps): ReactNode {
+const Title = memo(function Title({ row, height }: RowProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[useRowStyle({ row, textScale }), styles.title]}>
+    <View style={[styles.row, styles.title, row.kind !== 'player' && styles.banded, { height }]}>
       <Text {...LOOKS[row.kind].title} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
         {row.title}
       </Text>
@@ -56,26 +41,26 @@ const Title = memo(function Title({ row, textScale }: RowProps): ReactNode {
   );
 }, isEqual);
 
-const Figures = memo(function Figures({ row, textScale }: RowProps): ReactNode {
+const Figures = memo(function Figures({ row, height }: RowProps): ReactNode {
   const styles = useStyles();
   return (
     <View
       accessible
       role="row"
       aria-label={row.kind === 'heading' ? row.title : describeRow(row)}
-      style={useRowStyle({ row, textScale })}
+      style={[styles.row, row.kind !== 'player' && styles.banded, { height }]}
     >
-      {row.cells.map((cell, column) => (
+      {COLUMNS.map(({ label, width }, column) => (
         <Text
-          key={column}
+          key={label}
           role="cell"
           size={13}
           {...LOOKS[row.kind].cell}
           align="center"
           maxFontSizeMultiplier={LARGEST_TEXT}
-          style={styles.cell}
+          style={{ flex: width }}
         >
-          {cell}
+          {row.cells[column]}
         </Text>
       ))}
     </View>
@@ -86,21 +71,18 @@ const Figures = memo(function Figures({ row, textScale }: RowProps): ReactNode {
 export function BoxTable({ label, rows }: { label: string; rows: BoxRow[] }): ReactNode {
   const styles = useStyles();
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const height = Math.round(ROW_HEIGHT * textScale);
   return (
     <View style={styles.table}>
       <View style={styles.titles}>
         {rows.map((row) => (
-          <Title key={row.key} row={row} textScale={textScale} />
+          <Title key={row.key} row={row} height={height} />
         ))}
       </View>
       <ScrollView horizontal bounces={false} tabIndex={0}>
-        <View
-          role="table"
-          aria-label={label}
-          style={{ width: COLUMNS.length * COLUMN_WIDTH * textScale }}
-        >
+        <View role="table" aria-label={label} style={{ width: FIGURES_WIDTH * textScale }}>
           {rows.map((row) => (
-            <Figures key={row.key} row={row} textScale={textScale} />
+            <Figures key={row.key} row={row} height={height} />
           ))}
         </View>
       </ScrollView>
@@ -126,5 +108,4 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingRight: 2,
     overflow: 'hidden',
   },
-  cell: { flex: 1 },
 }));

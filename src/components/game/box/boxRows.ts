@@ -4,7 +4,7 @@ import { fullName, shortName } from '@league/names';
 import { COLUMNS, type Column } from './columns';
 
 export interface BoxRow {
-  kind: 'heading' | 'player' | 'totals' | 'shooting';
+  kind: 'heading' | 'player' | 'totals';
   key: string;
   title: string;
   /** The title for screen readers, with a player's whole name. */
@@ -44,7 +44,6 @@ export function boxRows({ starters, bench, totals }: TeamBox): BoxRow[] {
     ...unit('Starters', starters),
     ...unit('Bench', bench),
     row('totals', 'Totals', ({ ofTeam }) => ofTeam?.(totals)),
-    row('shooting', 'Shooting', ({ percentage }) => percentage?.(totals)),
   ];
 }
 

@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
   matchup: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: 6,
     paddingTop: SPACE.gutter,
     paddingBottom: 8,
   },

@@ -17,7 +17,7 @@ const ON_COLOUR = { tone: 'onColour', align: 'center', maxFontSizeMultiplier: 1.
 
 interface Props {
   game: Game;
-  /** Set once the summary below has scrolled away. */
+  /** Set once the score below it has scrolled away. */
   showsScore: boolean;
 }
 

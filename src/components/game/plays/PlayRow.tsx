@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { formatGameTime, formatScore } from '@/format/stats';
+import { formatGameTime, formatPlayText, formatScore } from '@/format/stats';
 import { themedStyles } from '@/hooks/useTheme';
 import { periodName } from '@league/clock';
 import type { Play, Side } from '@league/model';
@@ -57,7 +57,7 @@ export const PlayRow = memo(function PlayRow(props: Props): ReactNode {
           </Text>
         )}
         <Text weight={scorer ? 500 : 400} tone={scorer ? 'ink' : 'secondary'}>
-          {play.text}
+          {formatPlayText(play.text)}
         </Text>
       </View>
       <ScoreColumns size={15} away={play.awayScore} home={play.homeScore} stressed={scorer} />
