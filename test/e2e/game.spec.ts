@@ -1,0 +1,155 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { GAME_STATS } from '@test/fixtures/gameStats';
+import { aBoxScore, aPlayByPlay, aScoreboard, TWO_PLAYERS } from '@test/fixtures/leagueFiles';
+import { aFinalGame, aGame, aLiveGame, GAME_ID, NOW } from '@test/fixtures/model';
+import { playsOf } from '@test/fixtures/plays';
+import { startBackend } from '@test/support/backend';
+import { expect, test } from './fixtures';
+import { openSegment, playsOnScreen } from './gameScreen';
+
+const COLUMNS = ['MIN', 'PTS', 'REB', 'AST', 'STL', 'BLK', 'TOV', 'FG', '3P', 'FT', '+/-'];
+
+test('acceptance 03: a final box score has every column, and a double-double badge', async ({
+  page,
+  league,
+  openApp,
+}) => {
+  league.putGame(aFinalGame(), GAME_STATS);
+  await openApp();
+  await page.getByTestId('game-card').click();
+  await openSegment(page, 'Box score');
+
+  const cellsOf = (name) => page.getByRole('row', { name }).getByRole('cell');
+  await expect(page.getByTestId('box-home').getByRole('columnheader')).toHaveText(COLUMNS);
+  await expect(cellsOf('Quill')).toHaveText('35:40 12 11 5 2 1 3 4-9 1-3 3-4 +7'.split(' '));
+  for (const name of ['Marsh', 'Fenwick', 'Castell', 'Đurković']) {
+    await expect(cellsOf(name)).toHaveText(COLUMNS.map(() => /\d/));
+  }
+
+  const name = page.getByText('M. Quill', { exact: true });
+  await expect(name.locator('..').getByLabel('Double-double')).toBeVisible();
+  await expect(page.getByLabel('Double-double')).toHaveCount(1);
+
+  await cellsOf('Quill').last().scrollIntoViewIfNeeded();
+  await expect(cellsOf('Quill').last()).toBeInViewport();
+  await expect(name).toBeInViewport({ ratio: 1 });
+});
+
+test('acceptance 04: a basket at 2:30 in the fourth at margin 3 arrives highlighted as clutch', async ({
+  page,
+  league,
+  openApp,
+}) => {
+  const plays = playsOf('Q4 5:40 90-87 O. Marsh dunk', 'Q4 2:30 92-87 M. Quill floater');
+  const game = aLiveGame({ period: 4, clock: '2:30', awayScore: 90, homeScore: 87 });
+  league.putGame(game, { plays: plays.slice(0, 1) });
+  await openApp(`/game/${GAME_ID}`);
+  await openSegment(page, 'Play-by-play');
+  const row = (hasText) => page.getByTestId('play').filter({ hasText });
+  await expect(row('dunk')).toHaveCSS('background-color', 'rgba(0, 0, 0, 0)');
+
+  league.putGame({ ...game, awayScore: 92 }, { plays });
+  await expect(row('floater').getByText('Clutch')).toBeInViewport();
+  await expect(row('floater')).toHaveCSS('background-color', 'rgb(255, 233, 217)');
+  await expect(row('dunk')).not.toContainText('Clutch');
+});
+
+test('acceptance 11: offline, a cached final opens under "Last updated", also after a restart', async ({
+  page,
+  league,
+  openApp,
+}) => {
+  async function expectCachedGame() {
+    await expect(page.getByText('Last updated 9:00 PM').filter({ visible: true })).toBeVisible();
+    await expect(page.getByRole('row', { name: /^Marlon Quill.* points 12/ })).toBeVisible();
+    await openSegment(page, 'Play-by-play');
+    await expect(page.getByTestId('play')).toHaveCount(5);
+  }
+
+  league.putGame(aFinalGame(), GAME_STATS);
+  await openApp();
+  await page.getByTestId('game-card').click();
+  await expect(page.getByTestId('box-away')).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await page.context().setOffline(true);
+  await page.getByTestId('game-card').click();
+  await expectCachedGame();
+
+  // A browser needs the network to load the app itself, so now only the league is out of reach.
+  league.down = true;
+  await page.context().setOffline(false);
+  await page.reload();
+  await expectCachedGame();
+});
+
+test('league files reach the card, the box and the plays, with their corrections', async ({
+  page,
+  openApp,
+}) => {
+  const backend = await startBackend();
+  try {
+    await backend.write('scoreboard.json', aScoreboard(aGame()));
+    await openApp('/', { leagueUrl: backend.url });
+    const card = page.getByTestId('game-card');
+    await expect(card).toHaveAccessibleName('Celtics at Knicks, 7:30 PM');
+
+    const [hook, foul, jumper] = playsOf(
+      'Q3 5:00 69-68 Hook',
+      'Q3 4:40 69-68 Foul',
+      'Q3 4:12 71-68 Jumper',
+    );
+    await backend.write('box.json', aBoxScore(aLiveGame()));
+    await backend.write('plays.json', aPlayByPlay([hook, foul, jumper]));
+    await expect(card).toHaveAccessibleName('Celtics 71 at Knicks 68, Live Q3 4:12');
+    await card.click();
+    await expect(page.getByRole('row', { name: /Quill.* points 12, rebounds 11/ })).toBeVisible();
+    await expect(page.getByLabel('Double-double')).toBeVisible();
+
+    const recount = [{ pts: 13, reb: 9 }, TWO_PLAYERS[1]];
+    await backend.write('box.json', aBoxScore(aLiveGame({ awayScore: 72 }), recount));
+    await expect(page.getByRole('row', { name: /Quill.* points 13, rebounds 9/ })).toBeVisible();
+    await expect(page.getByLabel('Double-double')).toHaveCount(0);
+
+    await openSegment(page, 'Play-by-play');
+    const plays = expect.poll(() => playsOnScreen(page));
+    await plays.toEqual([
+      'Q3 4:12, Celtics, Jumper, 71–68',
+      'Q3 4:40, Celtics, Foul, 69–68',
+      'Q3 5:00, Knicks, Hook, 69–68',
+    ]);
+
+    const three = { ...jumper, text: 'Three', awayScore: 72 };
+    await backend.write('plays.json', aPlayByPlay([hook, three]));
+    await plays.toEqual(['Q3 4:12, Celtics, Three, 72–68', 'Q3 5:00, Knicks, Hook, 69–68']);
+
+    const last = { ...three, seq: 40, period: 4, clock: '0:01', text: 'Miss' };
+    await backend.write('plays.json', aPlayByPlay([hook, three, last], { endedAt: NOW }));
+    await expect(
+      page.getByRole('heading', { name: 'Celtics 72 at Knicks 68, Final' }),
+    ).toBeVisible();
+  } finally {
+    await backend.stop();
+  }
+});
+
+for (const colorScheme of ['light', 'dark'] as const) {
+  test(`no segment has a serious accessibility fault in ${colorScheme} mode`, async ({
+    page,
+    league,
+    openApp,
+  }) => {
+    const late = playsOf('Q1 9:00 2-0', 'Q1 8:00 2-2', 'Q4 1:00 10-2');
+    league.putGame(aLiveGame(), { ...GAME_STATS, plays: late });
+    await page.emulateMedia({ colorScheme });
+    await openApp(`/game/${GAME_ID}`);
+    await expect(page.getByTestId('box-home')).toBeVisible();
+
+    for (const segment of ['Box score', 'Play-by-play', 'Top performers', 'Flow', 'Insights']) {
+      await openSegment(page, segment);
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const serious = violations.filter(({ impact }) => /serious|critical/.test(impact ?? ''));
+      expect(serious, segment).toEqual([]);
+    }
+  });
+}

@@ -1,0 +1,233 @@
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { HOUR, MINUTE, SECOND } from '@league/calendar';
+import { GAME_STATS } from '@test/fixtures/gameStats';
+import { aFinalGame, aGame, aLiveGame, aStanding, BOS, GAME_ID } from '@test/fixtures/model';
+import { playsOf } from '@test/fixtures/plays';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { pass, renderApp } from '@test/support/renderApp';
+
+const PATH = `/game/${GAME_ID}`;
+const PENDING = 'Stats not yet available';
+
+async function openGame(game, stats?, launch = {}) {
+  const league = new FixedLeague().putGame(game, stats);
+  league.standings = [aStanding()];
+  const app = await renderApp(PATH, { league, ...launch });
+  return { league, app };
+}
+
+async function tap(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await pass();
+}
+
+const summary = () => within(screen.getByTestId('game-summary'));
+const plays = () =>
+  screen
+    .queryAllByTestId('play')
+    .map(({ props }) => props['aria-label'])
+    .sort();
+const expectLabels = (...labels) =>
+  labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
+
+describe('the header', () => {
+  test.each([
+    ['Live Q3 4:12', aLiveGame()],
+    ['End Q3', aLiveGame({ clock: '0:00' })],
+    ['Live Q4 0:00.4', aLiveGame({ period: 4, clock: '0:00.4' })],
+    ['Halftime', aLiveGame({ status: 'Halftime', period: 2, clock: '0:00' })],
+    ['Live OT1 3:10', aLiveGame({ period: 5, clock: '3:10' })],
+    ['Final OT', aFinalGame({ period: 7 })],
+  ])('reads %s, and its clock does not tick', async (chip, game) => {
+    await openGame(game);
+    await pass(5 * SECOND);
+    expect(summary().getByText(chip)).toBeOnTheScreen();
+  });
+
+  test('has a dash for each unplayed quarter, and gains a column for each overtime', async () => {
+    const { league } = await openGame(aLiveGame());
+    expect(summary().getAllByText('–')).toHaveLength(2);
+
+    const periodScores = { away: [25, 25, 25, 25, 9, 11], home: [20, 30, 20, 30, 9, 2] };
+    league.putGame(aFinalGame({ period: 6, awayScore: 120, homeScore: 111, periodScores }));
+    await pass();
+    expectLabels('Knicks, Q1 20, Q2 30, Q3 20, Q4 30, OT1 9, OT2 2, total 111');
+    expect(summary().getByText('OT2')).toBeOnTheScreen();
+  });
+
+  test("shows a team's record and opens the team", async () => {
+    const { app } = await openGame(aLiveGame());
+    await tap('button', 'Celtics, 27-11');
+    expect(app.getPathname()).toBe(`/team/${BOS}`);
+  });
+
+  test('names a team outside the 30, with no link', async () => {
+    await openGame(aGame({ awayTeamId: 15016, awayTeamName: 'Harbour Kings' }));
+    expect(summary().getByText('Harbour Kings')).toBeOnTheScreen();
+    expect(summary().getAllByRole('button')).toHaveLength(1);
+  });
+});
+
+describe('the segments', () => {
+  test('the box score has lines, totals, badges, and the unused players underneath', async () => {
+    await openGame(aFinalGame(), GAME_STATS);
+    expectLabels(
+      /^Ike Fenwick: minutes 30:00, points 4,.* field goals 2-11,.* plus-minus -4$/,
+      /^Totals: points 58, rebounds 15,.* field goals 27-50, threes 1-3, free throws 3-4$/,
+      'Double-double',
+      '42 points',
+    );
+    expect(screen.getByText('FG 45.0% · 3P – · FT –')).toBeOnTheScreen();
+    expect(screen.getByText('Did not play: Sol Brandt')).toBeOnTheScreen();
+    expect(screen.queryByText('S. Brandt')).toBeNull();
+  });
+
+  test('a correction removes a badge', async () => {
+    const { league } = await openGame(aFinalGame(), GAME_STATS);
+    league.putGame(aFinalGame(), { badges: GAME_STATS.badges.slice(1) });
+    await pass();
+    await pass();
+    expect(screen.queryByLabelText('Double-double')).toBeNull();
+    expectLabels('42 points');
+  });
+
+  test('the play-by-play filters to scoring and to clutch plays', async () => {
+    await openGame(aLiveGame(), GAME_STATS);
+    await tap('tab', 'Play-by-play');
+    expect(plays()).toHaveLength(5);
+    expect(screen.getByText('2nd Quarter')).toBeOnTheScreen();
+
+    await tap('radio', 'Scoring');
+    expect(plays()).toHaveLength(4);
+
+    await tap('radio', 'Clutch');
+    expect(plays()).toEqual([
+      'Lead change, Q2 9:30, Celtics, M. Quill 3PT, 5–2',
+      'Tie, Q1 11:10, Celtics, M. Quill layup, 2–2',
+    ]);
+  });
+
+  test('top performers are at most three a team, best first', async () => {
+    await openGame(aFinalGame(), GAME_STATS);
+    await tap('tab', 'Top performers');
+    const rows = screen.getAllByTestId('performer');
+    const expected = [/Odell Marsh #0.*29\.4/, /Marlon Quill/, /Rui Castell/, /Teo Đurković #00/];
+    expect(rows).toHaveLength(expected.length);
+    rows.forEach((row, index) => expect(row).toHaveTextContent(expected[index]));
+  });
+
+  test('the flow charts the margin, with lead changes and largest leads', async () => {
+    await openGame(aLiveGame(), GAME_STATS);
+    await tap('tab', 'Flow');
+    const chart = screen.getByLabelText('Chart of the score margin across 48 minutes');
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 366, height: 250 } } });
+    expect(chart.findAllByProps({ children: '+6' })).not.toHaveLength(0);
+    expectLabels('Lead changes: 1', 'Times tied: 1', 'BOS largest lead: 6, 8–2 · Q2 8:00');
+  });
+
+  test('insights give shooting, pace and runs', async () => {
+    await openGame(aFinalGame(), GAME_STATS);
+    await tap('tab', 'Insights');
+    expectLabels(
+      'True shooting: Celtics 56.0%, Knicks 45.0%',
+      'Effective field goals: Celtics 55.0%, Knicks 45.0%',
+      'Longest run: Celtics 8–0, Knicks –',
+      /^Pace: 37\.4/,
+    );
+    expect(screen.getByTestId('run')).toHaveTextContent(/Celtics 8–0.*Q1 11:10 to Q2 8:00/);
+  });
+});
+
+describe('without premium', () => {
+  test('Insights opens the paywall and is not drawn behind it', async () => {
+    const { app } = await openGame(aFinalGame(), GAME_STATS, { premium: 'ended' });
+    await tap('tab', 'Insights');
+    expect(app.getPathname()).toBe('/paywall');
+    expect(screen.queryByTestId('insights', { includeHiddenElements: true })).toBeNull();
+  });
+
+  test('Insights locks if the trial ends while it is open', async () => {
+    const { app } = await openGame(aFinalGame(), GAME_STATS);
+    await tap('tab', 'Insights');
+    jest.setSystemTime(Date.now() + 72 * HOUR);
+    await pass(MINUTE);
+    expect(screen.queryByTestId('insights')).toBeNull();
+    expect(screen.getByText('Part of Premium')).toBeOnTheScreen();
+    expect(app.getPathname()).toBe(PATH);
+  });
+});
+
+describe('states', () => {
+  test('a scheduled game has no stats until they arrive by themselves', async () => {
+    const { league } = await openGame(aGame());
+    expect(summary().getByText('7:30 PM')).toBeOnTheScreen();
+    expect(screen.getByText(PENDING)).toBeOnTheScreen();
+
+    league.putGame(aLiveGame(), GAME_STATS);
+    await pass();
+    await pass();
+    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+  });
+
+  test('a postponed game has no score and is not polled', async () => {
+    const { league } = await openGame(aGame({ status: 'Postponed' }));
+    expect(summary().getByText('Postponed')).toBeOnTheScreen();
+    expect(summary().queryByText('0')).toBeNull();
+    league.requests.length = 0;
+    await pass(2 * MINUTE);
+    expect(league.requests).toEqual([]);
+  });
+
+  test('plays show before the box score has arrived, and an empty filter says so', async () => {
+    await openGame(aLiveGame(), { plays: playsOf('Q1 11:40 2-0') });
+    expect(screen.getByText(PENDING)).toBeOnTheScreen();
+    await tap('tab', 'Play-by-play');
+    expect(plays()).toHaveLength(1);
+    await tap('radio', 'Clutch');
+    expect(screen.getByText('No clutch plays')).toBeOnTheScreen();
+  });
+
+  test('with the stream down, a live game keeps up by polling', async () => {
+    const { league } = await openGame(aLiveGame(), { plays: GAME_STATS.plays.slice(0, 2) });
+    await tap('tab', 'Play-by-play');
+    league.streaming = false;
+    league.putGame(aLiveGame(), GAME_STATS);
+    await pass(15 * SECOND);
+    await pass();
+    expect(plays()).toHaveLength(5);
+  });
+
+  test('pulling down refreshes', async () => {
+    const { league } = await openGame(aFinalGame());
+    league.streaming = false;
+    league.putGame(aFinalGame(), GAME_STATS);
+    act(() => screen.getByTestId('game-page').props.refreshControl.props.onRefresh());
+    await pass();
+    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+  });
+
+  test('a link to a game that cannot be loaded offers Retry', async () => {
+    const league = new FixedLeague().putGame(aFinalGame({ date: '2026-11-01' }), GAME_STATS);
+    league.down = true;
+    await renderApp(`/game/00${GAME_ID}`, { league });
+    expect(screen.queryByText(PENDING)).toBeNull();
+
+    league.down = false;
+    await tap('button', 'Retry');
+    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+  });
+
+  test('a link to an unknown game has no stats, and Back leads to Scores', async () => {
+    const app = await renderApp('/game/22699999');
+    expect(screen.getByText(PENDING)).toBeOnTheScreen();
+    await tap('button', 'Back');
+    expect(app.getPathname()).toBe('/');
+  });
+
+  test.each(['abc', '-1', '1e3', '99999999999'])('the id %s is refused unasked', async (id) => {
+    const league = new FixedLeague();
+    await renderApp(`/game/${id}`, { league });
+    expect(screen.getByText('Out of bounds')).toBeOnTheScreen();
+    expect(league.requests.filter((request) => request.startsWith('/games/'))).toEqual([]);
+  });
+});
