@@ -2,12 +2,13 @@ import Fuse from 'fuse.js';
 import memoize from 'lodash/memoize';
 import min from 'lodash/min';
 import sumBy from 'lodash/sumBy';
+import union from 'lodash/union';
 import type { Team, Update } from './model';
 import { foldName } from './names';
 import { fullTeamName, teamById, TEAMS } from './teams';
 
-/** One slip in a shorter word makes it almost any other. */
-const SHORTEST_FUZZY_TERM = 4;
+/** One slip in a shorter query makes it almost any word. */
+const SHORTEST_FUZZY_QUERY = 4;
 
 /** Up to one slip in three letters, with a match at the start of a word preferred. */
 const FUZZINESS = { threshold: 0.34, includeScore: true, shouldSort: false };
@@ -24,10 +25,14 @@ export type Search<T> = (query: string) => Found<T>;
 /** How far each item that a term reaches is from it. An exact match is 0. */
 type Distances<T> = Map<T, number>;
 
-/** `O'Neale` is found as `oneale` and as `o neale`. */
+function termsOf(text: string): string[] {
+  return foldName(text).split(' ').filter(Boolean);
+}
+
+/** Punctuation may be typed as it is, as a space or not at all: `o'neale`, `o neale`, `oneale`. */
 function spellingsOf(word: string): string[] {
   const parts = word.split(/\p{P}/u).map(foldName);
-  return [parts.join(''), ...parts].filter(Boolean);
+  return union([parts.join('')], parts, termsOf(word)).filter(Boolean);
 }
 
 function indexByWord<T>(items: readonly T[], textOf: (item: T) => string): Map<string, Set<T>> {
@@ -62,9 +67,7 @@ export function searchOf<T>(items: readonly T[], textOf: (item: T) => string): S
 
   const exactly = (term: string): Distances<T> =>
     reach(words.filter((word) => word.startsWith(term)).map((item) => ({ item })));
-  const nearly = memoize((term: string) =>
-    term.length < SHORTEST_FUZZY_TERM ? exactly(term) : reach(fuse.search(term)),
-  );
+  const nearly = memoize((term: string) => reach(fuse.search(term)));
 
   function nearest(terms: Distances<T>[]): T[] {
     const totals = items.map((item) => sumBy(terms, (term) => term.get(item) ?? Infinity));
@@ -73,9 +76,9 @@ export function searchOf<T>(items: readonly T[], textOf: (item: T) => string): S
   }
 
   return (query) => {
-    const terms = foldName(query).split(' ').filter(Boolean);
+    const terms = termsOf(query);
     const exact = nearest(terms.map(exactly));
-    const fuzzy = exact.length === 0;
+    const fuzzy = exact.length === 0 && terms.join('').length >= SHORTEST_FUZZY_QUERY;
     return { items: fuzzy ? nearest(terms.map(nearly)) : exact, fuzzy };
   };
 }

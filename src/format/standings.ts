@@ -1,11 +1,10 @@
 import sortBy from 'lodash/sortBy';
 import type { Standing, Team } from '@league/model';
 import { CONFERENCE_OF_DIVISION, fullTeamName, teamById } from '@league/teams';
+import { NO_FIGURE } from './stats';
 
 export const GROUPINGS = ['Conference', 'Division'] as const;
 export const COLUMNS = ['W', 'L', 'PCT', 'GB', 'STRK', 'L10'] as const;
-
-const DASH = '–';
 
 export type Grouping = (typeof GROUPINGS)[number];
 
@@ -20,7 +19,7 @@ export interface StandingsTable {
   rows: StandingsRow[];
 }
 
-function formatPercentage({ wins, losses }: Standing): string {
+function formatWinShare({ wins, losses }: Standing): string {
   // Rounded as a whole number, because `toFixed` takes some exact halves down.
   const thousandths = wins && Math.round((1000 * wins) / (wins + losses));
   return (thousandths / 1000).toFixed(3).replace(/^0/, '');
@@ -28,7 +27,7 @@ function formatPercentage({ wins, losses }: Standing): string {
 
 /** Early on, a team can be behind the leader on percentage and ahead on games. */
 function formatGamesBack(games: number): string {
-  if (games === 0) return DASH;
+  if (games === 0) return NO_FIGURE;
   return `${games < 0 ? '+' : ''}${Math.abs(games).toFixed(1)}`;
 }
 
@@ -40,9 +39,9 @@ function rowOf(team: Team, standing: Standing, grouping: Grouping): StandingsRow
     cells: {
       W: String(standing.wins),
       L: String(standing.losses),
-      PCT: formatPercentage(standing),
+      PCT: formatWinShare(standing),
       GB: formatGamesBack(inDivision ? standing.divGamesBack : standing.gamesBack),
-      STRK: standing.streak || DASH,
+      STRK: standing.streak || NO_FIGURE,
       L10: standing.last10,
     },
   };
@@ -75,8 +74,8 @@ export function describeRow({ team, rank, cells }: StandingsRow): string {
   return [
     `${rank}. ${fullTeamName(team)}`,
     `won ${cells.W}, lost ${cells.L}, ${cells.PCT}`,
-    cells.GB !== DASH && gap,
-    cells.STRK !== DASH && `streak ${cells.STRK}`,
+    cells.GB !== NO_FIGURE && gap,
+    cells.STRK !== NO_FIGURE && `streak ${cells.STRK}`,
     `last ten ${cells.L10}`,
   ]
     .filter(Boolean)

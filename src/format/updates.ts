@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import uniq from 'lodash/uniq';
 import { wallTime } from '@league/calendar';
 import type { Update } from '@league/model';
 import { teamById } from '@league/teams';
@@ -13,9 +14,12 @@ export function updateLink({ id, type, playerName }: Update): `/update/${string}
   return `/update/${encodeURIComponent(id)}${query}`;
 }
 
-/** An injury's reason, without the category that official reports put before it. */
+/** An injury's reason, without the category, blanks and repeats of the official form. */
 export function ailmentOf({ body }: Update): string {
-  return body.replace(/^Injury\/Illness\s*-\s*(N\/A;\s*)?/i, '');
+  const parts = body.split(/;| - /).map((part) => part.trim());
+  return uniq(parts)
+    .filter((part) => !/^(Injury\/Illness|N\/A|[.-]*)$/i.test(part))
+    .join('; ');
 }
 
 /** The time of an item from today, or else its date. */

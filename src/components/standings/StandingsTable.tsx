@@ -58,10 +58,14 @@ export function TableRow({ row }: { row: StandingsRow }): ReactNode {
           {rank}
         </Text>
         <Crest teamId={team.id} size={28} />
-        <Text size={16} weight={600} maxFontSizeMultiplier={LARGEST_TEXT} style={styles.code}>
-          {team.abbreviation}
-        </Text>
-        {followed && <Icon name="star" size={11} tone="orange" />}
+        <View style={styles.names}>
+          <Text size={16} weight={600} maxFontSizeMultiplier={LARGEST_TEXT}>
+            {team.abbreviation} {followed && <Icon name="star" size={12} tone="orange" />}
+          </Text>
+          <Text size={11} tone="secondary" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
+            {team.name}
+          </Text>
+        </View>
       </View>
       {COLUMNS.map((column) => (
         <Text
@@ -93,9 +97,9 @@ const useStyles = themedStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderColor: colours.rowRule,
   },
-  team: { flexGrow: 1.5, flexBasis: 108, flexDirection: 'row', alignItems: 'center' },
-  rank: { width: 22 },
-  code: { paddingLeft: 6, paddingRight: 3 },
-  cell: { flexGrow: 1, flexBasis: 26, textAlign: 'center' },
-  wide: { flexBasis: 34 },
+  team: { flexGrow: 1.5, flexBasis: 114, flexDirection: 'row', alignItems: 'center' },
+  rank: { width: 20 },
+  names: { flex: 1, paddingLeft: 6 },
+  cell: { flexGrow: 1, flexBasis: 25, textAlign: 'center' },
+  wide: { flexBasis: 33 },
 }));

@@ -4,6 +4,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { teamAccent, teamInk } from '@/constants/teamColours';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { NO_FIGURE } from '@/format/stats';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import type { DepthEntry, Player } from '@league/model';
 import { fullName } from '@league/names';
@@ -23,7 +24,7 @@ function PlaceRow({ depth, player }: Place): ReactNode {
         maxFontSizeMultiplier={1.6}
         style={styles.name}
       >
-        {player ? fullName(player) : '–'}
+        {player ? fullName(player) : NO_FIGURE}
       </Text>
       {player?.jersey ? <Text tone="secondary">#{player.jersey}</Text> : null}
     </View>

@@ -1,38 +1,65 @@
-import { Fragment, type ReactNode } from 'react';
+import groupBy from 'lodash/groupBy';
+import { useState, type ReactNode } from 'react';
 import { GameCard, GameCardsSkeleton } from '@/components/scores/GameCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { usePolling } from '@/hooks/usePolling';
-import { useTeamSchedule } from '@/hooks/useTeamSchedule';
+import { useTeamGames } from '@/hooks/useTeamGames';
+import { useDevice, useLocalClock } from '@/store/device';
+import { localDay } from '@/store/slate';
+import { leagueDate } from '@league/calendar';
+import type { Game } from '@league/model';
+import { scheduleAround } from '@league/teamSchedule';
+import { MonthStrip } from './MonthStrip';
 import { TeamPage, type FetchedTeam } from './TeamPage';
 
-export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam }): ReactNode {
-  const { live, upcoming, recent } = useTeamSchedule(teamId, from.data?.games);
-  const staleSince = usePolling([...live, ...upcoming]) ?? from.staleSince;
-  const sections = Object.entries({ Live: live, Upcoming: upcoming, Recent: recent }).filter(
-    ([, games]) => games.length > 0,
+function Cards({ title, games }: { title?: string; games: readonly Game[] }): ReactNode {
+  return (
+    <>
+      {title && games.length > 0 && <SectionHeading title={title} />}
+      {games.map((game) => (
+        <GameCard key={game.id} game={game} />
+      ))}
+    </>
   );
+}
+
+export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam }): ReactNode {
+  const { zone } = useLocalClock();
+  const today = useDevice(({ now }) => leagueDate(now));
+  const games = useTeamGames(teamId, from.data?.games);
+  const byMonth = groupBy(games, (game) => localDay(game, zone).slice(0, 'YYYY-MM'.length));
+  const { live, upcoming, recent } = scheduleAround(games, today);
+
+  const [month, setMonth] = useState<string>();
+  const shown = month ? (byMonth[month] ?? []) : [...live, ...upcoming, ...recent];
+  const staleSince = usePolling(shown) ?? from.staleSince;
 
   return (
     <TeamPage from={{ ...from, staleSince }} subject="the games" skeleton={<GameCardsSkeleton />}>
-      {() =>
-        sections.length > 0 ? (
-          sections.map(([title, games]) => (
-            <Fragment key={title}>
-              <SectionHeading title={title} />
-              {games.map((game) => (
-                <GameCard key={game.id} game={game} />
-              ))}
-            </Fragment>
-          ))
-        ) : (
-          <EmptyState
-            icon="calendar-clear-outline"
-            title="No games scheduled"
-            message="Check back when the schedule is out."
-          />
-        )
-      }
+      {() => (
+        <>
+          {games.length > 0 && (
+            <MonthStrip months={Object.keys(byMonth)} selected={month} onSelect={setMonth} />
+          )}
+          {month ? (
+            <Cards games={shown} />
+          ) : (
+            <>
+              <Cards title="Live" games={live} />
+              <Cards title="Upcoming" games={upcoming} />
+              <Cards title="Recent" games={recent} />
+            </>
+          )}
+          {shown.length === 0 && (
+            <EmptyState
+              icon="calendar-clear-outline"
+              title="No games scheduled"
+              message="Check back when the schedule is out."
+            />
+          )}
+        </>
+      )}
     </TeamPage>
   );
 }

@@ -27,9 +27,14 @@ export function TeamHeader({ team }: { team: Team }): ReactNode {
         right={<FollowButton team={team} tone="onColour" />}
       />
       <View style={styles.words}>
-        <Text role="heading" size={24} weight={700} tone="onColour" maxFontSizeMultiplier={1.3}>
-          {fullTeamName(team)}
-        </Text>
+        <View accessible role="heading" aria-label={fullTeamName(team)}>
+          <Text size={16} tone="onColour" maxFontSizeMultiplier={1.3}>
+            {team.city}
+          </Text>
+          <Text size={26} weight={700} tone="onColour" maxFontSizeMultiplier={1.3}>
+            {team.name}
+          </Text>
+        </View>
         <Text tone="onColour" maxFontSizeMultiplier={1.4}>
           {standing ? formatPlace(team, standing) : `${team.division} Division`}
         </Text>
@@ -40,6 +45,6 @@ export function TeamHeader({ team }: { team: Team }): ReactNode {
 
 const styles = StyleSheet.create({
   band: { overflow: 'hidden' },
-  crest: { position: 'absolute', right: -36, bottom: -52, opacity: 0.25 },
-  words: { paddingHorizontal: 16, paddingBottom: 14 },
+  crest: { position: 'absolute', right: -32, bottom: -48, opacity: 0.25 },
+  words: { marginTop: -6, paddingHorizontal: 16, paddingBottom: 12 },
 });

@@ -88,6 +88,8 @@ export function Sheet({ title, caption, action, onClose, children }: Props): Rea
       <GestureHandlerRootView>
         <BottomSheet
           snapPoints={STOPS}
+          // The content scrolls only at the highest stop, and a mouse wheel cannot raise it.
+          index={STOPS.length - 1}
           topInset={top}
           enableDynamicSizing={false}
           enablePanDownToClose
@@ -125,6 +127,9 @@ export function Sheet({ title, caption, action, onClose, children }: Props): Rea
 const useStyles = themedStyles(({ colours }) => ({
   sheet: { maxWidth: SIZE.column, marginHorizontal: 'auto' },
   surface: {
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colours.rule,
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     overflow: 'hidden',

@@ -8,6 +8,9 @@ import { UpdateRow } from './UpdateRow';
 /** Holding a row in place would hide the new items and search results that land above it. */
 const UNANCHORED = { disabled: true };
 
+/** Short, because a keystroke can change every row that is drawn. */
+const DRAW_DISTANCE = 100;
+
 const renderUpdate: ListRenderItem<Update> = ({ item }) => <UpdateRow update={item} />;
 
 interface Props {
@@ -17,12 +20,13 @@ interface Props {
   onRefresh(): Promise<unknown>;
 }
 
+/** Rows are keyed by place, so new results fill them in the order that a screen reader follows. */
 export function UpdateList({ ref, updates, empty, onRefresh }: Props): ReactNode {
   return (
     <FlashList
       ref={ref}
       data={updates}
-      keyExtractor={({ id }) => id}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderUpdate}
       ListEmptyComponent={empty}
       maintainVisibleContentPosition={UNANCHORED}

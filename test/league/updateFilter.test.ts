@@ -1,0 +1,45 @@
+import {
+  applyFilter,
+  chooseType,
+  isFiltering,
+  NO_FILTER,
+  toggleSeverity,
+  toggleTeam,
+  type UpdateFilter,
+} from '@league/updateFilter';
+import { BOS, DEN, NYK } from '@test/fixtures/model';
+import { UPDATES } from '@test/fixtures/updates';
+
+const left = (filter: UpdateFilter) => applyFilter(UPDATES, filter).map(({ id }) => id);
+const out = toggleSeverity(NO_FILTER, 'Out');
+
+test('no filter leaves every update', () => {
+  expect(applyFilter(UPDATES, NO_FILTER)).toEqual(UPDATES);
+});
+
+test('type, severity and team combine with AND', () => {
+  expect(left(toggleTeam(out, BOS))).toEqual(['quill', 'durovic']);
+  expect(left(toggleTeam(out, DEN))).toEqual([]);
+  expect(left(toggleTeam(chooseType(NO_FILTER, 'Trade'), BOS))).toEqual(['trade']);
+});
+
+test('several teams or severities each add their own', () => {
+  expect(left(toggleTeam(toggleTeam(NO_FILTER, DEN), NYK))).toEqual(['quell', 'vale']);
+  expect(left(toggleSeverity(out, 'Day-to-day'))).toEqual(['quill', 'durovic', 'quell', 'vale']);
+});
+
+test('a severity implies Injury, whatever type was chosen', () => {
+  expect(out.type).toBe('Injury');
+  expect(left(toggleSeverity(chooseType(NO_FILTER, 'Trade'), 'Questionable'))).toEqual(['oharrow']);
+});
+
+test('choosing Injury keeps the severities, and any other type drops them', () => {
+  expect(chooseType(out, 'Injury')).toEqual(out);
+  expect(left(chooseType(out, 'Lineup'))).toEqual(['lineup']);
+  expect(chooseType(out, undefined)).toEqual(NO_FILTER);
+});
+
+test('choosing a team again takes it out of the filter', () => {
+  const boston = toggleTeam(NO_FILTER, BOS);
+  expect([boston, toggleTeam(boston, BOS)].map(isFiltering)).toEqual([true, false]);
+});

@@ -1,0 +1,62 @@
+import { describeRow, formatPlace, standingsTables, type Grouping } from '@/format/standings';
+import type { Standing } from '@league/model';
+import { standingsOf } from '@league/standings/table';
+import { teamById } from '@league/teams';
+import { aStanding, BOS } from '@test/fixtures/model';
+
+const rowOf = (fields: Partial<Standing>, grouping: Grouping = 'Conference') =>
+  standingsTables([aStanding(fields)], grouping)[0].rows[0];
+
+test.each([
+  [27, 11, '.711'],
+  [0, 0, '.000'],
+  [0, 4, '.000'],
+  [4, 0, '1.000'],
+  [41, 41, '.500'],
+  [41, 39, '.513'],
+  [1, 15, '.063'],
+])('%i-%i shows %s', (wins, losses, shown) => {
+  expect(rowOf({ wins, losses }).cells.PCT).toBe(shown);
+});
+
+test.each([
+  ['a leader', { confRank: 1, gamesBack: 0 }, '–'],
+  ['a team level with the leader', { confRank: 2, gamesBack: 0 }, '–'],
+  ['half a game back', { confRank: 2, gamesBack: 0.5 }, '0.5'],
+  ['whole games back', { confRank: 9, gamesBack: 12 }, '12.0'],
+  ['3-1 behind a leader at 1-0', { confRank: 2, gamesBack: -0.5 }, '+0.5'],
+])('GB of %s', (_, fields, shown) => {
+  expect(rowOf(fields).cells.GB).toBe(shown);
+});
+
+test("a division table has the division's own rank and games back", () => {
+  const fields = { confRank: 4, gamesBack: 6, divRank: 1, divGamesBack: 0 };
+  expect(rowOf(fields)).toMatchObject({ rank: 4, cells: { GB: '6.0' } });
+  expect(rowOf(fields, 'Division')).toMatchObject({ rank: 1, cells: { GB: '–' } });
+});
+
+test('a team that has not played has no streak', () => {
+  const row = rowOf({ wins: 0, losses: 0, streak: '', last10: '0-0' });
+  expect(row.cells).toEqual({ W: '0', L: '0', PCT: '.000', GB: '–', STRK: '–', L10: '0-0' });
+  expect(describeRow(row)).toBe('1. Boston Celtics, won 0, lost 0, .000, last ten 0-0');
+});
+
+test.each<[Grouping, string[]]>([
+  ['Conference', ['Eastern Conference', 'Western Conference']],
+  ['Division', ['Atlantic', 'Central', 'Southeast', 'Northwest', 'Pacific', 'Southwest']],
+])('by %s, the 30 teams are in order of rank however they arrive', (grouping, titles) => {
+  const tables = standingsTables(standingsOf([]).reverse(), grouping);
+  const ranks = Array.from({ length: 30 / titles.length }, (_, index) => index + 1);
+  expect(tables.map(({ title, rows }) => [title, rows.map(({ rank }) => rank)])).toEqual(
+    titles.map((title) => [title, ranks]),
+  );
+});
+
+test('a team that this release does not know is left out', () => {
+  expect(standingsTables([aStanding({ teamId: 31 })], 'Conference')).toEqual([]);
+});
+
+test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th'])('a place reads %s', (place) => {
+  const standing = aStanding({ confRank: parseInt(place, 10) });
+  expect(formatPlace(teamById(BOS)!, standing)).toBe(`27-11 · ${place} in the East`);
+});

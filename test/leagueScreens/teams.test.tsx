@@ -1,0 +1,209 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { favouriteIds } from '@/store/favourites';
+import { SECOND } from '@league/calendar';
+import {
+  aFinalGame,
+  aGame,
+  aLiveGame,
+  aPlayer,
+  aStanding,
+  BOS,
+  DEN,
+  LAL,
+  NYK,
+} from '@test/fixtures/model';
+import { UPDATES } from '@test/fixtures/updates';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { pass, renderApp, setAppState } from '@test/support/renderApp';
+import { labelsOf, press, slowDown } from './steps';
+
+function aLeague() {
+  const league = new FixedLeague()
+    .putGame(aLiveGame())
+    .putGame(aGame({ id: 2, date: '2027-02-20', tipTime: null, homeTeamId: DEN }))
+    .putGame(aFinalGame({ id: 3, date: '2026-12-25', tipTime: null, homeTeamId: LAL }))
+    .putGame(aGame({ id: 4, awayTeamId: LAL, homeTeamId: DEN }))
+    .putUpdates(UPDATES);
+  league.players = [
+    aPlayer({ id: 1, firstName: 'Ivo', lastName: 'Lokić', position: 'F-C', jersey: '15' }),
+    aPlayer({ id: 2, firstName: 'Wes', lastName: 'Newcomb', position: '', jersey: '' }),
+    aPlayer({ id: 3 }),
+  ];
+  league.depthChart = [
+    { teamId: BOS, position: 'C', order: 1, playerId: 1 },
+    { teamId: BOS, position: 'PG', order: 1, playerId: 3 },
+    { teamId: BOS, position: 'PG', order: 2, playerId: 2 },
+  ];
+  league.standings = [
+    aStanding(),
+    aStanding({ teamId: NYK, wins: 24, gamesBack: 1.5, confRank: 2, divRank: 2, streak: 'L1' }),
+    aStanding({ teamId: DEN, gamesBack: 4, confRank: 3 }),
+  ];
+  return league;
+}
+
+describe('the Teams tab', () => {
+  test('follows and unfollows any of the 30 teams, with no connection', async () => {
+    await renderApp('/teams', { league: Object.assign(new FixedLeague(), { down: true }) });
+    expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(30);
+    expect(screen.getByText('Follow your teams')).toBeOnTheScreen();
+
+    await press('switch', 'Follow Denver Nuggets');
+    expect(favouriteIds()).toEqual([DEN]);
+    expect(screen.getByLabelText('Nuggets, favourite')).toBeOnTheScreen();
+    expect(screen.queryByText('Follow your teams')).toBeNull();
+
+    await press('switch', 'Follow Denver Nuggets');
+    expect(favouriteIds()).toEqual([]);
+    expect(screen.getByText('Follow your teams')).toBeOnTheScreen();
+  });
+
+  test.each(['Celtics, favourite', 'Boston Celtics'])('"%s" opens the team', async (name) => {
+    const app = await renderApp('/teams', { favourites: [BOS] });
+    await press('button', name);
+    expect(app.getPathname()).toBe(`/team/${BOS}`);
+  });
+
+  test('finds a team by name', async () => {
+    await renderApp('/teams');
+    await press('button', 'Find a team');
+    fireEvent.changeText(screen.getByLabelText('Search teams'), 'blazers');
+    expect(screen.getByRole('switch')).toHaveAccessibleName('Follow Portland Trail Blazers');
+    fireEvent.changeText(screen.getByLabelText('Search teams'), 'zzz');
+    expect(screen.getByText('No team found')).toBeOnTheScreen();
+  });
+});
+
+describe('a team', () => {
+  test('shows its place and its own live, upcoming and recent games, or one month', async () => {
+    await renderApp(`/team/${BOS}`, { league: aLeague() });
+    expect(screen.getByText('27-11 · 1st in the East')).toBeOnTheScreen();
+    expect(labelsOf('game-card')).toEqual([
+      'Celtics 71 at Knicks 68, Live Q3 4:12',
+      'Celtics at Nuggets, Time TBD',
+      'Celtics 102 at Lakers 99, Final',
+    ]);
+
+    await press('tab', 'Dec');
+    expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final']);
+  });
+
+  test('keeps a game live from the stream, and by polling without it', async () => {
+    const league = aLeague();
+    await renderApp(`/team/${BOS}`, { league });
+    await act(async () => league.putGame(aLiveGame({ awayScore: 74 })));
+    expect(labelsOf('game-card')[0]).toMatch('Celtics 74');
+
+    league.streaming = false;
+    league.putGame(aFinalGame());
+    await pass(15 * SECOND);
+    expect(screen.queryByText('Live')).toBeNull();
+    expect(labelsOf('game-card')[1]).toBe('Celtics 102 at Knicks 99, Final');
+  });
+
+  test('marks its scores as old while polls fail, and no longer', async () => {
+    const league = aLeague();
+    await renderApp(`/team/${BOS}`, { league });
+    league.down = true;
+    await pass(15 * SECOND);
+    expect(screen.getByText('Last updated 9:00 PM')).toBeOnTheScreen();
+
+    league.down = false;
+    await pass(30 * SECOND);
+    await pass();
+    expect(screen.queryByText(/Last updated/)).toBeNull();
+  });
+
+  test('has a roster by number, a depth chart and its own updates', async () => {
+    await renderApp(`/team/${BOS}`, { league: aLeague() });
+
+    await press('tab', 'Roster');
+    const [guard, centre, newcomer] = screen.getAllByTestId('roster-row');
+    expect(guard).toHaveTextContent(/Marlon QuillGuard#7$/);
+    expect(centre).toHaveTextContent(/Ivo LokićForward-Centre#15$/);
+    expect(newcomer).toHaveTextContent(/Wes Newcomb$/);
+
+    await press('tab', 'Depth');
+    const [guards, centres] = screen.getAllByTestId('position-depth');
+    expect(guards).toHaveTextContent('Point GuardStarterMarlon Quill#72ndWes Newcomb3rd–');
+    expect(centres).toHaveTextContent('CentreStarterIvo Lokić#152nd–3rd–');
+
+    fireEvent.press(screen.getAllByRole('tab', { name: 'Updates' })[0]);
+    await pass();
+    expect(labelsOf('update-row')).toEqual(Array(4).fill(expect.stringContaining(', Celtics, ')));
+  });
+
+  test('can be followed from its header', async () => {
+    await renderApp(`/team/${BOS}`);
+    await press('switch', 'Follow Boston Celtics');
+    expect(favouriteIds()).toEqual([BOS]);
+  });
+
+  test('says what the league has not supplied', async () => {
+    await renderApp(`/team/${BOS}`);
+    await press('tab', 'Roster');
+    expect(screen.getByText('No roster yet')).toBeOnTheScreen();
+    await press('tab', 'Depth');
+    expect(screen.getByText('No depth chart yet')).toBeOnTheScreen();
+  });
+
+  test.each(['15016', 'celtics'])('%s is not found, and cannot be followed', async (id) => {
+    const app = await renderApp(`/team/${id}`);
+    expect(screen.getByText('Team not found')).toBeOnTheScreen();
+    expect(screen.queryByRole('switch')).toBeNull();
+    await press('button', 'See all teams');
+    expect(app.getPathname()).toBe('/teams');
+  });
+});
+
+test('standings show by conference or division, and a row opens its team', async () => {
+  const app = await renderApp('/standings', { league: aLeague(), favourites: [NYK] });
+  expect(screen.getByText('Western Conference')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^3DEN.*2711.7114.0W37-3$/);
+  expect(labelsOf('standings-row')[1]).toBe(
+    '2. New York Knicks, won 24, lost 11, .686, 1.5 games back, streak L1, last ten 7-3, favourite',
+  );
+
+  await press('tab', 'Division');
+  expect(screen.getByText('Northwest')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^1DEN.*2711.711–W37-3$/);
+
+  await press('button', /Denver Nuggets/);
+  expect(app.getPathname()).toBe(`/team/${DEN}`);
+});
+
+describe.each([
+  [`/team/${BOS}`, 'Upcoming', 'No games scheduled'],
+  ['/standings', 'Eastern Conference', 'No standings yet'],
+  ['/updates', 'Marlon Quill', 'No updates'],
+  ['/update/quill', 'Marlon Quill is out', 'Update not found'],
+])('%s', (url, content, emptyTitle) => {
+  test('is a skeleton until the server answers', async () => {
+    const league = aLeague();
+    for (const route of ['getTeam', 'getStandings', 'getUpdates'] as const) slowDown(league, route);
+    await renderApp(url, { league });
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    await pass(5 * SECOND);
+    expect(screen.getByText(content)).toBeOnTheScreen();
+  });
+
+  test('says when there is nothing to show', async () => {
+    await renderApp(url);
+    expect(screen.getByText(emptyTitle)).toBeOnTheScreen();
+  });
+
+  test('fails with Retry when nothing is held, and keeps what it has when offline', async () => {
+    const league = Object.assign(aLeague(), { down: true });
+    await renderApp(url, { league });
+    expect(screen.getByText(/^Couldn't load/)).toBeOnTheScreen();
+    expect(screen.queryByText(emptyTitle)).toBeNull();
+
+    league.down = false;
+    await press('button', 'Retry');
+    league.down = true;
+    await setAppState('background');
+    await setAppState('active');
+    expect(screen.getByText('Last updated 9:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText(content)).toBeOnTheScreen();
+  });
+});

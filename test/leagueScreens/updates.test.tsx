@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { updateLink } from '@/format/updates';
+import { SECOND } from '@league/calendar';
+import { UPDATES } from '@test/fixtures/updates';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { pass, renderApp } from '@test/support/renderApp';
+import { labelsOf, press, slowDown } from './steps';
+
+// Metro bundles the sheet from its source. Its prebuilt copy's worklets capture whole modules.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
+const [, INJURY] = UPDATES;
+const CLEARED = 'Stevan Đurović is no longer on the injury report';
+
+const aLeague = () => new FixedLeague().putUpdates(UPDATES);
+// Rows are recycled, so their order in the tree means nothing once the list has changed.
+const headlines = () =>
+  labelsOf('update-row')
+    .map((label) => label.split(', ')[0])
+    .sort();
+
+async function search(text: string) {
+  fireEvent.changeText(screen.getByLabelText('Search player, team or headline'), text);
+  await pass();
+}
+
+test('lists injuries, trades and lineup changes, and opens one', async () => {
+  await renderApp('/updates', { league: aLeague() });
+  expect(labelsOf('update-row').slice(-3)).toEqual([
+    'Jean-Luc Ashby-Vale is day-to-day, Left Ankle; Sprain, Nuggets, Injury, 9:00 PM',
+    'Celtics add a centre from the Nuggets, Celtics, Trade, Jan 10',
+    'A smaller starting five without a shootout, Lakers, Lineup, Jan 9',
+  ]);
+
+  await press('button', /add a centre/);
+  expect(screen.getByText('Denver receives two second-round picks.')).toBeOnTheScreen();
+  expect(screen.getByText('Published at 12:05 PM on Sun, Jan 10')).toBeOnTheScreen();
+});
+
+test("filters in a sheet that the system's back button closes", async () => {
+  await renderApp('/updates', { league: aLeague() });
+  await press('button', 'Filters');
+  await press('checkbox', 'Out');
+  await press('checkbox', 'Boston Celtics');
+  expect(screen.getByRole('radio', { name: 'Injury' })).toBeChecked();
+
+  fireEvent(screen.getByText('2 updates'), 'requestClose');
+  expect(screen.queryByText('Done')).toBeNull();
+  expect(screen.getByText('Injury · Out · Celtics')).toBeOnTheScreen();
+  expect(headlines()).toEqual(['Marlon Quill is out', 'Stevan Đurović is out']);
+
+  // Quell plays for another team, and Quill must not stand in for him.
+  await search('quell');
+  expect(screen.getByText('No matching updates')).toBeOnTheScreen();
+  await press('button', 'Show all updates');
+  expect(headlines()).toHaveLength(UPDATES.length);
+});
+
+test('says when results are only near the search', async () => {
+  await renderApp('/updates', { league: aLeague() });
+  await search('durovic');
+  expect(screen.queryByText(/No exact match/)).toBeNull();
+  await search('djurovic');
+  expect(screen.getByText(/No exact match/)).toBeOnTheScreen();
+  expect(headlines()).toEqual(['Stevan Đurović is out']);
+});
+
+test('a search takes in items from the stream', async () => {
+  const league = new FixedLeague().putUpdates(UPDATES.slice(1));
+  await renderApp('/updates', { league });
+  await search('celtics out');
+  await act(async () => league.putUpdates(UPDATES));
+  expect(headlines()).toEqual(['Marlon Quill is out', 'Stevan Đurović is out']);
+});
+
+describe('a link to an injury', () => {
+  test('shows it, and then that it has been cleared', async () => {
+    const league = aLeague();
+    const app = await renderApp(updateLink(INJURY), { league });
+    expect(screen.getByText('Injury · Out')).toBeOnTheScreen();
+    expect(screen.getByText('Left Ankle; Sprain')).toBeOnTheScreen();
+
+    await act(async () => league.putUpdates(UPDATES.slice(2)));
+    expect(screen.getByText(CLEARED)).toBeOnTheScreen();
+    await press('button', 'See the latest updates');
+    expect(app.getPathname()).toBe('/updates');
+  });
+
+  test("shows the player's newer report in its place", async () => {
+    await renderApp(updateLink({ ...INJURY, id: 'earlier' }), { league: aLeague() });
+    expect(screen.getByText('That report has been replaced by this one.')).toBeOnTheScreen();
+    expect(screen.getByText('Stevan Đurović is out')).toBeOnTheScreen();
+  });
+
+  test('never calls it cleared on the word of an older feed', async () => {
+    const league = new FixedLeague();
+    await renderApp('/', { league });
+    league.down = true;
+    slowDown(league.putUpdates(UPDATES), 'getUpdates');
+
+    await act(async () => router.navigate(updateLink(INJURY)));
+    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+    await pass(SECOND);
+    expect(screen.getByText("Couldn't load this update")).toBeOnTheScreen();
+
+    league.down = false;
+    await press('button', 'Retry');
+    await pass(SECOND);
+    expect(screen.getByText('Stevan Đurović is out')).toBeOnTheScreen();
+  });
+});
