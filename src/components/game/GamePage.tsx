@@ -3,19 +3,21 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withPremium } from '@/components/premium/gate';
 import { LastUpdated } from '@/components/ui/LastUpdated';
+import { PauseWhenCovered } from '@/components/ui/PauseWhenCovered';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import type { Fetched } from '@/hooks/useResource';
 import type { GameDetail } from '@/store/gameDetail';
 import type { Game } from '@league/model';
-import { playLog, type LogEntry, type PlayFilter } from '@league/playLog';
+import type { LogEntry, PlayFilter } from '@league/playLog';
 import { GameSummary } from './header/GameSummary';
 import { TeamBanner } from './header/TeamBanner';
 import { NewPlaysButton } from './plays/NewPlaysButton';
 import { PlayFilters } from './plays/PlayFilters';
 import { PlayLogRow } from './plays/PlayLogRow';
+import { usePlayLog } from './plays/usePlayLog';
 import { SegmentBar, type Segment } from './SegmentBar';
 import { SegmentBody } from './SegmentBody';
-import { usePinning } from './usePinning';
+import { usePageScroll } from './usePageScroll';
 import { useSize } from './useSize';
 
 /** The list's first row is the chosen segment. Only the play-by-play has more. */
@@ -28,33 +30,24 @@ interface Props {
   detail: Fetched<GameDetail | null>;
 }
 
-/**
- * One list holds the whole page, so the summary scrolls away and leaves the screen to the segment.
- * The list keeps its first visible row in place by key: once a fan has scrolled into the plays,
- * new ones go in above without moving anything.
- */
+/** One list holds the whole page, so the summary scrolls away and leaves the screen to the segment. */
 export function GamePage({ game, detail }: Props): ReactNode {
   const [segment, setSegment] = useState<Segment>('Box score');
   const [filter, setFilter] = useState<PlayFilter>('All');
-  const plays = segment === 'Play-by-play' ? detail.data?.plays : undefined;
-  const log = plays ? playLog(plays, filter) : [];
-
   const [page, measurePage] = useSize();
   const [summary, measureSummary] = useSize();
   const [bar, measureBar] = useSize();
-  const { list, scoreHidden, pinned, scrolledIn, onScroll, scrollToSegment } = usePinning<Row>(
+  const { listProps, scoreHidden, pinned, atTop, scrollToTop } = usePageScroll<Row>(
     summary.height,
+    segment,
   );
+  const { log, waiting } = usePlayLog(detail.data?.plays ?? [], filter, atTop);
+  const showsPlays = segment === 'Play-by-play';
   const { contentContainerStyle, refreshControl } = useScrollProps({ onRefresh: detail.refresh });
 
-  function show(choice: Segment): void {
-    setSegment(choice);
-    if (pinned) scrollToSegment({ animated: false });
-  }
-
   function open(choice: Segment): void {
-    if (choice === 'Insights') withPremium(() => show(choice));
-    else show(choice);
+    if (choice === 'Insights') withPremium(() => setSegment(choice));
+    else setSegment(choice);
   }
 
   function renderRow({ item }: { item: Row }): ReactElement {
@@ -72,35 +65,32 @@ export function GamePage({ game, detail }: Props): ReactNode {
       )}
       <View style={styles.page} onLayout={measurePage}>
         {pinned && <View style={styles.pinned}>{segmentBar}</View>}
-        {scrolledIn && plays && (
-          <NewPlaysButton
-            log={log}
-            top={bar.height}
-            onPress={() => scrollToSegment({ animated: true })}
-          />
+        {showsPlays && waiting > 0 && (
+          <NewPlaysButton count={waiting} top={bar.height} onPress={scrollToTop} />
         )}
-        <FlashList
-          ref={list}
-          testID="game-page"
-          data={[BODY, ...log]}
-          keyExtractor={({ key }) => key}
-          getItemType={({ kind }) => kind}
-          renderItem={renderRow}
-          ListHeaderComponent={
-            <>
-              <GameSummary game={game} onLayout={measureSummary} />
-              {pinned ? <View style={{ height: bar.height }} /> : segmentBar}
-            </>
-          }
-          onScroll={onScroll}
-          scrollEventThrottle={16}
-          refreshControl={refreshControl}
-          contentContainerStyle={{
-            paddingBottom: contentContainerStyle.paddingBottom,
-            // A short segment must not pull the summary back down.
-            minHeight: detail.data ? page.height + summary.height : undefined,
-          }}
-        />
+        <PauseWhenCovered>
+          <FlashList
+            {...listProps}
+            testID="game-page"
+            data={showsPlays ? [BODY, ...log] : [BODY]}
+            keyExtractor={({ key }) => key}
+            getItemType={({ kind }) => kind}
+            renderItem={renderRow}
+            ListHeaderComponent={
+              <>
+                <GameSummary game={game} onLayout={measureSummary} />
+                {pinned ? <View style={{ height: bar.height }} /> : segmentBar}
+              </>
+            }
+            scrollEventThrottle={16}
+            refreshControl={refreshControl}
+            contentContainerStyle={{
+              paddingBottom: contentContainerStyle.paddingBottom,
+              // A short segment must not pull the summary back down.
+              minHeight: detail.data ? page.height + summary.height : undefined,
+            }}
+          />
+        </PauseWhenCovered>
       </View>
     </>
   );

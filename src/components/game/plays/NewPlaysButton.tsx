@@ -1,26 +1,19 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import type { LogEntry } from '@league/playLog';
 
 interface Props {
-  log: readonly LogEntry[];
+  count: number;
   top: number;
   onPress(): void;
 }
 
-/** Floats over the list, and counts the plays that have gone in above since it was mounted. */
-export function NewPlaysButton({ log, top, onPress }: Props): ReactNode {
+export function NewPlaysButton({ count, top, onPress }: Props): ReactNode {
   const styles = useStyles();
-  const order = log.flatMap((entry) => (entry.kind === 'play' ? [entry.play.seq] : []));
-  const [latestSeen] = useState(() => Math.max(...order));
-  const count = order.filter((seq) => seq > latestSeen).length;
-  if (count === 0) return null;
-
   return (
     <Touchable onPress={onPress} style={[styles.target, { top }]}>
       <View style={styles.pill}>

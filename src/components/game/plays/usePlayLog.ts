@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import type { Play } from '@league/model';
+import { playLog, type LogEntry, type PlayFilter } from '@league/playLog';
+
+interface LiveLog {
+  log: LogEntry[];
+  /** How many plays are being kept out of it. */
+  waiting: number;
+}
+
+/** New plays wait while the fan reads further down, so nothing moves. Corrections show at once. */
+export function usePlayLog(plays: readonly Play[], filter: PlayFilter, atTop: boolean): LiveLog {
+  const latest = Math.max(0, ...plays.map(({ seq }) => seq));
+  const [admitted, admit] = useState(latest);
+  if (atTop && admitted !== latest) admit(latest);
+
+  const isWaiting = (entry: LogEntry): boolean =>
+    entry.kind === 'play' && entry.play.seq > admitted;
+  const shown = plays.filter(({ seq }) => seq <= admitted);
+  return {
+    log: playLog(shown, filter),
+    waiting: shown.length < plays.length ? playLog(plays, filter).filter(isWaiting).length : 0,
+  };
+}
