@@ -1,5 +1,4 @@
 import maxBy from 'lodash/maxBy';
-import sortBy from 'lodash/sortBy';
 import type { Side } from '@league/model';
 import { fullName } from '@league/names';
 import type { BoxPlayer, BoxTeam } from '../league/feed';
@@ -10,8 +9,7 @@ import { closeWithin, finalBuzzer, minutesPlayed, pointsReached } from '../leagu
 import { Random } from '../league/random';
 import { inventAilment } from '../league/simulator/rosters';
 import { CRUNCH_MINUTES, MILESTONE_POINTS } from '../league/simulator/steering';
-import { tipOf } from '../league/timeline';
-import { CONTROLS, type Control, type OpenGame, type Order } from './protocol';
+import { ONLY_BEFORE_THE_TIP, type Control, type Order } from './protocol';
 import { skipTo } from './skip';
 
 export class Refusal extends Error {
@@ -85,33 +83,13 @@ const HANDLERS: Record<Control, (target: Target) => string> = {
   },
 };
 
-function controlsOf(broadcast: Broadcast): Control[] {
-  const needsNoTip = (control: Control): boolean => control === 'tip' || control === 'postpone';
-  return CONTROLS.filter((control) => broadcast.shown === 0 || !needsNoTip(control));
-}
-
-export function openGames({ broadcasts }: LiveLeague): OpenGame[] {
-  const games = sortBy(broadcasts.filter(isOpen), ({ game }) => tipOf(game)).map((broadcast) => ({
-    id: Number(broadcast.game.box.gameId),
-    awayTeamId: broadcast.game.box.awayTeam.teamId,
-    homeTeamId: broadcast.game.box.homeTeam.teamId,
-    controls: controlsOf(broadcast),
-  }));
-  const teamsOf = (game: OpenGame): number[] => [game.awayTeamId, game.homeTeamId];
-  const nextOf = (teamId: number): OpenGame | undefined =>
-    games.find((game) => teamsOf(game).includes(teamId));
-  return games.filter((game) => teamsOf(game).map(nextOf).includes(game));
-}
-
-export function applyControl(
-  league: LiveLeague,
-  { id, control, side }: Order,
-  now: number,
-): string {
-  const broadcast = league.broadcasts.find(({ game }) => Number(game.box.gameId) === id);
-  if (!broadcast || !isOpen(broadcast))
-    throw new Refusal('That game is not on. Pick another game.');
-  if (!controlsOf(broadcast).includes(control)) throw new Refusal('That game has tipped off.');
+export function applyControl(league: LiveLeague, order: Order, now: number): string {
+  const { id, control, side } = order;
+  const broadcast = league.broadcasts.filter(isOpen).find(({ game }) => +game.box.gameId === id);
+  if (!broadcast) throw new Refusal('That game is not on. Pick another game.');
+  if (broadcast.shown > 0 && ONLY_BEFORE_THE_TIP.includes(control)) {
+    throw new Refusal('That game has tipped off.');
+  }
   const message = HANDLERS[control]({ league, broadcast, side, now });
   advance(league, now);
   return message;

@@ -1,23 +1,20 @@
-import type { Game, Side } from '@league/model';
-
-export const CONTROLS = ['tip', 'close', 'milestone', 'injury', 'end', 'postpone'] as const;
-
-export type Control = (typeof CONTROLS)[number];
-
-/** `GET /games` lists each team's current or next game, soonest first. */
-export interface OpenGame extends Pick<Game, 'id' | 'awayTeamId' | 'homeTeamId'> {
-  controls: Control[];
-}
+import { z } from 'zod';
+import { SIDES } from '@league/game';
 
 /** The body of `POST /orders`. */
-export interface Order {
-  id: number;
-  control: Control;
+export const orderSchema = z.object({
+  id: z.int(),
+  control: z.enum(['tip', 'end', 'close', 'milestone', 'injury', 'postpone']),
   /** Whose player gets the milestone or the injury. */
-  side: Side;
-}
+  side: z.enum(SIDES),
+});
+
+export type Order = z.infer<typeof orderSchema>;
+export type Control = Order['control'];
+
+export const ONLY_BEFORE_THE_TIP: readonly Control[] = ['tip', 'postpone'];
 
 /** A sentence on what an order did, or why it was refused. */
-export interface ControlReply {
+export interface OrderReply {
   message: string;
 }

@@ -45,9 +45,9 @@ const overtimeBuzzer: Moment = (book, action) =>
 
 const SCENES: Scene[] = [
   { moment: closeWithin(5), close: true },
-  { moment: minutesPlayed(28) },
+  { moment: minutesPlayed(30) },
   { moment: halftime, minutesAgo: 8 },
-  { moment: minutesPlayed(7) },
+  { moment: minutesPlayed(13) },
   { moment: overtimeBuzzer, minutesAgo: 15, close: true },
   { moment: finalBuzzer, minutesAgo: 40 },
 ];

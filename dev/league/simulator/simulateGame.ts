@@ -58,7 +58,7 @@ function playPeriod(court: Court, first: Squad): void {
       const squad = court.opponentOf(offence);
       const text = `${squad.team.abbreviation} Timeout`;
       court.log({ actionType: 'timeout', subType: 'full', squad, text });
-      court.wait(75);
+      court.wait(45);
       substitute(court);
     }
   }

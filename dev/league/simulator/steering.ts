@@ -1,9 +1,10 @@
 import clamp from 'lodash/clamp';
+import { MILESTONES } from '@league/badges';
 import type { Court } from './court';
 import type { Athlete } from './rosters';
 import type { Squad } from './squad';
 
-export const MILESTONE_POINTS = 40;
+export const [{ bigNight: MILESTONE_POINTS }] = MILESTONES;
 export const CRUNCH_MINUTES = 3;
 
 const HOME_EDGE = 0.012;
@@ -17,7 +18,7 @@ export function hotHandOf(court: Court, athletes: readonly Athlete[]): Athlete |
 /** The share of his team's shots that a hot hand must take to get there in time. */
 export function hungerOf(court: Court, hotHand: Athlete): number {
   const needed = MILESTONE_POINTS - court.book.statsOf(hotHand.id).points;
-  return clamp((needed * 14) / Math.max(court.secondsLeft - 120, 1), 0.25, 1);
+  return clamp((needed * 24) / Math.max(court.secondsLeft, 1), 0.3, 1);
 }
 
 /** How hard a twist pulls the score level, from -1 (this squad cannot score) to 1. */

@@ -1,0 +1,18 @@
+import sortBy from 'lodash/sortBy';
+import { involvesAny, isInPlay } from '@league/game';
+import type { Game } from '@league/model';
+import { TEAMS } from '@league/teams';
+
+export function takesOrders(game: Game): boolean {
+  return isInPlay(game) || game.status === 'Scheduled';
+}
+
+/** Each team's current or next game: followed teams' first, then the soonest. */
+export function nextGames(games: readonly Game[], favourites: readonly number[]): Game[] {
+  const open = sortBy(games.filter(takesOrders), 'tipTime');
+  const next = TEAMS.map(({ id }) => open.find((game) => involvesAny(game, [id])));
+  return sortBy(
+    open.filter((game) => next.includes(game)),
+    (game) => !involvesAny(game, favourites),
+  );
+}
