@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { startCommand, type Command, type Environment } from '@test/support/commands';
 import { startDatabaseProxy } from '@test/support/databaseProxy';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { setUpFolder, setUpLeague } from './harness';
 import { JSON_SAMPLES, SAMPLES } from './samples';
 
@@ -71,7 +71,7 @@ describe('a night with a fault ends with the same data as an undisturbed one:', 
         await sql`lock table players`.execute(blocker);
         await writeNight();
         const importer = start(['.']);
-        const connection = await eventually(async () => {
+        const connection = await waitUntil(async () => {
           const waiting = sql`select pid from pg_stat_activity
           where datname = current_database() and wait_event = 'relation'`;
           return (await waiting.execute(league.db())).rows[0].pid;
@@ -106,7 +106,7 @@ describe('a night with a fault ends with the same data as an undisturbed one:', 
       await writeNight();
       await importer.printed(/still trying/);
       proxy.comeBack();
-      await eventually(async () => expect(await league.served()).toEqual(undisturbed));
+      await waitUntil(async () => expect(await league.served()).toEqual(undisturbed));
       expect(await importer.stop()).toBe(0);
     } finally {
       await proxy.close();

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { watchPaths, type Watch } from '@server/importer/watchPaths';
 import { aScoreboard } from '@test/fixtures/leagueFiles';
 import { aLiveGame } from '@test/fixtures/model';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { setUpFolder, setUpLeague } from './harness';
 import { SAMPLES } from './samples';
 
@@ -15,7 +15,7 @@ const folder = setUpFolder();
 
 const scored = (homeScore: number) => aScoreboard(aLiveGame({ homeScore }));
 const scoreBecomes = (score: number) =>
-  eventually(async () => expect((await league.game())?.homeScore).toBe(score));
+  waitUntil(async () => expect((await league.game())?.homeScore).toBe(score));
 
 async function startWatch(path = folder.path()) {
   const listener = { onRefused: jest.fn(), onImported: jest.fn() };
@@ -53,7 +53,7 @@ it('follows a single file that is replaced, and not its neighbours', async () =>
 it('names a bad file once, goes on, and imports it when it is whole', async () => {
   const { onRefused } = await startWatch();
   const file = await folder.write('half.json', scored(2).slice(0, 100));
-  await eventually(() => expect(onRefused).toHaveBeenCalled());
+  await waitUntil(() => expect(onRefused).toHaveBeenCalled());
   await folder.write('other.json', scored(1));
   await scoreBecomes(1);
   await appendFile(file, scored(2).slice(100));
@@ -71,7 +71,7 @@ it('does not import a CSV file while it is being written', async () => {
     expect(await league.game(22500062)).toBeUndefined();
 
     await appendFile(file, SAMPLES.results.slice(-2));
-    await eventually(async () => {
+    await waitUntil(async () => {
       jest.advanceTimersByTime(100);
       expect((await league.game(22500062))?.homeScore).toBe(98);
     });
@@ -90,9 +90,9 @@ it('outlives its folder being made anew, and keeps a depth chart until its roste
     ['charts', 'rosters'].map((name) => folder.path(name)),
     { onRefused },
   );
-  await eventually(() => expect(onRefused).toHaveBeenCalled());
+  await waitUntil(() => expect(onRefused).toHaveBeenCalled());
 
   await rm(folder.path('rosters'), { recursive: true });
   await folder.write('rosters/all.csv', SAMPLES.rosters, 1);
-  await eventually(async () => expect(await league.rows('depthEntries')).toHaveLength(3));
+  await waitUntil(async () => expect(await league.rows('depthEntries')).toHaveLength(3));
 });

@@ -1,5 +1,5 @@
 import { formatGameId } from '@league/gameId';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { aServer } from './harness';
 import { boxStarring, daysLater, GAME, GAME_ID, rosterRows, starOf, TONIGHT } from './night';
 
@@ -37,7 +37,7 @@ it('takes badges away after a correction', async () => {
   expect((await server.games(TONIGHT)).milestones).toHaveLength(1);
 
   await server.load(boxStarring(GAME, { points: 8, assists: 14 }));
-  await eventually(async () => expect((await server.game(GAME_ID)).badges).toEqual([]));
+  await waitUntil(async () => expect((await server.game(GAME_ID)).badges).toEqual([]));
   expect((await server.games(TONIGHT)).milestones).toEqual([]);
 });
 

@@ -4,7 +4,7 @@ import noop from 'lodash/noop';
 import { gameFiles } from '@dev/league/files/json';
 import { startBackend } from '@test/support/backend';
 import { startCommand } from '@test/support/commands';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
 import { aFan, afterTest, aLeague, aServer, routesAt } from './harness';
 import { boxFile, GAME, GAME_ID, TONIGHT } from './night';
@@ -36,19 +36,19 @@ it.each(['SIGTERM', 'SIGKILL'] as const)(
       Promise.all(gameFiles(GAME, count).map(({ name, text }) => backend.write(name, text)));
 
     await play(100);
-    await eventually(async () => expect((await routes.game(GAME_ID)).plays).toHaveLength(100));
+    await waitUntil(async () => expect((await routes.game(GAME_ID)).plays).toHaveLength(100));
     const { revision } = (await routes.game(GAME_ID)).game;
 
     await backend.stopServer(signal);
     await play(110);
     await backend.restartServer();
-    await eventually(async () => {
+    await waitUntil(async () => {
       const { playsFrom, plays } = await routes.game(GAME_ID, revision);
       expect([playsFrom, plays.length, fan.socket.connected]).toEqual([100, 10, true]);
     });
 
     await play();
-    await eventually(() => expect(fan.lastGame()?.status).toBe('Final'));
+    await waitUntil(() => expect(fan.lastGame()?.status).toBe('Final'));
   },
 );
 
@@ -59,7 +59,7 @@ it('delivers every change, and the same replies, from two processes on one datab
 
   for (const [index, count] of [50, 150, 250, undefined].entries()) {
     await league.load(boxFile(GAME, count));
-    await eventually(() => fans.forEach((fan) => expect(fan.games).toHaveLength(index + 1)));
+    await waitUntil(() => fans.forEach((fan) => expect(fan.games).toHaveLength(index + 1)));
     for (const { url } of servers) {
       expect(await routesAt(url).games(TONIGHT)).toEqual(fans[0].games[index]);
     }

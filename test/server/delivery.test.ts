@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import range from 'lodash/range';
 import { gameFiles } from '@dev/league/files/json';
 import { BOS } from '@test/fixtures/model';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { GZIP, rawReply } from '@test/support/wire';
 import { aServer } from './harness';
 import { boxFile, GAME, GAME_ID, idOf, OTHER_GAME, TONIGHT } from './night';
@@ -41,7 +41,7 @@ it('answers 304, with the time, until the content changes', async () => {
     headers: { etag, date: expect.any(String), 'access-control-expose-headers': 'Date' },
   });
   await server.load(boxFile(GAME, 60));
-  await eventually(async () => expect((await revalidate()).status).toBe(200));
+  await waitUntil(async () => expect((await revalidate()).status).toBe(200));
 });
 
 it('lets any origin read each route and its date, lets only a CDN reuse it, and sets no cookie', async () => {

@@ -1,7 +1,7 @@
 import { gameFiles, scheduleFile } from '@dev/league/files/json';
 import { addDays } from '@league/calendar';
 import { isNewer } from '@league/replies';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { aServer } from './harness';
 import { boxFile, daysLater, GAME, GAME_ID, idOf, OTHER_GAME, THIRD_GAME, TONIGHT } from './night';
 
@@ -22,7 +22,7 @@ describe('GET /games', () => {
     expect((await server.games(TONIGHT)).games).toMatchObject([{ status: 'Scheduled' }]);
 
     await server.load(boxFile(GAME));
-    await eventually(async () =>
+    await waitUntil(async () =>
       expect((await server.games(TONIGHT)).games).toMatchObject([
         { status: 'Final', homeScore: GAME.box.homeTeam.score, awayScore: GAME.box.awayTeam.score },
       ]),
@@ -35,7 +35,7 @@ describe('GET /games', () => {
     const yesterday = await server.games(addDays(TONIGHT, -1));
 
     await server.load(scheduleFile([daysLater(GAME, 2), daysLater(OTHER_GAME, -1)]));
-    await eventually(async () => expect((await server.games(TONIGHT)).games).toEqual([]));
+    await waitUntil(async () => expect((await server.games(TONIGHT)).games).toEqual([]));
     expect(isNewer(await server.games(TONIGHT), tonight)).toBe(true);
     expect(await server.games(addDays(TONIGHT, -1))).toEqual(yesterday);
   });
@@ -61,7 +61,7 @@ describe('GET /games/:id', () => {
     expect(await server.game(GAME_ID)).toBeNull();
 
     await server.load(gameFiles(GAME, 20)[file]);
-    await eventually(async () => expect(await server.game(GAME_ID)).not.toBeNull());
+    await waitUntil(async () => expect(await server.game(GAME_ID)).not.toBeNull());
   });
 
   it('gives the game, a player for each line, and the plays oldest first', async () => {

@@ -4,7 +4,7 @@ import { addDays, HOUR } from '@league/calendar';
 import { isNewer, type StandingsReply } from '@league/replies';
 import { teamById } from '@league/teams';
 import { BOS, NYK } from '@test/fixtures/model';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { aServer } from './harness';
 import { boxFile, depthRows, GAME, newsRows, resultRows, rosterRows } from './night';
 
@@ -20,7 +20,7 @@ describe('GET /standings', () => {
     expect((await server.standings()).standings).toEqual([]);
 
     await server.load(boxFile(GAME));
-    await eventually(async () => expect((await server.standings()).standings).toHaveLength(30));
+    await waitUntil(async () => expect((await server.standings()).standings).toHaveLength(30));
   });
 
   it("counts the latest season's regular games, in order of date", async () => {
@@ -72,7 +72,7 @@ describe('GET /teams/:id and /players', () => {
     expect((await server.team(BOS)).depthChart).toHaveLength(2);
 
     await server.load(rosterRows(`NYK,${QUILL}`, `BOS,${ABARA}`));
-    await eventually(async () =>
+    await waitUntil(async () =>
       expect((await server.players()).players).toMatchObject([
         { id: 102, teamId: BOS },
         { id: 101, teamId: NYK },
@@ -113,7 +113,7 @@ describe('GET /updates', () => {
     const before = await server.updates();
 
     await server.load(injuryReportFile(START + HOUR, [injury('Quill', 'Available')]));
-    await eventually(async () => expect((await server.updates()).updates).toEqual([]));
+    await waitUntil(async () => expect((await server.updates()).updates).toEqual([]));
     expect(isNewer(await server.updates(), before)).toBe(true);
   });
 });

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import range from 'lodash/range';
 import { gameFiles } from '@dev/league/files/json';
 import { CHANGES_CHANNEL } from '@server/db/changes';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
 import { aFan, aServer } from './harness';
 import { boxFile, GAME, GAME_ID, TONIGHT, TRADE, withoutImportTimes } from './night';
@@ -20,7 +20,7 @@ it('serves what it has while the database is away, and says 503 for the rest', a
   expect(JSON.parse(body.toString())).toEqual({ message: expect.stringContaining('database') });
 
   server.proxy.comeBack();
-  await eventually(async () => expect(await server.statusOf('/health')).toBe(200));
+  await waitUntil(async () => expect(await server.statusOf('/health')).toBe(200));
   expect(await server.statusOf('/standings')).toBe(200);
 });
 
@@ -33,7 +33,7 @@ it('catches up its cache and its fans on what changed during an outage', async (
   await server.load(boxFile(GAME), TRADE);
   server.proxy.comeBack();
 
-  await eventually(() => expect(fan.updates).toHaveLength(1));
+  await waitUntil(() => expect(fan.updates).toHaveLength(1));
   expect(fan.lastGame()?.status).toBe('Final');
   expect((await server.games(TONIGHT)).games).toEqual([fan.lastGame()]);
 });
@@ -46,7 +46,7 @@ it('notices connections that have gone silent', async () => {
   await server.load(boxFile(GAME));
   expect(await server.statusOf('/standings')).toBe(503);
 
-  await eventually(() => expect(fan.lastGame()?.status).toBe('Final'));
+  await waitUntil(() => expect(fan.lastGame()?.status).toBe('Final'));
   expect((await server.standings()).standings).toHaveLength(30);
 });
 
@@ -56,16 +56,16 @@ it('ends a night of dropped connections with the same data as an undisturbed one
   const fan = await aFan(server.url);
 
   for (const count of [...range(100, 500, 100), GAME.actions.length]) {
-    await eventually(() => server.game(GAME_ID));
+    await waitUntil(() => server.game(GAME_ID));
     await sql`
       select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and pid <> pg_backend_pid()
     `.execute(server.db);
-    await eventually(() => server.load(...gameFiles(GAME, count)));
+    await waitUntil(() => server.load(...gameFiles(GAME, count)));
   }
 
   const expected = withoutImportTimes(await calm.game(GAME_ID));
-  await eventually(async () => {
+  await waitUntil(async () => {
     const reply = await server.game(GAME_ID);
     expect(withoutImportTimes(reply)).toEqual(expected);
     expect(fan.lastGame()).toEqual(reply.game);
@@ -77,5 +77,5 @@ it('empties its cache on a notification that it cannot read', async () => {
   expect((await server.updates()).updates).toHaveLength(1);
 
   await sql`delete from updates; notify ${sql.id(CHANGES_CHANNEL)}`.execute(server.db);
-  await eventually(async () => expect((await server.updates()).updates).toEqual([]));
+  await waitUntil(async () => expect((await server.updates()).updates).toEqual([]));
 });

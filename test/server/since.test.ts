@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import type { Action } from '@dev/league/feed';
 import { gameFiles } from '@dev/league/files/json';
 import type { GameReply } from '@league/replies';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { aServer } from './harness';
 import { boxFile, GAME, GAME_ID, starOf } from './night';
 
@@ -12,7 +12,7 @@ it('sends only the new plays, and no players, for a known revision', async () =>
   expect(await server.game(GAME_ID, revision)).toMatchObject({ playsFrom: 100, plays: [] });
 
   await server.load(...gameFiles(GAME, 103));
-  await eventually(async () => expect((await server.game(GAME_ID)).plays).toHaveLength(103));
+  await waitUntil(async () => expect((await server.game(GAME_ID)).plays).toHaveLength(103));
   const { players, plays, ...rest } = await server.game(GAME_ID);
   expect(await server.game(GAME_ID, revision)).toEqual({
     ...rest,
@@ -36,7 +36,7 @@ it('sends the players again when one of them changes', async () => {
   const corrected = structuredClone(GAME);
   starOf(corrected).familyName = 'Quill';
   await server.load(boxFile(corrected));
-  await eventually(async () =>
+  await waitUntil(async () =>
     expect((await server.game(GAME_ID, revision)).players).toContainEqual(
       expect.objectContaining({ lastName: 'Quill' }),
     ),
@@ -60,7 +60,7 @@ it('brings any earlier copy up to date, however plays were added, rewritten or r
       .map((action, at): Action => (at === rewritten ? { ...action, description: 'Fix' } : action))
       .filter((_, at) => at === count - 1 || !removed.includes(at));
     await server.load(gameFiles({ ...GAME, actions })[1]);
-    const latest = await eventually(async () => {
+    const latest = await waitUntil(async () => {
       const reply = await server.game(GAME_ID);
       expect(reply.plays).toMatchObject(
         actions.map((action) => ({ seq: action.orderNumber, text: action.description })),

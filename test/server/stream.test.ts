@@ -4,7 +4,7 @@ import { gameFiles, scheduleFile } from '@dev/league/files/json';
 import { drawResults } from '@dev/league/simulator/results';
 import type { GamesReply } from '@league/replies';
 import { TIP } from '@test/fixtures/model';
-import { eventually } from '@test/support/eventually';
+import { waitUntil } from '@test/support/waitUntil';
 import { aFan, aServer } from './harness';
 import { boxFile, boxStarring, GAME, GAME_ID, OTHER_GAME, TONIGHT, TRADE } from './night';
 
@@ -14,7 +14,7 @@ it('tells every fan of the games that changed, and of no others', async () => {
 
   await server.load(boxFile(GAME, 40));
   for (const fan of fans) {
-    await eventually(() => expect(fan.games).toHaveLength(1));
+    await waitUntil(() => expect(fan.games).toHaveLength(1));
     const tonight = await server.games(TONIGHT);
     expect(fan.games).toEqual([{ ...tonight, games: [tonight.games[0]] }]);
     expect(fan.updates).toEqual([]);
@@ -26,7 +26,7 @@ it("carries all of a changed game's milestones, old ones too", async () => {
   const fan = await aFan(server.url);
 
   await server.load(gameFiles(GAME)[1]);
-  await eventually(() =>
+  await waitUntil(() =>
     expect(fan.games).toMatchObject([{ milestones: [{ gameId: GAME_ID, label: '44 points' }] }]),
   );
 });
@@ -36,7 +36,7 @@ it('sends the whole of /updates when it changes', async () => {
   const fan = await aFan(server.url);
 
   await server.load(TRADE);
-  await eventually(() => expect(fan.updates).toHaveLength(1));
+  await waitUntil(() => expect(fan.updates).toHaveLength(1));
   expect(fan.updates).toEqual([await server.updates()]);
   expect(fan.games).toEqual([]);
 });
@@ -46,7 +46,7 @@ it('delivers a change too large for one notification', async () => {
   const fan = await aFan(server.url);
 
   await server.load(resultsFile(drawResults(Date.parse(TIP), 1, 40)));
-  await eventually(() => expect(fan.games.flatMap(({ games }) => games)).toHaveLength(600));
+  await waitUntil(() => expect(fan.games.flatMap(({ games }) => games)).toHaveLength(600));
 });
 
 it('never names a revision that the routes cannot yet give', async () => {
@@ -63,7 +63,7 @@ it('never names a revision that the routes cannot yet give', async () => {
 
   await server.load(...range(20, 400, 10).flatMap((count) => gameFiles(GAME, count)));
   await server.load(boxFile(GAME));
-  await eventually(() => expect(fan.lastGame()?.status).toBe('Final'));
+  await waitUntil(() => expect(fan.lastGame()?.status).toBe('Final'));
 
   expect(Math.min(...(await Promise.all(leads)))).toBeGreaterThanOrEqual(0);
   const revisions = fan.games.map(({ games }) => games[0].revision);
@@ -81,7 +81,7 @@ it('passes on nothing that a client sends, and drops one that sends anything lar
   expect(await dropped).toBe('transport close');
 
   await server.load(boxFile(GAME));
-  await eventually(() => expect(bystander.games).toMatchObject([{ games: [{ id: GAME_ID }] }]));
+  await waitUntil(() => expect(bystander.games).toMatchObject([{ games: [{ id: GAME_ID }] }]));
 });
 
 it('offers no long polling', async () => {
