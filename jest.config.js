@@ -26,7 +26,7 @@ const node = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!(chokidar|readdirp|uuid)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!uuid/)'],
 };
 
 const phone = (platform) => ({

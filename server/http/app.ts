@@ -11,7 +11,7 @@ function trustNearestHop(_address: string, hop: number): boolean {
 }
 
 /** What every route shares: the rate limit, errors as JSON, and a close that ends. */
-export function createApp({ trustProxy, rateLimit }: Settings): FastifyInstance {
+export async function createApp({ trustProxy, rateLimit }: Settings): Promise<FastifyInstance> {
   const app = fastify({
     trustProxy: trustProxy === true ? trustNearestHop : trustProxy,
     requestTimeout: 30 * SECOND,
@@ -20,7 +20,7 @@ export function createApp({ trustProxy, rateLimit }: Settings): FastifyInstance 
   app.removeAllContentTypeParsers();
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((_request, reply) => refuse(reply, 404, 'There is no such route.'));
-  limitRate(app, rateLimit);
+  await limitRate(app, rateLimit);
   cutOffStragglersOnClose(app);
   return app;
 }

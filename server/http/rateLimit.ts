@@ -1,43 +1,24 @@
-import { normalizeIP } from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
-import { LRUCache } from 'lru-cache';
-import { MINUTE, SECOND } from '@league/calendar';
-import { refuse } from './errors';
+import { MINUTE } from '@league/calendar';
 
-const ADDRESSES_COUNTED = 100_000;
+const MAX_TRACKED_ADDRESSES = 100_000;
 
-interface Tally {
-  requests: number;
-}
-
-/**
- * Counts requests by address, and forgets every address each minute. Fastify's own limiter is
- * asynchronous, which is a large part of the cost of a cached reply.
- */
-export function limitRate(app: FastifyInstance, perMinute: number): void {
-  const tallies = new LRUCache<string, Tally>({ max: ADDRESSES_COUNTED });
-  let minuteStart = performance.now();
-  const timer = setInterval(() => {
-    minuteStart = performance.now();
-    tallies.clear();
-  }, MINUTE);
-
-  /** One subscriber has a whole IPv6 network, so its addresses share a tally. */
-  function startTally(address: string): Tally {
-    const network = normalizeIP(address);
-    const tally = tallies.get(network) ?? { requests: 0 };
-    tallies.set(network, tally).set(address, tally);
-    return tally;
-  }
-
-  app.addHook('onClose', async () => clearInterval(timer));
-  // A connection that has already closed has no address.
-  app.addHook('onRequest', ({ ip = '' }, reply, next) => {
-    const tally = tallies.get(ip) ?? startTally(ip);
-    tally.requests += 1;
-    if (tally.requests <= perMinute) return next();
-
-    const wait = Math.max(1, Math.ceil((minuteStart + MINUTE - performance.now()) / SECOND));
-    refuse(reply.header('retry-after', wait), 429, `Rate limit reached. Try again in ${wait} s.`);
+/** Limits each client address, counting all routes and unknown paths together. */
+export async function limitRate(app: FastifyInstance, requestsPerMinute: number): Promise<void> {
+  await app.register(rateLimit, {
+    global: false,
+    max: requestsPerMinute,
+    timeWindow: MINUTE,
+    cache: MAX_TRACKED_ADDRESSES,
+    // `ip` is undefined once the socket has closed, and the default generator then throws.
+    keyGenerator: ({ ip = '' }) => normalizeIP(ip),
+    // A CDN shares successful replies between clients, so they carry no per-client counters.
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
   });
+  app.addHook('onRequest', app.rateLimit());
 }

@@ -50,7 +50,7 @@ export async function startServer(
   options: Partial<Settings> = {},
 ): Promise<RunningServer> {
   const settings = { ...DEFAULT_SETTINGS, ...options };
-  const app = createApp(settings);
+  const app = await createApp(settings);
   try {
     await serveLeague(app, databaseUrl);
     const url = await app.listen({ host: settings.host, port: settings.port });

@@ -112,7 +112,7 @@ describe('the rate limit', () => {
 
   it('starts again each minute', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-    const app = createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 });
+    const app = await createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 });
     afterTest(() => app.close().finally(jest.useRealTimers));
     await app.inject('/');
 
