@@ -1,7 +1,7 @@
-import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 import { DAY, HOUR } from '../calendar';
-import { involvesAny, isInPlay } from '../game';
+import { hasTippedOff, involvesAny, isInPlay } from '../game';
 import type { Game } from '../model';
 
 const SHORTEST_GAME = 2 * HOUR;
@@ -36,8 +36,12 @@ function isHis(game: Game, { teamId, firstTeamId, isListed }: Following): boolea
 
 /** His game in play; else his latest final, if it ended after the tracker was made; else his next. */
 export function followedGame(games: Game[], following: Following, now: number): Game | undefined {
-  const his = games.filter((game) => isHis(game, following));
-  const finals = his.filter((game) => game.status === 'Final' && endOf(game) > following.madeAt);
-  const coming = his.filter((game) => game.status === 'Scheduled' && startOf(game) > now - OVERDUE);
-  return maxBy(his.filter(isInPlay), startOf) ?? maxBy(finals, endOf) ?? minBy(coming, startOf);
+  const playerGames = games.filter((game) => isHis(game, following));
+  // Tip time sorts before status, so a game stuck at Live does not hide later games.
+  const latest = sortBy(playerGames.filter(hasTippedOff), startOf, isInPlay).at(-1);
+  if (latest && (isInPlay(latest) || endOf(latest) > following.madeAt)) return latest;
+  const upcoming = playerGames.filter(
+    (game) => game.status === 'Scheduled' && startOf(game) > now - OVERDUE,
+  );
+  return minBy(upcoming, startOf);
 }

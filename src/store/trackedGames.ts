@@ -1,27 +1,32 @@
 import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import type { LeagueApi } from '@/services/LeagueApi';
-import { hasTippedOff } from '@league/game';
+import { hasTippedOff, involvesAny } from '@league/game';
 import type { Game } from '@league/model';
 import { gameResource } from './gameDetail';
 import { entryOf, refresh, useReplies, type Entry, type Replies } from './replies';
-import { scoreboard } from './scoreboard';
-import { gameOf } from './trackerReading';
+import { heldGames, scoreboard } from './scoreboard';
+import { gameOf, getCurrentTeamId } from './trackerReading';
 import type { Tracker } from './trackers';
 
-/** Each game once, however many trackers follow it. */
-export function trackedGames(trackers: Tracker[], replies = useReplies.getState()): Game[] {
-  return uniq(compact(trackers.map((tracker) => gameOf(tracker, replies))));
+/** The distinct games whose box scores `trackers` read. */
+export function selectTrackedGames(trackers: Tracker[], replies = useReplies.getState()): Game[] {
+  return uniq(compact(trackers.map((tracker) => gameOf(tracker, replies)))).filter(hasTippedOff);
 }
 
-/** The scoreboard and those of these games' box scores whose last request failed. */
-export function failingEntries(games: Game[], replies: Replies): Entry<unknown>[] {
-  const boxes = games.filter(hasTippedOff).map(({ id }) => entryOf(gameResource(id), replies));
-  return [entryOf(scoreboard, replies), ...boxes].filter(({ failures }) => failures > 0);
+/** All games of the tracked players' teams, so that a tracker on a final detects the next tip. */
+export function selectGamesToPoll(trackers: Tracker[], replies: Replies): Game[] {
+  const teamIds = trackers.map((tracker) => getCurrentTeamId(tracker, replies));
+  return Object.values(heldGames(replies).byId).filter((game) => involvesAny(game, teamIds));
 }
 
-export async function refreshTracked(api: LeagueApi, trackers: Tracker[]): Promise<void> {
+/** The entries, among the scoreboard and the box scores of `games`, whose last request failed. */
+export function selectFailedEntries(games: Game[], replies: Replies): Entry<unknown>[] {
+  const boxScores = games.map(({ id }) => entryOf(gameResource(id), replies));
+  return [entryOf(scoreboard, replies), ...boxScores].filter(({ failures }) => failures > 0);
+}
+
+export async function refreshTrackedGames(api: LeagueApi, trackers: Tracker[]): Promise<void> {
   await refresh(api, scoreboard);
-  const started = trackedGames(trackers).filter(hasTippedOff);
-  await Promise.all(started.map(({ id }) => refresh(api, gameResource(id))));
+  await Promise.all(selectTrackedGames(trackers).map(({ id }) => refresh(api, gameResource(id))));
 }

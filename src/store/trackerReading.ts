@@ -26,7 +26,7 @@ export interface Reading {
   gap?: 'loading' | 'failed' | 'noGame' | 'noStats';
 }
 
-function teamIdOf({ playerId, teamId }: Tracker, replies: Replies): number {
+export function getCurrentTeamId({ playerId, teamId }: Tracker, replies: Replies): number {
   const players = entryOf(playersResource, replies).data?.players;
   return players?.find(({ id }) => id === playerId)?.teamId ?? teamId;
 }
@@ -35,7 +35,7 @@ export function gameOf(tracker: Tracker, replies: Replies): Game | undefined {
   return followedGame(
     Object.values(heldGames(replies).byId),
     {
-      teamId: teamIdOf(tracker, replies),
+      teamId: getCurrentTeamId(tracker, replies),
       firstTeamId: tracker.teamId,
       madeAt: Date.parse(tracker.createdAt),
       isListed: (id) =>
@@ -55,7 +55,7 @@ function matchupOf(game: Game, teamId: number): Matchup {
 }
 
 function read(tracker: Tracker, replies: Replies): Reading {
-  const blank = { teamId: teamIdOf(tracker, replies), badges: [] };
+  const blank = { teamId: getCurrentTeamId(tracker, replies), badges: [] };
   const game = gameOf(tracker, replies);
   if (!game) {
     if (heldGames(replies).loadedFrom) return { ...blank, gap: 'noGame' };

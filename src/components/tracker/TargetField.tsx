@@ -20,18 +20,7 @@ export function TargetField({ text, problem, onChange, onSubmit }: Props): React
       <Text size={16} weight={500}>
         Target
       </Text>
-      <TextInput
-        aria-label="Target"
-        accessibilityHint={problem ?? HINT}
-        inputMode="decimal"
-        enterKeyHint="done"
-        autoFocus={text === ''}
-        maxLength={12}
-        value={text}
-        onChangeText={onChange}
-        onSubmitEditing={onSubmit}
-        style={[styles.input, problem !== undefined && styles.refused]}
-      />
+      {/* Above the input, because the keyboard can cover everything below it. */}
       {problem ? (
         <Text key="problem" role="alert" tone="red">
           {problem}
@@ -39,6 +28,19 @@ export function TargetField({ text, problem, onChange, onSubmit }: Props): React
       ) : (
         <Text tone="secondary">{HINT}</Text>
       )}
+      <TextInput
+        aria-label="Target"
+        accessibilityHint={problem ?? HINT}
+        inputMode="decimal"
+        enterKeyHint="done"
+        autoFocus={text === ''}
+        maxLength={12}
+        maxFontSizeMultiplier={2}
+        value={text}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        style={[styles.input, problem !== undefined && styles.refused]}
+      />
     </View>
   );
 }

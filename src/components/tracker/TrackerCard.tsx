@@ -37,7 +37,7 @@ export function LiveTracker({ tracker, menu }: Props): ReactNode {
         captionTone={matchup && isInPlay(matchup) ? 'red' : 'secondary'}
         trailing={menu}
       />
-      {progress && <TrackerProgress tracker={tracker} progress={progress} teamId={teamId} />}
+      {progress && <TrackerProgress tracker={tracker} progress={progress} />}
       {gap === 'loading' && (
         <View accessible role="progressbar" aria-label="Loading" style={styles.bones}>
           <Bone width={120} height={22} />

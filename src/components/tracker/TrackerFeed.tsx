@@ -11,9 +11,13 @@ import { useAutoRefresh } from '@/hooks/useResource';
 import { useServices } from '@/services/services';
 import { useReplies } from '@/store/replies';
 import { scoreboard } from '@/store/scoreboard';
-import { failingEntries, refreshTracked, trackedGames } from '@/store/trackedGames';
+import {
+  refreshTrackedGames,
+  selectFailedEntries,
+  selectGamesToPoll,
+  selectTrackedGames,
+} from '@/store/trackedGames';
 import type { Tracker } from '@/store/trackers';
-import { hasTippedOff } from '@league/game';
 
 function BoxScoreFeed({ id }: { id: number }): ReactNode {
   useGameDetail(id);
@@ -24,18 +28,20 @@ function BoxScoreFeed({ id }: { id: number }): ReactNode {
 export function TrackerFeed({ trackers }: { trackers: Tracker[] }): ReactNode {
   const { league } = useServices();
   useAutoRefresh(scoreboard);
-  const games = useReplies(useShallow((replies) => trackedGames(trackers, replies)));
-  const failing = useReplies(useShallow((replies) => failingEntries(games, replies)));
-  const staleSince = usePolling(games) ?? min(failing.map(({ confirmedAt }) => confirmedAt));
-  const retry = (): Promise<void> => refreshTracked(league, trackers);
+  const games = useReplies(useShallow((replies) => selectTrackedGames(trackers, replies)));
+  const failedEntries = useReplies(useShallow((replies) => selectFailedEntries(games, replies)));
+  const polledGames = useReplies(useShallow((replies) => selectGamesToPoll(trackers, replies)));
+  const staleSince =
+    usePolling(polledGames) ?? min(failedEntries.map(({ confirmedAt }) => confirmedAt));
+  const retry = (): Promise<void> => refreshTrackedGames(league, trackers);
 
   return (
     <>
-      {games.filter(hasTippedOff).map(({ id }) => (
+      {games.map(({ id }) => (
         <BoxScoreFeed key={id} id={id} />
       ))}
       {staleSince !== undefined && <LastUpdated at={staleSince} onRetry={retry} />}
-      {staleSince === undefined && failing.length > 0 && (
+      {staleSince === undefined && failedEntries.length > 0 && (
         <View style={styles.notice}>
           <Notice
             icon="cloud-offline-outline"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { withPremiumIf } from '@/components/premium/gate';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -36,7 +36,8 @@ export function TrackerForm({ draft, onChange, onChangePlayer, onSave }: Props):
 
   function submit(): void {
     setSubmitted(true);
-    if (!problem) onSave(draft);
+    if (problem) AccessibilityInfo.announceForAccessibility(problem);
+    else onSave(draft);
   }
 
   return (

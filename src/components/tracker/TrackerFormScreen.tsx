@@ -1,11 +1,12 @@
 import { getRandomBytes } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { withPremiumIf } from '@/components/premium/gate';
-import { IconButton } from '@/components/ui/IconButton';
 import {
   draftOf,
   newDraft,
@@ -33,6 +34,9 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
   const [done, setDone] = useState(false);
   const changed = !isEqual(draft, start);
 
+  // While the picker replaces the form, going back returns to the form.
+  usePreventRemove(changingPlayer, () => setChangingPlayer(false));
+
   // In an effect, so that the guard has stood down by the time the screen is left.
   useEffect(() => {
     if (done) router.dismissTo('/tracker');
@@ -53,17 +57,13 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
   }
 
   return (
-    <>
-      <Header
-        title={original ? 'Edit Tracker' : 'New Tracker'}
-        left={
-          changingPlayer ? (
-            <IconButton icon="arrow-back" label="Back" onPress={() => setChangingPlayer(false)} />
-          ) : (
-            <BackButton />
-          )
-        }
-      />
+    // On iOS, `automaticallyAdjustKeyboardInsets` on the scroll view does this.
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={styles.screen}
+    >
+      <Header title={original ? 'Edit Tracker' : 'New Tracker'} left={<BackButton />} />
       {draft && !changingPlayer ? (
         <TrackerForm
           draft={draft}
@@ -74,7 +74,9 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
       ) : (
         <PlayerPicker onPick={pick} />
       )}
-      <DiscardGuard unsaved={changed && !done} />
-    </>
+      <DiscardGuard unsaved={changed && !done && !changingPlayer} />
+    </KeyboardAvoidingView>
   );
 }
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

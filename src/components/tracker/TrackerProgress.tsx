@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { teamAccent } from '@/constants/teamColours';
 import { DURATION, SPACE } from '@/constants/theme';
 import { formatLine, formatOutcome } from '@/format/tracker';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
@@ -19,17 +18,17 @@ const OUTCOMES = {
 interface Props {
   tracker: Tracker;
   progress: Progress;
-  teamId: number;
 }
 
-export function TrackerProgress({ tracker, progress, teamId }: Props): ReactNode {
+export function TrackerProgress({ tracker, progress }: Props): ReactNode {
   const styles = useStyles();
-  const theme = useTheme();
+  const { colours } = useTheme();
   const duration = useReducedMotion() ? 0 : DURATION.expand;
   const { stat, target, isProp } = tracker;
   const { value, percent, outcome } = progress;
-  const look = outcome && OUTCOMES[outcome];
-  const colour = look ? theme.colours[look.fill] : teamAccent(teamId, theme);
+  const appearance = outcome && OUTCOMES[outcome];
+  // Team colours are not used, because green or red would be mistaken for an outcome.
+  const colour = colours[appearance?.fill ?? 'ink'];
   const verdict = formatOutcome(progress);
   const fill = {
     width: `${percent}%`,
@@ -50,8 +49,8 @@ export function TrackerProgress({ tracker, progress, teamId }: Props): ReactNode
           </Text>
           {verdict && (
             <View style={styles.verdict}>
-              {look && <Icon name={look.icon} size={18} tone={look.tone} />}
-              <Text size={16} weight={500} tone={look?.tone} maxFontSizeMultiplier={1.4}>
+              {appearance && <Icon name={appearance.icon} size={18} tone={appearance.tone} />}
+              <Text size={16} weight={500} tone={appearance?.tone} maxFontSizeMultiplier={1.4}>
                 {verdict}
               </Text>
             </View>

@@ -53,8 +53,8 @@ export const TrackerRow = memo(function TrackerRow({ tracker, locked }: Props): 
             {formatLine(tracker)}
           </Text>
           <Button label="Edit" onPress={edit} />
-          <Button label="Cancel" variant="secondary" onPress={closeMenu} />
           <Button label="Delete" variant="danger" onPress={remove} />
+          <Button label="Cancel" variant="secondary" onPress={closeMenu} />
         </Dialog>
       )}
     </View>

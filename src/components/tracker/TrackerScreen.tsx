@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import difference from 'lodash/difference';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { withPremiumIf } from '@/components/premium/gate';
@@ -12,7 +12,7 @@ import { useAutoRefresh } from '@/hooks/useResource';
 import { useServices } from '@/services/services';
 import { usePremium } from '@/store/entitlement';
 import { playersResource } from '@/store/resources';
-import { refreshTracked } from '@/store/trackedGames';
+import { refreshTrackedGames } from '@/store/trackedGames';
 import { activeTrackers, hasFreePlace, useTrackers } from '@/store/trackers';
 import { TrackerFeed } from './TrackerFeed';
 import { TrackerRow } from './TrackerRow';
@@ -21,25 +21,18 @@ function addTracker(): void {
   withPremiumIf(!hasFreePlace(), () => router.navigate('/track'));
 }
 
-export function TrackerScreen(): ReactNode {
+function TrackerList(): ReactNode {
   const { league } = useServices();
   const trackers = useTrackers((state) => state.trackers);
   const active = activeTrackers(trackers, usePremium());
   const locked = difference(trackers, active);
   const scrollProps = useScrollProps({
     gap: SPACE.gutter,
-    onRefresh: () => refreshTracked(league, active),
+    onRefresh: () => refreshTrackedGames(league, active),
   });
-  // It tells of trades, and leaves a copy for adding a tracker offline.
-  useAutoRefresh(playersResource);
 
   return (
     <>
-      <Header
-        title="Tracker"
-        left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
-        right={<SettingsButton />}
-      />
       {active.length > 0 && <TrackerFeed trackers={active} />}
       <FlatList
         {...scrollProps}
@@ -47,7 +40,8 @@ export function TrackerScreen(): ReactNode {
         data={[...locked, ...active].reverse()}
         renderItem={({ item }) => <TrackerRow tracker={item} locked={locked.includes(item)} />}
         initialNumToRender={5}
-        maxToRenderPerBatch={3}
+        maxToRenderPerBatch={2}
+        windowSize={5}
         ListEmptyComponent={
           <EmptyState
             icon="speedometer-outline"
@@ -57,6 +51,23 @@ export function TrackerScreen(): ReactNode {
           />
         }
       />
+    </>
+  );
+}
+
+export function TrackerScreen(): ReactNode {
+  // Defers the list to an interruptible render, so that mounting it does not block the tab switch.
+  const showList = useDeferredValue(true, false);
+  // Updates traded players' teams, and caches the picker's list for offline use.
+  useAutoRefresh(playersResource);
+  return (
+    <>
+      <Header
+        title="Tracker"
+        left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
+        right={<SettingsButton />}
+      />
+      {showList && <TrackerList />}
     </>
   );
 }
