@@ -1,16 +1,44 @@
+import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, Header } from '@/components/navigation/Header';
+import { FeatureList } from '@/components/ui/FeatureList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useEntitlement } from '@/store/entitlement';
 import { Checkout } from './Checkout';
 import { takeWaitingAction } from './gate';
-import { PremiumFeatures } from './PremiumFeatures';
 import { PremiumStatus } from './PremiumStatus';
+
+const APP_ICON = require('../../../assets/icon.png');
+/** In a shorter window the icon would push the feature list out of view. */
+const MIN_HEIGHT_FOR_ICON = 760;
+
+const FEATURES = [
+  {
+    icon: 'speedometer-outline',
+    title: 'Targets with live progress',
+    detail: 'Unlimited trackers, for every stat',
+  },
+  {
+    icon: 'analytics-outline',
+    title: 'Game insights',
+    detail: 'Runs, pace and shooting efficiency',
+  },
+  {
+    icon: 'notifications-outline',
+    title: 'Extra alert options',
+    detail: 'Early start alerts and close-game limits',
+  },
+  {
+    icon: 'infinite-outline',
+    title: 'All future updates',
+    detail: 'Whatever Premium gains is yours too',
+  },
+] as const;
 
 /** Once the unlock arrives, goes back and does what the fan had tapped. */
 function useReturnOnUnlock(unlocked: boolean): void {
@@ -29,6 +57,7 @@ function useReturnOnUnlock(unlocked: boolean): void {
 
 export function PaywallScreen(): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const showIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
   const unlocked = useEntitlement((state) => state.unlocked);
   useReturnOnUnlock(unlocked);
 
@@ -38,16 +67,17 @@ export function PaywallScreen(): ReactNode {
         title="Rimlight Premium"
         left={<IconButton icon="close" label="Close" onPress={goBack} />}
       />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.pitch}>
-        <View>
+      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View style={styles.heading}>
+          {showIcon && <Image aria-hidden alt="" source={APP_ICON} style={styles.icon} />}
           <Text role="heading" aria-level={2} size={28} weight={700} align="center">
-            Pay once. Keep it for life.
+            Yours for life
           </Text>
           <Text size={16} tone="secondary" align="center">
             One purchase, and no subscription.
           </Text>
         </View>
-        <PremiumFeatures />
+        <FeatureList features={FEATURES} />
         <PremiumStatus />
       </ScrollView>
       <View style={[styles.checkout, { paddingBottom: bottom + SPACE.form }]}>
@@ -58,11 +88,13 @@ export function PaywallScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pitch: {
+  content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: SPACE.section,
+    gap: 16,
     paddingHorizontal: SPACE.form,
   },
+  heading: { alignItems: 'center' },
+  icon: { width: 84, height: 84, marginBottom: SPACE.gutter, borderRadius: RADIUS.sheet },
   checkout: { gap: SPACE.gutter, paddingTop: SPACE.gutter, paddingHorizontal: SPACE.form },
 });

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { usePremium } from '@/store/entitlement';
-import { PREMIUM_DEFAULTS, START_LEADS, usePrefs } from '@/store/prefs';
+import { PREMIUM_DEFAULTS, savePrefs, START_LEADS, usePrefs } from '@/store/prefs';
 
 interface Option {
   pref: keyof typeof PREMIUM_DEFAULTS;
@@ -48,7 +48,7 @@ function OptionRow({ pref, label, caption, choices, describe }: Option): ReactNo
   const close = (): void => setChoosing(false);
 
   function choose(choice: number): void {
-    void usePrefs.save({ [pref]: choice });
+    savePrefs({ [pref]: choice });
     close();
   }
 
