@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import type { Receipt } from '@/services/Billing';
 import { useDevice } from './device';
+import { clearCache } from './deviceCache';
 import { secureRecord } from './secureRecord';
 import { advance, daysLeft, trialFrom, trialSchema, type Trial } from './trial';
 
@@ -38,9 +39,10 @@ async function loadTrial(): Promise<void> {
 
 async function loadUnlock(): Promise<void> {
   const stored = await unlockRecord.read();
-  const { unlocked, transactionId } = useEntitlement.getState();
   if (stored?.unlocked) useEntitlement.setState(stored);
-  else if (unlocked) await unlockRecord.write({ unlocked, transactionId });
+  const { unlocked, transactionId } = useEntitlement.getState();
+  // Rewriting the record repairs a corrupt copy and retries a failed write.
+  if (unlocked) await unlockRecord.write({ unlocked, transactionId });
 }
 
 /** Safe to repeat: it makes good what could not be read or written before. */
@@ -55,9 +57,15 @@ export function startTrial(): Promise<void> {
 }
 
 /** Nothing in the app undoes this. */
-export function unlock({ transactionId }: Receipt): Promise<void> {
-  useEntitlement.setState({ unlocked: true, transactionId });
-  return unlockRecord.write({ unlocked: true, transactionId });
+export async function unlock({ transactionId }: Receipt): Promise<void> {
+  const state = { unlocked: true, transactionId };
+  useEntitlement.setState(state);
+  await unlockRecord.write(state);
+  const stored = await unlockRecord.read();
+  if (stored?.unlocked) return;
+  // The device may be full, so free the cache's space and retry.
+  await clearCache();
+  await unlockRecord.write(state);
 }
 
 /** Brings a running trial up to the device's clock. */
