@@ -12,3 +12,11 @@ export const getItemAsync = jest.fn(async (key: string) => keychain.get(key) ?? 
 export const setItemAsync = jest.fn(
   async (key: string, value: string) => void keychain.set(key, value),
 );
+
+/** Runs `callback` while `method`, which is `getItemAsync` or `setItemAsync`, rejects. */
+export function runWithFailure(method: jest.Mock, callback: () => Promise<unknown>) {
+  return method.withImplementation(
+    () => Promise.reject(new Error('Keychain unavailable')),
+    callback,
+  );
+}

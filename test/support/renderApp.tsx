@@ -12,6 +12,11 @@ import { NOW } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { fillKeychain } from '@test/standIns/keychain';
 
+// Metro resolves this module to its source. Jest resolves the CommonJS build, which has no worklets.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 interface Launch extends Fan, Partial<Services> {
   time?: string;
   zone?: string;

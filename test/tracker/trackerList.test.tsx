@@ -1,0 +1,151 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from 'expo-router/testing-library';
+import { MINUTE, SECOND } from '@league/calendar';
+import { aTracker } from '@test/fixtures/fan';
+import { aBadge, aFinalGame, aGame, aLine, aLiveGame, GAME_ID, NOW } from '@test/fixtures/model';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { pass, renderApp } from '@test/support/renderApp';
+import { enterText, pressButton, pressControl } from '@test/support/userEvents';
+import { buildSavedTrackers, putLiveGame, TEO, THREE_FREE_TRACKERS } from './fixtures';
+
+const PTS_25 = aTracker({ target: 25 });
+const POLL_INTERVAL = 15 * SECOND;
+const BETTING_TERMS = /\b(bets?|betting|odds|over|under|payouts?|wagers?|stakes?|parlay)\b|http/i;
+
+const renderTracker = (league, url = '/tracker') =>
+  renderApp(url, { league, saved: buildSavedTrackers(PTS_25) });
+
+async function readStoredTrackers() {
+  return JSON.parse(await AsyncStorage.getItem('fan:trackers')).state.trackers;
+}
+
+describe('a row', () => {
+  test('shows the opponent, date and status', async () => {
+    await renderTracker(putLiveGame());
+    expect(screen.getByText('at NYK · Tue, Jan 12 · Live')).toBeOnTheScreen();
+  });
+
+  test('shows the value, target, outcome and percentage', async () => {
+    await renderTracker(putLiveGame().putGame(aFinalGame()));
+    expect(screen.getByTestId('tracker')).toHaveTextContent(/14\/25PTS.*Missed56%$/);
+  });
+
+  test("shows only its own player's badges", async () => {
+    const badges = [aBadge(), aBadge({ ...TEO, kind: 'TripleDouble', label: 'Triple-double' })];
+    await renderTracker(putLiveGame().putGame(aFinalGame(), { badges }));
+    expect(screen.getByText('Double-double')).toBeOnTheScreen();
+    expect(screen.queryByText('Triple-double')).toBeNull();
+  });
+
+  test('shows "Stats not yet available" for a live game with no box score', async () => {
+    await renderTracker(new FixedLeague().putGame(aLiveGame()));
+    expect(screen.getByText('Stats not yet available')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['/tracker', '14/25'],
+  [`/track?id=${PTS_25.id}`, 'Edit Tracker'],
+  ['/paywall', 'Rimlight Premium'],
+])('%s has no betting terms', async (url, expectedText) => {
+  await renderTracker(putLiveGame(), url);
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.queryByText(BETTING_TERMS)).toBeNull();
+});
+
+test('trackers in one game share one box score request per change', async () => {
+  const league = putLiveGame();
+  const saved = buildSavedTrackers(...THREE_FREE_TRACKERS, aTracker(TEO));
+  await renderApp('/', { league, saved });
+  await pressControl('tab', 'Tracker');
+  putLiveGame(league, { pts: 16 });
+  await pass();
+
+  expect(screen.getByText('16')).toBeOnTheScreen();
+  expect(league.requests.filter((url) => url.startsWith('/games/'))).toEqual([
+    `/games/${GAME_ID}`,
+    `/games/${GAME_ID}?since=1`,
+  ]);
+});
+
+describe('polling', () => {
+  test("moves a tracker from last night's final to tonight's game without the stream", async () => {
+    const league = new FixedLeague();
+    const lastNight = { id: 7, date: '2027-01-11', tipTime: '2027-01-12T00:30:00.000Z' };
+    league.streaming = false;
+    league.putGame(aFinalGame(lastNight), { lines: [aLine({ pts: 31 })] });
+    league.putGame(aGame({ tipTime: NOW }));
+    await renderTracker(league);
+    expect(screen.getByText('31/25')).toBeOnTheScreen();
+
+    putLiveGame(league, { pts: 4 });
+    await pass(POLL_INTERVAL);
+    expect(screen.getByText('4/25')).toBeOnTheScreen();
+  });
+
+  test('stops while another screen is on top', async () => {
+    const league = putLiveGame();
+    await renderTracker(league);
+    await pressButton('Settings');
+    const requestCount = league.requests.length;
+    await pass(MINUTE);
+    expect(league.requests).toHaveLength(requestCount);
+  });
+});
+
+describe('offline with cached data', () => {
+  beforeEach(async () => {
+    const league = putLiveGame();
+    await renderTracker(league);
+    league.down = true;
+    await pass(POLL_INTERVAL);
+  });
+
+  test('the cached values show under the "Last updated" banner', () => {
+    expect(screen.getByText('Last updated 9:00 PM')).toBeOnTheScreen();
+    expect(screen.getByText('14/25')).toBeOnTheScreen();
+  });
+
+  test('a tracker can be added', async () => {
+    await pressButton('Add a tracker');
+    await pressButton(/Teo Đurković/);
+    await pressButton('Save tracker');
+    expect(await readStoredTrackers()).toMatchObject([PTS_25, TEO]);
+  });
+
+  test('a tracker can be edited', async () => {
+    await pressButton('Edit or delete Marlon Quill PTS 25');
+    await pressButton('Edit');
+    enterText('Target', '30');
+    await pressButton('Save tracker');
+    expect(await readStoredTrackers()).toMatchObject([{ id: PTS_25.id, target: 30 }]);
+  });
+
+  test('a tracker can be deleted', async () => {
+    await pressButton('Edit or delete Marlon Quill PTS 25');
+    await pressButton('Delete');
+    expect(await readStoredTrackers()).toEqual([]);
+  });
+});
+
+describe('offline with an empty cache', () => {
+  let league: FixedLeague;
+
+  beforeEach(async () => {
+    league = putLiveGame();
+    league.down = true;
+    await renderTracker(league);
+  });
+
+  test('a row shows its player and line with no value', () => {
+    expect(screen.getByTestId('tracker')).toHaveTextContent(
+      /Marlon Quill.*PTS 25Stats not loaded$/,
+    );
+  });
+
+  test('Retry loads the stats', async () => {
+    league.down = false;
+    await pressButton('Retry');
+    expect(screen.getByText('14/25')).toBeOnTheScreen();
+  });
+});
