@@ -38,6 +38,10 @@ export function missingFrom(waiting: Set<string>, ledger: Ledger, now: number): 
  * passed its instant: the device's clock has been set back since.
  */
 export function audit(ledger: Ledger, waiting: Set<string>, { now, contact }: Facts): Ledger {
+  if (!wasPermitted(ledger)) {
+    // Without permission the gateway delivered nothing, so due alerts are not marked as sent.
+    return { ...ledger, pending: omitBy(ledger.pending, ({ at }) => at <= now) };
+  }
   const serverNow = now + (contact?.skew ?? 0);
   const early = missingFrom(waiting, ledger, now).filter(({ at }) => at <= serverNow);
   const settled = markSent(ledger, [...dueBy(ledger, now), ...early]);

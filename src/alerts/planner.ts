@@ -1,4 +1,5 @@
 import keyBy from 'lodash/keyBy';
+import omit from 'lodash/omit';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { Ledger, PendingAlert } from '@/store/ledger';
@@ -93,5 +94,7 @@ export function plan(given: Facts, before: Ledger): Ledger {
   const alerts = [...dueNow, ...ahead.slice(0, MOST_PENDING)].map((each, index, all) =>
     alertOf(each, each.at !== all[index - 1]?.at, facts),
   );
+  const rescheduledIds = alerts.map(({ id }) => id).filter((id) => id in dropped);
+  if (rescheduledIds.length > 0) dropped = omit(dropped, rescheduledIds);
   return { ...ledger, dropped, pending: keyBy(alerts, 'id') };
 }

@@ -20,6 +20,11 @@ async function record(ledger: Ledger): Promise<boolean> {
   return false;
 }
 
+/** When false, a pass would mark alerts as sent that neither gateway nor banner has shown. */
+function canDeliverAlerts(): boolean {
+  return usePermission.getState().status === 'granted' || useDevice.getState().foreground;
+}
+
 /**
  * Makes the gateway match the plan, one pass at a time. A pass cancels, then writes the ledger,
  * then schedules, so being killed between any two steps can lose an alert but never repeat one.
@@ -82,7 +87,7 @@ export class Reconciler {
 
   private readFacts(): Facts | undefined {
     this.contact = readContact() ?? this.contact;
-    return isFanDataLoaded() ? readFacts(this.contact) : undefined;
+    return isFanDataLoaded() && canDeliverAlerts() ? readFacts(this.contact) : undefined;
   }
 
   private async keepUp(): Promise<void> {
