@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
@@ -12,7 +13,6 @@ import { themedStyles } from '@/hooks/useTheme';
 import { useLedger, type SentAlert } from '@/store/ledger';
 import { SECOND } from '@league/calendar';
 import { AlertSummary } from './AlertSummary';
-import { openAlert } from './openAlert';
 
 const SHOWN_FOR = 8 * SECOND;
 
@@ -38,12 +38,12 @@ function Banner({ alert, waiting }: { alert: SentAlert; waiting: number }): Reac
 
   function open(): void {
     dismissBanner(id);
-    openAlert(link);
+    router.navigate(link);
   }
 
   function openAll(): void {
     dismissBanners();
-    openAlert('/alerts');
+    router.navigate('/alerts');
   }
 
   return (

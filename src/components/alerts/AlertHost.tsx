@@ -1,9 +1,9 @@
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { requestWakeUps } from '@/alerts/catchUpTask';
 import { watchAlerts } from '@/alerts/watchAlerts';
 import { useServices } from '@/services/services';
 import { AlertBanner } from './AlertBanner';
-import { openAlert } from './openAlert';
 
 /** Keeps alerts coming on every screen, shows those that fall due, and follows taps on them. */
 export function AlertHost(): ReactNode {
@@ -16,7 +16,7 @@ export function AlertHost(): ReactNode {
     if (!push) return;
     // Without wake-ups, what was scheduled ahead still arrives.
     requestWakeUps().catch(() => {});
-    return push.onTap(openAlert);
+    return push.onTap((link) => router.navigate(link));
   }, [push]);
 
   return <AlertBanner />;

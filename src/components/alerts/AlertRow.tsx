@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
@@ -9,7 +10,6 @@ import { useDevice, useLocalClock } from '@/store/device';
 import type { PendingAlert, SentAlert } from '@/store/ledger';
 import { daysBetween, wallTime } from '@league/calendar';
 import { AlertSummary } from './AlertSummary';
-import { openAlert } from './openAlert';
 
 const NEAR_DAYS = ['Yesterday', 'Today', 'Tomorrow'];
 
@@ -23,7 +23,7 @@ export function AlertRow({ alert }: { alert: PendingAlert | SentAlert }): ReactN
   const awaitsResult = 'held' in alert && !held && alert.reminder !== undefined;
 
   return (
-    <Touchable testID="alert-row" onPress={() => openAlert(alert.link)} style={styles.row}>
+    <Touchable testID="alert-row" onPress={() => router.navigate(alert.link)} style={styles.row}>
       <AlertSummary
         teamId={alert.teamId}
         title={alert.title}

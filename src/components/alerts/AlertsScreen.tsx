@@ -1,12 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
-import type { ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
 import { useFavouriteIds } from '@/store/favourites';
@@ -14,19 +16,29 @@ import { useLedger, type Ledger, type PendingAlert, type SentAlert } from '@/sto
 import { AlertRow } from './AlertRow';
 import { DeliveryNotice } from './DeliveryNotice';
 
-/** A string is a heading. */
-type Item = string | PendingAlert | SentAlert;
+/** Up to 60 alerts can be upcoming, which would push the Arrived section far off screen. */
+const INITIAL_UPCOMING_LIMIT = 4;
 
-function itemsOf({ pending, sent }: Ledger): Item[] {
-  const [held, coming] = partition(orderBy(Object.values(pending), 'at'), 'held');
-  const sections = {
-    'Held for Quiet Hours': held,
-    'Coming Up': coming,
-    Arrived: orderBy(Object.values(sent), 'at', 'desc'),
-  };
-  return Object.entries(sections).flatMap(([heading, alerts]) =>
-    alerts.length > 0 ? [heading, ...alerts] : [],
-  );
+type Item = { key: string } & (
+  | { kind: 'heading' }
+  | { kind: 'alert'; alert: PendingAlert | SentAlert }
+  | { kind: 'more'; hiddenCount: number }
+);
+
+function buildSection(heading: string, alerts: (PendingAlert | SentAlert)[]): Item[] {
+  const rows = alerts.map((alert): Item => ({ kind: 'alert', key: heading + alert.id, alert }));
+  return rows.length > 0 ? [{ kind: 'heading', key: heading }, ...rows] : [];
+}
+
+function buildItems({ pending, sent }: Ledger, upcomingLimit: number): Item[] {
+  const [held, upcoming] = partition(orderBy(Object.values(pending), 'at'), 'held');
+  const hiddenCount = upcoming.length - upcomingLimit;
+  return [
+    ...buildSection('Held for Quiet Hours', held),
+    ...buildSection('Coming Up', upcoming.slice(0, upcomingLimit)),
+    ...(hiddenCount > 0 ? [{ kind: 'more', key: 'more', hiddenCount } as const] : []),
+    ...buildSection('Arrived', orderBy(Object.values(sent), 'at', 'desc')),
+  ];
 }
 
 function NoAlerts(): ReactNode {
@@ -48,28 +60,43 @@ function NoAlerts(): ReactNode {
 }
 
 export function AlertsScreen(): ReactNode {
-  const items = itemsOf(useLedger());
+  const [upcomingLimit, setUpcomingLimit] = useState(INITIAL_UPCOMING_LIMIT);
+  const items = buildItems(useLedger(), upcomingLimit);
   const scrollProps = useScrollProps({ gutter: SPACE.form });
+
+  function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    switch (item.kind) {
+      case 'heading':
+        return (
+          <View style={index > 0 && styles.laterHeading}>
+            <SectionHeading title={item.key} />
+          </View>
+        );
+      case 'alert':
+        return <AlertRow alert={item.alert} />;
+      case 'more':
+        return (
+          <Touchable onPress={() => setUpcomingLimit(Infinity)} style={styles.more}>
+            <Text weight={600} tone="orange" align="center">
+              Show {item.hiddenCount} more
+            </Text>
+          </Touchable>
+        );
+    }
+  }
+
   return (
     <>
       <Header title="Alerts" left={<BackButton />} />
       <FlashList
         {...scrollProps}
         data={items}
-        keyExtractor={(item) => (typeof item === 'string' ? item : `${item.id} ${item.at}`)}
-        getItemType={(item) => typeof item}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={DeliveryNotice}
         ListEmptyComponent={NoAlerts}
-        renderItem={({ item, index }) =>
-          typeof item === 'string' ? (
-            <View style={index > 0 && styles.laterHeading}>
-              <SectionHeading title={item} />
-            </View>
-          ) : (
-            <AlertRow alert={item} />
-          )
-        }
+        renderItem={renderItem}
       />
     </>
   );
@@ -77,4 +104,5 @@ export function AlertsScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   laterHeading: { paddingTop: SPACE.section },
+  more: { justifyContent: 'center' },
 });

@@ -76,8 +76,8 @@ export function AlertsStep({ onBack, onDone }: Props): ReactNode {
         ))}
       </View>
       <QuietHoursToggle />
-      <Text size={13} tone="secondary" align="center">
-        No account, no ads. Your teams and settings stay on this device.
+      <Text size={13} tone="secondary" align="center" style={styles.footnote}>
+        No account, no ads. Premium is free for 3 days.
       </Text>
     </Step>
   );
@@ -92,4 +92,5 @@ const useStyles = themedStyles(({ colours }) => ({
   },
   occasion: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   words: { flex: 1 },
+  footnote: { marginTop: 'auto' },
 }));

@@ -51,7 +51,12 @@ export function Step({ number, title, message, onBack, actions, children }: Prop
 
 const useStyles = themedStyles(({ colours }) => ({
   count: { marginRight: 14 },
-  content: { gap: SPACE.gutter, paddingHorizontal: SPACE.form, paddingBottom: SPACE.section },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.gutter,
+    paddingHorizontal: SPACE.form,
+    paddingBottom: SPACE.gutter,
+  },
   intro: { gap: 4, paddingVertical: 4 },
   actions: {
     gap: 8,

@@ -21,7 +21,7 @@ export function TeamsStep({ onDone }: { onDone(): void }): ReactNode {
     <Step
       number={1}
       title="Pick your teams"
-      message="Their games come first, and only they send alerts."
+      message="See their games first and get their alerts."
       actions={<Button label={continueLabel(count)} onPress={onDone} />}
     >
       <SearchField label="Search teams" value={query} onChange={setQuery} />
