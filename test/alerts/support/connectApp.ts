@@ -1,0 +1,43 @@
+import { httpLeagueApi } from '@/services/httpLeagueApi';
+import type { Prefs } from '@/store/prefs';
+import { entryOf, useReplies } from '@/store/replies';
+import { updatesResource } from '@/store/resources';
+import type { LeagueFile } from '@dev/league/feed';
+import { TEAMS } from '@league/teams';
+import { afterTest, aServer } from '@test/server/harness';
+import { RecordingGateway } from '@test/standIns/RecordingGateway';
+import { waitUntil } from '@test/support/waitUntil';
+import { HeadlessApp } from './HeadlessApp';
+
+interface Options {
+  /** Imported before the app launches. */
+  files?: LeagueFile[];
+  prefs?: Partial<Prefs>;
+}
+
+/** Launches an app that follows all 30 teams, against a real server and on the real clock. */
+export async function connectApp({ files = [], prefs = {} }: Options = {}) {
+  const server = await aServer(files);
+  const gateway = new RecordingGateway();
+  const app = new HeadlessApp(httpLeagueApi(server.url), gateway);
+  await app.install({ favourites: TEAMS.map(({ id }) => id), saved: { prefs } });
+  await app.launch();
+  afterTest(() => app.quit());
+
+  // The stream increments `epoch` when it connects. A change sent before that would be missed.
+  await app.moveToBackground();
+  const { epoch } = useReplies.getState();
+  await app.moveToForeground();
+  await waitUntil(() => expect(useReplies.getState().epoch).toBeGreaterThan(epoch));
+
+  /** Resolves once the app has received the report and reconciled. */
+  async function importInjuryReport(text: string) {
+    const previousReply = entryOf(updatesResource).data;
+    await server.load({ name: 'injuries.csv', text });
+    await app.runAction(() =>
+      waitUntil(() => expect(entryOf(updatesResource).data).not.toBe(previousReply)),
+    );
+  }
+
+  return { server, gateway, app, importInjuryReport };
+}

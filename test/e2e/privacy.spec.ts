@@ -1,0 +1,134 @@
+import type { Browser, Page, Request } from '@playwright/test';
+import { TEAMS } from '@league/teams';
+import { NOW } from '@test/fixtures/model';
+import { putSlate } from '@test/fixtures/slate';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { serveLeague } from '@test/standIns/serveLeague';
+import { prepareFan } from '@test/support/webApp';
+import { expect, test } from './fixtures';
+
+/** An HTTP request, a WebSocket handshake or a WebSocket frame. */
+interface OutgoingMessage {
+  method: string;
+  url: string;
+  headers?: Record<string, string>;
+  body?: string | null;
+}
+
+interface Profile {
+  zone: string;
+  teamNames: string[];
+  pushToken: string;
+  toggledSwitches: string[];
+}
+
+const BERLIN_PROFILE: Profile = {
+  zone: 'Europe/Berlin',
+  teamNames: ['Boston Celtics', 'Denver Nuggets'],
+  pushToken: 'push-token-1',
+  toggledSwitches: ['Quiet hours', 'Injuries'],
+};
+
+const LOS_ANGELES_PROFILE: Profile = {
+  zone: 'America/Los_Angeles',
+  teamNames: [],
+  pushToken: 'push-token-2',
+  toggledSwitches: ['Show scores in alerts'],
+};
+
+/** Engine.IO's reply to a heartbeat. Whether one is sent depends on the duration of the run. */
+const PONG_FRAME = '3';
+
+async function describeRequest(request: Request): Promise<OutgoingMessage> {
+  const headers = await request.allHeaders();
+  return { method: request.method(), url: request.url(), headers, body: request.postData() };
+}
+
+function recordMessages(page: Page) {
+  const messages: (OutgoingMessage | Promise<OutgoingMessage>)[] = [];
+  page.on('request', (request) => messages.push(describeRequest(request)));
+  page.on('websocket', (socket) => {
+    const handshake = { method: 'WS', url: socket.url() };
+    messages.push(handshake);
+    socket.on('framesent', ({ payload }) => {
+      if (payload !== PONG_FRAME) messages.push({ ...handshake, body: String(payload) });
+    });
+  });
+  return messages;
+}
+
+/** Completes onboarding, waits for a poll, opens every tab, edits settings and sends an alert. */
+async function exerciseApp(page: Page, { teamNames, pushToken, toggledSwitches }: Profile) {
+  const clickButton = (name: string | RegExp) => page.getByRole('button', { name }).click();
+  await page.addInitScript((token) => (globalThis.pushSetup = { token }), pushToken);
+  await page.goto('/');
+  for (const name of teamNames) await page.getByRole('checkbox', { name }).click();
+  await clickButton(/^Continue/);
+  await clickButton('Allow notifications');
+  await page.getByTestId('game-card').first().waitFor();
+  await Promise.all([page.waitForResponse(/days=1$/), page.clock.fastForward('15')]);
+  for (const name of ['Teams', 'Standings', 'Updates', 'Tracker', 'Scores']) {
+    await page.getByRole('tab', { name }).click();
+  }
+  await clickButton('Settings');
+  for (const name of toggledSwitches) await page.getByRole('switch', { name }).click();
+  await clickButton('Send a test alert');
+  await expect(page.getByTestId('alert-banner')).toBeVisible();
+  expect(await page.evaluate(() => localStorage.getItem('fan:prefs'))).toContain(pushToken);
+}
+
+async function captureTraffic(
+  browser: Browser,
+  appUrl: string,
+  leagueUrl: string,
+  profile: Profile,
+) {
+  const page = await browser.newPage({ baseURL: appUrl, timezoneId: profile.zone });
+  const messages = recordMessages(page);
+  await page.clock.install({ time: NOW });
+  await prepareFan(page, leagueUrl, { onboarded: false });
+  await exerciseApp(page, profile);
+  const traffic = await Promise.all(messages);
+  await page.close();
+  return traffic;
+}
+
+const getHost = (url: string) => new URL(url).host;
+
+let leagueHost: string;
+let berlinTraffic: OutgoingMessage[];
+let losAngelesTraffic: OutgoingMessage[];
+
+// One worker runs the whole file, so the traffic is captured once.
+test.describe.configure({ mode: 'default' });
+
+test.beforeAll(async ({ browser, appUrl }) => {
+  const server = await serveLeague(putSlate(new FixedLeague()));
+  leagueHost = getHost(server.url);
+  berlinTraffic = await captureTraffic(browser, appUrl, server.url, BERLIN_PROFILE);
+  losAngelesTraffic = await captureTraffic(browser, appUrl, server.url, LOS_ANGELES_PROFILE);
+  server.close();
+});
+
+test('the app contacts only its own origin and the league server', ({ appUrl }) => {
+  const hosts = new Set(berlinTraffic.map(({ url }) => getHost(url)));
+  expect(hosts).toEqual(new Set([getHost(appUrl), leagueHost]));
+});
+
+test('no message contains a team id, a pref, the zone, the push token or a cookie', () => {
+  const teamIds = TEAMS.map(({ id }) => String(id));
+  const serializedTraffic = JSON.stringify(berlinTraffic);
+  for (const value of [...teamIds, 'quiet', 'Berlin', BERLIN_PROFILE.pushToken, 'cookie']) {
+    expect(serializedTraffic).not.toContain(value);
+  }
+});
+
+test('fans with different favourites, prefs, zones and tokens send the server the same messages', () => {
+  function getServerMessages(traffic: OutgoingMessage[]) {
+    const messages = traffic.filter(({ url }) => getHost(url) === leagueHost);
+    return new Set(messages.map((message) => JSON.stringify(message)));
+  }
+
+  expect(getServerMessages(berlinTraffic).size).toBeGreaterThan(4);
+  expect(getServerMessages(berlinTraffic)).toEqual(getServerMessages(losAngelesTraffic));
+});
