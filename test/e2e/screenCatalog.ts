@@ -1,0 +1,80 @@
+import type { Page } from '@playwright/test';
+import { aTracker, type Fan } from '@test/fixtures/fan';
+import { GAME_STATS } from '@test/fixtures/gameStats';
+import { aLiveGame, BOS, GAME_ID, LAL } from '@test/fixtures/model';
+import { putSlate } from '@test/fixtures/slate';
+import { UPDATES } from '@test/fixtures/updates';
+import type { FixedLeague } from '@test/standIns/FixedLeague';
+
+export interface Screen {
+  path: string;
+  /** Overrides `DEFAULT_FAN`. */
+  fan?: Fan;
+  /** The role and name of a control to click after the route has loaded. */
+  control?: [role: 'tab' | 'button', name: string | RegExp];
+  /** Text that is visible only when the screen has its content. */
+  readyText: string | RegExp;
+}
+
+export const DEFAULT_FAN: Fan = {
+  favourites: [BOS, LAL],
+  saved: {
+    prefs: { quietOn: true },
+    trackers: { trackers: [aTracker(), aTracker({ id: 'prop', stat: 'PTS+REB', target: 30.5 })] },
+  },
+};
+
+const GAME_PATH = `/game/${GAME_ID}`;
+const TEAM_PATH = `/team/${BOS}`;
+const FRESH_INSTALL = { onboarded: false };
+
+/** Every screen, segment, sheet and dialog of the app. */
+export const SCREENS: Record<string, Screen> = {
+  'Onboarding teams': { path: '/', fan: FRESH_INSTALL, readyText: 'Hawks' },
+  'Onboarding alerts': {
+    path: '/',
+    fan: FRESH_INSTALL,
+    control: ['button', /^Continue/],
+    readyText: 'Skip',
+  },
+  Scores: { path: '/', readyText: 'Halftime' },
+  'Box score': { path: GAME_PATH, readyText: '35:40' },
+  'Play-by-play': { path: GAME_PATH, control: ['tab', 'Play-by-play'], readyText: 'O. Marsh 3PT' },
+  'Top performers': { path: GAME_PATH, control: ['tab', 'Top performers'], readyText: '#7' },
+  Flow: { path: GAME_PATH, control: ['tab', 'Flow'], readyText: /largest lead/i },
+  Insights: { path: GAME_PATH, control: ['tab', 'Insights'], readyText: /true shooting/i },
+  Teams: { path: '/teams', readyText: 'Washington Wizards' },
+  'Team games': { path: TEAM_PATH, readyText: 'Knicks' },
+  'Team roster': { path: TEAM_PATH, control: ['tab', 'Roster'], readyText: '#44' },
+  'Team depth chart': { path: TEAM_PATH, control: ['tab', /Depth/], readyText: 'Starter' },
+  Standings: { path: '/standings', readyText: 'STRK' },
+  Updates: { path: '/updates', readyText: 'Marlon Quill' },
+  'Update filters': { path: '/updates', control: ['button', 'Filters'], readyText: 'Severity' },
+  Update: { path: '/update/trade', readyText: 'second-round picks' },
+  Tracker: { path: '/tracker', readyText: '30.5' },
+  'Player picker': { path: '/track', readyText: 'Odell Marsh' },
+  'Tracker form': { path: '/track?id=prop', readyText: 'PTS+REB+AST' },
+  Paywall: { path: '/paywall', fan: { premium: 'ended' }, readyText: /Unlock.*\d/ },
+  Settings: { path: '/settings', readyText: 'Clear all data' },
+  'Quiet hours': { path: '/settings', control: ['button', /Start and end/], readyText: 'Cancel' },
+  'Clear data': { path: '/settings', control: ['button', 'Clear all data'], readyText: 'Cancel' },
+  Alerts: { path: '/alerts', readyText: 'Lakers at Nuggets' },
+  'Not found': { path: '/nowhere', readyText: 'Go to Scores' },
+  'Storage warning': {
+    path: '/',
+    fan: { saved: { prefs: { quietOn: 'corrupt' } } },
+    readyText: "Couldn't read your data",
+  },
+};
+
+export function populateLeague(league: FixedLeague) {
+  putSlate(league).putGame(aLiveGame(), GAME_STATS).putUpdates(UPDATES);
+  league.players = GAME_STATS.players;
+  league.depthChart = [{ teamId: BOS, position: 'PG', order: 1, playerId: 101 }];
+}
+
+/** Expects `page` to be at `screen.path` already. */
+export async function showScreen(page: Page, { control, readyText }: Screen) {
+  if (control) await page.getByRole(control[0], { name: control[1] }).click();
+  await page.getByText(readyText).filter({ visible: true }).first().waitFor();
+}
