@@ -14,7 +14,7 @@ const light = {
   green: '#1b7530',
   disc: '#dddddd',
   bone: '#bbbbbb',
-  cancel: '#eeeeee',
+  cancel: '#d6d6d6',
   danger: '#cc0000',
   /** Text on a team's colour or on `danger`. */
   onColour: '#ffffff',

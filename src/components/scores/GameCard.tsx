@@ -43,7 +43,7 @@ function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
             {game[`${side}Score`]}
           </Text>
         ) : (
-          <Text size={18} weight={700} tone="secondary" maxFontSizeMultiplier={1.1}>
+          <Text size={16} weight={700} tone="secondary" maxFontSizeMultiplier={1.1}>
             {record}
           </Text>
         )}

@@ -34,7 +34,7 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
         )}
       </Text>
       {dated && (
-        <Text size={12} tone="secondary" align="center" maxFontSizeMultiplier={1.4}>
+        <Text size={12} tone="secondary" align="center" maxFontSizeMultiplier={1.2}>
           {formatDay(localDay(game, localClock.zone))}
         </Text>
       )}

@@ -53,6 +53,7 @@ export function SegmentedTabs<T extends string>({
               <Text
                 size={crowded ? 15 : 18}
                 tone={option === selected ? 'ink' : 'idle'}
+                maxFontSizeMultiplier={1.4}
                 style={styles.word}
                 onLayout={({ nativeEvent: { layout } }) =>
                   setWordWidths((all) => ({ ...all, [option]: layout.width }))
