@@ -2,6 +2,15 @@ import { aTracker } from '@test/fixtures/fan';
 import { buildSavedTrackers, putLiveGame, TEO } from '@test/tracker/fixtures';
 import { expect, test } from './fixtures';
 
+async function swipeRowLeft(row) {
+  const { mouse } = row.page();
+  const { x, y, width } = await row.boundingBox();
+  await mouse.move(x + width * 0.7, y + 30);
+  await mouse.down();
+  await mouse.move(x + 20, y + 30, { steps: 10 });
+  await mouse.up();
+}
+
 test('acceptance 10: a PTS+REB+AST 30 prop follows the box score and is Hit at 30', async ({
   page,
   league,
@@ -36,12 +45,7 @@ test.describe('after a left swipe on a row', () => {
     });
     row = page.getByTestId('tracker').filter({ hasText: 'Marlon Quill' });
     await expect(row).toContainText('14/25');
-
-    const { x, y, width } = await row.boundingBox();
-    await page.mouse.move(x + width * 0.7, y + 30);
-    await page.mouse.down();
-    await page.mouse.move(x + 20, y + 30, { steps: 10 });
-    await page.mouse.up();
+    await swipeRowLeft(row);
   });
 
   test('Edit changes that tracker', async ({ page }) => {
@@ -49,6 +53,12 @@ test.describe('after a left swipe on a row', () => {
     await page.getByRole('textbox', { name: 'Target' }).fill('20,5');
     await page.keyboard.press('Enter');
     await expect(row.getByText('14/20.5')).toBeVisible();
+  });
+
+  test('a swipe on another row closes it', async ({ page }) => {
+    await expect(row.getByText('14/25')).not.toBeInViewport();
+    await swipeRowLeft(page.getByTestId('tracker').filter({ hasText: TEO.playerName }));
+    await expect(row.getByText('14/25')).toBeInViewport();
   });
 
   test('Delete removes only that tracker', async ({ page }) => {

@@ -9,7 +9,7 @@ import { pass, renderApp, setAppState } from '@test/support/renderApp';
 import { pressButton, pressControl } from '@test/support/userEvents';
 import { buildSavedTrackers, THREE_FREE_TRACKERS } from '@test/tracker/fixtures';
 import { restartApp } from './entitlementHarness';
-import { renderAfterTrial } from './renderAfterTrial';
+import { renderAfterTrial, UNLOCK_LABEL } from './renderAfterTrial';
 
 const UNLOCKED_MESSAGE = 'Premium is unlocked for life';
 
@@ -60,6 +60,15 @@ test.each([
   await pressButton('Restore purchase');
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText(UNLOCKED_MESSAGE)).toBeOnTheScreen();
+});
+
+test('"No purchase was found" is cleared by a later purchase', async () => {
+  await renderAfterTrial('/settings');
+  await pressButton('Restore purchase');
+  await pressButton(/Unlock Premium/);
+  await pressButton(UNLOCK_LABEL);
+  expect(screen.getByText(UNLOCKED_MESSAGE)).toBeOnTheScreen();
+  expect(screen.queryByText(/No purchase was found/)).toBeNull();
 });
 
 test('Retry loads the unlock after a failed secure store read', async () => {

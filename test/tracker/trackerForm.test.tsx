@@ -102,6 +102,14 @@ describe('changing the player', () => {
   });
 });
 
+test('Back in the player picker returns to a form opened by a deep link', async () => {
+  await renderApp('/track', { league: putLiveGame() });
+  await pressButton(/Marlon Quill/);
+  await pressButton('Marlon Quill, change player');
+  await pressButton('Back');
+  expect(screen.getByText('Save tracker')).toBeOnTheScreen();
+});
+
 describe('leaving with unsaved changes', () => {
   test('keeps the form on Cancel', async () => {
     await fillForm('12');

@@ -7,7 +7,7 @@ import { useCheckout } from './useCheckout';
 /** The price, Unlock and Restore. */
 export function Checkout(): ReactNode {
   const { billing } = useServices();
-  const { busy, notice, run } = useCheckout();
+  const { busy, notice, requestUnlock } = useCheckout();
   const [price, setPrice] = useState<string>();
   const [priceFailed, setPriceFailed] = useState(false);
 
@@ -33,13 +33,13 @@ export function Checkout(): ReactNode {
       <Button
         label={price ? `Unlock for ${price}` : 'Unlock'}
         disabled={busy}
-        onPress={() => run('purchase')}
+        onPress={() => requestUnlock('purchase')}
       />
       <Button
         label="Restore purchase"
         variant="secondary"
         disabled={busy}
-        onPress={() => run('restore')}
+        onPress={() => requestUnlock('restore')}
       />
     </>
   );

@@ -1,21 +1,23 @@
 import { Image } from 'expo-image';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { goBack, Header } from '@/components/navigation/Header';
+import { Button } from '@/components/ui/Button';
 import { FeatureList } from '@/components/ui/FeatureList';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/useTheme';
 import { useEntitlement } from '@/store/entitlement';
 import { Checkout } from './Checkout';
 import { takeWaitingAction } from './gate';
 import { PremiumStatus } from './PremiumStatus';
 
 const APP_ICON = require('../../../assets/icon.png');
-/** In a shorter window the icon would push the feature list out of view. */
-const MIN_HEIGHT_FOR_ICON = 760;
+/** In a shorter safe area the icon would push the feature list out of view. */
+const MIN_HEIGHT_FOR_ICON = 700;
 
 const FEATURES = [
   {
@@ -36,7 +38,7 @@ const FEATURES = [
   {
     icon: 'infinite-outline',
     title: 'All future updates',
-    detail: 'Whatever Premium gains is yours too',
+    detail: 'New Premium features at no extra cost',
   },
 ] as const;
 
@@ -56,8 +58,9 @@ function useReturnOnUnlock(unlocked: boolean): void {
 }
 
 export function PaywallScreen(): ReactNode {
-  const { bottom } = useSafeAreaInsets();
-  const showIcon = useWindowDimensions().height >= MIN_HEIGHT_FOR_ICON;
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const showIcon = useWindowDimensions().height - top - bottom >= MIN_HEIGHT_FOR_ICON;
   const unlocked = useEntitlement((state) => state.unlocked);
   useReturnOnUnlock(unlocked);
 
@@ -70,31 +73,45 @@ export function PaywallScreen(): ReactNode {
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           {showIcon && <Image aria-hidden alt="" source={APP_ICON} style={styles.icon} />}
-          <Text role="heading" aria-level={2} size={28} weight={700} align="center">
+          <Text
+            role="heading"
+            aria-level={2}
+            size={28}
+            weight={700}
+            align="center"
+            maxFontSizeMultiplier={1.5}
+          >
             Yours for life
           </Text>
           <Text size={16} tone="secondary" align="center">
             One purchase, and no subscription.
           </Text>
         </View>
-        <FeatureList features={FEATURES} />
         <PremiumStatus />
+        <FeatureList features={FEATURES} />
       </ScrollView>
       <View style={[styles.checkout, { paddingBottom: bottom + SPACE.form }]}>
-        {!unlocked && <Checkout />}
+        {unlocked ? <Button label="Done" onPress={goBack} /> : <Checkout />}
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(({ colours }) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: 16,
+    gap: SPACE.gutter,
+    paddingBottom: SPACE.gutter,
     paddingHorizontal: SPACE.form,
   },
   heading: { alignItems: 'center' },
   icon: { width: 84, height: 84, marginBottom: SPACE.gutter, borderRadius: RADIUS.sheet },
-  checkout: { gap: SPACE.gutter, paddingTop: SPACE.gutter, paddingHorizontal: SPACE.form },
-});
+  checkout: {
+    gap: SPACE.gutter,
+    paddingTop: SPACE.gutter,
+    paddingHorizontal: SPACE.form,
+    borderTopWidth: 1,
+    borderColor: colours.rule,
+  },
+}));

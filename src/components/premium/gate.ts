@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { Keyboard } from 'react-native';
 import { hasPremium, noteTime } from '@/store/entitlement';
 
 let waiting: (() => void) | undefined;
@@ -8,6 +9,8 @@ export function withPremium(action?: () => void): void {
   noteTime();
   if (hasPremium()) return action?.();
   waiting = action;
+  // An open keyboard would cover the paywall's buttons.
+  Keyboard.dismiss();
   router.navigate('/paywall');
 }
 

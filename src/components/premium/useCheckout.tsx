@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/services/services';
 import { unlock } from '@/store/entitlement';
@@ -19,34 +20,38 @@ const NOTICES = {
   restored: { icon: 'checkmark-circle-outline', message: 'Your purchase is restored.' },
 } as const;
 
-type News = keyof typeof NOTICES;
-type Errand = 'purchase' | 'restore';
+type CheckoutResult = keyof typeof NOTICES;
+type BillingMethod = 'purchase' | 'restore';
 
 interface Checkout {
   busy: boolean;
-  /** What came of the last errand. A cancelled purchase has none. */
+  /** The result of the last request. A cancelled or successful purchase has none. */
   notice: ReactNode;
-  run(errand: Errand): Promise<void>;
+  requestUnlock(method: BillingMethod): Promise<void>;
 }
 
-/** Buys or restores the unlock. No answer from the store ever takes it away. */
+/** Purchases or restores the unlock. No response from `Billing` revokes it. */
 export function useCheckout(): Checkout {
   const { billing } = useServices();
   const [busy, setBusy] = useState(false);
-  const [news, setNews] = useState<News | undefined>(billing ? undefined : 'unavailable');
+  const [lastResult, setLastResult] = useState<CheckoutResult>();
+  const result = billing ? lastResult : 'unavailable';
 
-  async function ask(errand: Errand): Promise<News | undefined> {
-    const receipt = await billing?.[errand]();
+  // Cleared on blur, because a purchase on another screen would make it stale.
+  useFocusEffect(useCallback(() => () => setLastResult(undefined), []));
+
+  async function callBilling(method: BillingMethod): Promise<CheckoutResult | undefined> {
+    const receipt = await billing?.[method]();
     if (receipt) await unlock(receipt);
-    if (errand === 'restore') return receipt ? 'restored' : 'notOwned';
+    if (method === 'restore') return receipt ? 'restored' : 'notOwned';
   }
 
-  async function run(errand: Errand): Promise<void> {
+  async function requestUnlock(method: BillingMethod): Promise<void> {
     setBusy(true);
-    setNews(undefined);
-    setNews(await ask(errand).catch(() => 'failed' as const));
+    setLastResult(undefined);
+    setLastResult(await callBilling(method).catch(() => 'failed' as const));
     setBusy(false);
   }
 
-  return { busy, notice: news && <Notice {...NOTICES[news]} />, run };
+  return { busy, notice: result && <Notice {...NOTICES[result]} />, requestUnlock };
 }

@@ -40,7 +40,7 @@ export function DataSettings(): ReactNode {
       <SettingsRow
         destructive
         label="Clear all data"
-        caption="It is kept only on this device. Rimlight collects nothing."
+        caption="Stored only on this device. Rimlight collects nothing."
         trailing={null}
         onPress={() => setStep('asking')}
       />

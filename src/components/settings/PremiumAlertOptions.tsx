@@ -28,7 +28,7 @@ const OPTIONS: Option[] = [
   {
     pref: 'closeMargin',
     label: 'Close-game margin',
-    caption: 'The widest lead that is close',
+    caption: 'Alert at this margin or less',
     choices: [2, 3, 5, 8, 10],
     describe: (points) => `${points} points`,
   },

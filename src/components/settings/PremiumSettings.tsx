@@ -14,7 +14,7 @@ export function PremiumSettings(): ReactNode {
   const { billing } = useServices();
   const { colours } = useTheme();
   const unlocked = useEntitlement((state) => state.unlocked);
-  const { busy, notice, run } = useCheckout();
+  const { busy, notice, requestUnlock } = useCheckout();
 
   return (
     <View>
@@ -34,7 +34,7 @@ export function PremiumSettings(): ReactNode {
           label="Restore purchase"
           disabled={busy}
           trailing={busy && <ActivityIndicator aria-hidden color={colours.ink} />}
-          onPress={() => run('restore')}
+          onPress={() => requestUnlock('restore')}
         />
       )}
       {notice && <View style={styles.notice}>{notice}</View>}

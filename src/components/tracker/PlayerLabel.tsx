@@ -18,7 +18,7 @@ export function PlayerLabel(props: Props): ReactNode {
     <View style={styles.label}>
       <Crest teamId={teamId} size={40} />
       <View style={styles.words}>
-        <Text size={16} weight={600}>
+        <Text size={16} weight={600} maxFontSizeMultiplier={1.5}>
           {name}
         </Text>
         {caption ? (

@@ -69,7 +69,7 @@ function PlayerList({
           title="No players found"
           message={
             players.length > 0
-              ? 'Check the spelling, or type a team such as Celtics.'
+              ? 'Check the spelling, or search by team.'
               : 'Rosters are not available yet. Try again later.'
           }
         />
@@ -82,11 +82,15 @@ export function PlayerPicker({ onPick }: Props): ReactNode {
   const styles = useStyles();
   const [query, setQuery] = useState('');
   const fetched = useResource(playersResource);
+  // The error state has no search field, whose keyboard would cover Retry on a small phone.
+  const showSearch = fetched.data !== undefined || !fetched.failed;
   return (
     <>
-      <View style={styles.search}>
-        <SearchField autoFocus label="Search players" value={query} onChange={setQuery} />
-      </View>
+      {showSearch && (
+        <View style={styles.search}>
+          <SearchField autoFocus label="Search players" value={query} onChange={setQuery} />
+        </View>
+      )}
       <Loaded from={fetched} subject="players" skeleton={<RowsSkeleton />}>
         {({ players }) => <PlayerList players={players} query={query} onPick={onPick} />}
       </Loaded>

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -29,6 +29,14 @@ function Action({ label, onPress }: { label: keyof typeof ACTIONS; onPress(): vo
   );
 }
 
+let lastSwipedRow: RefObject<SwipeableMethods | null> | undefined;
+
+/** Keeps at most one row open, as the platforms' own lists do. */
+function closePreviousRow(swipedRow: RefObject<SwipeableMethods | null>): void {
+  if (lastSwipedRow !== swipedRow) lastSwipedRow?.current?.close();
+  lastSwipedRow = swipedRow;
+}
+
 interface Props {
   onEdit(): void;
   onDelete(): void;
@@ -37,8 +45,11 @@ interface Props {
 
 /** The actions lie beneath the card, so they are kept from keyboards and screen readers. */
 export function SwipeActions({ onEdit, onDelete, children }: Props): ReactNode {
+  const rowRef = useRef<SwipeableMethods>(null);
   return (
     <Swipeable
+      ref={rowRef}
+      onSwipeableOpenStartDrag={() => closePreviousRow(rowRef)}
       overshootRight={false}
       containerStyle={styles.frame}
       renderRightActions={(_progress, _offset, row) => (

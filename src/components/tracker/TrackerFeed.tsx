@@ -54,4 +54,4 @@ export function TrackerFeed({ trackers }: { trackers: Tracker[] }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingHorizontal: SPACE.gutter } });
+const styles = StyleSheet.create({ notice: { paddingTop: 8, paddingHorizontal: SPACE.gutter } });

@@ -52,7 +52,7 @@ export function TrackerForm({ draft, onChange, onChangePlayer, onSave }: Props):
           teamId={teamId}
           caption={teamById(teamId)?.name}
           trailing={
-            <Text weight={600} tone="orange">
+            <Text weight={600} tone="orange" maxFontSizeMultiplier={1.5}>
               Change
             </Text>
           }

@@ -46,7 +46,7 @@ function TrackerList(): ReactNode {
           <EmptyState
             icon="speedometer-outline"
             title="No trackers yet"
-            message="Pick a player and a stat, and watch it climb as he plays."
+            message="Pick a player and a stat to follow it live."
             action={{ label: 'Add a player', onPress: addTracker }}
           />
         }
