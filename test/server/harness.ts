@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { LeagueFile } from '@dev/league/feed';
 import type { GamesReply, UpdatesReply } from '@league/replies';
@@ -19,7 +20,8 @@ afterEach(async () => {
 export function routesAt(url: string) {
   const api = httpLeagueApi(url);
   return {
-    games: async (date: string, days = 1) => (await api.getGames(date, days)).body,
+    // The client adds `partial`; the server does not send it.
+    games: async (date: string, days = 1) => omit((await api.getGames(date, days)).body, 'partial'),
     game: async (id: number, since?: number) => (await api.getGame(id, since)).body!,
     standings: async () => (await api.getStandings()).body,
     team: async (id: number) => (await api.getTeam(id)).body!,
