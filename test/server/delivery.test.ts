@@ -1,4 +1,4 @@
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 import range from 'lodash/range';
 import { gameFiles } from '@dev/league/files/json';
 import { BOS } from '@test/fixtures/model';
@@ -9,21 +9,34 @@ import { boxFile, GAME, GAME_ID, idOf, OTHER_GAME, TONIGHT } from './night';
 
 const SCORES = `/games?date=${TONIGHT}`;
 
-it('compresses a reply only for a client that accepts gzip', async () => {
-  const { url } = await aServer(gameFiles(GAME));
-  const accepting = (encodings: string) =>
-    rawReply(url, SCORES, { headers: { 'accept-encoding': encodings } });
-  const plain = await rawReply(url, SCORES);
+function requestScores(url: string, acceptEncoding: string) {
+  return rawReply(url, SCORES, { headers: { 'accept-encoding': acceptEncoding } });
+}
 
-  for (const encodings of ['gzip', 'br, GZIP;q=0.5']) {
-    const { headers, body } = await accepting(encodings);
-    expect(headers).toMatchObject({ 'content-encoding': 'gzip', vary: 'accept-encoding' });
-    expect(gunzipSync(body)).toEqual(plain.body);
-  }
-  for (const encodings of ['identity', 'br', 'gzip;q=0, identity']) {
-    expect((await accepting(encodings)).body).toEqual(plain.body);
-  }
+it.each([
+  ['gzip, deflate, br', 'br', brotliDecompressSync],
+  ['gzip', 'gzip', gunzipSync],
+  ['br;q=0.0, GZIP;q=0.05', 'gzip', gunzipSync],
+])('answers Accept-Encoding "%s" with %s', async (acceptEncoding, expectedEncoding, decompress) => {
+  const { url } = await aServer([boxFile(GAME)]);
+  const uncompressed = await rawReply(url, SCORES);
+
+  const { headers, body } = await requestScores(url, acceptEncoding);
+
+  expect(headers).toMatchObject({ 'content-encoding': expectedEncoding, vary: 'accept-encoding' });
+  expect(decompress(body)).toEqual(uncompressed.body);
 });
+
+it.each(['identity', 'zstd', 'gzip;q=0, identity'])(
+  'answers Accept-Encoding "%s" uncompressed',
+  async (acceptEncoding) => {
+    const { url } = await aServer([boxFile(GAME)]);
+
+    const { body } = await requestScores(url, acceptEncoding);
+
+    expect(JSON.parse(body.toString())).toMatchObject({ games: [{ id: GAME_ID }] });
+  },
+);
 
 it('sends no field beyond the data model', async () => {
   const server = await aServer(gameFiles(GAME));
