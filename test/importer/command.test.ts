@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { startCommand, type Command, type Environment } from '@test/support/commands';
+import { holdTableLock, waitForBlockedConnection } from '@test/support/databaseFaults';
 import { startDatabaseProxy } from '@test/support/databaseProxy';
 import { waitUntil } from '@test/support/waitUntil';
 import { setUpFolder, setUpLeague } from './harness';
@@ -34,6 +35,20 @@ describe('the import command', () => {
     expect(await league.rows('games')).toHaveLength(1);
   });
 
+  it('commits the current file before it exits on SIGTERM under --watch', async () => {
+    await folder.write('box.json', SAMPLES.boxScore);
+
+    const importer = await holdTableLock(league.db(), 'players', async () => {
+      const command = start(['--watch', '.']);
+      await waitForBlockedConnection(league.db());
+      process.kill(command.pid, 'SIGTERM');
+      return command;
+    });
+
+    expect(await importer.exited).toBe(0);
+    expect((await league.game())?.status).toBe('Final');
+  });
+
   it.each([
     ['no path', [], {}, /^Usage: .*\n$/],
     ['an unknown option', ['--wacth', '.'], {}, /^There is no option "wacth"\. Usage: .*\n$/],
@@ -64,21 +79,12 @@ describe('a night with a fault ends with the same data as an undisturbed one:', 
 
   /** Holds the importer inside the box score's transaction, its lines written, for the fault. */
   function midFile(fault: (importer: Command, connection: number) => Promise<unknown>) {
-    return league
-      .db()
-      .transaction()
-      .execute(async (blocker) => {
-        await sql`lock table players`.execute(blocker);
-        await writeNight();
-        const importer = start(['.']);
-        const connection = await waitUntil(async () => {
-          const waiting = sql`select pid from pg_stat_activity
-          where datname = current_database() and wait_event = 'relation'`;
-          return (await waiting.execute(league.db())).rows[0].pid;
-        });
-        await fault(importer, connection);
-        return importer;
-      });
+    return holdTableLock(league.db(), 'players', async () => {
+      await writeNight();
+      const importer = start(['.']);
+      await fault(importer, await waitForBlockedConnection(league.db()));
+      return importer;
+    });
   }
 
   it('the importer killed mid-file, and run again', async () => {

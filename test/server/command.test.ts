@@ -4,6 +4,7 @@ import noop from 'lodash/noop';
 import { gameFiles } from '@dev/league/files/json';
 import { startBackend } from '@test/support/backend';
 import { startCommand } from '@test/support/commands';
+import { holdTableLock, waitForBlockedConnection } from '@test/support/databaseFaults';
 import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
 import { aFan, afterTest, aLeague, aServer, routesAt } from './harness';
@@ -23,6 +24,23 @@ it('ends cleanly on SIGTERM, even with a client that never hangs up, having logg
   expect(await server.stop('SIGTERM')).toBe(0);
   expect(await dropped).toBe('transport close');
   expect(server.output()).toBe(`Rimlight is serving at ${server.url}\n`);
+});
+
+it('completes a request that is in flight at SIGTERM', async () => {
+  const { db, serve } = await aLeague();
+  const server = await serve();
+  const fan = await aFan(server.url);
+
+  const { pendingReply } = await holdTableLock(db, 'players', async () => {
+    const pendingReply = rawReply(server.url, '/players');
+    await waitForBlockedConnection(db);
+    process.kill(server.pid, 'SIGTERM');
+    // Closing the stream is the first step of the shutdown.
+    await waitUntil(() => expect(fan.socket.connected).toBe(false));
+    return { pendingReply };
+  });
+
+  expect((await pendingReply).status).toBe(200);
 });
 
 it.each(['SIGTERM', 'SIGKILL'] as const)(

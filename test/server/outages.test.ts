@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import range from 'lodash/range';
 import { gameFiles } from '@dev/league/files/json';
 import { CHANGES_CHANNEL } from '@server/db/changes';
+import { terminateOtherConnections } from '@test/support/databaseFaults';
 import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
 import { aFan, aServer } from './harness';
@@ -57,10 +58,7 @@ it('ends a night of dropped connections with the same data as an undisturbed one
 
   for (const count of [...range(100, 500, 100), GAME.actions.length]) {
     await waitUntil(() => server.game(GAME_ID));
-    await sql`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and pid <> pg_backend_pid()
-    `.execute(server.db);
+    await terminateOtherConnections(server.db);
     await waitUntil(() => server.load(...gameFiles(GAME, count)));
   }
 
