@@ -1,7 +1,7 @@
 import type { LeagueFile } from '@dev/league/feed';
 import { openDatabase } from '@server/db/open';
 import { importContent } from '@server/importer/importContent';
-import { startServerCommand, type Command } from './commands';
+import { startServerCommand, type Command, type Environment } from './commands';
 import { createTestDatabase } from './database';
 
 /** A test database that is filled from this process, and served by any number of others. */
@@ -17,9 +17,13 @@ export async function createStoredLeague() {
       for (const { name, text } of files) await importContent(db, name, text);
     },
     /** Starts the `server` command. All its fans share one address, so it has no rate limit. */
-    async serve(databaseUrl = database.url) {
+    async serve(databaseUrl = database.url, environment: Environment = {}) {
       const RATE_LIMIT = String(Number.MAX_SAFE_INTEGER);
-      const server = await startServerCommand({ DATABASE_URL: databaseUrl, RATE_LIMIT });
+      const server = await startServerCommand({
+        DATABASE_URL: databaseUrl,
+        RATE_LIMIT,
+        ...environment,
+      });
       servers.push(server);
       return server;
     },

@@ -15,5 +15,7 @@ export async function rawReply(url: string, path: string, options: RequestOption
 /** A stream client on a connection of its own, once it is connected. */
 export function joinStream(url: string): Promise<Socket> {
   const socket = io(url, { transports: ['websocket'], forceNew: true });
-  return new Promise((resolve) => socket.once('connect', () => resolve(socket)));
+  return new Promise((resolve, reject) => {
+    socket.once('connect', () => resolve(socket)).once('connect_error', reject);
+  });
 }
