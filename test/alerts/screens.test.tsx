@@ -1,7 +1,7 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { router } from 'expo-router';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import { defineCatchUpTask } from '@/alerts/catchUpTask';
@@ -10,17 +10,25 @@ import { ALERT_TYPES } from '@/services/PushGateway';
 import { useEntitlement } from '@/store/entitlement';
 import { favouriteIds } from '@/store/favourites';
 import { DEFAULT_PREFS, usePrefs } from '@/store/prefs';
-import { DAY, SECOND } from '@league/calendar';
+import { DAY, MINUTE, SECOND } from '@league/calendar';
 import { aFinalGame, aGame, aLiveGame, BOS, DEN, GAME_ID } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { RecordingGateway } from '@test/standIns/RecordingGateway';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
+import { enterText, pressButton, pressControl } from '@test/support/userEvents';
 import { RESULT_BODY } from './support/alertBodies';
-import { buildGateway } from './support/builders';
-import { pressControl, publishFinalAndInjury } from './support/screenActions';
+import { buildGateway, buildInjury } from './support/builders';
 import { buildTipFields, formatIso, parseTime } from './support/times';
 
 const queryBanner = () => screen.queryByTestId('alert-banner');
+
+/** Advances both clocks by a minute, then ends the Celtics' game and reports a Celtics injury. */
+async function publishFinalAndInjury(league: FixedLeague) {
+  await pass(MINUTE);
+  league.now = Date.now();
+  league.putGame(aFinalGame({ endedAt: formatIso() })).putUpdates([buildInjury()]);
+  await pass();
+}
 
 describe('the teams step of onboarding', () => {
   beforeEach(() => renderApp('/', { onboarded: false }));
@@ -30,14 +38,14 @@ describe('the teams step of onboarding', () => {
   });
 
   test('filters the teams by the search text', () => {
-    fireEvent.changeText(screen.getByLabelText('Search teams'), 'denv');
+    enterText('Search teams', 'denv');
     expect(screen.getByRole('checkbox')).toHaveAccessibleName('Denver Nuggets');
   });
 
   test('saves the selected teams', async () => {
-    await pressControl('Boston Celtics', 'checkbox');
-    await pressControl('Denver Nuggets', 'checkbox');
-    await pressControl('Continue with 2 teams');
+    await pressControl('checkbox', 'Boston Celtics');
+    await pressControl('checkbox', 'Denver Nuggets');
+    await pressButton('Continue with 2 teams');
     expect(favouriteIds()).toEqual([BOS, DEN]);
   });
 });
@@ -46,13 +54,13 @@ describe('the alerts step of onboarding', () => {
   async function renderAlertsStep() {
     const push = buildGateway({ permission: 'undetermined', token: 'token-1' });
     const app = await renderApp('/', { onboarded: false, push });
-    await pressControl('Continue without teams');
+    await pressButton('Continue without teams');
     return { app, push };
   }
 
   test('turns quiet hours on in one tap', async () => {
     await renderAlertsStep();
-    await pressControl('Quiet hours', 'switch');
+    await pressControl('switch', 'Quiet hours');
     expect(usePrefs.getState()).toMatchObject({
       quietOn: true,
       quietStart: '22:00',
@@ -62,26 +70,26 @@ describe('the alerts step of onboarding', () => {
 
   test('saves the push token once permission is granted', async () => {
     await renderAlertsStep();
-    await pressControl('Allow notifications');
+    await pressButton('Allow notifications');
     expect(usePrefs.getState().pushToken).toBe('token-1');
   });
 
   test('does not request permission on Skip', async () => {
     const { push } = await renderAlertsStep();
-    await pressControl('Skip');
+    await pressButton('Skip');
     expect(push.permission).toBe('undetermined');
   });
 
   test('starts the trial when it ends', async () => {
     await renderAlertsStep();
     expect(useEntitlement.getState().trial).toBeNull();
-    await pressControl('Skip');
+    await pressButton('Skip');
     expect(useEntitlement.getState().trial?.trialStart).toBe(Date.now());
   });
 
   test.each(['Allow notifications', 'Skip'])('leads to Scores on "%s"', async (label) => {
     const { app } = await renderAlertsStep();
-    await pressControl(label);
+    await pressButton(label);
     await pass();
     expect(app.getPathname()).toBe('/');
   });
@@ -91,14 +99,14 @@ describe('the permission notice in Settings', () => {
   test('offers the prompt while permission is undetermined', async () => {
     const push = buildGateway({ permission: 'undetermined' });
     await renderApp('/settings', { push });
-    await pressControl('Turn on');
+    await pressButton('Turn on');
     expect(push.permission).toBe('granted');
   });
 
   test('opens system settings when permission is denied', async () => {
     const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
     await renderApp('/settings', { push: buildGateway({ permission: 'denied' }) });
-    await pressControl('Open settings');
+    await pressButton('Open settings');
     expect(openSettings).toHaveBeenCalled();
   });
 
@@ -121,13 +129,13 @@ describe('the permission notice in Settings', () => {
 describe('the switches in Settings', () => {
   test.each(ALERT_TYPES)('turn off the %s type alone', async (type) => {
     await renderApp('/settings');
-    await pressControl(ALERT_TYPE_NAMES[type], 'switch');
+    await pressControl('switch', ALERT_TYPE_NAMES[type]);
     expect(usePrefs.getState().alerts).toEqual({ ...DEFAULT_PREFS.alerts, [type]: false });
   });
 
   test('turn off scores in alerts', async () => {
     await renderApp('/settings');
-    await pressControl('Show scores in alerts', 'switch');
+    await pressControl('switch', 'Show scores in alerts');
     expect(usePrefs.getState().showScores).toBe(false);
   });
 });
@@ -135,7 +143,7 @@ describe('the switches in Settings', () => {
 describe('the quiet hours dialog', () => {
   async function openEndPicker() {
     if (Platform.OS === 'ios') return screen.UNSAFE_getAllByType(DateTimePicker)[1].props;
-    await pressControl('End');
+    await pressButton('End');
     return jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
   }
 
@@ -146,12 +154,12 @@ describe('the quiet hours dialog', () => {
 
   beforeEach(async () => {
     await renderApp('/settings', { saved: { prefs: { quietOn: true } } });
-    await pressControl(/10:00 PM – 7:00 AM/);
+    await pressButton(/10:00 PM – 7:00 AM/);
   });
 
   test('saves the picked time', async () => {
     await pickEndTime('06:30');
-    await pressControl('Save');
+    await pressButton('Save');
     expect(usePrefs.getState().quietEnd).toBe('06:30');
   });
 
@@ -162,7 +170,7 @@ describe('the quiet hours dialog', () => {
 
   test('discards the picked time on Cancel', async () => {
     await pickEndTime('06:30');
-    await pressControl('Cancel');
+    await pressButton('Cancel');
     expect(usePrefs.getState().quietEnd).toBe('07:00');
   });
 
@@ -177,13 +185,13 @@ describe('a test alert', () => {
   test('goes through the gateway, after the permission prompt', async () => {
     const push = buildGateway({ permission: 'undetermined' });
     await renderApp('/settings', { push });
-    await pressControl('Send a test alert');
+    await pressButton('Send a test alert');
     expect(push.delivered).toMatchObject([{ title: 'Test alert' }]);
   });
 
   test('shows the banner in a build with no gateway', async () => {
     await renderApp('/settings');
-    await pressControl('Send a test alert');
+    await pressButton('Send a test alert');
     expect(queryBanner()).toHaveTextContent(/Test alert/);
   });
 });
@@ -198,7 +206,7 @@ describe('the banner, with two alerts due on the Standings tab,', () => {
   });
 
   test("opens the first alert's game on a tap", async () => {
-    await pressControl(new RegExp(RESULT_BODY));
+    await pressButton(new RegExp(RESULT_BODY));
     expect(app.getPathname()).toBe(`/game/${GAME_ID}`);
   });
 
@@ -208,12 +216,12 @@ describe('the banner, with two alerts due on the Standings tab,', () => {
   });
 
   test('links to the Alerts screen for the queued alert', async () => {
-    await pressControl('1 more alert');
+    await pressButton('1 more alert');
     expect(app.getPathname()).toBe('/alerts');
   });
 
   test('closes on Dismiss', async () => {
-    await pressControl('Dismiss');
+    await pressButton('Dismiss');
     expect(queryBanner()).toBeNull();
   });
 });
@@ -256,20 +264,20 @@ describe('the Alerts screen', () => {
 
   test("opens a row's game on a tap", async () => {
     const app = await renderUpcomingGames([GAME_ID]);
-    await pressControl(/Scheduled to tip/);
+    await pressButton(/Scheduled to tip/);
     expect(app.getPathname()).toBe(`/game/${GAME_ID}`);
   });
 
   test('lists 4 upcoming alerts until it is expanded', async () => {
     await renderUpcomingGames([1, 2, 3]);
     expect(screen.getAllByTestId('alert-row')).toHaveLength(4);
-    await pressControl('Show 2 more');
+    await pressButton('Show 2 more');
     expect(screen.getAllByTestId('alert-row')).toHaveLength(6);
   });
 
   test('links to the Teams tab when no team is followed', async () => {
     const app = await renderApp('/alerts');
-    await pressControl('Follow teams');
+    await pressButton('Follow teams');
     expect(app.getPathname()).toBe('/teams');
   });
 });
