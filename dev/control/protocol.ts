@@ -4,7 +4,8 @@ import { SIDES } from '@league/game';
 /** The body of `POST /orders`. */
 export const orderSchema = z.object({
   id: z.int(),
-  control: z.enum(['tip', 'end', 'close', 'milestone', 'injury', 'postpone']),
+  /** In the panel's display order, in which one game raises all five alert types. */
+  control: z.enum(['tip', 'injury', 'milestone', 'close', 'end', 'postpone']),
   /** Whose player gets the milestone or the injury. */
   side: z.enum(SIDES),
 });

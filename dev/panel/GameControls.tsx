@@ -45,7 +45,10 @@ export function GameControls({ game, onUse }: { game: Game; onUse(): void }): Re
           </View>
         ))}
       </View>
-      <Notice icon="flash-outline" message={outcome ?? 'Each button acts on this game at once.'} />
+      <Notice
+        icon="flash-outline"
+        message={outcome ?? 'Follow a team, then press the buttons in order.'}
+      />
     </>
   );
 }

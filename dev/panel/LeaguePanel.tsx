@@ -11,7 +11,7 @@ import { useFetched } from '@/hooks/useResource';
 import { toggleFavourite, useFavouriteIds } from '@/store/favourites';
 import type { Games } from '@/store/games';
 import { scoreboard } from '@/store/scoreboard';
-import { SIDES } from '@league/game';
+import { isInPlay, SIDES } from '@league/game';
 import { clubOf } from '@league/teams';
 import { GameControls } from './GameControls';
 import { nextGames } from './nextGames';
@@ -59,12 +59,13 @@ function GameDesk({ byId }: Pick<Games, 'byId'>): ReactNode {
       <ChipGroup role="radiogroup" label="Pick another game">
         {games.map((each) => {
           const [away, home] = [clubOf(each, 'away'), clubOf(each, 'home')];
+          const suffix = isInPlay(each) ? ' (live)' : '';
           return (
             <Chip
               key={each.id}
               role="radio"
-              label={`${away.abbreviation}–${home.abbreviation}`}
-              spokenLabel={`${away.name} at ${home.name}`}
+              label={`${away.abbreviation}–${home.abbreviation}${suffix}`}
+              spokenLabel={`${away.name} at ${home.name}${suffix}`}
               selected={each.id === game.id}
               onPress={() => choose(each.id)}
             />

@@ -2,7 +2,7 @@ import axios from 'axios';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { favouriteIds } from '@/store/favourites';
 import { LeaguePanel } from '@dev/panel/LeaguePanel';
-import { aFinalGame, aGame, aLiveGame, DEN, GAME_ID, LAL } from '@test/fixtures/model';
+import { aFinalGame, aGame, aLiveGame, BOS, DEN, GAME_ID, LAL } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
 
@@ -41,6 +41,11 @@ describe('the dev league panel', () => {
     expect(screen.getByText('Done.')).toBeOnTheScreen();
   });
 
+  it('defaults to a game that can still tip off when no team is followed', async () => {
+    await openPanel();
+    expect(screen.getByRole('button', { name: 'Tip off' })).toBeEnabled();
+  });
+
   it('follows a team of the chosen game', async () => {
     await openPanel();
     await press('radio', 'Lakers at Nuggets');
@@ -49,7 +54,7 @@ describe('the dev league panel', () => {
   });
 
   it('stays on a game that it ended, so a second tap ends no other', async () => {
-    const league = await openPanel();
+    const league = await openPanel([BOS]);
     expect(screen.getByRole('button', { name: 'Postpone' })).toBeDisabled();
     await press('button', 'End the game');
     expect(post.mock.lastCall[1]).toMatchObject({ id: GAME_ID, control: 'end' });

@@ -12,7 +12,7 @@ import { Step } from './Step';
 
 const OCCASIONS = [
   { icon: 'basketball-outline', title: 'Tip-off and final', detail: 'As games start and end' },
-  { icon: 'flame-outline', title: 'Close finishes', detail: 'In time to catch the last minutes' },
+  { icon: 'flame-outline', title: 'Close finishes', detail: 'Live, while Rimlight is open' },
   {
     icon: 'medkit-outline',
     title: 'Injuries and milestones',
