@@ -40,8 +40,8 @@ function withLedgerGames(facts: Facts, { pending }: Ledger): Facts {
 }
 
 function isSpent(cue: Cue, ledger: Ledger, now: number): boolean {
-  // Only what is due gets dropped, so one that lies ahead again has had its tip moved.
-  const dropped = cue.id in ledger.dropped && dueAt(cue) <= now;
+  // Only past events are dropped, so a future `happensAt` means that the tip has moved.
+  const dropped = cue.id in ledger.dropped && cue.happensAt <= now;
   return dropped || (cue.id in ledger.sent && !correctsReminder(cue, ledger));
 }
 
@@ -63,7 +63,7 @@ function decide(cue: Cue, facts: Facts, ledger: Ledger): number | 'drop' | 'skip
   const at = afterQuiet(soonest, prefs, clock.zone);
   const metQuiet = at > soonest || isQuiet(due, prefs, clock.zone);
   if (!metQuiet || at < keepsUntil) return at;
-  return due > now ? 'skip' : 'drop';
+  return cue.happensAt > now ? 'skip' : 'drop';
 }
 
 function alertOf({ cue, at }: Timed, sound: boolean, { now, favourites }: Facts): PendingAlert {

@@ -150,6 +150,15 @@ describe('with startLeadMinutes 15', () => {
     expect(getDelivered()).toEqual([{ at: now, body: START_BODY }]);
   });
 
+  test('turning quiet hours off between the lead time and the tip delivers the alert', async () => {
+    const { app, advanceClockTo, getDelivered } = await startScenario({
+      prefs: { ...prefs, quietOn: true, quietStart: '19:00' },
+    });
+    await advanceClockTo(parseTime('Tue 19:20'));
+    await app.savePrefs({ quietOn: false });
+    expect(getDelivered()).toEqual([{ at: parseTime('Tue 19:20'), body: START_BODY }]);
+  });
+
   test('the lead is ignored without premium', async () => {
     const { getPending } = await startScenario({ prefs, premium: 'ended' });
     expect(getPending('start')).toEqual([START_ALERT]);
