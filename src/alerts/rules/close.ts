@@ -11,7 +11,6 @@ export const closeRule = perGame((game, facts) => {
     Math.abs(homeMargin(game)) <= closeMargin;
   if (!isClose || !hasJustChanged(game, facts)) return undefined;
   return {
-    ...aboutGame(game),
     id: `close:${game.id}`,
     type: 'close',
     happensAt: happenedAt(game.updatedAt, facts),
@@ -20,5 +19,6 @@ export const closeRule = perGame((game, facts) => {
       showScores
         ? `Close game · ${scoreline(game)} · ${game.clock} left in ${periodName(game.period)}`
         : 'Close game in the last minutes',
+    ...aboutGame(game),
   };
 });

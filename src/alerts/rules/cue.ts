@@ -48,6 +48,7 @@ export function scoreline(game: Game): string {
   return sides.map((side) => `${clubOf(game, side).name} ${game[`${side}Score`]}`).join(', ');
 }
 
+/** Spread this last: V8 is several times slower on object literals that begin with a spread. */
 export function aboutGame(game: Game): Pick<Cue, 'title' | 'link' | 'teamIds' | 'game'> {
   const teamIds = [game.homeTeamId, game.awayTeamId];
   return { title: matchup(game), link: `/game/${game.id}`, teamIds, game };

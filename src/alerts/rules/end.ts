@@ -53,7 +53,7 @@ export const endRule = perGame((game, facts, ledger) => {
   if (game.status === 'Postponed') return undefined;
   const ending = game.status === 'Final' ? result(game, facts) : reminder(game, facts, ledger);
   return (
-    ending && { ...aboutGame(game), ...ending, id: endId(game), type: 'end', keepsUntil: Infinity }
+    ending && { id: endId(game), type: 'end', keepsUntil: Infinity, ...ending, ...aboutGame(game) }
   );
 });
 

@@ -30,7 +30,6 @@ export const startRule = perGame((game, facts) => {
   const tip = Date.parse(game.tipTime);
   if (tip > now + HORIZON) return undefined;
   return {
-    ...aboutGame(game),
     // With its date, so that a game put off to another day starts afresh.
     id: `start:${game.id}:${game.date}`,
     type: 'start',
@@ -39,5 +38,6 @@ export const startRule = perGame((game, facts) => {
     lapsesAt: lastChance(game, tip, facts),
     keepsUntil: tip + SHORTEST_GAME,
     body: (at) => wording(game, tip, at, facts),
+    ...aboutGame(game),
   };
 });
