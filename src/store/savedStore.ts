@@ -49,8 +49,11 @@ export function savedStore<T extends object>(format: SavedFormat<T>): SavedStore
     }
   }
 
-  async function read(): Promise<T | undefined> {
-    const copies = (await AsyncStorage.multiGet(keys)).map(([, text]) => text);
+  async function readCopies(): Promise<(string | null)[]> {
+    return (await AsyncStorage.multiGet(keys)).map(([, text]) => text);
+  }
+
+  function parseCopies(copies: (string | null)[]): T | undefined {
     return copies.every((text) => text === null) ? initial : copies.map(parse).find(Boolean);
   }
 
@@ -74,11 +77,15 @@ export function savedStore<T extends object>(format: SavedFormat<T>): SavedStore
   async function load(): Promise<void> {
     if (status() === 'unsaved') await write();
     if (isLoaded()) return;
-    const state = await read().catch(() => undefined);
+    const copies = await readCopies().catch(() => undefined);
     // A load that finished sooner may already have been followed by an edit.
     if (isLoaded()) return;
-    if (state) store.setState(state, true);
-    report(state ? 'saved' : 'unreadable');
+    const state = copies && parseCopies(copies);
+    if (!state) return report('unreadable');
+    store.setState(state, true);
+    report('saved');
+    // Copies that differ mean that one is corrupt or missing, so both are rewritten.
+    if (copies[0] !== copies[1]) await write();
   }
 
   async function save(change: Partial<T>): Promise<boolean> {

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
 import { usePrefs } from '@/store/prefs';
 import { useTrackers } from '@/store/trackers';
 import { DAY, MINUTE } from '@league/calendar';
@@ -60,6 +61,13 @@ test.each([
   await pressButton('Restore purchase');
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText(UNLOCKED_MESSAGE)).toBeOnTheScreen();
+});
+
+test('the result of Restore is announced to screen readers', async () => {
+  await renderAfterTrial('/settings');
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await pressButton('Restore purchase');
+  expect(announce).toHaveBeenCalledWith('No purchase was found on this store account.');
 });
 
 test('"No purchase was found" is cleared by a later purchase', async () => {

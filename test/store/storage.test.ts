@@ -34,6 +34,13 @@ describe("the fan's own data", () => {
     },
   );
 
+  test('has a corrupt copy repaired on load', async () => {
+    const expected = await storage.getItem('fan:teams');
+    await storage.setItem('fan:teams', 'corrupt');
+    await relaunch();
+    expect(await storage.getItem('fan:teams')).toBe(expected);
+  });
+
   test('is never written after a failed read, and is read on the next try', async () => {
     storage.multiGet.mockRejectedValueOnce(new Error('locked'));
     const store = await relaunch();

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState, type ReactNode } from 'react';
-import { Notice } from '@/components/ui/Notice';
+import { ResultNotice } from '@/components/ui/Notice';
 import { useServices } from '@/services/services';
 import { unlock } from '@/store/entitlement';
 
@@ -53,5 +53,5 @@ export function useCheckout(): Checkout {
     setBusy(false);
   }
 
-  return { busy, notice: result && <Notice {...NOTICES[result]} />, requestUnlock };
+  return { busy, notice: result && <ResultNotice {...NOTICES[result]} />, requestUnlock };
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clearAlerts } from '@/alerts/clearAlerts';
 import { ConfirmDialog } from '@/components/ui/Dialog';
-import { Notice } from '@/components/ui/Notice';
+import { ResultNotice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SPACE } from '@/constants/theme';
@@ -55,7 +55,7 @@ export function DataSettings(): ReactNode {
       )}
       {step && step !== 'asking' && (
         <View style={styles.result}>
-          <Notice {...RESULTS[step]} />
+          <ResultNotice {...RESULTS[step]} />
         </View>
       )}
     </View>

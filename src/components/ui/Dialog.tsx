@@ -84,6 +84,8 @@ const useStyles = themedStyles(({ colours }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: SIZE.column - 32,
+    borderWidth: 1,
+    borderColor: colours.rule,
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
   },

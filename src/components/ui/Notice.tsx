@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { usePending } from '@/hooks/usePending';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
@@ -44,6 +44,14 @@ export function Notice({ icon, message, action }: Props): ReactNode {
       {action && <NoticeAction {...action} />}
     </View>
   );
+}
+
+/** A `Notice` that screen readers announce when it appears, which `role` alone does not on a phone. */
+export function ResultNotice({ icon, message }: Omit<Props, 'action'>): ReactNode {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+  return <Notice icon={icon} message={message} />;
 }
 
 const useStyles = themedStyles(({ colours }) => ({
