@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AlertHost } from '@/components/alerts/AlertHost';
 import { AppFrame } from '@/components/navigation/AppFrame';
+import { layOutScreen } from '@/components/navigation/layOutScreen';
 import { StorageWarning } from '@/components/navigation/StorageWarning';
 import { useBillingSync } from '@/hooks/useBillingSync';
 import { useDeviceWatch } from '@/hooks/useDeviceWatch';
@@ -20,7 +21,7 @@ export default function RootLayout(): ReactNode {
 
   return (
     <AppFrame>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenLayout={layOutScreen} screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={!needsOnboarding}>
           <Stack.Screen name="(tabs)" />
           <Stack.Screen name="settings" />

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useServices } from '@/services/services';
 import { useDevice } from '@/store/device';
+import { NO_GAMES } from '@/store/games';
 import { isOn, nextPollAt, stalledSince } from '@/store/polling';
 import { pollScores, scoreboard } from '@/store/scoreboard';
 import { DAY } from '@league/calendar';
@@ -29,8 +30,8 @@ export function usePolling(games: readonly Game[]): number | undefined {
   const anyOn = useDevice(({ now }) => games.some((game) => isOn(game, now)));
   return useEntry(
     scoreboard,
-    ({ data, failures, confirmedAt }) =>
-      stalledSince(games, confirmedAt ?? 0, data?.frozenIds) ??
+    ({ data = NO_GAMES, failures, confirmedAt }) =>
+      stalledSince(games, confirmedAt ?? 0, data.frozenIds) ??
       (failures > 0 && anyOn ? confirmedAt : undefined),
   );
 }

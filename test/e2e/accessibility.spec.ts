@@ -31,6 +31,13 @@ for (const [name, screen] of Object.entries(SCREENS)) {
   });
 }
 
+test('axe finds no serious violation: alert banner', async ({ page, openApp }) => {
+  await openApp('/settings');
+  await page.getByRole('button', { name: 'Send a test alert' }).click();
+  await page.getByTestId('alert-banner').waitFor();
+  await expectAccessibleInBothSchemes(page);
+});
+
 test('axe finds no serious violation: loading state', async ({ page, openApp }) => {
   await page.route('**/games?*', () => {});
   await openApp();

@@ -62,3 +62,15 @@ test('a search from far down a long feed shows its first result', async ({ page,
   await page.getByRole('searchbox').fill('qu');
   await expect(page.getByText('T.J. Quell Jr.')).toBeInViewport();
 });
+
+test('a long feed stays virtualized after a switch to another tab', async ({ page, league }) => {
+  const rows = page.getByTestId('update-row');
+  league.putUpdates(
+    Array.from({ length: 300 }, (_, index) => ({ ...UPDATES[0], id: String(index) })),
+  );
+  await page.getByText('Marlon Quill').nth(7).waitFor();
+
+  await page.getByRole('tab', { name: 'Teams' }).click();
+  await page.getByText('Washington Wizards').waitFor();
+  expect(await rows.count()).toBeLessThan(20);
+});

@@ -19,8 +19,12 @@ export function AlertSummary({ teamId, title, body }: Props): ReactNode {
         <Crest teamId={teamId} size={CREST} />
       )}
       <View style={styles.words}>
-        <Text weight={500}>{title}</Text>
-        <Text tone="figure">{body}</Text>
+        <Text weight={500} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        <Text tone="figure" maxFontSizeMultiplier={1.5}>
+          {body}
+        </Text>
       </View>
     </View>
   );

@@ -5,6 +5,7 @@ import { withPremium } from '@/components/premium/gate';
 import { LastUpdated } from '@/components/ui/LastUpdated';
 import { PauseWhenCovered } from '@/components/ui/PauseWhenCovered';
 import { useScrollProps } from '@/components/ui/useScrollProps';
+import { useIncrementalItems } from '@/hooks/useIncrementalItems';
 import type { Fetched } from '@/hooks/useResource';
 import type { GameDetail } from '@/store/gameDetail';
 import type { Game } from '@league/model';
@@ -43,6 +44,7 @@ export function GamePage({ game, detail }: Props): ReactNode {
   );
   const { log, waiting } = usePlayLog(detail.data?.plays ?? [], filter, atTop);
   const showsPlays = segment === 'Play-by-play';
+  const playRows = useIncrementalItems(showsPlays ? log : []);
   const { contentContainerStyle, refreshControl } = useScrollProps({ onRefresh: detail.refresh });
 
   function open(choice: Segment): void {
@@ -53,7 +55,9 @@ export function GamePage({ game, detail }: Props): ReactNode {
   function renderRow({ item }: { item: Row }): ReactElement {
     if (item.kind !== 'body') return <PlayLogRow entry={item} game={game} />;
     const filters = <PlayFilters selected={filter} onSelect={setFilter} empty={log.length === 0} />;
-    return <SegmentBody segment={segment} game={game} detail={detail} playFilters={filters} />;
+    return (
+      <SegmentBody selectedSegment={segment} game={game} detail={detail} playFilters={filters} />
+    );
   }
 
   const segmentBar = <SegmentBar selected={segment} onSelect={open} onLayout={measureBar} />;
@@ -72,7 +76,7 @@ export function GamePage({ game, detail }: Props): ReactNode {
           <FlashList
             {...listProps}
             testID="game-page"
-            data={showsPlays ? [BODY, ...log] : [BODY]}
+            data={[BODY, ...playRows]}
             keyExtractor={({ key }) => key}
             getItemType={({ kind }) => kind}
             renderItem={renderRow}

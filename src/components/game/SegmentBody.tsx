@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PremiumOnly } from '@/components/premium/PremiumOnly';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Loaded } from '@/components/ui/Loaded';
 import { SPACE } from '@/constants/theme';
 import type { Fetched } from '@/hooks/useResource';
@@ -16,7 +17,7 @@ import type { Segment } from './SegmentBar';
 import { StatsPending } from './StatsPending';
 
 interface Props {
-  segment: Segment;
+  selectedSegment: Segment;
   game: Game;
   detail: Fetched<GameDetail | null>;
   /** Heads the play-by-play, whose plays are rows of the page's own list. */
@@ -29,13 +30,22 @@ function canShow(segment: Segment, { lines, plays }: GameDetail): boolean {
   return fromPlays ? plays.length > 0 : lines.some(({ played }) => played);
 }
 
-export function SegmentBody({ segment, game, detail, playFilters }: Props): ReactNode {
+export function SegmentBody({ selectedSegment, game, detail, playFilters }: Props): ReactNode {
+  // The segment bar responds to a tap at once, and the content follows in an interruptible render.
+  const segment = useDeferredValue(selectedSegment);
   const pending = <StatsPending status={game.status} />;
 
   function content(stats: GameDetail): ReactNode {
     switch (segment) {
       case 'Box score':
-        return SIDES.map((side) => <BoxPanel key={side} game={game} side={side} stats={stats} />);
+        return (
+          <>
+            <BoxPanel game={game} side="away" stats={stats} />
+            <DeferredMount>
+              <BoxPanel game={game} side="home" stats={stats} />
+            </DeferredMount>
+          </>
+        );
       case 'Play-by-play':
         return playFilters;
       case 'Top performers':
@@ -58,11 +68,21 @@ export function SegmentBody({ segment, game, detail, playFilters }: Props): Reac
       // The page shows the age of the data where it cannot scroll away.
       from={{ ...detail, staleSince: undefined }}
       subject="the stats"
-      skeleton={hasTippedOff(game) ? <StatsSkeleton /> : pending}
+      skeleton={
+        hasTippedOff(game) ? (
+          <DeferredMount>
+            <StatsSkeleton />
+          </DeferredMount>
+        ) : (
+          pending
+        )
+      }
     >
       {(stats) =>
         stats && canShow(segment, stats) ? (
-          <View style={segment !== 'Play-by-play' && styles.sections}>{content(stats)}</View>
+          <DeferredMount>
+            <View style={segment !== 'Play-by-play' && styles.sections}>{content(stats)}</View>
+          </DeferredMount>
         ) : (
           pending
         )

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -7,18 +7,16 @@ import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
+import { useIncrementalItems } from '@/hooks/useIncrementalItems';
 import { searchTeams } from '@league/search';
 import { FavouritesRail } from './FavouritesRail';
 import { TeamRow } from './TeamRow';
-
-const FIRST_SCREENFUL = 9;
 
 export function TeamsScreen(): ReactNode {
   /** Null while the search is closed. */
   const [query, setQuery] = useState<string | null>(null);
   const searching = query !== null;
-  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
-  const teams = searchTeams(query ?? '').items.slice(0, drawn);
+  const teams = useIncrementalItems(searchTeams(query ?? '').items);
   const scrollProps = useScrollProps({ gap: SPACE.gutter });
 
   return (

@@ -9,6 +9,7 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
+import { useIncrementalItems } from '@/hooks/useIncrementalItems';
 import { useResource } from '@/hooks/useResource';
 import { themedStyles } from '@/hooks/useTheme';
 import { playersResource } from '@/store/resources';
@@ -50,6 +51,7 @@ function PlayerList({
   const list = useRef<FlashListRef<Player>>(null);
   // The compiler would rebuild the index with each keystroke.
   const search = useMemo(() => searchOf(players, nameAndTeam), [players]);
+  const matches = useIncrementalItems(search(query).items);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -60,7 +62,7 @@ function PlayerList({
       {...scrollProps}
       ref={list}
       maintainVisibleContentPosition={{ disabled: true }}
-      data={search(query).items}
+      data={matches}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <PlayerOption player={item} onPick={onPick} />}
       ListEmptyComponent={

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import difference from 'lodash/difference';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { withPremiumIf } from '@/components/premium/gate';
@@ -56,8 +56,6 @@ function TrackerList(): ReactNode {
 }
 
 export function TrackerScreen(): ReactNode {
-  // Defers the list to an interruptible render, so that mounting it does not block the tab switch.
-  const showList = useDeferredValue(true, false);
   // Updates traded players' teams, and caches the picker's list for offline use.
   useAutoRefresh(playersResource);
   return (
@@ -67,7 +65,7 @@ export function TrackerScreen(): ReactNode {
         left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
         right={<SettingsButton />}
       />
-      {showList && <TrackerList />}
+      <TrackerList />
     </>
   );
 }

@@ -11,5 +11,14 @@ interface Props {
 /** Always drawn beside the team's name, so screen readers pass over it. */
 export function Crest({ teamId, size }: Props): ReactNode {
   const source = CRESTS[teamById(teamId)?.abbreviation ?? ''] ?? GUEST_CREST;
-  return <Image aria-hidden alt="" source={source} style={{ width: size, height: size }} />;
+  return (
+    <Image
+      aria-hidden
+      alt=""
+      source={source}
+      // Without it, a recycled list row shows its previous crest until `source` has loaded.
+      recyclingKey={String(teamId)}
+      style={{ width: size, height: size }}
+    />
+  );
 }

@@ -1,5 +1,6 @@
+import memoize from 'lodash/memoize';
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { FONT_FAMILIES, type ColourRole, type FontWeight } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -10,6 +11,21 @@ interface Props extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
+// Memoized, because a box score has hundreds of cells and only a few distinct styles.
+const getTextStyle = memoize(
+  (size: number, weight: FontWeight, color: string, textAlign: Props['align']): TextStyle =>
+    StyleSheet.create({
+      text: {
+        fontFamily: FONT_FAMILIES[weight],
+        fontSize: size,
+        lineHeight: Math.round(size * 1.35),
+        color,
+        textAlign,
+      },
+    }).text,
+  (...parameters) => parameters.join(),
+);
+
 export function Text({
   size = 14,
   weight = 400,
@@ -18,13 +34,6 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
-  const { colours } = useTheme();
-  const type: TextStyle = {
-    fontFamily: FONT_FAMILIES[weight],
-    fontSize: size,
-    lineHeight: Math.round(size * 1.35),
-    color: colours[tone],
-    textAlign: align,
-  };
-  return <NativeText maxFontSizeMultiplier={2} {...rest} style={[type, style]} />;
+  const textStyle = getTextStyle(size, weight, useTheme().colours[tone], align);
+  return <NativeText maxFontSizeMultiplier={2} {...rest} style={[textStyle, style]} />;
 }

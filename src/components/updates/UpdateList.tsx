@@ -1,7 +1,9 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { PauseWhenCovered } from '@/components/ui/PauseWhenCovered';
 import { useScrollProps } from '@/components/ui/useScrollProps';
+import { useIncrementalItems } from '@/hooks/useIncrementalItems';
 import type { Update } from '@league/model';
 import { UpdateRow } from './UpdateRow';
 
@@ -22,16 +24,20 @@ interface Props {
 
 /** Rows are keyed by place, so new results fill them in the order that a screen reader follows. */
 export function UpdateList({ ref, updates, empty, onRefresh }: Props): ReactNode {
+  const rows = useIncrementalItems(updates);
+  const scrollProps = useScrollProps({ onRefresh });
   return (
-    <FlashList
-      ref={ref}
-      data={updates}
-      drawDistance={DRAW_DISTANCE}
-      renderItem={renderUpdate}
-      ListEmptyComponent={empty}
-      maintainVisibleContentPosition={UNANCHORED}
-      {...useScrollProps({ onRefresh })}
-    />
+    <PauseWhenCovered>
+      <FlashList
+        ref={ref}
+        data={rows}
+        drawDistance={DRAW_DISTANCE}
+        renderItem={renderUpdate}
+        ListEmptyComponent={empty}
+        maintainVisibleContentPosition={UNANCHORED}
+        {...scrollProps}
+      />
+    </PauseWhenCovered>
   );
 }
 

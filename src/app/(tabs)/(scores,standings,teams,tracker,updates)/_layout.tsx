@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
+import { layOutScreen } from '@/components/navigation/layOutScreen';
 
 // Every tab has its own stack of games, teams and updates, with its list at the bottom.
 export const unstable_settings = {
@@ -11,5 +12,5 @@ export const unstable_settings = {
 };
 
 export default function TabStack(): ReactNode {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return <Stack screenLayout={layOutScreen} screenOptions={{ headerShown: false }} />;
 }
