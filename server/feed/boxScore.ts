@@ -90,5 +90,3 @@ export const boxScoreFile = z.object({ game: boxGame }).transform(({ game }, con
   const tipTime = game.gameTimeUTC;
   return { report: reportOf('boxScore', game, leagueDate(Date.parse(tipTime))), tipTime, lines };
 });
-
-export type BoxScoreFile = z.input<typeof boxScoreFile>;

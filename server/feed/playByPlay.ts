@@ -91,5 +91,3 @@ export const playByPlayFile = z
     const endedAt = progress.final ? (instant.safeParse(end?.timeActual).data ?? null) : null;
     return { gameId: game.gameId, plays, progress, endedAt };
   });
-
-export type PlayByPlayFile = z.input<typeof playByPlayFile>;

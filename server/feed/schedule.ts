@@ -33,5 +33,3 @@ export const scheduleFile = z
       }),
     ),
   );
-
-export type ScheduleFile = z.input<typeof scheduleFile>;

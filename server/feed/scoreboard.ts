@@ -8,5 +8,3 @@ export const scoreboardFile = z
   .transform(({ scoreboard: { gameDate, games } }) =>
     games.filter(hasBothTeams).map((game) => reportOf('scoreboard', game, gameDate)),
   );
-
-export type ScoreboardFile = z.input<typeof scoreboardFile>;

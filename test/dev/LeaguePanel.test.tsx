@@ -1,10 +1,11 @@
 import axios from 'axios';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { act, screen, within } from 'expo-router/testing-library';
 import { favouriteIds } from '@/store/favourites';
 import { LeaguePanel } from '@dev/panel/LeaguePanel';
 import { aFinalGame, aGame, aLiveGame, BOS, DEN, GAME_ID, LAL } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userEvents';
 
 const lateGame = aGame({
   id: 2,
@@ -21,11 +22,6 @@ async function openPanel(favourites = [], games = [aLiveGame(), lateGame, rematc
   return league;
 }
 
-async function press(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass();
-}
-
 describe('the dev league panel', () => {
   const post = jest.spyOn(axios, 'post');
   beforeEach(() => post.mockResolvedValue({ data: { message: 'Done.' } }));
@@ -36,7 +32,7 @@ describe('the dev league panel', () => {
     expect(choices).toHaveLength(2);
     expect(choices[0]).toHaveTextContent('LAL–DEN');
 
-    await press('button', 'Injury');
+    await pressControl('button', 'Injury');
     expect(post.mock.lastCall[1]).toEqual({ id: lateGame.id, control: 'injury', side: 'away' });
     expect(screen.getByText('Done.')).toBeOnTheScreen();
   });
@@ -48,15 +44,15 @@ describe('the dev league panel', () => {
 
   it('follows a team of the chosen game', async () => {
     await openPanel();
-    await press('radio', 'Lakers at Nuggets');
-    await press('checkbox', 'Nuggets');
+    await pressControl('radio', 'Lakers at Nuggets');
+    await pressControl('checkbox', 'Nuggets');
     expect(favouriteIds()).toEqual([DEN]);
   });
 
   it('stays on a game that it ended, so a second tap ends no other', async () => {
     const league = await openPanel([BOS]);
     expect(screen.getByRole('button', { name: 'Postpone' })).toBeDisabled();
-    await press('button', 'End the game');
+    await pressControl('button', 'End the game');
     expect(post.mock.lastCall[1]).toMatchObject({ id: GAME_ID, control: 'end' });
 
     act(() => void league.putGame(aFinalGame()));
@@ -67,7 +63,7 @@ describe('the dev league panel', () => {
   it('says so when the dev league does not answer', async () => {
     post.mockRejectedValue(new Error('Network Error'));
     await openPanel();
-    await press('button', 'Milestone');
+    await pressControl('button', 'Milestone');
     expect(screen.getByText(/Is npm run dev still running/)).toBeOnTheScreen();
   });
 

@@ -5,6 +5,7 @@ import { aFinalGame, aGame, aLiveGame, aStanding, BOS, GAME_ID } from '@test/fix
 import { playsOf } from '@test/fixtures/plays';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userEvents';
 
 const PATH = `/game/${GAME_ID}`;
 const PENDING = 'Stats not yet available';
@@ -14,11 +15,6 @@ async function openGame(game, stats?, launch = {}) {
   league.standings = [aStanding()];
   const app = await renderApp(PATH, { league, ...launch });
   return { league, app };
-}
-
-async function tap(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass();
 }
 
 const summary = () => within(screen.getByTestId('game-summary'));
@@ -57,7 +53,7 @@ describe('the header', () => {
 
   test("shows a team's record and opens the team", async () => {
     const { app } = await openGame(aLiveGame());
-    await tap('button', 'Celtics, 27-11');
+    await pressControl('button', 'Celtics, 27-11');
     expect(app.getPathname()).toBe(`/team/${BOS}`);
   });
 
@@ -93,14 +89,14 @@ describe('the segments', () => {
 
   test('the play-by-play filters to scoring and to clutch plays', async () => {
     await openGame(aLiveGame(), GAME_STATS);
-    await tap('tab', 'Play-by-play');
+    await pressControl('tab', 'Play-by-play');
     expect(plays()).toHaveLength(5);
     expect(screen.getByText('2nd Quarter')).toBeOnTheScreen();
 
-    await tap('radio', 'Scoring');
+    await pressControl('radio', 'Scoring');
     expect(plays()).toHaveLength(4);
 
-    await tap('radio', 'Clutch');
+    await pressControl('radio', 'Clutch');
     expect(plays()).toEqual([
       'Lead change, Q2 9:30, Celtics, M. Quill 3PT, 5–2',
       'Tie, Q1 11:10, Celtics, M. Quill layup, 2–2',
@@ -109,7 +105,7 @@ describe('the segments', () => {
 
   test('top performers are at most three a team, best first', async () => {
     await openGame(aFinalGame(), GAME_STATS);
-    await tap('tab', 'Top performers');
+    await pressControl('tab', 'Top performers');
     const rows = screen.getAllByTestId('performer');
     const expected = [/Odell Marsh #0.*29\.4/, /Marlon Quill/, /Rui Castell/, /Teo Đurković #00/];
     expect(rows).toHaveLength(expected.length);
@@ -118,7 +114,7 @@ describe('the segments', () => {
 
   test('the flow charts the margin, with lead changes and largest leads', async () => {
     await openGame(aLiveGame(), GAME_STATS);
-    await tap('tab', 'Flow');
+    await pressControl('tab', 'Flow');
     const chart = screen.getByLabelText('Chart of the score margin across 48 minutes');
     fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 366, height: 250 } } });
     expect(chart.findAllByProps({ children: '+6' })).not.toHaveLength(0);
@@ -127,7 +123,7 @@ describe('the segments', () => {
 
   test('insights give shooting, pace and runs', async () => {
     await openGame(aFinalGame(), GAME_STATS);
-    await tap('tab', 'Insights');
+    await pressControl('tab', 'Insights');
     expectLabels(
       'True shooting: Celtics 56.0%, Knicks 45.0%',
       'Effective field goals: Celtics 55.0%, Knicks 45.0%',
@@ -141,14 +137,14 @@ describe('the segments', () => {
 describe('without premium', () => {
   test('Insights opens the paywall and is not drawn behind it', async () => {
     const { app } = await openGame(aFinalGame(), GAME_STATS, { premium: 'ended' });
-    await tap('tab', 'Insights');
+    await pressControl('tab', 'Insights');
     expect(app.getPathname()).toBe('/paywall');
     expect(screen.queryByTestId('insights', { includeHiddenElements: true })).toBeNull();
   });
 
   test('Insights locks if the trial ends while it is open', async () => {
     const { app } = await openGame(aFinalGame(), GAME_STATS);
-    await tap('tab', 'Insights');
+    await pressControl('tab', 'Insights');
     jest.setSystemTime(Date.now() + 72 * HOUR);
     await pass(MINUTE);
     expect(screen.queryByTestId('insights')).toBeNull();
@@ -181,15 +177,15 @@ describe('states', () => {
   test('plays show before the box score has arrived, and an empty filter says so', async () => {
     await openGame(aLiveGame(), { plays: playsOf('Q1 11:40 2-0') });
     expect(screen.getByText(PENDING)).toBeOnTheScreen();
-    await tap('tab', 'Play-by-play');
+    await pressControl('tab', 'Play-by-play');
     expect(plays()).toHaveLength(1);
-    await tap('radio', 'Clutch');
+    await pressControl('radio', 'Clutch');
     expect(screen.getByText('No clutch plays')).toBeOnTheScreen();
   });
 
   test('with the stream down, a live game keeps up by polling', async () => {
     const { league } = await openGame(aLiveGame(), { plays: GAME_STATS.plays.slice(0, 2) });
-    await tap('tab', 'Play-by-play');
+    await pressControl('tab', 'Play-by-play');
     league.streaming = false;
     league.putGame(aLiveGame(), GAME_STATS);
     await pass(15 * SECOND);
@@ -213,14 +209,14 @@ describe('states', () => {
     expect(screen.queryByText(PENDING)).toBeNull();
 
     league.down = false;
-    await tap('button', 'Retry');
+    await pressControl('button', 'Retry');
     expect(screen.getByText('M. Quill')).toBeOnTheScreen();
   });
 
   test('a link to an unknown game has no stats, and Back leads to Scores', async () => {
     const app = await renderApp('/game/22699999');
     expect(screen.getByText(PENDING)).toBeOnTheScreen();
-    await tap('button', 'Back');
+    await pressControl('button', 'Back');
     expect(app.getPathname()).toBe('/');
   });
 

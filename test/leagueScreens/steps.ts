@@ -1,15 +1,9 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { SECOND } from '@league/calendar';
 import type { FixedLeague } from '@test/standIns/FixedLeague';
-import { pass } from '@test/support/renderApp';
 
 export const labelsOf = (testId: string): string[] =>
   screen.queryAllByTestId(testId).map(({ props }) => props.accessibilityLabel);
-
-export async function press(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass();
-}
 
 /** Makes one route take a second to answer. */
 export function slowDown(league: FixedLeague, route: 'getTeam' | 'getStandings' | 'getUpdates') {

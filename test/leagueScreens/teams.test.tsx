@@ -15,7 +15,8 @@ import {
 import { UPDATES } from '@test/fixtures/updates';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
-import { labelsOf, press, slowDown } from './steps';
+import { pressControl } from '@test/support/userEvents';
+import { labelsOf, slowDown } from './steps';
 
 function aLeague() {
   const league = new FixedLeague()
@@ -48,25 +49,25 @@ describe('the Teams tab', () => {
     expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(30);
     expect(screen.getByText('Follow your teams')).toBeOnTheScreen();
 
-    await press('switch', 'Follow Denver Nuggets');
+    await pressControl('switch', 'Follow Denver Nuggets');
     expect(favouriteIds()).toEqual([DEN]);
     expect(screen.getByLabelText('Nuggets, favourite')).toBeOnTheScreen();
     expect(screen.queryByText('Follow your teams')).toBeNull();
 
-    await press('switch', 'Follow Denver Nuggets');
+    await pressControl('switch', 'Follow Denver Nuggets');
     expect(favouriteIds()).toEqual([]);
     expect(screen.getByText('Follow your teams')).toBeOnTheScreen();
   });
 
   test.each(['Celtics, favourite', 'Boston Celtics'])('"%s" opens the team', async (name) => {
     const app = await renderApp('/teams', { favourites: [BOS] });
-    await press('button', name);
+    await pressControl('button', name);
     expect(app.getPathname()).toBe(`/team/${BOS}`);
   });
 
   test('finds a team by name', async () => {
     await renderApp('/teams');
-    await press('button', 'Find a team');
+    await pressControl('button', 'Find a team');
     fireEvent.changeText(screen.getByLabelText('Search teams'), 'blazers');
     expect(screen.getByRole('switch')).toHaveAccessibleName('Follow Portland Trail Blazers');
     fireEvent.changeText(screen.getByLabelText('Search teams'), 'zzz');
@@ -84,7 +85,7 @@ describe('a team', () => {
       'Celtics 102 at Lakers 99, Final',
     ]);
 
-    await press('tab', 'Dec');
+    await pressControl('tab', 'Dec');
     expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final']);
   });
 
@@ -117,13 +118,13 @@ describe('a team', () => {
   test('has a roster by number, a depth chart and its own updates', async () => {
     await renderApp(`/team/${BOS}`, { league: aLeague() });
 
-    await press('tab', 'Roster');
+    await pressControl('tab', 'Roster');
     const [guard, centre, newcomer] = screen.getAllByTestId('roster-row');
     expect(guard).toHaveTextContent(/Marlon QuillGuard#7$/);
     expect(centre).toHaveTextContent(/Ivo LokićForward-Centre#15$/);
     expect(newcomer).toHaveTextContent(/Wes Newcomb$/);
 
-    await press('tab', 'Depth');
+    await pressControl('tab', 'Depth');
     const [guards, centres] = screen.getAllByTestId('position-depth');
     expect(guards).toHaveTextContent('Point GuardStarterMarlon Quill#72ndWes Newcomb3rd–');
     expect(centres).toHaveTextContent('CentreStarterIvo Lokić#152nd–3rd–');
@@ -135,15 +136,15 @@ describe('a team', () => {
 
   test('can be followed from its header', async () => {
     await renderApp(`/team/${BOS}`);
-    await press('switch', 'Follow Boston Celtics');
+    await pressControl('switch', 'Follow Boston Celtics');
     expect(favouriteIds()).toEqual([BOS]);
   });
 
   test('says what the league has not supplied', async () => {
     await renderApp(`/team/${BOS}`);
-    await press('tab', 'Roster');
+    await pressControl('tab', 'Roster');
     expect(screen.getByText('No roster yet')).toBeOnTheScreen();
-    await press('tab', 'Depth');
+    await pressControl('tab', 'Depth');
     expect(screen.getByText('No depth chart yet')).toBeOnTheScreen();
   });
 
@@ -151,7 +152,7 @@ describe('a team', () => {
     const app = await renderApp(`/team/${id}`);
     expect(screen.getByText('Team not found')).toBeOnTheScreen();
     expect(screen.queryByRole('switch')).toBeNull();
-    await press('button', 'See all teams');
+    await pressControl('button', 'See all teams');
     expect(app.getPathname()).toBe('/teams');
   });
 });
@@ -164,11 +165,11 @@ test('standings show by conference or division, and a row opens its team', async
     '2. New York Knicks, won 24, lost 11, .686, 1.5 games back, streak L1, last ten 7-3, favourite',
   );
 
-  await press('tab', 'Division');
+  await pressControl('tab', 'Division');
   expect(screen.getByText('Northwest')).toBeOnTheScreen();
   expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^1DEN.*2711.711–W37-3$/);
 
-  await press('button', /Denver Nuggets/);
+  await pressControl('button', /Denver Nuggets/);
   expect(app.getPathname()).toBe(`/team/${DEN}`);
 });
 
@@ -199,7 +200,7 @@ describe.each([
     expect(screen.queryByText(emptyTitle)).toBeNull();
 
     league.down = false;
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
     league.down = true;
     await setAppState('background');
     await setAppState('active');

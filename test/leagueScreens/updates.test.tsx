@@ -5,7 +5,8 @@ import { SECOND } from '@league/calendar';
 import { UPDATES } from '@test/fixtures/updates';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
-import { labelsOf, press, slowDown } from './steps';
+import { pressControl } from '@test/support/userEvents';
+import { labelsOf, slowDown } from './steps';
 
 // Metro bundles the sheet from its source. Its prebuilt copy's worklets capture whole modules.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
@@ -33,16 +34,16 @@ test('lists injuries, trades and lineup changes, and opens one', async () => {
     'A smaller starting five without a shootout, Lakers, Lineup, Jan 9',
   ]);
 
-  await press('button', /add a centre/);
+  await pressControl('button', /add a centre/);
   expect(screen.getByText('Denver receives two second-round picks.')).toBeOnTheScreen();
   expect(screen.getByText('Published at 12:05 PM on Sun, Jan 10')).toBeOnTheScreen();
 });
 
 test("filters in a sheet that the system's back button closes", async () => {
   await renderApp('/updates', { league: aLeague() });
-  await press('button', 'Filters');
-  await press('checkbox', 'Out');
-  await press('checkbox', 'Boston Celtics');
+  await pressControl('button', 'Filters');
+  await pressControl('checkbox', 'Out');
+  await pressControl('checkbox', 'Boston Celtics');
   expect(screen.getByRole('radio', { name: 'Injury' })).toBeChecked();
 
   fireEvent(screen.getByText('2 updates'), 'requestClose');
@@ -53,7 +54,7 @@ test("filters in a sheet that the system's back button closes", async () => {
   // Quell plays for another team, and Quill must not stand in for him.
   await search('quell');
   expect(screen.getByText('No matching updates')).toBeOnTheScreen();
-  await press('button', 'Show all updates');
+  await pressControl('button', 'Show all updates');
   expect(headlines()).toHaveLength(UPDATES.length);
 });
 
@@ -83,7 +84,7 @@ describe('a link to an injury', () => {
 
     await act(async () => league.putUpdates(UPDATES.slice(2)));
     expect(screen.getByText(CLEARED)).toBeOnTheScreen();
-    await press('button', 'See the latest updates');
+    await pressControl('button', 'See the latest updates');
     expect(app.getPathname()).toBe('/updates');
   });
 
@@ -105,7 +106,7 @@ describe('a link to an injury', () => {
     expect(screen.getByText("Couldn't load this update")).toBeOnTheScreen();
 
     league.down = false;
-    await press('button', 'Retry');
+    await pressControl('button', 'Retry');
     await pass(SECOND);
     expect(screen.getByText('Stevan Đurović is out')).toBeOnTheScreen();
   });
