@@ -3,8 +3,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
+import random from 'lodash/random';
 import { readOptions } from '@dev/launch/options';
 import { welcome } from '@dev/launch/welcome';
+import { waitUntil } from '@test/support/waitUntil';
 
 describe('the flags of npm run dev', () => {
   it('name a folder, a date and a speed', () => {
@@ -54,10 +56,15 @@ describe('npm run dev', () => {
     return { port: String(server.address().port), release: () => once(server.close(), 'close') };
   }
 
-  async function freePort() {
-    const { port, release } = await holdPort();
-    await release();
-    return port;
+  /** Searches below the ephemeral range, where other tests' sockets cannot take a port. */
+  function findFreePort() {
+    return waitUntil(async () => {
+      const port = random(20_000, 30_000);
+      const server = createServer().listen(port, '127.0.0.1');
+      await once(server, 'listening');
+      await once(server.close(), 'close');
+      return String(port);
+    });
   }
 
   let held;
@@ -72,8 +79,8 @@ describe('npm run dev', () => {
       ...process.env,
       DATABASE_URL: `postgres://nobody@127.0.0.1:${held.port}`,
       HOST: '127.0.0.1',
-      PORT: await freePort(),
-      RCT_METRO_PORT: await freePort(),
+      PORT: await findFreePort(),
+      RCT_METRO_PORT: await findFreePort(),
       ...settings,
     };
     return promisify(execFile)(process.execPath, ['--import', 'tsx', 'dev/run.ts'], { env }).catch(

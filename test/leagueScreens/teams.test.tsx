@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { favouriteIds } from '@/store/favourites';
 import { SECOND } from '@league/calendar';
 import {
@@ -46,7 +46,7 @@ function aLeague() {
 describe('the Teams tab', () => {
   test('follows and unfollows any of the 30 teams, with no connection', async () => {
     await renderApp('/teams', { league: Object.assign(new FixedLeague(), { down: true }) });
-    expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(30);
+    await waitFor(() => expect(screen.getAllByRole('switch', { checked: false })).toHaveLength(30));
     expect(screen.getByText('Follow your teams')).toBeOnTheScreen();
 
     await pressControl('switch', 'Follow Denver Nuggets');
