@@ -32,7 +32,9 @@ function canShow(segment: Segment, { lines, plays }: GameDetail): boolean {
 
 export function SegmentBody({ selectedSegment, game, detail, playFilters }: Props): ReactNode {
   // The segment bar responds to a tap at once, and the content follows in an interruptible render.
-  const segment = useDeferredValue(selectedSegment);
+  const deferredSegment = useDeferredValue(selectedSegment);
+  // Plays are not deferred: their rows would queue below the old content, then all mount at once.
+  const segment = selectedSegment === 'Play-by-play' ? selectedSegment : deferredSegment;
   const pending = <StatsPending status={game.status} />;
 
   function content(stats: GameDetail): ReactNode {
