@@ -198,6 +198,7 @@ CREATE INDEX games_date_idx ON public.games USING btree (date);
 CREATE INDEX games_home_team_id_date_idx ON public.games USING btree (home_team_id, date);
 CREATE INDEX games_updated_at_idx ON public.games USING btree (updated_at);
 CREATE INDEX lines_player_id_idx ON public.lines USING btree (player_id);
+CREATE INDEX lines_game_id_idx ON public.lines USING btree (game_id) WHERE career_highs <> '{}' OR pts >= 40 OR reb >= 20 OR ast >= 15;
 CREATE INDEX updates_published_at_idx ON public.updates USING btree (published_at);
 CREATE INDEX updates_team_id_idx ON public.updates USING btree (team_id) WHERE (type = 'Injury'::text);
 ALTER TABLE ONLY public.depth_entries

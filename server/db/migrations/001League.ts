@@ -59,6 +59,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key (game_id, player_id)
     );
     create index on lines (player_id);
+    -- Matches the milestone filter of /games, which could otherwise scan a season's lines.
+    create index on lines (game_id) where career_highs <> '{}' or pts >= 40 or reb >= 20 or ast >= 15;
 
     create table play_lists (
       game_id integer primary key,
