@@ -7,8 +7,12 @@ import type { Segment } from './SegmentBar';
 const ROUNDING = 1;
 /** From the top of the summary to the middle of its score. */
 const SCORE_DEPTH = 56;
+/** Up to this offset below the summary, the segment's first row is on screen. */
+const MAX_TOP_OFFSET = 80;
+/** Lets the list anchor on its first row before new plays are inserted below it. */
+const TOP_SETTLE_DELAY_MS = 250;
 
-type Listeners<Row> = Pick<FlashListProps<Row>, 'onScroll' | 'onViewableItemsChanged'>;
+type Listeners<Row> = Pick<FlashListProps<Row>, 'onScroll'>;
 
 interface PageScroll<Row> {
   listProps: Listeners<Row> & { ref: RefObject<FlashListRef<Row> | null> };
@@ -26,7 +30,15 @@ export function usePageScroll<Row>(summaryHeight: number, segment: Segment): Pag
   const list = useRef<FlashListRef<Row>>(null);
   const [scoreHidden, setScoreHidden] = useState(false);
   const [pinned, setPinned] = useState(false);
+  const [scrolledPastTop, setScrolledPastTop] = useState(false);
   const [atTop, setAtTop] = useState(true);
+
+  if (scrolledPastTop && atTop) setAtTop(false);
+  useEffect(() => {
+    if (scrolledPastTop || atTop) return;
+    const timer = setTimeout(() => setAtTop(true), TOP_SETTLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [scrolledPastTop, atTop]);
 
   // In one jump: the list corrects its offset as it measures rows, which would stop a glide.
   function scrollToTop(): void {
@@ -47,9 +59,9 @@ export function usePageScroll<Row>(summaryHeight: number, segment: Segment): Pag
       ref: list,
       onScroll: ({ nativeEvent: { contentOffset } }) => {
         setScoreHidden(contentOffset.y > SCORE_DEPTH);
+        setScrolledPastTop(contentOffset.y > summaryHeight + MAX_TOP_OFFSET);
         setPinned(summaryHeight > 0 && contentOffset.y >= summaryHeight - ROUNDING);
       },
-      onViewableItemsChanged: ({ viewableItems }) => setAtTop(viewableItems[0]?.index === 0),
     },
     scoreHidden,
     pinned,
