@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import compact from 'lodash/compact';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { SearchField } from '@/components/ui/SearchField';
@@ -9,7 +8,6 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
-import { useIncrementalItems } from '@/hooks/useIncrementalItems';
 import { useResource } from '@/hooks/useResource';
 import { themedStyles } from '@/hooks/useTheme';
 import { playersResource } from '@/store/resources';
@@ -48,21 +46,21 @@ function PlayerList({
   onPick,
 }: Props & { players: Player[]; query: string }): ReactNode {
   const scrollProps = useScrollProps({ gutter: SPACE.form });
-  const list = useRef<FlashListRef<Player>>(null);
+  const list = useRef<FlatList<Player>>(null);
   // The compiler would rebuild the index with each keystroke.
   const search = useMemo(() => searchOf(players, nameAndTeam), [players]);
-  const matches = useIncrementalItems(search(query).items);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
-    <FlashList
+    // Not FlashList, which throws if a row reports its layout after a keystroke has removed it.
+    <FlatList
       {...scrollProps}
       ref={list}
-      maintainVisibleContentPosition={{ disabled: true }}
-      data={matches}
+      windowSize={5}
+      data={search(query).items}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <PlayerOption player={item} onPick={onPick} />}
       ListEmptyComponent={
