@@ -16,6 +16,11 @@ export function seasonOf(gameId: number): number {
   return year < FIRST_SEASON ? year + 100 : year;
 }
 
+/** Formats the season that began in `startYear`: 2024 gives `2024-25`. */
+export function formatSeason(startYear: number): string {
+  return `${startYear}-${String(startYear + 1).slice(2)}`;
+}
+
 export function gameIdOf(type: GameType, season: number, serial: number): number {
   return ((GAME_TYPES.indexOf(type) + 1) * 100 + (season % 100)) * SERIALS + serial;
 }

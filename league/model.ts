@@ -28,6 +28,10 @@ export const gameSchema = z.object({
   date: z.iso.date(),
   tipTime: instantSchema.nullable(),
   status: z.enum(['Scheduled', 'Live', 'Halftime', 'Final', 'Postponed']),
+  /** Only with the status `Postponed`. */
+  statusNote: z.enum(['Cancelled', 'Suspended']).optional(),
+  /** True for a playoff game that the series score has not yet made certain; otherwise absent. */
+  ifNecessary: z.boolean().optional(),
   /** 0 before the tip; 5 is the first overtime. */
   period: count,
   /** `4:12`, `0:17` or `0:05.2` while in play, otherwise empty. */
@@ -37,14 +41,23 @@ export const gameSchema = z.object({
   /** Only for a team outside the 30. */
   homeTeamName: z.string().optional(),
   awayTeamName: z.string().optional(),
+  homeTeamCode: z.string().optional(),
+  awayTeamCode: z.string().optional(),
   homeScore: count,
   awayScore: count,
-  /** One entry for each period that has started. */
+  /** One entry for each started period. A Final lists only periods whose full score is known. */
   periodScores: z.object({ home: z.array(count), away: z.array(count) }),
   endedAt: instantSchema.nullable(),
   /** Grows, with `updatedAt`, on any change to the game, its lines or its plays. */
   revision: count,
   updatedAt: instantSchema,
+});
+
+/** The game time of a box score, which can trail its game. `clock` is empty if `final`. */
+export const boxScoreTimeSchema = z.object({
+  period: count,
+  clock: z.string(),
+  final: z.boolean(),
 });
 
 export const lineSchema = z.object({
@@ -136,6 +149,7 @@ export type Game = z.infer<typeof gameSchema>;
 export type GameStatus = Game['status'];
 export type Score = Pick<Game, 'homeScore' | 'awayScore'>;
 export type Side = 'away' | 'home';
+export type BoxScoreTime = z.infer<typeof boxScoreTimeSchema>;
 export type PlayerGameLine = z.infer<typeof lineSchema>;
 export type Play = z.infer<typeof playSchema>;
 export type Badge = z.infer<typeof badgeSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   badgeSchema,
+  boxScoreTimeSchema,
   depthEntrySchema,
   gameSchema,
   instantSchema,
@@ -22,15 +23,24 @@ function readableItems<T>(item: z.ZodType<T>): z.ZodType<T[]> {
     .transform((items) => items.filter((each) => each !== null));
 }
 
-const reply = z.object({ updatedAt: instantSchema });
+const reply = z.object({
+  /** Changes with a new database or a resync. Replies cached in device format 1 have none. */
+  generation: z.string().optional(),
+  /** Comparable only within one `generation`. */
+  updatedAt: instantSchema,
+});
 
 export const gamesReplySchema = reply.extend({
   games: readableItems(gameSchema),
   milestones: readableItems(badgeSchema),
+  /** In stream messages only, and absent if no game was removed. */
+  removedGameIds: z.array(z.int()).optional(),
 });
 
 export const gameReplySchema = reply.extend({
   game: gameSchema,
+  /** Absent while the game has plays but no box score. */
+  boxScoreAt: boxScoreTimeSchema.optional(),
   players: z.array(playerSchema).optional(),
   lines: z.array(lineSchema),
   badges: readableItems(badgeSchema),
@@ -38,7 +48,11 @@ export const gameReplySchema = reply.extend({
   plays: z.array(playSchema),
 });
 
-export const standingsReplySchema = reply.extend({ standings: z.array(standingSchema) });
+export const standingsReplySchema = reply.extend({
+  /** Formatted as `2024-25`. Absent if `standings` is empty. */
+  season: z.string().optional(),
+  standings: z.array(standingSchema),
+});
 
 export const teamReplySchema = reply.extend({
   team: teamSchema,

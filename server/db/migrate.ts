@@ -1,8 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
 import * as league from './migrations/001League';
+import * as retraction from './migrations/002Retraction';
 import type { Database } from './schema';
 
-const MIGRATIONS: Record<string, Migration> = { '001-league': league };
+const MIGRATIONS: Record<string, Migration> = {
+  '001-league': league,
+  '002-retraction': retraction,
+};
 
 /** Applies pending migrations. Kysely holds a lock meanwhile, so processes may start together. */
 export async function migrate(db: Database): Promise<void> {

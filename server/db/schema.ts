@@ -1,11 +1,13 @@
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type {
+  BoxScoreTime,
   DepthEntry,
   Game,
   Play,
   Player,
   PlayerGameLine,
   Severity,
+  Side,
   Update,
 } from '@league/model';
 import type { Evidence } from '@server/importer/evidence';
@@ -14,9 +16,16 @@ import type { PlayEdit } from './playEdits';
 
 // Names are camelCase here and snake_case in SQL. Dates and instants are read as ISO text.
 
-export interface GamesTable extends Omit<Game, 'homeTeamName' | 'awayTeamName'> {
-  homeTeamName: string | null;
-  awayTeamName: string | null;
+type GuestTeamField = `${Side}Team${'Name' | 'Code'}`;
+
+export interface GamesTable
+  extends
+    Omit<Game, GuestTeamField | 'statusNote' | 'ifNecessary'>,
+    Record<GuestTeamField, string | null> {
+  statusNote: NonNullable<Game['statusNote']> | null;
+  ifNecessary: boolean;
+  /** Null if the game has no lines. */
+  boxScoreAt: BoxScoreTime | null;
   /** The revision at which the players in its box score last changed; 0 with no box score. */
   playersRevision: number;
 }
@@ -73,9 +82,14 @@ export interface Tables {
   updates: UpdatesTable;
   /** When each topic last changed, removals included. A topic with no row never has. */
   topics: { topic: Topic; updatedAt: string };
+  /** Tombstones, so that servers can stream removals. A restored game loses its row. */
+  removedGames: { gameId: number; removedAt: string };
+  /** One row. A new `rescanToken` makes running watchers scan all their files again. */
+  importClock: { latest: string; generation: string; rescanToken: string };
 
   // The importer's own records.
-  importClock: { latest: string };
+  /** Files whose latest version was refused. `name` is an absolute path on the importer's host. */
+  refusedFiles: { name: string; refusedAt: string };
   importedFiles: { name: string; digest: string };
   gameEvidence: { gameId: number; evidence: JSONColumnType<Evidence> };
   rosterImports: { teamId: number; importedAt: string };

@@ -1,7 +1,8 @@
+import isNil from 'lodash/isNil';
 import { z } from 'zod';
 import { leagueDate } from '@league/calendar';
 import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
-import type { Game, Score } from '@league/model';
+import type { Game, Score, Side } from '@league/model';
 import { teamById } from '@league/teams';
 import { blankOr, count, duration, gameId, id, instant, listOf, period, shortText } from './fields';
 
@@ -17,6 +18,13 @@ export interface Progress extends GamePoint, Score, Pick<Game, 'periodScores'> {
 export interface Listing extends Pick<Game, 'date' | 'tipTime' | 'homeTeamId' | 'awayTeamId'> {
   homeTeamName: string | null;
   awayTeamName: string | null;
+  homeTeamCode: string | null;
+  awayTeamCode: string | null;
+}
+
+export interface TeamRecord {
+  wins: number;
+  losses: number;
 }
 
 /** What one file says of one game. */
@@ -26,6 +34,8 @@ export interface GameReport {
   postponed: boolean;
   listing: Listing;
   progress: Progress;
+  /** The teams' records as a scoreboard states them. */
+  records?: Record<Side, TeamRecord>;
 }
 
 export const NOT_STARTED: Progress = {
@@ -43,6 +53,9 @@ export const leagueTeam = z.object({
   teamId: id,
   teamCity: shortText.nullish(),
   teamName: shortText.nullish(),
+  teamTricode: shortText.nullish(),
+  wins: count.nullish(),
+  losses: count.nullish(),
   score: count,
   periods: listOf(z.object({ score: count }), 20).optional(),
 });
@@ -70,6 +83,14 @@ function guestName({ teamId, teamCity, teamName }: LeagueTeam): string | null {
   if (teamById(teamId)) return null;
   const parts = teamCity && teamName?.includes(teamCity) ? [teamName] : [teamCity, teamName];
   return parts.filter(Boolean).join(' ') || null;
+}
+
+function getGuestCode({ teamId, teamTricode }: LeagueTeam): string | null {
+  return teamById(teamId) ? null : teamTricode || null;
+}
+
+function getRecord({ wins, losses }: LeagueTeam): TeamRecord | undefined {
+  return isNil(wins) || isNil(losses) ? undefined : { wins, losses };
 }
 
 function progressOf({ gameStatus, homeTeam, awayTeam, ...game }: LeagueGame): Progress {
@@ -100,6 +121,8 @@ export function reportOf(
 ): GameReport {
   const tipTime = /^TB[AD]/i.test(game.gameStatusText) ? null : game.gameTimeUTC;
   const progress = progressOf(game);
+  const home = getRecord(game.homeTeam);
+  const away = getRecord(game.awayTeam);
   return {
     gameId: game.gameId,
     source,
@@ -111,7 +134,10 @@ export function reportOf(
       awayTeamId: game.awayTeam.teamId,
       homeTeamName: guestName(game.homeTeam),
       awayTeamName: guestName(game.awayTeam),
+      homeTeamCode: getGuestCode(game.homeTeam),
+      awayTeamCode: getGuestCode(game.awayTeam),
     },
     progress,
+    ...(source === 'scoreboard' && home && away && { records: { home, away } }),
   };
 }

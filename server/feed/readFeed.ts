@@ -11,11 +11,12 @@ import { NEWS, type NewsRow } from './news';
 import { playByPlayFile, type PlayByPlay } from './playByPlay';
 import { RESULTS, type ResultRow } from './results';
 import { ROSTERS, type RosterRow } from './rosters';
-import { scheduleFile } from './schedule';
+import { scheduleFile, type Schedule } from './schedule';
 import { scoreboardFile } from './scoreboard';
 
-export type Feed =
-  | { kind: 'games'; reports: GameReport[] }
+type FeedContent =
+  | { kind: 'scoreboard'; reports: GameReport[] }
+  | { kind: 'schedule'; schedule: Schedule }
   | { kind: 'boxScore'; boxScore: BoxScore }
   | { kind: 'playByPlay'; playByPlay: PlayByPlay }
   | { kind: 'results'; rows: ResultRow[] }
@@ -23,6 +24,11 @@ export type Feed =
   | { kind: 'depthCharts'; rows: DepthRow[] }
   | { kind: 'injuryReport'; rows: InjuryRow[] }
   | { kind: 'news'; rows: NewsRow[] };
+
+/** Counts of valid rows that were not imported, by reason, such as `{ 'guest club': 2 }`. */
+export type SkippedRowCounts = Record<string, number>;
+
+export type Feed = FeedContent & { skippedRowCounts?: SkippedRowCounts };
 
 function decode(bytes: Uint8Array): string {
   try {
@@ -48,8 +54,8 @@ function readJson(json: unknown): Feed {
     const { path, message } = result.error.issues[0]!;
     throw new BadFile(`${z.core.toDotPath(path)}: ${has(json, path) ? message : 'is missing'}`);
   };
-  if (has(json, 'scoreboard')) return { kind: 'games', reports: read(scoreboardFile) };
-  if (has(json, 'leagueSchedule')) return { kind: 'games', reports: read(scheduleFile) };
+  if (has(json, 'scoreboard')) return { kind: 'scoreboard', reports: read(scoreboardFile) };
+  if (has(json, 'leagueSchedule')) return { kind: 'schedule', schedule: read(scheduleFile) };
   if (has(json, 'game.actions')) return { kind: 'playByPlay', playByPlay: read(playByPlayFile) };
   if (has(json, 'game')) return { kind: 'boxScore', boxScore: read(boxScoreFile) };
   throw new BadFile('is JSON, but not a scoreboard, box score, play-by-play or schedule');
@@ -80,7 +86,7 @@ export function isJson(bytes: Uint8Array): boolean {
 }
 
 /** Reads a league file of any kind, which its content tells. Throws `BadFile`. */
-export function readFeed(bytes: Uint8Array): Feed {
+export function readFeed(bytes: Uint8Array, fileTime: number = Date.now()): Feed {
   const text = decode(bytes);
   if (isJson(bytes)) return readJson(parseJson(text));
   if (!text.trim()) throw new BadFile('is empty');

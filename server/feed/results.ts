@@ -27,4 +27,7 @@ export const RESULTS = {
   dates: { column: 'date' },
 } satisfies CsvFormat;
 
-export type ResultRow = CsvRow<typeof RESULTS>;
+export type ResultRow = CsvRow<typeof RESULTS> & {
+  /** Set for a neutral-site game whose file does not say which of the two teams is `home`. */
+  isHomeUnknown?: boolean;
+};

@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { REGULATION_PERIODS } from '@league/clock';
 import { dateCell, inDateOrder } from './dates';
 import { instant, listOf } from './fields';
-import { GAME_STATUS, hasBothTeams, leagueGame, reportOf } from './gameReport';
+import { GAME_STATUS, hasBothTeams, leagueGame, reportOf, type GameReport } from './gameReport';
+
+export interface Schedule {
+  /** Every league date that the file has an entry for. */
+  dates: string[];
+  reports: GameReport[];
+}
 
 const scheduledGame = leagueGame
   .omit({ period: true, gameClock: true, gameTimeUTC: true })
@@ -25,11 +31,12 @@ function periodOf({ gameStatus, gameStatusText }: z.output<typeof scheduledGame>
 
 export const scheduleFile = z
   .object({ leagueSchedule: z.object({ gameDates: listOf(scheduledDay, 1000) }) })
-  .transform(({ leagueSchedule }) =>
-    leagueSchedule.gameDates.flatMap(({ gameDate, games }) =>
+  .transform(({ leagueSchedule }): Schedule => ({
+    dates: leagueSchedule.gameDates.map(({ gameDate }) => gameDate),
+    reports: leagueSchedule.gameDates.flatMap(({ gameDate, games }) =>
       games.filter(hasBothTeams).map((game) => {
         const timing = { period: periodOf(game), gameClock: 0, gameTimeUTC: game.gameDateTimeUTC };
         return reportOf('schedule', { ...game, ...timing }, gameDate);
       }),
     ),
-  );
+  }));

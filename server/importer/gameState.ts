@@ -52,7 +52,14 @@ function stateOfResult({ homeScore, awayScore, ...fixture }: Result, all: Eviden
   const progress = progressOf({ ...all, reports });
   const period = Math.max(progress.period, REGULATION_PERIODS);
   return stateAt(
-    { ...fixture, tipTime, homeTeamName: null, awayTeamName: null },
+    {
+      ...fixture,
+      tipTime,
+      homeTeamName: null,
+      awayTeamName: null,
+      homeTeamCode: null,
+      awayTeamCode: null,
+    },
     { ...progress, period, final: true, homeScore, awayScore },
   );
 }

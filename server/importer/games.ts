@@ -55,7 +55,18 @@ function revise(write: Write, draft: GameDraft): GamesTable | undefined {
 
   const { revision, at: updatedAt } = write;
   const playersRevision = playersChanged ? revision : (stored?.playersRevision ?? 0);
-  const game = { id, ...state, endedAt, revision, playersRevision, updatedAt };
+  const game = {
+    statusNote: null,
+    ifNecessary: false,
+    boxScoreAt: null,
+    ...stored,
+    id,
+    ...state,
+    endedAt,
+    revision,
+    playersRevision,
+    updatedAt,
+  };
   if (stored) noteChange(write, stored);
   noteChange(write, game);
   if (gameTypeOf(id) === 'Regular' && !isEqual(resultOf(stored), resultOf(game))) {

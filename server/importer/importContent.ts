@@ -16,7 +16,9 @@ export type Outcome = 'imported' | 'unchanged';
 
 function store(write: Write, feed: Feed): Promise<void> {
   switch (feed.kind) {
-    case 'games':
+    case 'schedule':
+      return storeReports(write, feed.schedule.reports);
+    case 'scoreboard':
       return storeReports(write, feed.reports);
     case 'boxScore':
       return storeBoxScore(write, feed.boxScore);

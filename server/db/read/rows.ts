@@ -6,9 +6,13 @@ import type { GamesTable, LinesTable, UpdatesTable } from '../schema';
 
 type LineRow = Selectable<LinesTable>;
 
-export function toGame({ playersRevision, ...row }: GamesTable): Game {
+export function toGame({ playersRevision, boxScoreAt, ...row }: GamesTable): Game {
   return {
     ...row,
+    statusNote: row.statusNote ?? undefined,
+    ifNecessary: row.ifNecessary || undefined,
+    homeTeamCode: row.homeTeamCode ?? undefined,
+    awayTeamCode: row.awayTeamCode ?? undefined,
     homeTeamName: row.homeTeamName ?? undefined,
     awayTeamName: row.awayTeamName ?? undefined,
   };
