@@ -1,14 +1,13 @@
 import min from 'lodash/min';
-import { HOUR, MINUTE, SECOND } from '@league/calendar';
+import { HOUR, SECOND } from '@league/calendar';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
+import { isStalled } from '@league/stalledGame';
 import type { Entry } from './replies';
 
 const POLL_INTERVAL = 15 * SECOND;
 const LONGEST_BACK_OFF = 60 * SECOND;
 const LATEST_START = 3 * HOUR;
-const LONGEST_STOPPAGE = 10 * MINUTE;
-const LONGEST_HALFTIME = 25 * MINUTE;
 
 /** In play, or past its tip and liable to start at any moment. */
 export function isOn(game: Game, at: number): boolean {
@@ -39,11 +38,8 @@ export function stalledSince(
   frozenIds: readonly number[] = [],
 ): number | undefined {
   return min(
-    games.flatMap((game) => {
-      const changedAt = Date.parse(game.updatedAt);
-      const longest = game.status === 'Halftime' ? LONGEST_HALFTIME : LONGEST_STOPPAGE;
-      const stalled = isInPlay(game) && serverTime - changedAt >= longest;
-      return stalled || frozenIds.includes(game.id) ? [changedAt] : [];
-    }),
+    games
+      .filter((game) => isStalled(game, serverTime) || frozenIds.includes(game.id))
+      .map((game) => Date.parse(game.updatedAt)),
   );
 }
