@@ -2,7 +2,12 @@ import range from 'lodash/range';
 import { addDays } from '@league/calendar';
 import { teamById } from '@league/teams';
 import { dateTopic, teamTopic, type Change } from '../db/changes';
-import { changesSince, readGameDetail, type GameDetail } from '../db/read/gameDetail';
+import {
+  changesSince,
+  readGameDetail,
+  type GameDetail,
+  type MissingGame,
+} from '../db/read/gameDetail';
 import { readGames } from '../db/read/games';
 import { inSnapshot, type Snapshot } from '../db/read/snapshot';
 import { readStandings } from '../db/read/standings';
@@ -17,8 +22,8 @@ const MOST_REPLY_BYTES = 64 * 2 ** 20;
 const BYTES_PER_ENTRY = 8 * 2 ** 10;
 const MOST_GAME_DETAILS = 200;
 
-function notFound(message: string): Promise<PackedReply> {
-  return pack({ message }, ALWAYS_REVALIDATED, 404);
+function notFound(message: string, generation?: string): Promise<PackedReply> {
+  return pack({ generation, message }, ALWAYS_REVALIDATED, 404);
 }
 
 /** Every route's reply, read from the database once for each change. */
@@ -30,7 +35,7 @@ export class Replies {
     ({ bytes }) => bytes + BYTES_PER_ENTRY,
   );
   /** Fans hold many revisions of one game, and one read answers them all. */
-  private readonly details = new Cache<GameDetail | null>(MOST_GAME_DETAILS);
+  private readonly details = new Cache<GameDetail | MissingGame>(MOST_GAME_DETAILS);
 
   constructor(db: Database) {
     this.db = db;
@@ -91,7 +96,8 @@ export class Replies {
     const detail = await this.details.get(String(id), [id], () =>
       inSnapshot(this.db, (snapshot) => readGameDetail(snapshot, id)),
     );
-    if (!detail) return notFound('Stats are not yet available for this game.');
+    if (!detail.whole)
+      return notFound('Stats are not yet available for this game.', detail.generation);
 
     // Fans ask for this very address the moment the game changes: no CDN may say "nothing new".
     const nothingNew = since === detail.whole.game.revision;

@@ -3,7 +3,8 @@ import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-z
 import { z } from 'zod';
 import { MAX_DAYS } from '@league/replies';
 import type { ChangeListener } from '../db/read/listen';
-import { inSnapshot, lastChanged, ReadFailed } from '../db/read/snapshot';
+import { inSnapshot, ReadFailed } from '../db/read/snapshot';
+import { readVersion } from '../db/read/version';
 import type { Database } from '../db/schema';
 import { wholeNumber } from '../wholeNumber';
 import { sendPacked, UNCACHED, type PackedReply } from './packedReply';
@@ -58,6 +59,6 @@ export function addHealthRoute(app: FastifyInstance, db: Database, listener: Cha
     // A server that can read but hears of no changes is serving old scores.
     if (!listener.isListening()) throw new ReadFailed();
     reply.headers(UNCACHED);
-    return { updatedAt: await inSnapshot(db, lastChanged) };
+    return inSnapshot(db, readVersion);
   });
 }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { openDatabase } from '../db/open';
-import { startBulletins } from '../db/read/bulletins';
+import { startChangeFeed } from '../db/read/changeFeed';
 import { listenForChanges } from '../db/read/listen';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { createApp } from './app';
@@ -21,21 +21,22 @@ async function serveLeague(app: FastifyInstance, databaseUrl: string): Promise<v
   const replies = new Replies(db);
   const broadcast = attachStream(app);
 
-  const bulletins = await startBulletins(db, (bulletin) => {
-    // A bulletin can be ahead of the notifications, and fans fetch what it names at once.
-    replies.drop(bulletin.change);
-    broadcast(bulletin);
+  const feed = await startChangeFeed(db, (batch) => {
+    // A batch can be ahead of the notifications, and clients fetch what it names at once.
+    if (batch.kind === 'changed') replies.drop(batch.change);
+    else if (batch.kind !== 'unchanged') replies.clear();
+    broadcast(batch);
   });
-  app.addHook('onClose', async () => bulletins.stop());
+  app.addHook('onClose', async () => feed.stop());
 
   const listener = await listenForChanges(databaseUrl, {
     onChange(change) {
       replies.drop(change);
-      bulletins.check();
+      feed.checkForChanges();
     },
     onGap() {
       replies.clear();
-      bulletins.check();
+      feed.checkForChanges();
     },
   });
   app.addHook('onClose', () => listener.close());

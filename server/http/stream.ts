@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { Server } from 'socket.io';
 import type { GamesReply, UpdatesReply } from '@league/replies';
-import type { Bulletin } from '../db/read/bulletins';
+import type { ChangeBatch } from '../db/read/changeBatch';
 
 /** Room for socket.io's own greeting and heartbeat. Anything larger closes the connection. */
 const LARGEST_CLIENT_MESSAGE = 1024;
@@ -12,7 +12,7 @@ interface Events {
 }
 
 /** Returns the function that tells every connected fan. Nothing listens to what they send. */
-export function attachStream(app: FastifyInstance): (bulletin: Bulletin) => void {
+export function attachStream(app: FastifyInstance): (batch: ChangeBatch) => void {
   const io = new Server<Record<string, never>, Events>(app.server, {
     transports: ['websocket'],
     serveClient: false,
@@ -22,8 +22,13 @@ export function attachStream(app: FastifyInstance): (bulletin: Bulletin) => void
   // Clients come back after a closed transport, but not after a socket.io disconnect.
   app.addHook('preClose', async () => void io.engine.close());
 
-  return ({ games, updates }) => {
-    if (games.games.length > 0) io.emit('games', games);
-    if (updates) io.emit('updates', updates);
+  return (batch) => {
+    if (batch.kind === 'newGeneration') {
+      io.emit('games', { ...batch.version, games: [], milestones: [] });
+    } else if (batch.kind === 'changed') {
+      const { games, updates } = batch;
+      if (games.games.length > 0 || games.removedGameIds) io.emit('games', games);
+      if (updates) io.emit('updates', updates);
+    }
   };
 }

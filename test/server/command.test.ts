@@ -7,7 +7,7 @@ import { startCommand } from '@test/support/commands';
 import { holdTableLock, waitForBlockedConnection } from '@test/support/databaseFaults';
 import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
-import { aFan, afterTest, aLeague, aServer, routesAt } from './harness';
+import { afterTest, aLeague, aServer, connectStreamClient, routesAt } from './harness';
 import { boxFile, GAME, GAME_ID, TONIGHT } from './night';
 
 it('ends cleanly on SIGTERM, even with a client that never hangs up, having logged no fan', async () => {
@@ -15,7 +15,7 @@ it('ends cleanly on SIGTERM, even with a client that never hangs up, having logg
   const straggler = connect(Number(new URL(server.url).port), '127.0.0.1').on('error', noop);
   await once(straggler, 'connect');
   straggler.write('GET /health HTTP/1.1\r\n');
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
   const dropped = new Promise((resolve) => fan.socket.once('disconnect', resolve));
   for (const path of ['/players', '/games?date=soon', '/nowhere']) {
     await rawReply(server.url, path, { headers: { 'user-agent': 'a fan' } });
@@ -29,7 +29,7 @@ it('ends cleanly on SIGTERM, even with a client that never hangs up, having logg
 it('completes a request that is in flight at SIGTERM', async () => {
   const { db, serve } = await aLeague();
   const server = await serve();
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
 
   const { pendingReply } = await holdTableLock(db, 'players', async () => {
     const pendingReply = rawReply(server.url, '/players');
@@ -49,7 +49,7 @@ it.each(['SIGTERM', 'SIGKILL'] as const)(
     const backend = await startBackend();
     afterTest(backend.stop);
     const routes = routesAt(backend.url);
-    const fan = await aFan(backend.url);
+    const fan = await connectStreamClient(backend.url);
     const play = (count?: number) =>
       Promise.all(gameFiles(GAME, count).map(({ name, text }) => backend.write(name, text)));
 
@@ -73,7 +73,7 @@ it.each(['SIGTERM', 'SIGKILL'] as const)(
 it('delivers every change, and the same replies, from two processes on one database', async () => {
   const league = await aLeague();
   const servers = await Promise.all([league.serve(), league.serve()]);
-  const fans = await Promise.all(servers.map(({ url }) => aFan(url)));
+  const fans = await Promise.all(servers.map(({ url }) => connectStreamClient(url)));
 
   for (const [index, count] of [50, 150, 250, undefined].entries()) {
     await league.load(boxFile(GAME, count));

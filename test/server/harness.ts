@@ -28,11 +28,15 @@ export function routesAt(url: string) {
     updates: async () => (await api.getUpdates()).body,
     players: async () => (await api.getPlayers()).body,
     statusOf: async (path: string) => (await rawReply(url, path)).status,
+    async getJson(path: string) {
+      const { body, ...reply } = await rawReply(url, path);
+      return { ...reply, body: JSON.parse(body.toString()) };
+    },
   };
 }
 
-/** A stream client and all that it has heard. */
-export async function aFan(url: string) {
+/** A stream client and the messages that it has received. */
+export async function connectStreamClient(url: string) {
   const socket = await joinStream(url);
   afterTest(() => socket.close());
   const games: GamesReply[] = [];

@@ -39,6 +39,16 @@ describe('GET /standings', () => {
     ]);
     expect(records(await server.standings())).toEqual(['BOS 2-1 L1', 'NYK 1-2 W1']);
   });
+
+  it('names its season', async () => {
+    const server = await aServer([resultRows('0022400001,2024-11-12,BOS,NYK,90,100')]);
+    expect((await server.standings()).season).toBe('2024-25');
+  });
+
+  it('names no season while it is empty', async () => {
+    const server = await aServer();
+    expect(await server.standings()).not.toHaveProperty('season');
+  });
 });
 
 describe('GET /teams/:id and /players', () => {

@@ -45,8 +45,8 @@ export const TRADE = newsRows(
   'Trade,BOS,Marlon Quill,Quill joins,For a pick.,2025-01-05T12:00:00Z',
 );
 
-const IMPORT_TIMES = ['revision', 'updatedAt', 'earnedAt'];
+const IMPORT_FIELDS = ['generation', 'revision', 'updatedAt', 'earnedAt'];
 
-/** A reply without the fields that tell when its files were imported. */
+/** A reply without the fields that tell when, and into which database, its files were imported. */
 export const withoutImportTimes = (reply: object) =>
-  JSON.parse(JSON.stringify(reply, (key, value) => (IMPORT_TIMES.includes(key) ? 0 : value)));
+  JSON.parse(JSON.stringify(reply, (key, value) => (IMPORT_FIELDS.includes(key) ? 0 : value)));

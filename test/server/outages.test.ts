@@ -5,7 +5,7 @@ import { CHANGES_CHANNEL } from '@server/db/changes';
 import { terminateOtherConnections } from '@test/support/databaseFaults';
 import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
-import { aFan, aServer } from './harness';
+import { aServer, connectStreamClient } from './harness';
 import { boxFile, GAME, GAME_ID, TONIGHT, TRADE, withoutImportTimes } from './night';
 
 it('serves what it has while the database is away, and says 503 for the rest', async () => {
@@ -27,7 +27,7 @@ it('serves what it has while the database is away, and says 503 for the rest', a
 
 it('catches up its cache and its fans on what changed during an outage', async () => {
   const server = await aServer([boxFile(GAME, 50)]);
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
   await server.games(TONIGHT);
 
   server.proxy.goAway();
@@ -41,9 +41,9 @@ it('catches up its cache and its fans on what changed during an outage', async (
 
 it('notices connections that have gone silent', async () => {
   const server = await aServer([boxFile(GAME, 50)]);
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
 
-  server.proxy.fallSilent();
+  server.proxy.stallConnections();
   await server.load(boxFile(GAME));
   expect(await server.statusOf('/standings')).toBe(503);
 
@@ -54,7 +54,7 @@ it('notices connections that have gone silent', async () => {
 it('ends a night of dropped connections with the same data as an undisturbed one', async () => {
   const calm = await aServer(gameFiles(GAME));
   const server = await aServer(gameFiles(GAME, 10));
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
 
   for (const count of [...range(100, 500, 100), GAME.actions.length]) {
     await waitUntil(() => server.game(GAME_ID));

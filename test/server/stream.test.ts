@@ -5,12 +5,12 @@ import { drawResults } from '@dev/league/simulator/results';
 import type { GamesReply } from '@league/replies';
 import { TIP } from '@test/fixtures/model';
 import { waitUntil } from '@test/support/waitUntil';
-import { aFan, aServer } from './harness';
+import { aServer, connectStreamClient } from './harness';
 import { boxFile, boxStarring, GAME, GAME_ID, OTHER_GAME, TONIGHT, TRADE } from './night';
 
 it('tells every fan of the games that changed, and of no others', async () => {
   const server = await aServer([scheduleFile([GAME, OTHER_GAME])]);
-  const fans = [await aFan(server.url), await aFan(server.url)];
+  const fans = [await connectStreamClient(server.url), await connectStreamClient(server.url)];
 
   await server.load(boxFile(GAME, 40));
   for (const fan of fans) {
@@ -23,7 +23,7 @@ it('tells every fan of the games that changed, and of no others', async () => {
 
 it("carries all of a changed game's milestones, old ones too", async () => {
   const server = await aServer([GAME, OTHER_GAME].map((game) => boxStarring(game, { points: 44 })));
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
 
   await server.load(gameFiles(GAME)[1]);
   await waitUntil(() =>
@@ -33,7 +33,7 @@ it("carries all of a changed game's milestones, old ones too", async () => {
 
 it('sends the whole of /updates when it changes', async () => {
   const server = await aServer();
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
 
   await server.load(TRADE);
   await waitUntil(() => expect(fan.updates).toHaveLength(1));
@@ -43,7 +43,7 @@ it('sends the whole of /updates when it changes', async () => {
 
 it('delivers a change too large for one notification', async () => {
   const server = await aServer();
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
 
   await server.load(resultsFile(drawResults(Date.parse(TIP), 1, 40)));
   await waitUntil(() => expect(fan.games.flatMap(({ games }) => games)).toHaveLength(600));
@@ -51,7 +51,7 @@ it('delivers a change too large for one notification', async () => {
 
 it('never names a revision that the routes cannot yet give', async () => {
   const server = await aServer(gameFiles(GAME, 10));
-  const fan = await aFan(server.url);
+  const fan = await connectStreamClient(server.url);
   const { revision: since } = (await server.game(GAME_ID)).game;
   const leads: Promise<number>[] = [];
   fan.socket.on('games', ({ games: [{ revision }] }: GamesReply) =>
@@ -72,7 +72,10 @@ it('never names a revision that the routes cannot yet give', async () => {
 
 it('passes on nothing that a client sends, and drops one that sends anything large', async () => {
   const server = await aServer();
-  const [sender, bystander] = [await aFan(server.url), await aFan(server.url)];
+  const [sender, bystander] = [
+    await connectStreamClient(server.url),
+    await connectStreamClient(server.url),
+  ];
   const dropped = new Promise((resolve) => sender.socket.once('disconnect', resolve));
 
   sender.socket.emit('games', { games: [] });

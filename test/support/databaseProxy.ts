@@ -1,25 +1,64 @@
 import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { Transform } from 'node:stream';
 
-/** A loopback relay to a test database, for outages that leave PostgreSQL itself alone. */
+// A backend message is a type byte, then an int32 length that counts itself and the body.
+const HEADER_LENGTH = 5;
+const NOTIFICATION_TYPE = 'A'.charCodeAt(0);
+
+/** Passes on PostgreSQL's messages, except the notifications that `shouldDrop` selects. */
+function createNotificationFilter(shouldDrop: (message: string) => boolean) {
+  let buffered = Buffer.alloc(0);
+  return new Transform({
+    transform(chunk, _encoding, callback) {
+      buffered = Buffer.concat([buffered, chunk]);
+      const messages = [];
+      while (buffered.length >= HEADER_LENGTH && buffered.length > buffered.readInt32BE(1)) {
+        const message = buffered.subarray(0, 1 + buffered.readInt32BE(1));
+        buffered = buffered.subarray(message.length);
+        const isDropped = message[0] === NOTIFICATION_TYPE && shouldDrop(message.toString());
+        if (!isDropped) messages.push(message);
+      }
+      callback(null, Buffer.concat(messages));
+    },
+  });
+}
+
+/** A loopback relay to a test database, for faults that leave PostgreSQL itself alone. */
 export async function startDatabaseProxy(databaseUrl: string) {
   const target = new URL(databaseUrl);
   const sockets = new Set<Socket>();
-  let away = false;
-  let reads = 0;
+  let isRefusing = false;
+  let readCount = 0;
+  let droppedNotifications: RegExp | undefined;
+  let stalledQueries: RegExp | undefined;
+  let stalledQueryCount = 0;
 
-  function relay(from: Socket, to: Socket) {
-    sockets.add(from.setNoDelay());
-    from.pipe(to);
-    from.on('error', () => to.destroy()).on('close', () => sockets.delete(from) && to.destroy());
+  function trackSocket(socket: Socket, peer: Socket) {
+    sockets.add(socket.setNoDelay());
+    socket.on('error', () => peer.destroy());
+    socket.on('close', () => {
+      sockets.delete(socket);
+      peer.destroy();
+    });
   }
 
   const server = createServer((client) => {
-    if (away) return void client.destroy();
+    if (isRefusing) return void client.destroy();
     const database = connect(Number(target.port || 5432), target.hostname);
-    relay(client, database);
-    relay(database, client);
-    client.on('data', (message) => (reads += Number(message.includes(' from "'))));
+    trackSocket(client, database);
+    trackSocket(database, client);
+    client.pipe(database);
+    database
+      .pipe(createNotificationFilter((message) => droppedNotifications?.test(message) ?? false))
+      .pipe(client);
+    client.on('data', (message) => {
+      if (message.includes(' from "')) readCount += 1;
+      if (stalledQueries?.test(message.toString())) {
+        stalledQueryCount += 1;
+        database.unpipe();
+      }
+    });
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
@@ -27,19 +66,25 @@ export async function startDatabaseProxy(databaseUrl: string) {
   url.host = `127.0.0.1:${(server.address() as AddressInfo).port}`;
 
   function goAway() {
-    away = true;
+    isRefusing = true;
     sockets.forEach((socket) => socket.destroy());
   }
 
   return {
     url: url.href,
     /** How many queries that read a table have passed through. */
-    reads: () => reads,
+    reads: () => readCount,
     /** Drops every connection and refuses new ones. */
     goAway,
-    comeBack: () => void (away = false),
+    comeBack: () => void (isRefusing = false),
     /** The open connections stay open and carry nothing, as when a firewall forgets them. */
-    fallSilent: () => sockets.forEach((socket) => socket.unpipe()),
+    stallConnections: () => sockets.forEach((socket) => socket.unpipe()),
+    /** A query whose text or parameters match `pattern` never gets its result. */
+    stallQueries: (pattern: RegExp) => void (stalledQueries = pattern),
+    getStalledQueryCount: () => stalledQueryCount,
+    /** Drops notifications that match `pattern`: by default all, as a transaction pooler does. */
+    dropNotifications: (pattern = /^/) => void (droppedNotifications = pattern),
+    relayNotifications: () => void (droppedNotifications = undefined),
     async close() {
       goAway();
       await once(server.close(), 'close');

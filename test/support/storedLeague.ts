@@ -11,6 +11,7 @@ export async function createStoredLeague() {
   const servers: Command[] = [];
 
   return {
+    databaseName: database.name,
     databaseUrl: database.url,
     db,
     async load(...files: LeagueFile[]) {

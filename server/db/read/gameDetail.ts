@@ -2,6 +2,7 @@ import type { GameReply } from '@league/replies';
 import { playsUnchangedSince, type PlayEdit } from '../playEdits';
 import { toBadges, toGame, toLine, toPlayer } from './rows';
 import type { Snapshot } from './snapshot';
+import { readGeneration } from './version';
 
 /** All of a game, and enough of its history to tell what is new since any revision. */
 export interface GameDetail {
@@ -10,8 +11,17 @@ export interface GameDetail {
   playersRevision: number;
 }
 
-/** Null until the game has stats or plays. */
-export async function readGameDetail(snapshot: Snapshot, id: number): Promise<GameDetail | null> {
+/** A game that is unknown, or has neither stats nor plays. */
+export interface MissingGame {
+  whole: null;
+  generation: string;
+}
+
+export async function readGameDetail(
+  snapshot: Snapshot,
+  id: number,
+): Promise<GameDetail | MissingGame> {
+  const generation = await readGeneration(snapshot);
   const row = await snapshot
     .selectFrom('games')
     .leftJoin('playLists', 'gameId', 'id')
@@ -19,7 +29,7 @@ export async function readGameDetail(snapshot: Snapshot, id: number): Promise<Ga
     .select(['plays', 'edits'])
     .where('id', '=', id)
     .executeTakeFirst();
-  if (!row) return null;
+  if (!row) return { whole: null, generation };
 
   const { plays, edits, ...game } = row;
   const lines = await snapshot
@@ -28,12 +38,14 @@ export async function readGameDetail(snapshot: Snapshot, id: number): Promise<Ga
     .where('gameId', '=', id)
     .orderBy('boxOrder')
     .execute();
-  if (!plays && lines.length === 0) return null;
+  if (!plays && lines.length === 0) return { whole: null, generation };
 
   return {
     whole: {
+      generation,
       updatedAt: game.updatedAt,
       game: toGame(game),
+      boxScoreAt: game.boxScoreAt ?? undefined,
       players: lines.map(toPlayer),
       lines: lines.map(toLine),
       badges: lines.flatMap(toBadges),
@@ -50,9 +62,11 @@ export function changesSince(detail: GameDetail, since: number | undefined): Gam
   const { whole, edits, playersRevision } = detail;
   if (!since || since > whole.game.revision) return whole;
   const playsFrom = playsUnchangedSince({ plays: whole.plays, edits }, since);
+  // With no box score, the client may still have the players from before the game was removed.
+  const includesPlayers = playersRevision > since || playersRevision === 0;
   return {
     ...whole,
-    players: playersRevision > since ? whole.players : undefined,
+    players: includesPlayers ? whole.players : undefined,
     playsFrom,
     plays: whole.plays.slice(playsFrom),
   };

@@ -6,7 +6,8 @@ import { dateTopic } from '../changes';
 import type { GamesTable } from '../schema';
 import { anyOf } from '../write/statements';
 import { toBadges, toGame } from './rows';
-import { lastChanged, type Snapshot } from './snapshot';
+import type { Snapshot } from './snapshot';
+import { readVersion, type Version } from './version';
 
 async function readMilestones(snapshot: Snapshot, gameIds: number[]): Promise<Badge[]> {
   if (gameIds.length === 0) return [];
@@ -26,14 +27,14 @@ async function readMilestones(snapshot: Snapshot, gameIds: number[]): Promise<Ba
   return lines.flatMap(toBadges).filter(({ kind }) => kind === 'Milestone');
 }
 
-export async function withMilestones(
+export async function buildGamesReply(
   snapshot: Snapshot,
   rows: GamesTable[],
-  updatedAt: string,
+  version: Version,
 ): Promise<GamesReply> {
   const gameIds = rows.map(({ id }) => id);
   const milestones = await readMilestones(snapshot, gameIds);
-  return { updatedAt, games: rows.map(toGame), milestones };
+  return { ...version, games: rows.map(toGame), milestones };
 }
 
 export async function readGames(snapshot: Snapshot, dates: string[]): Promise<GamesReply> {
@@ -45,5 +46,5 @@ export async function readGames(snapshot: Snapshot, dates: string[]): Promise<Ga
     .orderBy('tipTime')
     .orderBy('id')
     .execute();
-  return withMilestones(snapshot, rows, await lastChanged(snapshot, dates.map(dateTopic)));
+  return buildGamesReply(snapshot, rows, await readVersion(snapshot, dates.map(dateTopic)));
 }

@@ -1,7 +1,8 @@
-import { gameIdOf, seasonOf } from '@league/gameId';
+import { formatSeason, gameIdOf, seasonOf } from '@league/gameId';
 import type { StandingsReply } from '@league/replies';
 import { standingsOf } from '@league/standings/table';
-import { lastChanged, type Snapshot } from './snapshot';
+import type { Snapshot } from './snapshot';
+import { readVersion } from './version';
 
 // Ids sort by type, then by the season's two digits, so each type and each season is one range.
 const FIRST_REGULAR_ID = gameIdOf('Regular', 0, 0);
@@ -9,7 +10,7 @@ const LAST_SERIAL = gameIdOf('Regular', 1, 0) - FIRST_REGULAR_ID - 1;
 const LAST_REGULAR_ID = gameIdOf('Regular', 99, LAST_SERIAL);
 
 export async function readStandings(snapshot: Snapshot): Promise<StandingsReply> {
-  const updatedAt = await lastChanged(snapshot, ['standings']);
+  const version = await readVersion(snapshot, ['standings']);
   const finals = snapshot.selectFrom('games').where('status', '=', 'Final');
 
   const latest = await finals
@@ -18,14 +19,15 @@ export async function readStandings(snapshot: Snapshot): Promise<StandingsReply>
     .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (!latest) return { updatedAt, standings: [] };
+  if (!latest) return { ...version, standings: [] };
 
-  const firstId = gameIdOf('Regular', seasonOf(latest.id), 0);
+  const season = seasonOf(latest.id);
+  const firstId = gameIdOf('Regular', season, 0);
   const results = await finals
     .select(['homeTeamId', 'awayTeamId', 'homeScore', 'awayScore'])
     .where((eb) => eb.between('id', firstId, firstId + LAST_SERIAL))
     .orderBy('date')
     .orderBy('id')
     .execute();
-  return { updatedAt, standings: standingsOf(results) };
+  return { ...version, season: formatSeason(season), standings: standingsOf(results) };
 }

@@ -3,10 +3,11 @@ import type { PlayersReply, TeamReply } from '@league/replies';
 import { TEAMS } from '@league/teams';
 import { teamTopic } from '../changes';
 import { toGame } from './rows';
-import { lastChanged, type Snapshot } from './snapshot';
+import type { Snapshot } from './snapshot';
+import { readVersion } from './version';
 
 /** Enough for a whole season, from the preseason to a seventh game of the Finals. */
-const MOST_GAMES = 120;
+const MAX_TEAM_GAMES = 120;
 
 function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
   return snapshot
@@ -40,14 +41,14 @@ async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]>
     .where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId }))
     .orderBy('date', 'desc')
     .orderBy('id', 'desc')
-    .limit(MOST_GAMES)
+    .limit(MAX_TEAM_GAMES)
     .execute();
   return latestFirst.reverse().map(toGame);
 }
 
 export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamReply> {
   return {
-    updatedAt: await lastChanged(snapshot, [teamTopic(team.id)]),
+    ...(await readVersion(snapshot, [teamTopic(team.id)])),
     team,
     roster: await readRosters(snapshot, [team.id]),
     depthChart: await readDepthChart(snapshot, team.id),
@@ -58,7 +59,7 @@ export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamRepl
 export async function readPlayers(snapshot: Snapshot): Promise<PlayersReply> {
   const teamIds = TEAMS.map(({ id }) => id);
   return {
-    updatedAt: await lastChanged(snapshot, ['players']),
+    ...(await readVersion(snapshot, ['players'])),
     players: await readRosters(snapshot, teamIds),
   };
 }

@@ -1,9 +1,10 @@
 import orderBy from 'lodash/orderBy';
 import type { UpdatesReply } from '@league/replies';
 import { toUpdate } from './rows';
-import { lastChanged, type Snapshot } from './snapshot';
+import type { Snapshot } from './snapshot';
+import { readVersion } from './version';
 
-const MOST_NEWS = 500;
+const MAX_NEWS_ITEMS = 500;
 
 export async function readUpdates(snapshot: Snapshot): Promise<UpdatesReply> {
   const updates = snapshot.selectFrom('updates').selectAll();
@@ -12,8 +13,8 @@ export async function readUpdates(snapshot: Snapshot): Promise<UpdatesReply> {
     .where('type', '!=', 'Injury')
     .orderBy('publishedAt', 'desc')
     .orderBy('id')
-    .limit(MOST_NEWS)
+    .limit(MAX_NEWS_ITEMS)
     .execute();
   const rows = orderBy([...injuries, ...news], ['publishedAt', 'teamId', 'id'], ['desc']);
-  return { updatedAt: await lastChanged(snapshot, ['updates']), updates: rows.map(toUpdate) };
+  return { ...(await readVersion(snapshot, ['updates'])), updates: rows.map(toUpdate) };
 }
