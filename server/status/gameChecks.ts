@@ -1,10 +1,11 @@
+import type { SelectQueryBuilder } from 'kysely';
 import { addDays, leagueDate, MINUTE } from '@league/calendar';
 import { formatGameId } from '@league/gameId';
 import { isStalled } from '@league/stalledGame';
 import { clubOf } from '@league/teams';
 import { toGame } from '../db/read/rows';
 import type { Snapshot } from '../db/read/snapshot';
-import type { GamesTable } from '../db/schema';
+import type { GamesTable, Tables } from '../db/schema';
 import type { Problem } from './problem';
 
 // Recorded games start 6 to 16 minutes after their listed tip.
@@ -19,19 +20,20 @@ function describeGame(row: GamesTable): string {
   return `Game ${formatGameId(game.id)} (${matchup})`;
 }
 
-/** Older games are not checked: a backend started in mid-season never gets their files. */
-function getOldestCheckedDate(now: number): string {
-  return addDays(leagueDate(now), -1);
+type GamesQuery = SelectQueryBuilder<Tables, 'games', GamesTable>;
+
+function selectGames(snapshot: Snapshot): GamesQuery {
+  return snapshot.selectFrom('games').selectAll().orderBy('date', 'desc').orderBy('id');
+}
+
+/** Today's and yesterday's only: a backend started in mid-season never gets older games' files. */
+function selectRecentGames(snapshot: Snapshot, now: number): GamesQuery {
+  const today = leagueDate(now);
+  return selectGames(snapshot).where('date', 'in', [addDays(today, -1), today]);
 }
 
 export async function findStalledGames(snapshot: Snapshot, now: number): Promise<Problem[]> {
-  const games = await snapshot
-    .selectFrom('games')
-    .selectAll()
-    .where('status', 'in', ['Live', 'Halftime'])
-    .orderBy('date', 'desc')
-    .orderBy('id')
-    .execute();
+  const games = await selectGames(snapshot).where('status', 'in', ['Live', 'Halftime']).execute();
   return games
     .filter((game) => isStalled(game, now))
     .map((game) => ({
@@ -43,15 +45,10 @@ export async function findStalledGames(snapshot: Snapshot, now: number): Promise
 }
 
 export async function findOverdueTips(snapshot: Snapshot, now: number): Promise<Problem[]> {
-  const games = await snapshot
-    .selectFrom('games')
-    .selectAll()
-    .where('date', '>=', getOldestCheckedDate(now))
+  const games = await selectRecentGames(snapshot, now)
     .where('status', '=', 'Scheduled')
     .where('ifNecessary', '=', false)
     .where('tipTime', '<=', new Date(now - TIP_GRACE_PERIOD).toISOString())
-    .orderBy('date', 'desc')
-    .orderBy('id')
     .execute();
   return games.map((game) => ({
     code: 'overdue-tip',
@@ -62,14 +59,7 @@ export async function findOverdueTips(snapshot: Snapshot, now: number): Promise<
 }
 
 export async function findMissingBoxScores(snapshot: Snapshot, now: number): Promise<Problem[]> {
-  const games = await snapshot
-    .selectFrom('games')
-    .selectAll()
-    .where('date', '>=', getOldestCheckedDate(now))
-    .where('status', '=', 'Final')
-    .orderBy('date', 'desc')
-    .orderBy('id')
-    .execute();
+  const games = await selectRecentGames(snapshot, now).where('status', '=', 'Final').execute();
   return games
     .filter((game) => !game.boxScoreAt?.final)
     .filter((game) => now - Date.parse(game.endedAt ?? game.updatedAt) >= BOX_SCORE_GRACE_PERIOD)

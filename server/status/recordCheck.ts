@@ -1,14 +1,12 @@
 import { sql, type SqlBool } from 'kysely';
 import isEqual from 'lodash/isEqual';
-import orderBy from 'lodash/orderBy';
-import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
+import maxBy from 'lodash/maxBy';
 import { leagueDate } from '@league/calendar';
 import { leader, SIDES } from '@league/game';
 import { gameIdOf, seasonOf } from '@league/gameId';
 import type { Game, Team } from '@league/model';
 import type { Result } from '@league/standings/record';
-import { fullTeamName, teamById } from '@league/teams';
+import { fullTeamName, teamById, TEAMS } from '@league/teams';
 import type { Snapshot } from '../db/read/snapshot';
 import type { GameReport, TeamRecord } from '../feed/gameReport';
 import type { Problem } from './problem';
@@ -62,7 +60,7 @@ async function readRecentReports(
   // A future day's scoreboard cannot count the games that are still to be played before it.
   return rows
     .flatMap(({ evidence }) => evidence.reports)
-    .filter(({ listing }) => listing.date <= today);
+    .filter(({ records, listing }) => records && listing.date <= today);
 }
 
 function readResults(snapshot: Snapshot, seasonIds: IdRange): Promise<StoredResult[]> {
@@ -74,8 +72,12 @@ function readResults(snapshot: Snapshot, seasonIds: IdRange): Promise<StoredResu
     .execute();
 }
 
+function involvesTeam(game: Pick<Game, 'homeTeamId' | 'awayTeamId'>, teamId: number): boolean {
+  return game.homeTeamId === teamId || game.awayTeamId === teamId;
+}
+
 function countRecord(teamId: number, results: StoredResult[]): TeamRecord {
-  const played = results.filter((game) => game.homeTeamId === teamId || game.awayTeamId === teamId);
+  const played = results.filter((game) => involvesTeam(game, teamId));
   const won = played.filter((game) => (leader(game) === 'home') === (game.homeTeamId === teamId));
   return { wins: won.length, losses: played.length - won.length };
 }
@@ -127,10 +129,11 @@ export async function findRecordMismatches(snapshot: Snapshot, now: number): Pro
   const reports = await readRecentReports(snapshot, seasonIds, today);
   const results = await readResults(snapshot, seasonIds);
 
-  const comparisons = reports
-    .filter(({ records }) => records)
-    .flatMap((report) => compareReport(report, results));
-  const latestByTeam = uniqBy(orderBy(comparisons, 'date', 'desc'), 'team');
-  const mismatches = latestByTeam.filter((comparison) => !isConsistent(comparison));
-  return sortBy(mismatches, ({ team }) => fullTeamName(team)).map(toProblem);
+  const comparisons = TEAMS.flatMap((team) => {
+    const teamReports = reports.filter(({ listing }) => involvesTeam(listing, team.id));
+    const latestReport = maxBy(teamReports, ({ listing }) => listing.date);
+    if (!latestReport) return [];
+    return compareReport(latestReport, results).filter((comparison) => comparison.team === team);
+  });
+  return comparisons.filter((comparison) => !isConsistent(comparison)).map(toProblem);
 }
