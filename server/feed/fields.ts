@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { isOtherLeagueGameId } from './otherLeagues';
 
 // PostgreSQL can store neither.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
@@ -27,6 +28,10 @@ export const period = z.int().min(0).max(20);
 /** Spreadsheets drop the leading zeros. */
 export const gameId = z
   .string()
+  .refine(
+    (text) => !isOtherLeagueGameId(text),
+    "is a WNBA, G League or Summer League id, so this is another league's file",
+  )
   .regex(/^(00)?[1-9]\d{7}$/, 'is not a game id such as 0022400740')
   .transform(Number);
 
@@ -47,13 +52,28 @@ export const duration = z
     return Number(minutes) * 60 + Number(seconds);
   });
 
-/** Checks the length first, so that a huge list is refused before its items are read. */
+/**
+ * Checks the length first and stops at the first invalid item, whereas `z.array` would collect
+ * the issues of every item of a huge list.
+ */
 export function listOf<Item extends z.ZodType>(
   item: Item,
-  most: number,
+  maxLength: number,
 ): z.ZodType<z.output<Item>[], z.input<Item>[]> {
   return z
     .custom<z.input<Item>[]>(Array.isArray, 'is not a list')
-    .refine((list) => list.length <= most, `has more than ${most} items`)
-    .pipe(z.array(item));
+    .refine((list) => list.length <= maxLength, `has more than ${maxLength} items`)
+    .transform((list, context) => {
+      const items: z.output<Item>[] = [];
+      for (const [index, value] of list.entries()) {
+        const result = item.safeParse(value);
+        if (!result.success) {
+          const { path, message } = result.error.issues[0]!;
+          context.addIssue({ code: 'custom', path: [index, ...path], message });
+          return z.NEVER;
+        }
+        items.push(result.data);
+      }
+      return items;
+    });
 }

@@ -1,5 +1,4 @@
 import has from 'lodash/has';
-import { z } from 'zod';
 import { BadFile } from './badFile';
 import { boxScoreFile, type BoxScore } from './boxScore';
 import { readRows } from './csvRows';
@@ -7,6 +6,7 @@ import { readTable } from './csvTable';
 import { DEPTH_CHARTS, type DepthRow } from './depthCharts';
 import type { GameReport } from './gameReport';
 import { INJURY_REPORT, type InjuryRow } from './injuryReport';
+import { createJsonError, parseJson, validateJson } from './json';
 import { NEWS, type NewsRow } from './news';
 import { playByPlayFile, type PlayByPlay } from './playByPlay';
 import { RESULTS, type ResultRow } from './results';
@@ -30,7 +30,11 @@ export type SkippedRowCounts = Record<string, number>;
 
 export type Feed = FeedContent & { skippedRowCounts?: SkippedRowCounts };
 
-function decode(bytes: Uint8Array): string {
+function isGzip(bytes: Uint8Array): boolean {
+  return bytes[0] === 0x1f && bytes[1] === 0x8b;
+}
+
+function decodeText(bytes: Uint8Array): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -38,27 +42,18 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    const detail = (error as Error).message.replace(/[\s\p{Control}]+/gu, ' ');
-    throw new BadFile(`is cut off or is not valid JSON (${detail})`);
-  }
-}
-
 function readJson(json: unknown): Feed {
-  const read = <Content>(schema: z.ZodType<Content>): Content => {
-    const result = schema.safeParse(json);
-    if (result.success) return result.data;
-    const { path, message } = result.error.issues[0]!;
-    throw new BadFile(`${z.core.toDotPath(path)}: ${has(json, path) ? message : 'is missing'}`);
-  };
-  if (has(json, 'scoreboard')) return { kind: 'scoreboard', reports: read(scoreboardFile) };
-  if (has(json, 'leagueSchedule')) return { kind: 'schedule', schedule: read(scheduleFile) };
-  if (has(json, 'game.actions')) return { kind: 'playByPlay', playByPlay: read(playByPlayFile) };
-  if (has(json, 'game')) return { kind: 'boxScore', boxScore: read(boxScoreFile) };
-  throw new BadFile('is JSON, but not a scoreboard, box score, play-by-play or schedule');
+  if (has(json, 'scoreboard')) {
+    return { kind: 'scoreboard', reports: validateJson(json, scoreboardFile) };
+  }
+  if (has(json, 'leagueSchedule')) {
+    return { kind: 'schedule', schedule: validateJson(json, scheduleFile) };
+  }
+  if (has(json, 'game.actions')) {
+    return { kind: 'playByPlay', playByPlay: validateJson(json, playByPlayFile) };
+  }
+  if (has(json, 'game')) return { kind: 'boxScore', boxScore: validateJson(json, boxScoreFile) };
+  throw createJsonError(json, 'is JSON, but not a scoreboard, box score, play-by-play or schedule');
 }
 
 function readCsv(text: string): Feed {
@@ -87,7 +82,8 @@ export function isJson(bytes: Uint8Array): boolean {
 
 /** Reads a league file of any kind, which its content tells. Throws `BadFile`. */
 export function readFeed(bytes: Uint8Array, fileTime: number = Date.now()): Feed {
-  const text = decode(bytes);
+  if (isGzip(bytes)) throw new BadFile('is gzipped: decompress it first, as with gunzip');
+  const text = decodeText(bytes);
   if (isJson(bytes)) return readJson(parseJson(text));
   if (!text.trim()) throw new BadFile('is empty');
   if (/^\s*</.test(text)) throw new BadFile('is XML or HTML, as a failed download leaves behind');
