@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { foldName } from '@league/names';
-import { shortText } from './fields';
+import { gameId, shortText } from './fields';
 import { teamIdNamed } from './teamNames';
 
 /** A cell that `read` understands; undefined from it is refused with the complaint. */
@@ -27,6 +27,10 @@ export function plainDigits(text: string): string {
   return digits?.replace(/\D/g, '') ?? text;
 }
 
+export function isBlankOrZero(text = ''): boolean {
+  return Number(plainDigits(text)) === 0;
+}
+
 export function wholeNumberCell(least: number, most: number): z.ZodType<number, string> {
   return cell(`is not a whole number from ${least} to ${most}`, (text) => {
     const digits = plainDigits(text);
@@ -44,7 +48,16 @@ export function choiceCell<const Choice extends string>(
 
 export const filledCell = shortText.min(1);
 
-export const teamCell = cell('is not the code or name of one of the 30 teams', teamIdNamed);
+/** Also reads an id that was saved as a number: `1610612738.0`. */
+export function parseTeamId(text: string): number | undefined {
+  return teamIdNamed(plainDigits(text));
+}
+
+export const teamCell = cell('is not the code or name of one of the 30 teams', parseTeamId);
+
+export const gameIdCell = z.string().transform(plainDigits).pipe(gameId);
+
+export const scoreCell = wholeNumberCell(0, 999);
 
 /** `Marsh Jr., Eli` and `Eli Marsh, Jr.` both give `Eli Marsh Jr.`. */
 export const playerNameCell = shortText.transform((text) => {

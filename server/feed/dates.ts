@@ -4,6 +4,13 @@ import { cell } from './cells';
 
 export type DateOrder = 'monthFirst' | 'dayFirst';
 
+interface ZonedTime {
+  /** As written, like `isMidnight`: in the time's own zone. */
+  date: string;
+  isMidnight: boolean;
+  instant: number;
+}
+
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 
 const YEAR_LAST = /^(\d\d?)[-/.](\d\d?)[-/.](\d{4}|\d\d)(?!\d)/;
@@ -21,7 +28,7 @@ const twoDigits = (value: number | string): string => String(value).padStart(2, 
 const fullYear = (year: string): string => year.padStart(4, year < '46' ? '20' : '19');
 
 /** The order that a column's dates show, as `10/22/2024` does. */
-export function dateOrderOf(column: readonly string[]): DateOrder | undefined {
+export function detectDateOrder(column: readonly string[]): DateOrder | undefined {
   const dates = column.map((text) => YEAR_LAST.exec(text));
   const dayFirst = dates.some((date) => Number(date?.[1]) > 12);
   const monthFirst = dates.some((date) => Number(date?.[2]) > 12);
@@ -30,7 +37,7 @@ export function dateOrderOf(column: readonly string[]): DateOrder | undefined {
 }
 
 /** Puts the year first, unless the date could still be read two ways. */
-export function inDateOrder(text: string, order = dateOrderOf([text])): string {
+export function inDateOrder(text: string, order = detectDateOrder([text])): string {
   return text.replace(YEAR_LAST, (date, first: string, second: string, year: string) => {
     if (!order && Number(first) !== Number(second)) return date;
     const monthAndDay = order === 'dayFirst' ? [second, first] : [first, second];
@@ -50,12 +57,17 @@ export function leagueInstant(date: string, time: string): number {
   return Number.isNaN(asUtc) ? NaN : corrected(corrected(asUtc));
 }
 
-function readInstant(date: string, text: string): number {
+/** `time` is `HH:mm:ss`, and `zone` is `Z` or an offset. */
+function parseTime(text: string): { time: string; zone?: string } {
   const [, hour, minute, seconds = ':00', half, utc, offsetHours, offsetMinutes = '00'] =
     TIME.exec(text) ?? [];
   const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour);
-  const time = `${twoDigits(hours)}:${minute}${seconds}`;
   const zone = utc ? 'Z' : offsetHours && `${offsetHours}:${offsetMinutes}`;
+  return { time: `${twoDigits(hours)}:${minute}${seconds}`, zone };
+}
+
+function parseInstant(date: string, timeText: string): number {
+  const { time, zone } = parseTime(timeText);
   return zone ? Date.parse(`${date}T${time}${zone}`) : leagueInstant(date, time);
 }
 
@@ -67,22 +79,35 @@ function splitDate(text: string): { date: string; rest?: string } | undefined {
   return isoDate.safeParse(date).success && (!rest || TIME.test(rest)) ? { date, rest } : undefined;
 }
 
-const readsOneWay = z
+/** The date as written, whatever time follows it. */
+export function parseDate(text: string): string | undefined {
+  return splitDate(text)?.date;
+}
+
+/** Undefined unless `text` is a valid date and time with `Z` or an offset. */
+export function parseZonedTime(text: string): ZonedTime | undefined {
+  const parts = splitDate(text);
+  if (!parts?.rest) return undefined;
+  const { time, zone } = parseTime(parts.rest);
+  const instant = zone ? parseInstant(parts.date, parts.rest) : NaN;
+  if (Number.isNaN(instant)) return undefined;
+  return { date: parts.date, isMidnight: !/[1-9]/.test(time), instant };
+}
+
+const unambiguousDate = z
   .string()
   .refine(
     (text) => !YEAR_LAST.test(text),
     'could be month first or day first: write it as YYYY-MM-DD',
   );
 
-export const dateCell = readsOneWay.pipe(
-  cell('is not a date such as 2025-02-08', (text) => splitDate(text)?.date),
-);
+export const dateCell = unambiguousDate.pipe(cell('is not a date such as 2025-02-08', parseDate));
 
 /** A time with no zone is the league's, and a date with no time is the start of that day. */
-export const instantCell = readsOneWay.pipe(
+export const instantCell = unambiguousDate.pipe(
   cell('is not a time such as 2025-02-08T19:30:00Z', (text) => {
     const parts = splitDate(text);
-    const instant = parts ? readInstant(parts.date, parts.rest ?? 'T00:00') : NaN;
+    const instant = parts ? parseInstant(parts.date, parts.rest ?? 'T00:00') : NaN;
     return Number.isNaN(instant) ? undefined : new Date(instant).toISOString();
   }),
 );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { filledCell, plainDigits, playerNameCell, teamCell, wholeNumberCell } from './cells';
+import type { CsvFormat } from './csvFormat';
 import type { CsvRow } from './csvRows';
-import type { CsvFormat } from './csvTable';
 
 export const DEPTH_CHARTS = {
   name: 'depth chart',
@@ -12,6 +12,7 @@ export const DEPTH_CHARTS = {
     /** A name or an id. */
     player: filledCell.transform(plainDigits).pipe(playerNameCell),
   }),
+  headingHint: /^(depth|rotation|starter)/,
   key: ['team', 'position', 'order'],
 } satisfies CsvFormat;
 

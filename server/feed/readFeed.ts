@@ -1,18 +1,23 @@
+import countBy from 'lodash/countBy';
 import has from 'lodash/has';
 import { BadFile } from './badFile';
 import { boxScoreFile, type BoxScore } from './boxScore';
-import { readRows } from './csvRows';
-import { readTable } from './csvTable';
+import type { CsvFormat } from './csvFormat';
+import { findHeader } from './csvHeader';
+import { readRows, type CsvContent } from './csvRows';
+import { readTable, type CsvTable } from './csvTable';
 import { DEPTH_CHARTS, type DepthRow } from './depthCharts';
 import type { GameReport } from './gameReport';
 import { INJURY_REPORT, type InjuryRow } from './injuryReport';
 import { createJsonError, parseJson, validateJson } from './json';
 import { NEWS, type NewsRow } from './news';
 import { playByPlayFile, type PlayByPlay } from './playByPlay';
+import { PLAYER_INDEX } from './playerIndex';
 import { RESULTS, type ResultRow } from './results';
 import { ROSTERS, type RosterRow } from './rosters';
 import { scheduleFile, type Schedule } from './schedule';
 import { scoreboardFile } from './scoreboard';
+import { isPlayerGamesHeader, readTeamGames, TEAM_GAMES } from './teamGames';
 
 type FeedContent =
   | { kind: 'scoreboard'; reports: GameReport[] }
@@ -56,36 +61,53 @@ function readJson(json: unknown): Feed {
   throw createJsonError(json, 'is JSON, but not a scoreboard, box score, play-by-play or schedule');
 }
 
-function readCsv(text: string): Feed {
-  const table = readTable(text, [RESULTS, ROSTERS, DEPTH_CHARTS, INJURY_REPORT, NEWS]);
-  switch (table?.format) {
-    case RESULTS:
-      return { kind: 'results', rows: readRows(table, RESULTS) };
-    case ROSTERS:
-      return { kind: 'rosters', rows: readRows(table, ROSTERS) };
-    case DEPTH_CHARTS:
-      return { kind: 'depthCharts', rows: readRows(table, DEPTH_CHARTS) };
-    case INJURY_REPORT:
-      return { kind: 'injuryReport', rows: readRows(table, INJURY_REPORT) };
-    case NEWS:
-      return { kind: 'news', rows: readRows(table, NEWS) };
-    default:
-      throw new BadFile(
-        'is neither league JSON nor CSV with the header of results, rosters, depth charts, an injury report or news',
-      );
+function createCsvFeed<Kind extends Feed['kind'], Row>(
+  kind: Kind,
+  { rows, skipReasons }: CsvContent<Row>,
+): { kind: Kind; rows: Row[]; skippedRowCounts: SkippedRowCounts } {
+  return { kind, rows, skippedRowCounts: countBy([...skipReasons.values()]) };
+}
+
+/** Of two formats that match a header equally well, the earlier wins. */
+const CSV_READERS = new Map<CsvFormat, (table: CsvTable) => Feed>([
+  [RESULTS, (table) => createCsvFeed('results', readRows(table, RESULTS))],
+  [ROSTERS, (table) => createCsvFeed('rosters', readRows(table, ROSTERS))],
+  [DEPTH_CHARTS, (table) => createCsvFeed('depthCharts', readRows(table, DEPTH_CHARTS))],
+  [INJURY_REPORT, (table) => createCsvFeed('injuryReport', readRows(table, INJURY_REPORT))],
+  [NEWS, (table) => createCsvFeed('news', readRows(table, NEWS))],
+  [TEAM_GAMES, (table) => createCsvFeed('results', readTeamGames(table))],
+  [PLAYER_INDEX, (table) => createCsvFeed('rosters', readRows(table, PLAYER_INDEX))],
+]);
+
+function readCsv(text: string, fileTime: number): Feed {
+  const header = findHeader(text, [...CSV_READERS.keys()]);
+  if (!header) {
+    throw new BadFile(
+      'is neither league JSON nor CSV with the header of results, team games, rosters, a player index, depth charts, an injury report or news',
+    );
   }
+  if (isPlayerGamesHeader(header)) {
+    throw new BadFile(
+      'holds player games (a row for each player in a game), which are not imported: supply team games or box scores',
+    );
+  }
+  const readContent = CSV_READERS.get(header.format)!;
+  return readContent(readTable(text, header, fileTime));
 }
 
 export function isJson(bytes: Uint8Array): boolean {
   return /^\s*\{/.test(new TextDecoder().decode(bytes.subarray(0, 1000)));
 }
 
-/** Reads a league file of any kind, which its content tells. Throws `BadFile`. */
+/**
+ * Reads a league file of any kind, which its content tells. `fileTime` is its modification time in
+ * milliseconds. Throws `BadFile`.
+ */
 export function readFeed(bytes: Uint8Array, fileTime: number = Date.now()): Feed {
   if (isGzip(bytes)) throw new BadFile('is gzipped: decompress it first, as with gunzip');
   const text = decodeText(bytes);
   if (isJson(bytes)) return readJson(parseJson(text));
   if (!text.trim()) throw new BadFile('is empty');
   if (/^\s*</.test(text)) throw new BadFile('is XML or HTML, as a failed download leaves behind');
-  return readCsv(text);
+  return readCsv(text, fileTime);
 }

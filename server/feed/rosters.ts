@@ -1,10 +1,13 @@
 import { z } from 'zod';
-import { filledCell, plainDigits, teamCell, wholeNumberCell } from './cells';
+import { filledCell, plainDigits, squash, teamCell, wholeNumberCell } from './cells';
+import type { CsvFormat } from './csvFormat';
 import type { CsvRow } from './csvRows';
-import type { CsvFormat } from './csvTable';
 import { blankOr, shortText } from './fields';
 
 const careerHigh = blankOr(wholeNumberCell(0, 999)).optional();
+
+// A blank team is not among them: a spreadsheet's merged cells are saved as blanks too.
+const FREE_AGENT_TEAMS = ['0', 'fa', 'freeagent'];
 
 export const ROSTERS = {
   name: 'roster',
@@ -20,6 +23,8 @@ export const ROSTERS = {
     high_ast: careerHigh,
   }),
   key: ['player_id'],
+  getSkipReason: ({ team = '' }) =>
+    FREE_AGENT_TEAMS.includes(squash(team)) ? 'free agent' : undefined,
 } satisfies CsvFormat;
 
 export type RosterRow = CsvRow<typeof ROSTERS>;

@@ -12,6 +12,7 @@ import {
   updateSchema,
 } from '@league/model';
 import { BadFile } from '@server/feed/badFile';
+import { FRAME_SAMPLES } from '@test/feed/frames';
 import { setUpLeague } from './harness';
 import { JSON_SAMPLES, SAMPLES } from './samples';
 
@@ -106,7 +107,7 @@ function expectValidModel({ games, lines, playLists, players, depthEntries, upda
   check(updateSchema, updates);
 }
 
-it.each(Object.entries(SAMPLES))(
+it.each(Object.entries({ ...SAMPLES, ...FRAME_SAMPLES }))(
   'refuses damaged %s in one line and writes nothing, or imports valid data',
   async (kind, text) => {
     const damaged = fc.oneof(withOddValue(text, kind in JSON_SAMPLES), withDamagedBytes(text));
