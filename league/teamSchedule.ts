@@ -2,6 +2,9 @@ import { addDays } from './calendar';
 import { hasTippedOff, isInPlay } from './game';
 import type { Game } from './model';
 
+/** `/teams/:id` lists this many of a team's latest games: enough for a whole season. */
+export const MAX_TEAM_GAMES = 120;
+
 const MOST_UPCOMING = 3;
 const MOST_RECENT = 5;
 

@@ -3,7 +3,7 @@ import type { Games } from '@/store/games';
 import type { Prefs } from '@/store/prefs';
 import { HOUR, MINUTE } from '@league/calendar';
 import { isInPlay } from '@league/game';
-import type { Badge, Game } from '@league/model';
+import type { Game } from '@league/model';
 import type { UpdatesReply } from '@league/replies';
 
 /** The server's last answer in this run of the app. */
@@ -24,9 +24,10 @@ export interface Facts {
   trackedPlayers: readonly number[];
   /** Whether the system will show notifications. */
   permitted: boolean;
-  games: Games['byId'];
-  milestones: readonly Badge[];
+  games: Games;
   updates?: UpdatesReply;
+  /** The server generation of `games` and `updates`. */
+  generation?: string;
   /** While this is absent, the league data is only what the device had cached. */
   contact?: Contact;
 }

@@ -4,8 +4,8 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { Ledger, PendingAlert } from '@/store/ledger';
 import { HOUR } from '@league/calendar';
-import { isNewer } from '@league/replies';
 import type { Facts } from './facts';
+import { getCopyGeneration, withLedgerGames } from './ledgerCopies';
 import { afterQuiet, isQuiet } from './quietHours';
 import { closeRule } from './rules/close';
 import type { Cue, Rule } from './rules/cue';
@@ -28,16 +28,6 @@ interface Timed {
 }
 
 const dueAt = ({ happensAt, lead = 0 }: Cue): number => happensAt - lead;
-
-/** A game that is missing or out of date in the cache is no reason to change its alerts. */
-function withLedgerGames(facts: Facts, { pending }: Ledger): Facts {
-  const games = { ...facts.games };
-  for (const { game } of Object.values(pending)) {
-    const cached = game && games[game.id];
-    if (game && (!cached || isNewer(game, cached))) games[game.id] = game;
-  }
-  return { ...facts, games };
-}
 
 function isSpent(cue: Cue, ledger: Ledger, now: number): boolean {
   // Only past events are dropped, so a future `happensAt` means that the tip has moved.
@@ -66,12 +56,14 @@ function decide(cue: Cue, facts: Facts, ledger: Ledger): number | 'drop' | 'skip
   return cue.happensAt > now ? 'skip' : 'drop';
 }
 
-function alertOf({ cue, at }: Timed, sound: boolean, { now, favourites }: Facts): PendingAlert {
+function alertOf({ cue, at }: Timed, sound: boolean, facts: Facts, ledger: Ledger): PendingAlert {
+  const { now, favourites } = facts;
   const { id, type, title, link, teamIds, reminder, game, update } = cue;
   const teamId = teamIds.find((each) => favourites.includes(each)) ?? teamIds[0];
   const held = dueAt(cue) <= now && at > now;
   const body = cue.body(at);
-  return { id, type, title, body, link, sound, at, teamId, reminder, held, game, update };
+  const copies = { game, update, generation: getCopyGeneration(cue, facts, ledger) };
+  return { id, type, title, body, link, sound, at, teamId, reminder, held, ...copies };
 }
 
 /**
@@ -92,7 +84,7 @@ export function plan(given: Facts, before: Ledger): Ledger {
 
   const [dueNow, ahead] = partition(sortBy(timed, 'at'), ({ at }) => at === facts.now);
   const alerts = [...dueNow, ...ahead.slice(0, MOST_PENDING)].map((each, index, all) =>
-    alertOf(each, each.at !== all[index - 1]?.at, facts),
+    alertOf(each, each.at !== all[index - 1]?.at, facts, ledger),
   );
   const rescheduledIds = alerts.map(({ id }) => id).filter((id) => id in dropped);
   if (rescheduledIds.length > 0) dropped = omit(dropped, rescheduledIds);

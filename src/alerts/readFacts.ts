@@ -3,7 +3,7 @@ import { hasPremium } from '@/store/entitlement';
 import { favouriteIds, useFavourites } from '@/store/favourites';
 import { useLedger } from '@/store/ledger';
 import { PREMIUM_DEFAULTS, usePrefs } from '@/store/prefs';
-import { entryOf } from '@/store/replies';
+import { entryOf, useReplies } from '@/store/replies';
 import { updatesResource } from '@/store/resources';
 import { heldGames, scoreboard } from '@/store/scoreboard';
 import { trackedPlayerIds, useTrackers } from '@/store/trackers';
@@ -34,7 +34,6 @@ export function hasJustTriedServer(now: number): boolean {
 export function readFacts(contact: Contact | undefined): Facts {
   const premium = hasPremium();
   const prefs = usePrefs.getState();
-  const { byId, milestones } = heldGames();
   return {
     now: Date.now(),
     clock: useDevice.getState().clock,
@@ -42,9 +41,9 @@ export function readFacts(contact: Contact | undefined): Facts {
     favourites: favouriteIds(),
     trackedPlayers: trackedPlayerIds(premium),
     permitted: usePermission.getState().status === 'granted',
-    games: byId,
-    milestones,
+    games: heldGames(),
     updates: entryOf(updatesResource).data,
+    generation: useReplies.getState().generation,
     contact,
   };
 }

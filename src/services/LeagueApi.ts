@@ -13,10 +13,13 @@ export interface Answer<T> {
   serverTime: number;
 }
 
-export interface GamesList extends GamesReply {
+interface PartialFlag {
   /** Set when the reply also held games that this version cannot read. */
   partial?: boolean;
 }
+
+export type GamesList = GamesReply & PartialFlag;
+export type TeamDetail = TeamReply & PartialFlag;
 
 export interface StreamListener {
   onConnect(): void;
@@ -31,7 +34,7 @@ export interface LeagueApi {
   getGames(date: string, days: number): Promise<Answer<GamesList>>;
   getGame(id: number, since?: number): Promise<Answer<GameReply | null>>;
   getStandings(): Promise<Answer<StandingsReply>>;
-  getTeam(id: number): Promise<Answer<TeamReply | null>>;
+  getTeam(id: number): Promise<Answer<TeamDetail | null>>;
   getUpdates(): Promise<Answer<UpdatesReply>>;
   getPlayers(): Promise<Answer<PlayersReply>>;
   /** Returns the function that closes the stream. */

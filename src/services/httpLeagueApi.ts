@@ -10,19 +10,24 @@ import {
   teamReplySchema,
   updatesReplySchema,
 } from '@league/replies';
-import type { Answer, GamesList, LeagueApi, StreamListener } from './LeagueApi';
+import type { Answer, GamesList, LeagueApi, StreamListener, TeamDetail } from './LeagueApi';
 
 const TIMEOUT = 8 * SECOND;
 const LONGEST_STREAM_RETRY = 15 * SECOND;
 
-const gamesListSchema = z
-  .looseObject({ games: z.array(z.unknown()) })
-  .transform((sent): GamesList => {
-    const reply = gamesReplySchema.parse(sent);
-    const partial = reply.games.length < sent.games.length;
-    if (partial && reply.games.length === 0) throw new Error('No game in the reply can be read.');
-    return { ...reply, partial };
-  });
+const rawGamesSchema = z.looseObject({ games: z.array(z.unknown()) });
+
+const gamesListSchema = rawGamesSchema.transform((sent): GamesList => {
+  const reply = gamesReplySchema.parse(sent);
+  const partial = reply.games.length < sent.games.length;
+  if (partial && reply.games.length === 0) throw new Error('No game in the reply can be read.');
+  return { ...reply, partial };
+});
+
+const teamDetailSchema = rawGamesSchema.transform((sent): TeamDetail => {
+  const reply = teamReplySchema.parse(sent);
+  return { ...reply, partial: reply.games.length < sent.games.length };
+});
 
 function openStream(baseURL: string, listener: StreamListener): () => void {
   const { origin, pathname } = new URL(baseURL);
@@ -69,7 +74,7 @@ export function httpLeagueApi(baseURL: string): LeagueApi {
     getGames: (date, days) => get('/games', gamesListSchema, { date, days }),
     getGame: (id, since) => get(`/games/${id}`, gameReplySchema.nullable(), { since }),
     getStandings: () => get('/standings', standingsReplySchema),
-    getTeam: (id) => get(`/teams/${id}`, teamReplySchema.nullable()),
+    getTeam: (id) => get(`/teams/${id}`, teamDetailSchema.nullable()),
     getUpdates: () => get('/updates', updatesReplySchema),
     getPlayers: () => get('/players', playersReplySchema),
     openStream: (listener) => openStream(baseURL, listener),

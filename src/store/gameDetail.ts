@@ -1,7 +1,8 @@
 import type { z } from 'zod';
 import { gameReplySchema, isNewer, type GameReply } from '@league/replies';
+import { isRemoved } from './games';
 import { deliver, type Resource } from './replies';
-import { scoreboard } from './scoreboard';
+import { getGameDetailKey, heldGames, scoreboard } from './scoreboard';
 import { unlessSame } from './unlessSame';
 
 const gameDetailSchema = gameReplySchema.omit({ playsFrom: true }).required({ players: true });
@@ -17,7 +18,9 @@ function reuse<T>(held: T[] | undefined, fresh: T[]): T[] {
 
 export function mergeGameDetail(held: GameDetail | null | undefined, reply: GameReply): GameDetail {
   if (held && !isNewer(reply, held)) return held;
-  const { playsFrom, plays, players = held?.players, lines, badges, ...rest } = reply;
+  // A removed game can return with plays but no box score.
+  const keptPlayers = reply.lines.length > 0 ? held?.players : [];
+  const { playsFrom, plays, players = keptPlayers, lines, badges, ...rest } = reply;
   const keptPlays = held?.plays.slice(0, playsFrom) ?? [];
   if (!players || keptPlays.length < playsFrom) {
     throw new Error('The reply builds on a copy that is no longer held.');
@@ -31,13 +34,14 @@ export function mergeGameDetail(held: GameDetail | null | undefined, reply: Game
   };
 }
 
-/** A game's box score and plays: null until it has any. */
+/** A game's box score and plays: null while it has none. */
 export function gameResource(id: number): Resource<GameDetail | null, GameReply | null> {
   return {
-    key: `game/${id}`,
+    key: getGameDetailKey(id),
     schema: gameDetailSchema.nullable(),
     fetch: (api, held) => api.getGame(id, held?.game.revision),
-    merge: (held, reply) => (reply ? mergeGameDetail(held, reply) : (held ?? null)),
+    merge: (held, reply) =>
+      reply && !isRemoved(heldGames(), reply.game) ? mergeGameDetail(held, reply) : null,
     onData: (detail) =>
       detail &&
       deliver(scoreboard, {

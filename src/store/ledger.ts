@@ -29,6 +29,8 @@ const pendingSchema = entrySchema.extend({
   /** What it was planned from, so that it can be moved and reworded with no league data. */
   game: gameSchema.optional().catch(undefined),
   update: updateSchema.optional().catch(undefined),
+  /** The server generation that `game` or `update` came from. */
+  generation: z.string().optional(),
 });
 
 const sentSchema = entrySchema.extend({

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import type { TeamDetail } from '@/services/LeagueApi';
 import {
   isNewer,
   playersReplySchema,
@@ -7,7 +9,6 @@ import {
   type PlayersReply,
   type Reply,
   type StandingsReply,
-  type TeamReply,
   type UpdatesReply,
 } from '@league/replies';
 import { deliver, type Resource } from './replies';
@@ -39,12 +40,12 @@ export const playersResource: Resource<PlayersReply> = {
 };
 
 /** Null for a team that the server does not know. */
-export function teamResource(id: number): Resource<TeamReply | null> {
+export function teamResource(id: number): Resource<TeamDetail | null> {
   return {
     key: `team/${id}`,
-    schema: teamReplySchema.nullable(),
+    schema: teamReplySchema.extend({ partial: z.boolean().optional() }).nullable(),
     fetch: (api) => api.getTeam(id),
     merge: (held, reply) => reply && newerOf(held, reply),
-    onData: (reply) => reply && deliver(scoreboard, reply),
+    onData: (reply) => reply && deliver(scoreboard, { ...reply, teamId: id }),
   };
 }

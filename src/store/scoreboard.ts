@@ -12,7 +12,7 @@ import {
   type GamesNews,
 } from './games';
 import { isOn } from './polling';
-import { entryOf, refresh, useReplies, type Resource } from './replies';
+import { entryOf, markNotFound, refresh, useReplies, type Resource } from './replies';
 
 /** Counted from the league's date, so the request says nothing of the fan's zone. */
 function fortnight(): DateSpan {
@@ -24,12 +24,24 @@ async function fetchSpan(api: LeagueApi, span: DateSpan): Promise<Answer<GamesNe
   return { ...answer, body: { ...answer.body, span } };
 }
 
+export function getGameDetailKey(id: number): string {
+  return `game/${id}`;
+}
+
+function discardRemovedDetails({ removedAt }: Games, previous: Games | undefined): void {
+  if (!previous) return;
+  for (const id of Object.keys(removedAt)) {
+    if (!(id in previous.removedAt)) markNotFound(getGameDetailKey(Number(id)));
+  }
+}
+
 /** Every game that the app knows, by id. */
 export const scoreboard: Resource<Games, GamesNews> = {
   key: 'games',
   schema: gamesSchema,
   fetch: (api) => fetchSpan(api, fortnight()),
   merge: (held, news) => mergeGames(held ?? NO_GAMES, news),
+  onData: discardRemovedDetails,
 };
 
 export function heldGames(state = useReplies.getState()): Games {

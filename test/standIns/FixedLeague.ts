@@ -1,8 +1,9 @@
 import type { LeagueApi, StreamListener } from '@/services/LeagueApi';
-import { daysBetween } from '@league/calendar';
+import { DAY, daysBetween } from '@league/calendar';
 import { involvesAny } from '@league/game';
 import type {
   Badge,
+  BoxScoreTime,
   DepthEntry,
   Game,
   Play,
@@ -19,12 +20,17 @@ export interface Stats {
   lines: PlayerGameLine[];
   badges: Badge[];
   plays: Play[];
+  /** Defaults to the game's own time. */
+  boxScoreAt?: BoxScoreTime;
 }
 
 const NO_STATS: Stats = { players: [], lines: [], badges: [], plays: [] };
 
 /** A league that answers with whatever a test put in it. */
 export class FixedLeague implements LeagueApi {
+  generation = 'generation-0';
+  /** The season of `standings`. */
+  season = '2026-27';
   standings: Standing[] = [];
   players: Player[] = [];
   depthChart: DepthEntry[] = [];
@@ -39,13 +45,17 @@ export class FixedLeague implements LeagueApi {
 
   private readonly games = new Map<number, Game>();
   private readonly stats = new Map<number, Stats>();
+  /** Outlives a removal, so that a restored game has a higher revision. */
+  private readonly revisions = new Map<number, number>();
   private updates: Update[] = [];
+  private resyncCount = 0;
   private changedAt = 0;
 
   /** Adds or changes a game as an import would: with a new revision, told to the stream. */
   putGame(game: Game, stats?: Partial<Stats>) {
     const { id } = game;
-    const revision = (this.games.get(id)?.revision ?? 0) + 1;
+    const revision = (this.revisions.get(id) ?? 0) + 1;
+    this.revisions.set(id, revision);
     const stored = { ...game, revision, updatedAt: this.change() };
     this.games.set(id, stored);
     if (stats) this.stats.set(id, { ...NO_STATS, ...this.stats.get(id), ...stats });
@@ -53,10 +63,32 @@ export class FixedLeague implements LeagueApi {
     return this;
   }
 
+  removeGame(id: number) {
+    this.games.delete(id);
+    this.stats.delete(id);
+    this.change();
+    this.emit((listener) => listener.onGames({ ...this.gamesReply([]), removedGameIds: [id] }));
+    return this;
+  }
+
   putUpdates(updates: Update[]) {
     this.updates = updates;
-    const updatedAt = this.change();
-    this.emit((listener) => listener.onUpdates({ updatedAt, updates }));
+    this.change();
+    this.emit((listener) => listener.onUpdates({ ...this.envelope, updates }));
+    return this;
+  }
+
+  /** Starts a new generation with only what `fill` puts in it, as of a backup made a day ago. */
+  restoreBackup(fill: () => unknown = () => {}) {
+    const { now, streaming } = this;
+    for (const map of [this.games, this.stats, this.revisions]) map.clear();
+    Object.assign(this, { updates: [], changedAt: 0, now: now - DAY, streaming: false });
+    fill();
+    Object.assign(this, { now, streaming });
+
+    this.resyncCount += 1;
+    this.generation = `generation-${this.resyncCount}`;
+    this.emit((listener) => listener.onGames(this.gamesReply([])));
     return this;
   }
 
@@ -77,18 +109,20 @@ export class FixedLeague implements LeagueApi {
     const [game, stats] = [this.games.get(id), this.stats.get(id)];
     return this.answer(
       `/games/${id}${since === undefined ? '' : `?since=${since}`}`,
-      game && stats ? { updatedAt: game.updatedAt, game, playsFrom: 0, ...stats } : null,
+      game && stats ? this.buildGameReply(game, stats) : null,
     );
   }
 
   getStandings() {
-    return this.answer('/standings', { updatedAt: this.updatedAt, standings: this.standings });
+    const { standings } = this;
+    const season = standings.length > 0 ? this.season : undefined;
+    return this.answer('/standings', { ...this.envelope, season, standings });
   }
 
   getTeam(id: number) {
     const team = teamById(id);
     const rest = {
-      updatedAt: this.updatedAt,
+      ...this.envelope,
       roster: this.players.filter(({ teamId }) => teamId === id),
       depthChart: this.depthChart.filter(({ teamId }) => teamId === id),
       games: [...this.games.values()].filter((game) => involvesAny(game, [id])),
@@ -97,11 +131,11 @@ export class FixedLeague implements LeagueApi {
   }
 
   getUpdates() {
-    return this.answer('/updates', { updatedAt: this.updatedAt, updates: this.updates });
+    return this.answer('/updates', { ...this.envelope, updates: this.updates });
   }
 
   getPlayers() {
-    return this.answer('/players', { updatedAt: this.updatedAt, players: this.players });
+    return this.answer('/players', { ...this.envelope, players: this.players });
   }
 
   openStream(listener: StreamListener) {
@@ -114,10 +148,21 @@ export class FixedLeague implements LeagueApi {
     return new Date(this.changedAt).toISOString();
   }
 
+  private get envelope() {
+    return { generation: this.generation, updatedAt: this.updatedAt };
+  }
+
+  private buildGameReply(game: Game, stats: Stats) {
+    const { period, clock, status, updatedAt } = game;
+    const gameTime = { period, clock, final: status === 'Final' };
+    const boxScoreAt = stats.lines.length > 0 ? (stats.boxScoreAt ?? gameTime) : undefined;
+    return { ...this.envelope, updatedAt, game, playsFrom: 0, ...stats, boxScoreAt };
+  }
+
   private gamesReply(games: Game[]) {
     const badges = games.flatMap(({ id }) => this.stats.get(id)?.badges ?? []);
     const milestones = badges.filter(({ kind }) => kind === 'Milestone');
-    return { updatedAt: this.updatedAt, games, milestones };
+    return { ...this.envelope, games, milestones };
   }
 
   private emit(send: (listener: StreamListener) => void) {

@@ -35,7 +35,7 @@ export function perGame(
   cueOf: (game: Game, facts: Facts, ledger: Ledger) => Cue | undefined,
 ): Rule {
   return (facts, ledger) =>
-    Object.values(facts.games).flatMap((game) => cueOf(game, facts, ledger) ?? []);
+    Object.values(facts.games.byId).flatMap((game) => cueOf(game, facts, ledger) ?? []);
 }
 
 export function matchup(game: Game): string {

@@ -50,7 +50,7 @@ function reminder(game: Game, facts: Facts, ledger: Ledger): Ending | undefined 
 }
 
 export const endRule = perGame((game, facts, ledger) => {
-  if (game.status === 'Postponed') return undefined;
+  if (game.status === 'Postponed' || game.ifNecessary) return undefined;
   const ending = game.status === 'Final' ? result(game, facts) : reminder(game, facts, ledger);
   return (
     ending && { id: endId(game), type: 'end', keepsUntil: Infinity, ...ending, ...aboutGame(game) }
@@ -60,7 +60,7 @@ export const endRule = perGame((game, facts, ledger) => {
 /** Marks each reminder that went out for a game that is now seen still in play. */
 export function markPremature(ledger: Ledger, facts: Facts): Ledger {
   let { sent } = ledger;
-  for (const game of Object.values(facts.games).filter((each) => isSeenInPlay(each, facts))) {
+  for (const game of Object.values(facts.games.byId).filter((each) => isSeenInPlay(each, facts))) {
     const alert = sent[endId(game)];
     if (alert?.reminder && !alert.premature) {
       sent = { ...sent, [alert.id]: { ...alert, premature: true } };

@@ -8,13 +8,16 @@ import type { Rule } from './cue';
 
 /**
  * The server lists one injury a player, so one that leaves the list was changed or cleared.
- * A list from before the injury shows neither.
+ * A list of the same generation from before the injury shows neither.
  */
-function currentInjuries({ updates: list }: Facts, { pending }: Ledger): Update[] {
-  const listedAt = list ? Date.parse(list.updatedAt) : 0;
-  const newer = Object.values(pending).flatMap(({ update }) =>
-    update && Date.parse(update.publishedAt) > listedAt ? [update] : [],
-  );
+function currentInjuries(facts: Facts, { pending }: Ledger): Update[] {
+  const list = facts.updates;
+  const newer = Object.values(pending).flatMap(({ update, generation }) => {
+    if (!update) return [];
+    if (!list) return [update];
+    const isAfterList = Date.parse(update.publishedAt) > Date.parse(list.updatedAt);
+    return generation === facts.generation && isAfterList ? [update] : [];
+  });
   return unionBy(
     list?.updates.filter(({ type }) => type === 'Injury'),
     newer,

@@ -26,7 +26,8 @@ function lastChance(game: Game, tip: number, facts: Facts): number {
 
 export const startRule = perGame((game, facts) => {
   const { now, prefs } = facts;
-  if (!game.tipTime || game.status === 'Final' || game.status === 'Postponed') return undefined;
+  if (game.status === 'Final' || game.status === 'Postponed') return undefined;
+  if (!game.tipTime || game.ifNecessary) return undefined;
   const tip = Date.parse(game.tipTime);
   if (tip > now + HORIZON) return undefined;
   return {

@@ -1,7 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { useGameDetail } from '@/hooks/useGameDetail';
 import { usePolling } from '@/hooks/usePolling';
@@ -18,12 +19,27 @@ export function GameScreen(): ReactNode {
   return GAME_ID.test(id) ? <FollowedGame key={id} id={Number(id)} /> : <NotFoundScreen />;
 }
 
+function RemovedGame(): ReactNode {
+  return (
+    <>
+      <Header title="Game" left={<BackButton />} />
+      <EmptyState
+        icon="calendar-clear-outline"
+        title="Game no longer listed"
+        message="It was taken off the schedule or moved to another date."
+        action={{ label: 'Go to Scores', onPress: () => router.replace('/') }}
+      />
+    </>
+  );
+}
+
 function FollowedGame({ id }: { id: number }): ReactNode {
-  const { game, ...fetched } = useGameDetail(id);
-  const stalledSince = usePolling(game ? [game] : []);
+  const { game, removed, ...fetched } = useGameDetail(id);
+  const stalledSince = usePolling(game && !removed ? [game] : []);
   useStandings();
 
   const detail = { ...fetched, staleSince: stalledSince ?? fetched.staleSince };
+  if (removed) return <RemovedGame />;
   if (game) return <GamePage game={game} detail={detail} />;
   return (
     <>

@@ -85,7 +85,15 @@ export class HeadlessApp {
   async moveToForeground() {
     await this.runAction(() => enterForeground(this.clock));
     if (!this.isRunning) return;
-    this.stopStream = followStream(this.league);
+    const closeStream = followStream(this.league);
+    // Stands in for `useLeagueSync`, which refetches after a new generation discards the data.
+    const unsubscribe = useReplies.subscribe(({ superseded }, previous) => {
+      if (superseded && superseded !== previous.superseded) void refreshLeague(this.league);
+    });
+    this.stopStream = () => {
+      closeStream();
+      unsubscribe();
+    };
     await this.refreshLeague();
   }
 
@@ -172,8 +180,10 @@ export class HeadlessApp {
     for (const store of STORES) store.setState(store.getInitialState() as never, true);
     // `restore` reads each key once per module instance, so its effect is reproduced here.
     for (const { key } of [scoreboard, updatesResource]) {
-      const entry = { attemptedAt: 0, failures: 0, ...((await readCache(key)) as object) };
-      useReplies.setState(({ entries }) => ({ entries: { ...entries, [key]: entry } }));
+      const cached = (await readCache(key)) as { generation?: string } | null;
+      if (!cached) continue;
+      const { generation, ...entry } = { attemptedAt: 0, failures: 0, ...cached };
+      useReplies.setState(({ entries }) => ({ entries: { ...entries, [key]: entry }, generation }));
     }
     // `reconcilerOf` is memoized by this object, so a new one gets a new reconciler.
     this.services = { league: this.league, push: this.instrumentGateway() };
