@@ -11,6 +11,7 @@ import type {
   Update,
 } from '@league/model';
 import type { Evidence } from '@server/importer/evidence';
+import type { Item } from '@server/importer/items';
 import type { Topic } from './changes';
 import type { PlayEdit } from './playEdits';
 
@@ -53,16 +54,23 @@ export interface PlayListsTable {
   edits: JSONColumnType<PlayEdit[]>;
 }
 
-export interface PlayersTable extends Player {
-  /** False once his team's roster leaves him out; `teamId` is then his last team. */
-  onRoster: boolean;
-  /** When he was last known to be with the team: a roster's import, or a game's tip. */
-  teamAsOf: string;
-  /** Whether a roster gave his name and position, which box scores then leave alone. */
-  namedByRoster: boolean;
+interface CareerHighs {
   highPts: number | null;
   highReb: number | null;
   highAst: number | null;
+}
+
+/** Derived from `rosterEntries` and `lines`. */
+export interface PlayersTable extends Player, CareerHighs {
+  /** False once his team's roster leaves him out; `teamId` is then his last team. */
+  onRoster: boolean;
+}
+
+/** A player as the latest roster of one team that included him listed him. */
+export interface RosterEntriesTable extends Player, CareerHighs {
+  fileTime: string;
+  /** Decides between two teams' rosters with the same `fileTime`. */
+  importedAt: string;
 }
 
 /** News, and current injuries only: a cleared or replaced injury is deleted. */
@@ -92,8 +100,13 @@ export interface Tables {
   refusedFiles: { name: string; refusedAt: string };
   importedFiles: { name: string; digest: string };
   gameEvidence: { gameId: number; evidence: JSONColumnType<Evidence> };
-  rosterImports: { teamId: number; importedAt: string };
-  injuryReports: { teamId: number; gameDate: string };
+  /** The files that name each item. */
+  itemSources: { item: Item; fileName: string; fileTime: string };
+  /** The dates that each schedule covers. It removes the unstarted games that it omits there. */
+  scheduleSpans: { firstDate: string; lastDate: string; fileTime: string };
+  rosterEntries: RosterEntriesTable;
+  /** Each team's latest submitted report. */
+  injuryReports: { teamId: number; gameDate: string; fileTime: string };
 }
 
 export type Database = Kysely<Tables>;

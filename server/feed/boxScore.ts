@@ -4,7 +4,7 @@ import { leagueDate } from '@league/calendar';
 import { formatMinutes } from '@league/clock';
 import type { LinesTable } from '@server/db/schema';
 import { count, duration, id, instant, listOf, shortText } from './fields';
-import { leagueGame, leagueTeam, reportOf, type GameReport } from './gameReport';
+import { createGameReport, leagueGame, leagueTeam, type GameReport } from './gameReport';
 
 export type BoxLine = Omit<LinesTable, 'statsChangedAt' | 'careerHighs'>;
 
@@ -88,5 +88,9 @@ export const boxScoreFile = z.object({ game: boxGame }).transform(({ game }, con
     context.addIssue({ code: 'custom', path: ['game'], message: 'lists a player twice' });
   }
   const tipTime = game.gameTimeUTC;
-  return { report: reportOf('boxScore', game, leagueDate(Date.parse(tipTime))), tipTime, lines };
+  return {
+    report: createGameReport('boxScore', game, leagueDate(Date.parse(tipTime))),
+    tipTime,
+    lines,
+  };
 });

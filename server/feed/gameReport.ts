@@ -1,7 +1,10 @@
+import compact from 'lodash/compact';
+import get from 'lodash/get';
 import isNil from 'lodash/isNil';
 import { z } from 'zod';
 import { leagueDate } from '@league/calendar';
 import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
+import { SIDES } from '@league/game';
 import type { Game, Score, Side } from '@league/model';
 import { teamById } from '@league/teams';
 import { blankOr, count, duration, gameId, id, instant, listOf, period, shortText } from './fields';
@@ -27,11 +30,16 @@ export interface TeamRecord {
   losses: number;
 }
 
+/** Why the league has taken a game off its date. A suspension is a postponement after the tip. */
+export type Withdrawal = 'Postponed' | 'Cancelled' | 'Unnecessary';
+
 /** What one file says of one game. */
 export interface GameReport {
   gameId: number;
   source: 'schedule' | 'scoreboard' | 'boxScore';
-  postponed: boolean;
+  withdrawal?: Withdrawal;
+  /** The file's own flag for a playoff game that may not be needed. */
+  ifNecessary?: boolean;
   listing: Listing;
   progress: Progress;
   /** The teams' records as a scoreboard states them. */
@@ -46,6 +54,8 @@ export const NOT_STARTED: Progress = {
   awayScore: 0,
   periodScores: { home: [], away: [] },
 };
+
+const MAX_GAMES_PER_DATE = 2000;
 
 export const GAME_STATUS = { scheduled: 1, live: 2, final: 3 } as const;
 
@@ -67,6 +77,7 @@ export const leagueGame = z.object({
   period,
   gameClock: blankOr(duration),
   gameTimeUTC: instant,
+  ifNecessary: z.union([z.boolean(), z.stringbool()]).optional().catch(undefined),
   homeTeam: leagueTeam,
   awayTeam: leagueTeam,
 });
@@ -74,12 +85,27 @@ export const leagueGame = z.object({
 type LeagueTeam = z.output<typeof leagueTeam>;
 type LeagueGame = z.output<typeof leagueGame>;
 
-/** An undecided team has the id 0. */
-export function hasBothTeams(game: Pick<LeagueGame, 'homeTeam' | 'awayTeam'>): boolean {
-  return game.homeTeam.teamId > 0 && game.awayTeam.teamId > 0;
+function hasUndecidedTeam(game: unknown): boolean {
+  return SIDES.some((side) => get(game, `${side}Team.teamId`) === 0);
 }
 
-function guestName({ teamId, teamCity, teamName }: LeagueTeam): string | null {
+/** Omits a game with an undecided team before validation, as its other fields are placeholders. */
+export function createGameListSchema<Item>(gameSchema: z.ZodType<Item>): z.ZodType<Item[]> {
+  const decidedGame = z.preprocess(
+    (game) => (hasUndecidedTeam(game) ? undefined : game),
+    gameSchema.optional(),
+  );
+  return listOf(decidedGame, MAX_GAMES_PER_DATE).transform((games) => compact(games));
+}
+
+export function parseWithdrawal(gameStatusText: string): Withdrawal | undefined {
+  if (/^(PPD|Postponed|Susp)/i.test(gameStatusText)) return 'Postponed';
+  if (/^(Cancel|CNCL)/i.test(gameStatusText)) return 'Cancelled';
+  if (/^(Unnecessary|Not necessary)/i.test(gameStatusText)) return 'Unnecessary';
+  return undefined;
+}
+
+function getGuestName({ teamId, teamCity, teamName }: LeagueTeam): string | null {
   if (teamById(teamId)) return null;
   const parts = teamCity && teamName?.includes(teamCity) ? [teamName] : [teamCity, teamName];
   return parts.filter(Boolean).join(' ') || null;
@@ -93,10 +119,17 @@ function getRecord({ wins, losses }: LeagueTeam): TeamRecord | undefined {
   return isNil(wins) || isNil(losses) ? undefined : { wins, losses };
 }
 
-function progressOf({ gameStatus, homeTeam, awayTeam, ...game }: LeagueGame): Progress {
-  const over = gameStatus === GAME_STATUS.final;
+function readProgress(
+  { gameStatus, homeTeam, awayTeam, ...game }: LeagueGame,
+  withdrawal: Withdrawal | undefined,
+): Progress {
+  // A withdrawn game can have any `gameStatus`, so only its score shows whether it started.
+  const over = gameStatus === GAME_STATUS.final && !withdrawal;
+  const hasStarted = withdrawal
+    ? homeTeam.score + awayTeam.score > 0
+    : gameStatus !== GAME_STATUS.scheduled;
   const period = game.period || (over ? REGULATION_PERIODS : 0);
-  if (gameStatus === GAME_STATUS.scheduled || period === 0) return NOT_STARTED;
+  if (!hasStarted || period === 0) return NOT_STARTED;
 
   // Read as 0:00, a blank clock would shut out every later file of that period.
   const blankClock = /^(Half|End)/i.test(game.gameStatusText) ? 0 : periodSeconds(period);
@@ -114,30 +147,32 @@ function progressOf({ gameStatus, homeTeam, awayTeam, ...game }: LeagueGame): Pr
 }
 
 /** `listedDate` is the day that the file puts the game under, which counts when it has no tip. */
-export function reportOf(
+export function createGameReport(
   source: GameReport['source'],
   game: LeagueGame,
   listedDate: string,
 ): GameReport {
   const tipTime = /^TB[AD]/i.test(game.gameStatusText) ? null : game.gameTimeUTC;
-  const progress = progressOf(game);
+  const withdrawal = parseWithdrawal(game.gameStatusText);
+  const { ifNecessary } = game;
   const home = getRecord(game.homeTeam);
   const away = getRecord(game.awayTeam);
   return {
     gameId: game.gameId,
     source,
-    postponed: progress.period === 0 && /^(PPD|Postponed)/i.test(game.gameStatusText),
     listing: {
       date: tipTime ? leagueDate(Date.parse(tipTime)) : listedDate,
       tipTime,
       homeTeamId: game.homeTeam.teamId,
       awayTeamId: game.awayTeam.teamId,
-      homeTeamName: guestName(game.homeTeam),
-      awayTeamName: guestName(game.awayTeam),
+      homeTeamName: getGuestName(game.homeTeam),
+      awayTeamName: getGuestName(game.awayTeam),
       homeTeamCode: getGuestCode(game.homeTeam),
       awayTeamCode: getGuestCode(game.awayTeam),
     },
-    progress,
+    progress: readProgress(game, withdrawal),
+    ...(withdrawal && { withdrawal }),
+    ...(ifNecessary !== undefined && { ifNecessary }),
     ...(source === 'scoreboard' && home && away && { records: { home, away } }),
   };
 }

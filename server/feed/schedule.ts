@@ -2,7 +2,14 @@ import { z } from 'zod';
 import { REGULATION_PERIODS } from '@league/clock';
 import { dateCell, inDateOrder } from './dates';
 import { instant, listOf } from './fields';
-import { GAME_STATUS, hasBothTeams, leagueGame, reportOf, type GameReport } from './gameReport';
+import {
+  createGameListSchema,
+  createGameReport,
+  GAME_STATUS,
+  leagueGame,
+  parseWithdrawal,
+  type GameReport,
+} from './gameReport';
 
 export interface Schedule {
   /** Every league date that the file has an entry for. */
@@ -19,12 +26,12 @@ const scheduledDay = z.object({
     .string()
     .transform((text) => inDateOrder(text, 'monthFirst'))
     .pipe(dateCell),
-  games: listOf(scheduledGame, 2000),
+  games: createGameListSchema(scheduledGame),
 });
 
 /** A schedule has no period or clock, so it tells of finals but not of games in play. */
-function periodOf({ gameStatus, gameStatusText }: z.output<typeof scheduledGame>): number {
-  if (gameStatus !== GAME_STATUS.final) return 0;
+function parseFinalPeriod({ gameStatus, gameStatusText }: z.output<typeof scheduledGame>): number {
+  if (gameStatus !== GAME_STATUS.final || parseWithdrawal(gameStatusText)) return 0;
   const overtime = /(\d?)OT(\d?)/.exec(gameStatusText);
   return REGULATION_PERIODS + (overtime ? Number(overtime[1] || overtime[2] || 1) : 0);
 }
@@ -34,9 +41,13 @@ export const scheduleFile = z
   .transform(({ leagueSchedule }): Schedule => ({
     dates: leagueSchedule.gameDates.map(({ gameDate }) => gameDate),
     reports: leagueSchedule.gameDates.flatMap(({ gameDate, games }) =>
-      games.filter(hasBothTeams).map((game) => {
-        const timing = { period: periodOf(game), gameClock: 0, gameTimeUTC: game.gameDateTimeUTC };
-        return reportOf('schedule', { ...game, ...timing }, gameDate);
+      games.map((game) => {
+        const timing = {
+          period: parseFinalPeriod(game),
+          gameClock: 0,
+          gameTimeUTC: game.gameDateTimeUTC,
+        };
+        return createGameReport('schedule', { ...game, ...timing }, gameDate);
       }),
     ),
   }));

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { dateCell } from './dates';
-import { listOf } from './fields';
-import { hasBothTeams, leagueGame, reportOf } from './gameReport';
+import { createGameListSchema, createGameReport, leagueGame } from './gameReport';
 
 export const scoreboardFile = z
-  .object({ scoreboard: z.object({ gameDate: dateCell, games: listOf(leagueGame, 2000) }) })
+  .object({ scoreboard: z.object({ gameDate: dateCell, games: createGameListSchema(leagueGame) }) })
   .transform(({ scoreboard: { gameDate, games } }) =>
-    games.filter(hasBothTeams).map((game) => reportOf('scoreboard', game, gameDate)),
+    games.map((game) => createGameReport('scoreboard', game, gameDate)),
   );

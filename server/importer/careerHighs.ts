@@ -1,5 +1,6 @@
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
+import { gameTypeOf } from '@league/gameId';
 import { touchGames } from '@server/db/write/gameChanges';
 import { anyOf } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
@@ -9,6 +10,11 @@ const STATS = [
   { stat: 'REB', value: 'reb', high: 'highReb' },
   { stat: 'AST', value: 'ast', high: 'highAst' },
 ] as const;
+
+function countsTowardCareer({ gameId, played }: { gameId: number; played: boolean }): boolean {
+  const gameType = gameTypeOf(gameId);
+  return played && gameType !== 'Preseason' && gameType !== 'AllStar';
+}
 
 /**
  * Marks these players' lines that beat an imported high and every earlier game. An old game or a
@@ -37,10 +43,10 @@ export async function reviewCareerHighs(write: Write, playerIds: number[]): Prom
 
   const changed = Object.values(groupBy(contenders, 'playerId')).flatMap((career) =>
     career.flatMap((line, index) => {
-      const earlier = career.slice(0, index).filter(({ played }) => played);
+      const earlier = career.slice(0, index).filter(countsTowardCareer);
       const careerHighs = STATS.filter(({ value, high }) => {
         const toBeat = Math.max(line[high] ?? Infinity, ...earlier.map((game) => game[value]));
-        return line.played && line[value] > toBeat;
+        return countsTowardCareer(line) && line[value] > toBeat;
       }).map(({ stat }) => stat);
       return isEqual(careerHighs, line.careerHighs) ? [] : { ...line, careerHighs };
     }),

@@ -1,43 +1,102 @@
+import partition from 'lodash/partition';
 import type { Score } from '@league/model';
-import type { GamePoint, GameReport, Listing, Progress } from '@server/feed/gameReport';
+import type { GameReport, Listing, Progress } from '@server/feed/gameReport';
+import { compareGameTimes, compareProgress } from './progress';
+import { isOlderThan, type SourceFile } from './sourceFile';
 
-export type Result = Score & Pick<Listing, 'date' | 'homeTeamId' | 'awayTeamId'>;
+/** How far the game had got according to a file modified at `fileTime`. */
+export interface Observation {
+  progress: Progress;
+  fileTime: number;
+}
+
+export interface StoredReport extends GameReport, Observation {}
+
+export interface Result extends Score, Pick<Listing, 'date' | 'homeTeamId' | 'awayTeamId'> {
+  fileTime: number;
+}
 
 /**
- * All that the files have said of a game and that could still matter. The game is worked out from
- * this alone, which is why their order does not count. It is stored as JSON, so a change of its
- * shape needs a migration.
+ * What the files state about one game. The game's row is derived from this, so it can move in any
+ * direction, or be deleted, when the evidence changes. It is stored as JSON: a change of shape
+ * needs a migration.
  */
 export interface Evidence {
-  /** The furthest report from each source for each date, in order of import. */
-  reports: GameReport[];
-  /** The latest league date on which the game was called off. */
-  postponedOn?: string;
+  /** In import order: one schedule report, and one scoreboard and box score report per date. */
+  reports: StoredReport[];
+  /** The latest report that postponed, suspended or cancelled the game. */
+  postponement?: StoredReport;
   result?: Result;
-  /** How far the stored plays go. */
-  plays?: { progress: Progress; endedAt: string | null };
+  /** The source of the stored lines. */
+  lines?: Observation;
+  /** The source of the stored plays. */
+  plays?: Observation & { endedAt: string | null };
 }
 
 export const NO_EVIDENCE: Evidence = { reports: [] };
 
-/** Positive when `a` is further into the game. */
-export function comparePoints(a: GamePoint, b: GamePoint): number {
-  return a.period - b.period || Number(a.final) - Number(b.final) || b.secondsLeft - a.secondsLeft;
+/** Whether `progress`, read from `file`, replaces what a file of the same kind has `stored`. */
+export function supersedes(progress: Progress, file: SourceFile, stored?: Observation): boolean {
+  if (!stored) return true;
+  const isCorrection = compareGameTimes(progress, stored.progress) === 0;
+  if (isCorrection) return !isOlderThan(file, stored.fileTime);
+  return compareProgress(progress, stored.progress) > 0;
 }
 
-/** Whether the report's source has already told of a later point in the game. */
-export function isOutdated({ source, progress }: GameReport, reports: GameReport[]): boolean {
-  return reports.some((old) => old.source === source && comparePoints(old.progress, progress) > 0);
+/** A schedule covers every date, whereas the other files cover only their own. */
+function getReportKey({ source, listing }: GameReport): string {
+  return source === 'schedule' ? source : `${source} ${listing.date}`;
 }
 
-export function withReport(evidence: Evidence, report: GameReport): Evidence {
-  const { date } = report.listing;
-  const rivals = evidence.reports.filter(
-    ({ source, listing }) => source === report.source && listing.date === date,
+function supersedesPostponement(
+  report: GameReport,
+  file: SourceFile,
+  stored?: StoredReport,
+): boolean {
+  if (!stored) return true;
+  if (report.listing.date > stored.listing.date) return true;
+  const coversStoredDate =
+    report.source === 'schedule' || report.listing.date === stored.listing.date;
+  return coversStoredDate && !isOlderThan(file, stored.fileTime);
+}
+
+/** Returns `evidence` with the report, or undefined if the report is outdated. */
+export function addReport(
+  evidence: Evidence,
+  gameReport: GameReport,
+  file: SourceFile,
+): Evidence | undefined {
+  const report = { ...gameReport, fileTime: file.time };
+  if (report.withdrawal === 'Postponed' || report.withdrawal === 'Cancelled') {
+    const isCurrent = supersedesPostponement(report, file, evidence.postponement);
+    return isCurrent ? { ...evidence, postponement: report } : undefined;
+  }
+
+  const [sameKey, others] = partition(
+    evidence.reports,
+    (stored) => getReportKey(stored) === getReportKey(report),
   );
-  const reports = isOutdated(report, rivals)
-    ? evidence.reports
-    : [...evidence.reports.filter((old) => !rivals.includes(old)), report];
-  const postpones = report.postponed && date > (evidence.postponedOn ?? '');
-  return { ...evidence, reports, ...(postpones && { postponedOn: date }) };
+  const isCurrent = sameKey.every((stored) => supersedes(report.progress, file, stored));
+  return isCurrent ? { ...evidence, reports: [...others, report] } : undefined;
+}
+
+/** Returns the modification time of the newest file in `evidence`. */
+export function getLatestFileTime({ reports, postponement, result, plays }: Evidence): number {
+  const sources = [...reports, postponement, result, plays];
+  return Math.max(...sources.map((source) => source?.fileTime ?? 0));
+}
+
+/** Returns `evidence` with no file time later than `maxTime`. */
+export function capFileTimes(evidence: Evidence, maxTime: number): Evidence {
+  const { reports, postponement, result, lines, plays } = evidence;
+  function capFileTime<Source extends { fileTime: number }>(source: Source): Source {
+    return { ...source, fileTime: Math.min(source.fileTime, maxTime) };
+  }
+  return {
+    reports: reports.map(capFileTime),
+    postponement: postponement && capFileTime(postponement),
+    result: result && capFileTime(result),
+    lines: lines && capFileTime(lines),
+    plays: plays && capFileTime(plays),
+  };
 }

@@ -47,14 +47,19 @@ export async function listFiles(
   return found.flatMap((files) => sortBy(files, 'modifiedAt', 'file'));
 }
 
-function refuse({ code }: NodeJS.ErrnoException): never {
+function throwReadError({ code }: NodeJS.ErrnoException): never {
   if (code === 'ENOENT') throw new MissingFile('there is no such file or folder');
   throw new BadFile(`cannot be read (${code})`);
 }
 
-export async function readLeagueFile(file: string): Promise<Uint8Array> {
-  const stats = await stat(file).catch(refuse);
+export interface FileContent {
+  bytes: Uint8Array;
+  modifiedAt: number;
+}
+
+export async function readLeagueFile(file: string): Promise<FileContent> {
+  const stats = await stat(file).catch(throwReadError);
   if (!stats.isFile()) throw new BadFile('is not a file, nor a folder that can be read');
   if (stats.size > MAX_MEGABYTES * 2 ** 20) throw new BadFile(`is larger than ${MAX_MEGABYTES} MB`);
-  return readFile(file).catch(refuse);
+  return { bytes: await readFile(file).catch(throwReadError), modifiedAt: stats.mtime.getTime() };
 }

@@ -1,25 +1,35 @@
 import { createHash } from 'node:crypto';
 import type { Database } from '@server/db/schema';
 import { upsert } from '@server/db/write/statements';
-import { inWrite, type Write } from '@server/db/write/transaction';
-import { readFeed, type Feed } from '@server/feed/readFeed';
+import { inWrite } from '@server/db/write/transaction';
+import { readFeed, type Feed, type SkippedRowCounts } from '@server/feed/readFeed';
+import type { FileImport, StoreResult } from './fileImport';
+import { clearRefusal } from './refusedFiles';
+import { createSourceFile, type ImportOptions } from './sourceFile';
 import { storeBoxScore } from './store/boxScore';
 import { storeDepthCharts } from './store/depthCharts';
 import { storeInjuryReport } from './store/injuries';
+import { storeNews } from './store/news';
 import { storePlayByPlay } from './store/playByPlay';
-import { storeRosters } from './store/players';
-import { storeReports } from './store/reports';
 import { storeResults } from './store/results';
-import { storeNews } from './store/updates';
+import { storeRosters } from './store/rosters';
+import { storeSchedule } from './store/schedule';
+import { storeScoreboard } from './store/scoreboard';
 
-export type Outcome = 'imported' | 'unchanged';
+/** Increment this when the importer stores more from a file, so that every file is read again. */
+const PARSER_VERSION = 2;
 
-function store(write: Write, feed: Feed): Promise<void> {
+export interface ImportResult {
+  outcome: 'imported' | 'unchanged' | 'outdated';
+  skippedRowCounts: SkippedRowCounts;
+}
+
+function storeFeed(write: FileImport, feed: Feed): Promise<StoreResult> {
   switch (feed.kind) {
     case 'schedule':
-      return storeReports(write, feed.schedule.reports);
+      return storeSchedule(write, feed.schedule);
     case 'scoreboard':
-      return storeReports(write, feed.reports);
+      return storeScoreboard(write, feed.reports);
     case 'boxScore':
       return storeBoxScore(write, feed.boxScore);
     case 'playByPlay':
@@ -38,23 +48,31 @@ function store(write: Write, feed: Feed): Promise<void> {
 }
 
 /**
- * Imports one league file in one transaction, unless it is the same as when this name was last
- * imported. Throws `BadFile`, having changed nothing, if the fault is the file's.
+ * Imports one league file in one transaction, unless this parser version last read the same
+ * `content` under `name`. Throws `BadFile`, having changed nothing, if the fault is the file's.
  */
 export async function importContent(
   db: Database,
   name: string,
   content: string | Uint8Array,
-): Promise<Outcome> {
+  options: ImportOptions = {},
+): Promise<ImportResult> {
   const bytes = typeof content === 'string' ? Buffer.from(content) : content;
-  const digest = createHash('sha256').update(bytes).digest('base64');
+  const digest = `${PARSER_VERSION}:${createHash('sha256').update(bytes).digest('base64')}`;
   const lastImport = db.selectFrom('importedFiles').select('digest').where('name', '=', name);
-  if ((await lastImport.executeTakeFirst())?.digest === digest) return 'unchanged';
+  if (!options.force && (await lastImport.executeTakeFirst())?.digest === digest) {
+    return { outcome: 'unchanged', skippedRowCounts: {} };
+  }
 
-  const feed = readFeed(bytes);
-  await inWrite(db, async (write) => {
-    await store(write, feed);
+  const file = createSourceFile(name, options);
+  const feed = readFeed(bytes, file.time);
+  return inWrite(db, async (write) => {
+    const { isOutdated, skippedRowCounts } = await storeFeed({ ...write, file }, feed);
     await upsert(write.db, 'importedFiles', ['name'], [{ name, digest }]);
+    await clearRefusal(write.db, name);
+    return {
+      outcome: isOutdated ? 'outdated' : 'imported',
+      skippedRowCounts: { ...feed.skippedRowCounts, ...skippedRowCounts },
+    };
   });
-  return 'imported';
 }

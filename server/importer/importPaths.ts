@@ -1,59 +1,49 @@
-import { setTimeout as pause } from 'node:timers/promises';
+import sum from 'lodash/sum';
 import type { Database } from '@server/db/schema';
 import { BadFile } from '@server/feed/badFile';
-import { listFiles, readLeagueFile } from './files';
-import { importContent, type Outcome } from './importContent';
+import { listFiles, MissingFile, readLeagueFile } from './files';
+import type { ImportResult } from './importContent';
+import { importFileWithRetry, type ImportListener } from './importFile';
+import { ImportQueue } from './importQueue';
+import { recordRefusal } from './refusedFiles';
 import { NeedsRoster } from './store/depthCharts';
 
-export type Tally = Record<Outcome | 'refused', number>;
+export type OutcomeCounts = Record<ImportResult['outcome'] | 'refused', number>;
 
-export interface ImportListener {
-  onRefused?(file: string, cause: string): void;
-  onProgress?(done: number, total: number): void;
+export interface ImportPathsOptions extends ImportListener {
+  force?: boolean;
+  onProgress?(doneCount: number, totalCount: number): void;
 }
 
-const RETRY_PAUSES = [100, 400, 1500];
-
-/** Tries again when the fault is not the file's, as with a dropped connection. */
-export async function importPatiently(
-  db: Database,
-  file: string,
-  bytes: Uint8Array,
-): Promise<Outcome> {
-  for (const milliseconds of RETRY_PAUSES) {
-    try {
-      return await importContent(db, file, bytes);
-    } catch (error) {
-      if (error instanceof BadFile) throw error;
-      await pause(milliseconds);
-    }
-  }
-  return importContent(db, file, bytes);
-}
-
-/** Imports files and folders. A bad file does not stop the others; losing the database does. */
+/** Imports files and directories. A bad file does not stop the others; a database error does. */
 export async function importPaths(
   db: Database,
   paths: readonly string[],
-  listener: ImportListener = {},
-): Promise<Tally> {
-  const queue = (await listFiles(paths)).map(({ file }) => file);
-  const total = queue.length;
-  const tally: Tally = { imported: 0, unchanged: 0, refused: 0 };
+  { force, onResult, onRefused, onProgress }: ImportPathsOptions = {},
+): Promise<OutcomeCounts> {
+  const queue = new ImportQueue(db);
+  for (const { file } of await listFiles(paths)) queue.add(file);
+  const totalCount = queue.size;
+  const counts: OutcomeCounts = { imported: 0, unchanged: 0, outdated: 0, refused: 0 };
+  const deferredFiles = new Set<string>();
 
-  for (const [index, file] of queue.entries()) {
+  for (let file = await queue.takeNext(); file; file = await queue.takeNext()) {
     try {
-      tally[await importPatiently(db, file, await readLeagueFile(file))] += 1;
+      const result = await importFileWithRetry(db, file, await readLeagueFile(file), force);
+      counts[result.outcome] += 1;
+      onResult?.(file, result);
     } catch (error) {
       if (!(error instanceof BadFile)) throw error;
-      if (error instanceof NeedsRoster && index < total) {
-        queue.push(file);
+      if (error instanceof NeedsRoster && !deferredFiles.has(file)) {
+        deferredFiles.add(file);
+        queue.add(file);
         continue;
       }
-      tally.refused += 1;
-      listener.onRefused?.(file, error.message);
+      counts.refused += 1;
+      onRefused?.(file, error.message);
+      if (!(error instanceof MissingFile)) await recordRefusal(db, file);
     }
-    listener.onProgress?.(tally.imported + tally.unchanged + tally.refused, total);
+    onProgress?.(sum(Object.values(counts)), totalCount);
   }
-  return tally;
+  return counts;
 }

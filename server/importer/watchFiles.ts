@@ -6,6 +6,8 @@ import { isScratchFile, listFiles } from './files';
 export interface FileWatcher {
   /** Whether the file has gone long enough without a write to be taken as complete. */
   isSettled(file: string): boolean;
+  /** Reports every file again, changed or not. */
+  rescan(): Promise<void>;
   close(): void;
 }
 
@@ -62,11 +64,11 @@ export async function watchFiles(
     }
   }
 
-  async function sweep(): Promise<void> {
+  async function sweep({ includeUnchanged = false } = {}): Promise<void> {
     const files = await listFiles(roots, watchFolder);
     for (const { file, version, modifiedAt } of files) {
       if (modifiedAt > 0 && roots.includes(file)) watchFolder(path.dirname(file), file);
-      if (versions.get(file) === version || settling.has(file)) continue;
+      if (settling.has(file) || (versions.get(file) === version && !includeUnchanged)) continue;
       if (Date.now() - modifiedAt > SETTLES_AFTER) look(file);
       else onWritten(file);
     }
@@ -78,6 +80,7 @@ export async function watchFiles(
 
   return {
     isSettled: (file) => !settling.has(file),
+    rescan: () => sweep({ includeUnchanged: true }),
     close() {
       closed = true;
       clearInterval(sweeps);

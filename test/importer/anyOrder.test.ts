@@ -10,10 +10,12 @@ import { aFinalGame, aGame, aLiveGame, GAME_ID } from '@test/fixtures/model';
 import { setNow, setUpLeague } from './harness';
 import { JSON_SAMPLES, PLAYS, POSTPONED, REPLAYED } from './samples';
 
+// Long after the game, so that no order sees it end live.
+const COPIED_AT = Date.parse('2027-05-01T00:00:00Z');
+
 const league = setUpLeague();
 
 it('gives the same game from any of its files in any order', async () => {
-  // Long after the game, so that no order sees it end live.
   setNow('2027-06-01T00:00:00Z');
   const moments = [
     aGame(),
@@ -30,27 +32,29 @@ it('gives the same game from any of its files in any order', async () => {
     ),
     ...moments.map((game, pts) => aBoxScore(game, [{ pts }])),
     ...[aGame(), aGame({ ...REPLAYED, tipTime: null }), aFinalGame(REPLAYED)].map((game) =>
-      aSchedule(POSTPONED, game),
+      aSchedule(game),
     ),
+    aSchedule(POSTPONED),
+    aSchedule(aGame({ id: GAME_ID + 1 })),
     ...[1, 3, 4].map((count) => aPlayByPlay(PLAYS.slice(0, count))),
     JSON_SAMPLES.playByPlay,
     aResultsFile([GAME_ID, REPLAYED.date, 'BOS', 'NYK', 104, 99]),
   ];
-  // Without the postponement, two dates from one source are a correction: the later import wins.
+  // The first shuffle assigns the modification times, and the second is the other import order.
   const twoOrders = fc
-    .subarray(files, { maxLength: 6 })
-    .map((some) => [aSchedule(POSTPONED), ...some])
+    .shuffledSubarray(files, { maxLength: 7 })
+    .map((texts) => texts.map((text, index) => ({ text, modifiedAt: COPIED_AT + index })))
     .chain((some) =>
       fc.tuple(fc.constant(some), fc.shuffledSubarray(some, { minLength: some.length })),
     );
-  const resultOf = async (order: string[]) => {
+  const importInOrder = async (order: { text: string; modifiedAt: number }[]) => {
     await league.clear();
-    await league.put(...order);
+    for (const { text, modifiedAt } of order) await league.importFile(text, { modifiedAt });
     return league.served();
   };
   await fc.assert(
     fc.asyncProperty(twoOrders, async ([one, other]) => {
-      expect(await resultOf(other)).toEqual(await resultOf(one));
+      expect(await importInOrder(other)).toEqual(await importInOrder(one));
     }),
     { seed: 1, numRuns: 60 },
   );

@@ -90,10 +90,13 @@ describe('a game’s revision and time', () => {
 
 it('changes and announces nothing when files say what is already stored', async () => {
   const seen = async () => [await league.served(), await league.game(), await league.topics()];
+  const importSamples = async () => {
+    for (const text of Object.values(SAMPLES)) await league.importFile(text, { modifiedAt: NOW });
+  };
   setNow(NOW);
-  await league.put(...Object.values(SAMPLES));
+  await importSamples();
   const before = await seen();
-  expect(await noticesOf(() => league.put(...Object.values(SAMPLES)))).toEqual([]);
+  expect(await noticesOf(importSamples)).toEqual([]);
   expect(await seen()).toEqual(before);
 });
 
@@ -124,7 +127,7 @@ it('counts a cleared injury and a player leaving a roster as changes', async () 
 
 it('announces every game of a season, which no single notification could hold', async () => {
   const ids = range(22600001, 22601231);
-  const rows = ids.map((id) => [id, addDays('2026-01-01', id % 500), 'BOS', 'NYK', 100, 90]);
+  const rows = ids.map((id) => [id, addDays('2024-01-01', id % 500), 'BOS', 'NYK', 100, 90]);
   const notices = await noticesOf(() => league.put(aResultsFile(...rows)));
   expect(notices.flatMap(({ gameIds }) => gameIds)).toEqual(ids);
   expect(notices.flatMap(({ topics }) => topics)).toHaveLength(500 + TEAMS.length + 1);

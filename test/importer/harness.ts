@@ -1,35 +1,27 @@
 import { mkdir, mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { sql } from 'kysely';
-import omit from 'lodash/omit';
 import sortBy from 'lodash/sortBy';
 import { openDatabase } from '@server/db/open';
 import type { Database, Tables } from '@server/db/schema';
 import { importContent } from '@server/importer/importContent';
 import { GAME_ID } from '@test/fixtures/model';
 import { createTestDatabase, type TestDatabase } from '@test/support/database';
+import { clearLeague, dumpAllData, dumpServedData } from '@test/support/leagueTables';
 
-const SERVED = ['lines', 'playLists', 'games', 'depthEntries', 'updates', 'players'] as const;
-const RECORDS = [
-  'topics',
-  'importedFiles',
-  'gameEvidence',
-  'rosterImports',
-  'injuryReports',
-] as const;
-const IMPORT_TIMES = [
-  'revision',
-  'playersRevision',
-  'updatedAt',
-  'edits',
-  'statsChangedAt',
-  'teamAsOf',
-];
+interface FileOptions {
+  name?: string;
+  modifiedAt?: string | number;
+  force?: boolean;
+}
 
-/** Sets the importer's idea of the time, until the test ends. */
+/** Sets the importer's clock until the test ends. It advances 1 ms after each `put` file. */
 export const setNow = (instant: string) =>
   jest.spyOn(Date, 'now').mockReturnValue(Date.parse(instant));
+
+function advanceMockedClock() {
+  if (jest.isMockFunction(Date.now)) setNow(new Date(Date.now() + 1).toISOString());
+}
 
 /** A database for the test file, emptied before each test. */
 export function setUpLeague() {
@@ -40,17 +32,14 @@ export function setUpLeague() {
   const rows = <Table extends keyof Tables>(table: Table) =>
     db.selectFrom(table).selectAll().execute();
 
-  async function dump(tables: readonly (keyof Tables)[], without: string[]) {
-    const read = async (table: keyof Tables) => {
-      const kept = (await rows(table)).map((row) => omit(row, without));
-      return [table, sortBy(kept, (row) => JSON.stringify(row))];
-    };
-    return Object.fromEntries(await Promise.all(tables.map(read)));
-  }
+  const clear = () => clearLeague(db);
 
-  async function clear() {
-    const deletes = [...SERVED, ...RECORDS].map((table) => sql`delete from ${sql.table(table)}`);
-    await sql.join([...deletes, sql`update import_clock set latest = 'epoch'`], sql`;`).execute(db);
+  async function importFile(text: string | Uint8Array, options: FileOptions = {}) {
+    const { name = `file-${files++}`, modifiedAt, force } = options;
+    const time = modifiedAt === undefined ? undefined : new Date(modifiedAt).getTime();
+    const result = await importContent(db, name, text, { modifiedAt: time, force });
+    advanceMockedClock();
+    return result;
   }
 
   beforeAll(async () => {
@@ -68,8 +57,9 @@ export function setUpLeague() {
     rows,
     /** Imports each text in turn, as a file of its own. */
     async put(...texts: (string | Uint8Array)[]) {
-      for (const text of texts) await importContent(db, `file-${files++}`, text);
+      for (const text of texts) await importFile(text);
     },
+    importFile,
     game: async (id = GAME_ID) => (await rows('games')).find((game) => game.id === id),
     lines: async () => sortBy(await rows('lines'), 'gameId', 'boxOrder'),
     playList: async () => (await rows('playLists'))[0],
@@ -78,8 +68,8 @@ export function setUpLeague() {
     topics: async () =>
       Object.fromEntries((await rows('topics')).map((row) => [row.topic, row.updatedAt])),
     /** All that fans are served, apart from when it was imported. */
-    served: () => dump(SERVED, IMPORT_TIMES),
-    everything: () => dump([...SERVED, ...RECORDS], []),
+    served: () => dumpServedData(db),
+    everything: () => dumpAllData(db),
   };
 }
 

@@ -37,7 +37,13 @@ it('passes over hidden files, unfinished downloads and a link back to the folder
     await folder.write(name, 'not league data');
   }
   await symlink(folder.path(), folder.path('again'));
-  expect(await importFolder()).toEqual({ imported: 0, unchanged: 0, refused: 0, causes: {} });
+  expect(await importFolder()).toEqual({
+    imported: 0,
+    unchanged: 0,
+    outdated: 0,
+    refused: 0,
+    causes: {},
+  });
 });
 
 it('refuses a file over 32 MB, and goes on', async () => {

@@ -18,7 +18,7 @@ const scoreBecomes = (score: number) =>
   waitUntil(async () => expect((await league.game())?.homeScore).toBe(score));
 
 async function startWatch(path = folder.path()) {
-  const listener = { onRefused: jest.fn(), onImported: jest.fn() };
+  const listener = { onRefused: jest.fn(), onResult: jest.fn() };
   watch = await watchPaths(league.db(), [path], listener);
   return listener;
 }
@@ -41,13 +41,13 @@ it('ends on the last of a burst of writes', async () => {
 
 it('follows a single file that is replaced, and not its neighbours', async () => {
   const file = await folder.write('today.json', scored(1));
-  const { onImported } = await startWatch(file);
+  const { onResult } = await startWatch(file);
   await folder.write('neighbour.json', SAMPLES.schedule);
   for (const score of [2, 3]) {
     await rename(await folder.write('next.json', scored(score)), file);
     await scoreBecomes(score);
   }
-  expect(new Set(onImported.mock.calls.flat())).toEqual(new Set([file]));
+  expect(new Set(onResult.mock.calls.map(([name]) => name))).toEqual(new Set([file]));
 });
 
 it('names a bad file once, goes on, and imports it when it is whole', async () => {

@@ -40,12 +40,13 @@ async function announce({ db, at, changedGameIds, changedTopics }: Write): Promi
 }
 
 /** Commits the work together with the notice of what it changed, or neither. */
-export function inWrite(database: Database, work: (write: Write) => Promise<void>): Promise<void> {
+export function inWrite<T>(database: Database, work: (write: Write) => Promise<T>): Promise<T> {
   return database.transaction().execute(async (db) => {
     const at = await advanceClock(db);
     const revision = Date.parse(at);
     const write: Write = { db, at, revision, changedGameIds: new Set(), changedTopics: new Set() };
-    await work(write);
+    const result = await work(write);
     await announce(write);
+    return result;
   });
 }

@@ -4,11 +4,11 @@ import isMatch from 'lodash/isMatch';
 import keyBy from 'lodash/keyBy';
 import { HOUR } from '@league/calendar';
 import { anyOf, upsert } from '@server/db/write/statements';
-import type { Write } from '@server/db/write/transaction';
 import type { BoxLine, BoxScore } from '@server/feed/boxScore';
-import { isOutdated, withReport } from '../evidence';
-import { updateGames, type GameDraft } from '../games';
-import { storeBoxPlayers } from './players';
+import { addReport, supersedes } from '../evidence';
+import type { FileImport, StoreResult } from '../fileImport';
+import type { GameDraft } from '../gameDrafts';
+import { updateGames } from '../games';
 
 const BADGE_STATS = ['pts', 'reb', 'ast', 'stl', 'blk'] as const;
 const PLAYER_FIELDS = [
@@ -26,9 +26,9 @@ function playersIn(lines: BoxLine[]): unknown[] {
 }
 
 async function replaceLines(
-  { db, at }: Write,
+  { db, file }: FileImport,
   draft: GameDraft,
-  { lines, tipTime }: BoxScore,
+  { lines, tipTime, report }: BoxScore,
 ): Promise<void> {
   const stored = await db
     .selectFrom('lines')
@@ -37,13 +37,13 @@ async function replaceLines(
     .orderBy('boxOrder')
     .execute();
   const storedByPlayer = keyBy(stored, 'playerId');
-  const now = new Date(Math.min(Date.parse(at), Date.parse(tipTime) + LONGEST_GAME)).toISOString();
+  const changedAt = new Date(Math.min(file.time, Date.parse(tipTime) + LONGEST_GAME)).toISOString();
 
   const changed = lines.flatMap((line) => {
     const old = storedByPlayer[line.playerId];
     if (old && isMatch(old, line)) return [];
     const hasSameStats = old && BADGE_STATS.every((stat) => old[stat] === line[stat]);
-    return { ...line, statsChangedAt: hasSameStats ? old.statsChangedAt : now };
+    return { ...line, statsChangedAt: hasSameStats ? old.statsChangedAt : changedAt };
   });
   await upsert(db, 'lines', ['gameId', 'playerId'], changed);
 
@@ -55,16 +55,20 @@ async function replaceLines(
 
   draft.detailChanged = changed.length + gone.length > 0;
   draft.playersChanged = !isEqual(playersIn(stored), playersIn(lines));
-  draft.playersToReview = [...changed.map(({ playerId }) => playerId), ...gone];
+  // A final box score is reviewed whole, so that reading it again applies the current rules.
+  const affectedLines = report.progress.final ? lines : changed;
+  draft.affectedPlayerIds = [...affectedLines.map(({ playerId }) => playerId), ...gone];
 }
 
-export function storeBoxScore(write: Write, boxScore: BoxScore): Promise<void> {
+export function storeBoxScore(write: FileImport, boxScore: BoxScore): Promise<StoreResult> {
+  const { file } = write;
   return updateGames(write, [boxScore.report], async (draft, report) => {
-    const hasStats = report.progress.period > 0 && boxScore.lines.length > 0;
-    if (hasStats && !isOutdated(report, draft.evidence.reports)) {
-      await replaceLines(write, draft, boxScore);
-      await storeBoxPlayers(write, boxScore);
-    }
-    draft.evidence = withReport(draft.evidence, report);
+    const { progress } = report;
+    const evidence = addReport(draft.evidence, report, file);
+    const hasStats = progress.period > 0 && boxScore.lines.length > 0;
+    if (!hasStats || !supersedes(progress, file, draft.evidence.lines)) return evidence;
+
+    await replaceLines(write, draft, boxScore);
+    return { ...(evidence ?? draft.evidence), lines: { progress, fileTime: file.time } };
   });
 }

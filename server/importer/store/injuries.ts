@@ -1,92 +1,130 @@
 import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
-import { DAY, leagueDate } from '@league/calendar';
 import type { Severity } from '@league/model';
-import type { UpdatesTable } from '@server/db/schema';
+import type { Tables, UpdatesTable } from '@server/db/schema';
 import { anyOf, upsert } from '@server/db/write/statements';
-import type { Write } from '@server/db/write/transaction';
 import { squash } from '@server/feed/cells';
 import { leagueInstant } from '@server/feed/dates';
 import { isGLeagueAssignment, isSubmitted, type InjuryRow } from '@server/feed/injuryReport';
+import { createStoreResult, type FileImport, type StoreResult } from '../fileImport';
+import { getLastPlausibleDate, rejectFutureRows } from '../futureDates';
+import { recordSources } from '../itemSources';
 import { loadPlayerFinder, type PlayerFinder } from '../playerFinder';
-import { saveUpdates, subjectOf, updateId } from './updates';
+import { createUpdateId, formatInjuryHeadline, resolveSubject, saveUpdates } from '../updates';
 
-// A report dated further ahead is a slip, which must not shut out the team's real reports.
-const FURTHEST_AHEAD = 14 * DAY;
+type TeamReport = Tables['injuryReports'];
 
-/** Returns the game date of each team's latest report, this file's included. */
-async function advanceReportDates(
-  { db, at }: Write,
+/** Reports are ordered by game date, then by file time. */
+function isLaterReport(a: TeamReport | undefined, b: TeamReport | undefined): boolean {
+  if (!a || !b) return false;
+  return a.gameDate === b.gameDate ? a.fileTime > b.fileTime : a.gameDate > b.gameDate;
+}
+
+/**
+ * Returns each team's latest report, this file's included. A forced import gets no precedence here,
+ * because replaying an older report would send its injuries to fans as new alerts.
+ */
+async function updateLatestReports(
+  { db, file }: FileImport,
   rows: InjuryRow[],
-): Promise<Map<number, string>> {
+): Promise<Map<number, TeamReport>> {
+  const now = Date.now();
+  // A report stored under a wrong clock must not block the team's real reports.
   const stored = await db
     .selectFrom('injuryReports')
     .selectAll()
-    .where('gameDate', '<=', leagueDate(Date.parse(at) + FURTHEST_AHEAD))
+    .where('gameDate', '<=', getLastPlausibleDate(now))
+    .where('fileTime', '<=', new Date(now).toISOString())
     .execute();
-  const dates = new Map(stored.map(({ teamId, gameDate }) => [teamId, gameDate]));
-  for (const { team, game_date: date } of rows) {
-    if (date > (dates.get(team) ?? '')) dates.set(team, date);
+
+  const reports = new Map(stored.map((report) => [report.teamId, report]));
+  const fileTime = new Date(file.time).toISOString();
+  for (const { team: teamId, game_date: gameDate } of rows) {
+    const report = { teamId, gameDate, fileTime };
+    if (!isLaterReport(reports.get(teamId), report)) reports.set(teamId, report);
   }
-  const reports = [...dates].map(([teamId, gameDate]) => ({ teamId, gameDate }));
-  await upsert(db, 'injuryReports', ['teamId'], reports);
-  return dates;
+  await upsert(db, 'injuryReports', ['teamId'], [...reports.values()]);
+  return reports;
 }
 
-function injuryOf(
+function createInjury(
   { team, player, reason, game_date: date }: InjuryRow,
   severity: Severity,
   findPlayer: PlayerFinder,
-  importedAt: string,
+  fileTime: number,
 ): UpdatesTable {
-  const subject = subjectOf(findPlayer, player, team);
+  const subject = resolveSubject(findPlayer, player, team);
   const endOfDate = leagueInstant(date, '23:59:59.999');
-  const publishedAt = new Date(Math.min(Date.parse(importedAt), endOfDate)).toISOString();
+  const publishedAt = new Date(Math.min(fileTime, endOfDate)).toISOString();
   return {
-    id: updateId(team, player, severity, reason, publishedAt),
+    id: createUpdateId(team, player, severity, reason, publishedAt),
     type: 'Injury',
     ...subject,
     severity,
-    headline: `${subject.playerName} is ${severity.toLowerCase()}`,
+    headline: formatInjuryHeadline(subject, severity),
     body: reason,
     publishedAt,
   };
 }
 
-/** An injury is news only if its severity or reason changed; otherwise it keeps its id and time. */
-function following(old: UpdatesTable | undefined, injury: UpdatesTable): UpdatesTable {
-  if (old?.severity !== injury.severity || squash(old.body) !== squash(injury.body)) return injury;
-  return { ...injury, id: old.id, body: old.body, publishedAt: old.publishedAt };
+/** An injury is new only if its severity or reason changed; otherwise it keeps its id and time. */
+function mergeInjury(stored: UpdatesTable | undefined, injury: UpdatesTable): UpdatesTable {
+  if (stored?.severity !== injury.severity || squash(stored.body) !== squash(injury.body))
+    return injury;
+  return { ...injury, id: stored.id, body: stored.body, publishedAt: stored.publishedAt };
 }
 
-/** Replaces the injuries of each team whose latest submitted report is in this file. */
-export async function storeInjuryReport(write: Write, allRows: InjuryRow[]): Promise<void> {
-  const { db, at } = write;
-  const submitted = allRows.filter(isSubmitted);
-  const dates = await advanceReportDates(write, submitted);
-  const rows = submitted.filter((row) => row.game_date === dates.get(row.team));
-  const reporting = new Set(rows.map(({ team }) => team));
-
+/** Replaces the injuries of the teams in `rows`, and returns those teams' injuries. */
+async function replaceInjuries(
+  write: FileImport,
+  rows: InjuryRow[],
+  reports: Map<number, TeamReport>,
+): Promise<UpdatesTable[]> {
+  const { db, file } = write;
+  const teamIds = new Set(rows.map(({ team }) => team));
   const findPlayer = await loadPlayerFinder(db);
-  const playerOf = ({ playerId, playerName, teamId }: UpdatesTable): number | string =>
+  const getPlayerKey = ({ playerId, playerName, teamId }: UpdatesTable): number | string =>
     playerId ?? findPlayer(playerName ?? '', teamId)?.id ?? squash(playerName ?? '');
   const stored = await db.selectFrom('updates').selectAll().where('type', '=', 'Injury').execute();
-  const before = new Map(stored.map((injury) => [playerOf(injury), injury]));
-  const after = new Map([...before].filter(([, { teamId }]) => !reporting.has(teamId)));
+  const before = new Map(stored.map((injury) => [getPlayerKey(injury), injury]));
+  const after = new Map([...before].filter(([, { teamId }]) => !teamIds.has(teamId)));
 
   for (const row of sortBy(rows, 'game_date')) {
     if (!row.status || row.status === 'Available' || isGLeagueAssignment(row)) continue;
-    const injury = injuryOf(row, row.status, findPlayer, at);
-    const player = playerOf(injury);
+    const injury = createInjury(row, row.status, findPlayer, file.time);
+    const playerKey = getPlayerKey(injury);
     // After a trade two teams may list him, and the later report counts.
-    const elsewhere = after.get(player);
-    if (elsewhere && (dates.get(elsewhere.teamId) ?? '') > row.game_date) continue;
-    after.set(player, following(before.get(player), injury));
+    const elsewhere = after.get(playerKey);
+    if (elsewhere && isLaterReport(reports.get(elsewhere.teamId), reports.get(row.team))) continue;
+    after.set(playerKey, mergeInjury(before.get(playerKey), injury));
   }
 
   const current = [...after.values()];
-  const cleared = differenceBy(stored, current, 'id').map(({ id }) => id);
-  await db.deleteFrom('updates').where('id', '=', anyOf(cleared)).execute();
-  if (cleared.length) write.changedTopics.add('updates');
+  const clearedIds = differenceBy(stored, current, 'id').map(({ id }) => id);
+  await db.deleteFrom('updates').where('id', '=', anyOf(clearedIds)).execute();
+  if (clearedIds.length) write.changedTopics.add('updates');
   await saveUpdates(write, current, stored);
+  return current.filter(({ teamId }) => teamIds.has(teamId));
+}
+
+/** Replaces the injuries of each team whose latest submitted report is in this file. */
+export async function storeInjuryReport(
+  write: FileImport,
+  allRows: InjuryRow[],
+): Promise<StoreResult> {
+  const submitted = allRows.filter(isSubmitted);
+  rejectFutureRows(write.file, submitted, (row) => row.game_date);
+
+  const reports = await updateLatestReports(write, submitted);
+  const rows = submitted.filter(({ team, game_date: gameDate }) => {
+    const latest = reports.get(team);
+    return latest?.gameDate === gameDate && Date.parse(latest.fileTime) === write.file.time;
+  });
+  const injuries = rows.length > 0 ? await replaceInjuries(write, rows, reports) : [];
+
+  await recordSources(write, [
+    ...submitted.map(({ team }) => `injuries:${team}` as const),
+    ...injuries.map(({ id }) => `update:${id}` as const),
+  ]);
+  return createStoreResult(submitted.length, rows.length);
 }

@@ -3,7 +3,8 @@ import { withEdit } from '@server/db/playEdits';
 import { upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
 import type { PlayByPlay } from '@server/feed/playByPlay';
-import { comparePoints } from '../evidence';
+import { supersedes } from '../evidence';
+import type { FileImport, StoreResult } from '../fileImport';
 import { updateGames } from '../games';
 
 /** Returns whether the list changed. */
@@ -26,11 +27,12 @@ async function replacePlays(
   return true;
 }
 
-export function storePlayByPlay(write: Write, playByPlay: PlayByPlay): Promise<void> {
+export function storePlayByPlay(write: FileImport, playByPlay: PlayByPlay): Promise<StoreResult> {
+  const { file } = write;
   return updateGames(write, [playByPlay], async (draft, { plays, progress, endedAt }) => {
-    const reached = draft.evidence.plays?.progress;
-    if (plays.length === 0 || (reached && comparePoints(reached, progress) > 0)) return;
+    if (!supersedes(progress, file, draft.evidence.plays)) return undefined;
+    if (plays.length === 0) return draft.evidence;
     draft.detailChanged = await replacePlays(write, playByPlay);
-    draft.evidence = { ...draft.evidence, plays: { progress, endedAt } };
+    return { ...draft.evidence, plays: { progress, endedAt, fileTime: file.time } };
   });
 }

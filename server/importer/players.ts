@@ -1,0 +1,119 @@
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
+import maxBy from 'lodash/maxBy';
+import uniq from 'lodash/uniq';
+import type { Player } from '@league/model';
+import { TEAMS } from '@league/teams';
+import { teamTopic } from '@server/db/changes';
+import type { Database, PlayersTable, RosterEntriesTable } from '@server/db/schema';
+import { anyOf, upsert } from '@server/db/write/statements';
+import type { Write } from '@server/db/write/transaction';
+import { leagueInstant } from '@server/feed/dates';
+import { linkUpdatesToPlayers, unlinkUpdatesFromPlayers } from './updates';
+
+const SERVED_FIELDS = [
+  'firstName',
+  'lastName',
+  'position',
+  'jersey',
+  'teamId',
+  'onRoster',
+] as const;
+const TEAM_IDS = TEAMS.map(({ id }) => id);
+const USUAL_TIP_TIME = '19:00';
+
+/** A player as a roster or a box score had him at `seenAt`. */
+interface Appearance extends Player {
+  seenAt: number;
+}
+
+/** Omits lines for All-Star sides and guest clubs, which move nobody. */
+async function loadLatestLines(db: Database, playerIds: number[]): Promise<Appearance[]> {
+  const lines = await db
+    .selectFrom('lines')
+    .innerJoin('games', 'games.id', 'gameId')
+    .distinctOn('playerId')
+    .select(['playerId as id', 'firstName', 'lastName', 'position', 'jersey', 'teamId'])
+    .select(['date', 'tipTime'])
+    .where('playerId', '=', anyOf(playerIds))
+    .where('teamId', '=', anyOf(TEAM_IDS))
+    .orderBy('playerId')
+    .orderBy('date', 'desc')
+    .orderBy('gameId', 'desc')
+    .execute();
+  return lines.map(({ date, tipTime, ...player }) => ({
+    ...player,
+    seenAt: tipTime ? Date.parse(tipTime) : leagueInstant(date, USUAL_TIP_TIME),
+  }));
+}
+
+/** Returns the file time of each team's current roster, by the team's `roster:` item. */
+async function loadRosterTimes(db: Database): Promise<Map<string, number>> {
+  const rosters = await db
+    .selectFrom('itemSources')
+    .select(({ fn }) => ['item', fn.max('fileTime').as('fileTime')])
+    .where('item', '=', anyOf(TEAM_IDS.map((id) => `roster:${id}` as const)))
+    .groupBy('item')
+    .execute();
+  return new Map(rosters.map(({ item, fileTime }) => [item, Date.parse(fileTime)]));
+}
+
+/** The later of a roster and a game gives the team and jersey. A roster gives everything else. */
+function derivePlayer(
+  entry: RosterEntriesTable | undefined,
+  line: Appearance | undefined,
+  rosterTimes: Map<string, number>,
+): PlayersTable | undefined {
+  const listing = entry && { ...entry, seenAt: Date.parse(entry.fileTime) };
+  const latest = maxBy([listing, line], 'seenAt');
+  if (!latest) return undefined;
+
+  const { id, teamId, jersey, seenAt } = latest;
+  const { firstName, lastName, position } = entry ?? latest;
+  const { highPts = null, highReb = null, highAst = null } = entry ?? {};
+  const onRoster = seenAt >= (rosterTimes.get(`roster:${teamId}`) ?? 0);
+  return { id, firstName, lastName, position, jersey, teamId, onRoster, highPts, highReb, highAst };
+}
+
+/** Derives these players again from their roster entries and lines. One with neither is deleted. */
+export async function refreshPlayers(write: Write, playerIds: number[]): Promise<void> {
+  if (playerIds.length === 0) return;
+  const { db, changedTopics } = write;
+  const ids = uniq(playerIds);
+  const playerQuery = db.selectFrom('players').selectAll().where('id', '=', anyOf(ids));
+  const entryQuery = db.selectFrom('rosterEntries').selectAll().where('id', '=', anyOf(ids));
+  const storedPlayers = keyBy(await playerQuery.execute(), 'id');
+  // `keyBy` keeps the last entry of each player.
+  const latestEntries = keyBy(
+    await entryQuery.orderBy('fileTime').orderBy('importedAt').execute(),
+    'id',
+  );
+  const latestLines = keyBy(await loadLatestLines(db, ids), 'id');
+  const rosterTimes = await loadRosterTimes(db);
+
+  const changes = ids
+    .map((id) => {
+      const next = derivePlayer(latestEntries[id], latestLines[id], rosterTimes);
+      return { id, stored: storedPlayers[id], next };
+    })
+    .filter(({ stored, next }) => !isEqual(stored, next));
+  if (changes.length === 0) return;
+
+  const deletedIds = changes.filter(({ next }) => !next).map(({ id }) => id);
+  await unlinkUpdatesFromPlayers(write, deletedIds);
+  await db.deleteFrom('players').where('id', '=', anyOf(deletedIds)).execute();
+  await upsert(
+    db,
+    'players',
+    ['id'],
+    changes.flatMap(({ next }) => next ?? []),
+  );
+  await linkUpdatesToPlayers(write);
+
+  for (const { stored, next } of changes) {
+    if (SERVED_FIELDS.every((field) => stored?.[field] === next?.[field])) continue;
+    changedTopics.add('players');
+    if (stored) changedTopics.add(teamTopic(stored.teamId));
+    if (next) changedTopics.add(teamTopic(next.teamId));
+  }
+}

@@ -1,0 +1,70 @@
+import { createHash } from 'node:crypto';
+import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
+import type { Severity } from '@league/model';
+import { fullName } from '@league/names';
+import type { UpdatesTable } from '@server/db/schema';
+import { anyOf, upsert } from '@server/db/write/statements';
+import type { Write } from '@server/db/write/transaction';
+import { loadPlayerFinder, type PlayerFinder } from './playerFinder';
+
+type Subject = Pick<UpdatesTable, 'teamId' | 'playerId' | 'playerName'>;
+
+/** The same `fields` give the same id in any database. */
+export function createUpdateId(...fields: (string | number)[]): string {
+  return createHash('sha256').update(JSON.stringify(fields)).digest('hex').slice(0, 16);
+}
+
+/** Returns the stored player's id and spelling, or `name` as given if no player matches. */
+export function resolveSubject(findPlayer: PlayerFinder, name: string, teamId: number): Subject {
+  const player = findPlayer(name, teamId);
+  if (!player) return { teamId, playerId: null, playerName: name || null };
+  return { teamId, playerId: player.id, playerName: fullName(player) };
+}
+
+export function formatInjuryHeadline({ playerName }: Subject, severity: Severity): string {
+  return `${playerName} is ${severity.toLowerCase()}`;
+}
+
+export async function saveUpdates(
+  { db, changedTopics }: Write,
+  updates: UpdatesTable[],
+  stored: UpdatesTable[],
+): Promise<void> {
+  const storedById = keyBy(stored, 'id');
+  const changed = updates.filter((update) => !isEqual(update, storedById[update.id]));
+  await upsert(db, 'updates', ['id'], changed);
+  if (changed.length) changedTopics.add('updates');
+}
+
+/** Finds the players of updates that were imported before their roster or box score. */
+export async function linkUpdatesToPlayers(write: Write): Promise<void> {
+  const unlinked = await write.db
+    .selectFrom('updates')
+    .selectAll()
+    .where('playerId', 'is', null)
+    .where('playerName', 'is not', null)
+    .execute();
+  if (unlinked.length === 0) return;
+
+  const findPlayer = await loadPlayerFinder(write.db);
+  const linked = unlinked.map((update) => {
+    const subject = resolveSubject(findPlayer, update.playerName ?? '', update.teamId);
+    const { severity } = update;
+    const headline = severity ? formatInjuryHeadline(subject, severity) : update.headline;
+    return { ...update, ...subject, headline };
+  });
+  await saveUpdates(write, linked, unlinked);
+}
+
+export async function unlinkUpdatesFromPlayers(
+  { db, changedTopics }: Write,
+  playerIds: number[],
+): Promise<void> {
+  const { numUpdatedRows } = await db
+    .updateTable('updates')
+    .set({ playerId: null })
+    .where('playerId', '=', anyOf(playerIds))
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0) changedTopics.add('updates');
+}
