@@ -1,0 +1,119 @@
+import orderBy from 'lodash/orderBy';
+import { formatGameId } from '@league/gameId';
+import type { Team } from '@league/model';
+import { clubOf } from '@league/teams';
+import { toGame } from '@server/db/read/rows';
+import type { Database, GamesTable, UpdatesTable } from '@server/db/schema';
+import { anyOf } from '@server/db/write/statements';
+import { inWrite, type Write } from '@server/db/write/transaction';
+import { loadGameDrafts } from '@server/importer/gameDrafts';
+import type { Item } from '@server/importer/items';
+import { requestRescan } from '@server/importer/rescanRequests';
+import { saveGameDrafts } from '@server/importer/saveGames';
+
+export interface Removal {
+  /** One description for each deleted record. */
+  deleted: string[];
+  /** The files that named the item, newest first. */
+  fileNames: string[];
+}
+
+/** Runs `deleteData`, and lets every file that names `item` be imported again. */
+function removeItem(
+  database: Database,
+  item: Item,
+  deleteData: (write: Write) => Promise<string[]>,
+): Promise<Removal> {
+  return inWrite(database, async (write) => {
+    const { db } = write;
+    const deleted = await deleteData(write);
+    const sources = await db
+      .deleteFrom('itemSources')
+      .where('item', '=', item)
+      .returningAll()
+      .execute();
+    const fileNames = orderBy(sources, 'fileTime', 'desc').map(({ fileName }) => fileName);
+    await db.deleteFrom('importedFiles').where('name', '=', anyOf(fileNames)).execute();
+    await requestRescan(db);
+    return { deleted, fileNames };
+  });
+}
+
+function describeGame(row: GamesTable): string {
+  const game = toGame(row);
+  const away = `${clubOf(game, 'away').abbreviation} ${game.awayScore}`;
+  const home = `${clubOf(game, 'home').abbreviation} ${game.homeScore}`;
+  return `${away} at ${home}, ${game.date}, ${game.status}`;
+}
+
+function describeUpdate({ id, headline }: UpdatesTable): string {
+  return `update ${id} (${headline})`;
+}
+
+export function removeGame(database: Database, gameId: number): Promise<Removal> {
+  return removeItem(database, `game:${gameId}`, async (write) => {
+    const { db } = write;
+    const evidence = await db
+      .deleteFrom('gameEvidence')
+      .where('gameId', '=', gameId)
+      .returning('gameId')
+      .executeTakeFirst();
+    if (!evidence) throw new Error(`No game ${formatGameId(gameId)} is stored.`);
+    const lines = await db
+      .deleteFrom('lines')
+      .where('gameId', '=', gameId)
+      .returning('playerId')
+      .execute();
+    const playList = await db
+      .deleteFrom('playLists')
+      .where('gameId', '=', gameId)
+      .returning('plays')
+      .executeTakeFirst();
+
+    // With no evidence left, saving deletes the game and derives its series and players again.
+    const drafts = await loadGameDrafts(db, [gameId]);
+    const draft = drafts.get(gameId)!;
+    draft.playersChanged = true;
+    draft.affectedPlayerIds = lines.map(({ playerId }) => playerId);
+    await saveGameDrafts(write, drafts);
+
+    const state = draft.stored ? describeGame(draft.stored) : 'not listed';
+    const detail = `lines: ${lines.length}, plays: ${playList?.plays.length ?? 0}`;
+    return [`game ${formatGameId(gameId)} (${state}; ${detail})`];
+  });
+}
+
+export function removeUpdate(database: Database, updateId: string): Promise<Removal> {
+  return removeItem(database, `update:${updateId}`, async ({ db, changedTopics }) => {
+    const updates = await db
+      .deleteFrom('updates')
+      .where('id', '=', updateId)
+      .returningAll()
+      .execute();
+    if (updates.length === 0) throw new Error(`No update ${updateId} is stored.`);
+    changedTopics.add('updates');
+    return updates.map(describeUpdate);
+  });
+}
+
+export function removeInjuries(database: Database, team: Team): Promise<Removal> {
+  return removeItem(database, `injuries:${team.id}`, async ({ db, changedTopics }) => {
+    const report = await db
+      .deleteFrom('injuryReports')
+      .where('teamId', '=', team.id)
+      .returning('gameDate')
+      .executeTakeFirst();
+    if (!report) throw new Error(`No injury report of ${team.abbreviation} is stored.`);
+    const injuries = await db
+      .deleteFrom('updates')
+      .where('type', '=', 'Injury')
+      .where('teamId', '=', team.id)
+      .returningAll()
+      .execute();
+    changedTopics.add('updates');
+    return [
+      `the ${team.abbreviation} injury report for ${report.gameDate}`,
+      ...injuries.map(describeUpdate),
+    ];
+  });
+}
