@@ -10,6 +10,11 @@ export function hasTippedOff(game: Pick<Game, 'status'>): boolean {
   return isInPlay(game) || game.status === 'Final';
 }
 
+/** A suspended game keeps its score, unlike any other postponed game. */
+export function hasScore(game: Pick<Game, 'status' | 'statusNote'>): boolean {
+  return hasTippedOff(game) || game.statusNote === 'Suspended';
+}
+
 /** Positive when the home team leads. */
 export function homeMargin({ homeScore, awayScore }: Score): number {
   return homeScore - awayScore;

@@ -65,5 +65,6 @@ export type Club = Pick<Team, 'id' | 'abbreviation' | 'name'>;
 export function clubOf(game: Game, side: Side): Club {
   const id = game[`${side}TeamId`];
   const name = game[`${side}TeamName`] ?? 'Guest';
-  return teamById(id) ?? { id, name, abbreviation: name.slice(0, 3).toUpperCase() };
+  const abbreviation = game[`${side}TeamCode`] ?? name.slice(0, 3).toUpperCase();
+  return teamById(id) ?? { id, name, abbreviation };
 }

@@ -1,4 +1,4 @@
-import type { GameStatus, PlayerGameLine } from '../model';
+import type { PlayerGameLine } from '../model';
 import { statValue, type Stat } from './stats';
 
 export type Outcome = 'Hit' | 'Missed';
@@ -15,13 +15,12 @@ export interface Progress {
 export function progressOf(
   { stat, target }: { stat: Stat; target?: number },
   line: PlayerGameLine | undefined,
-  status: GameStatus,
+  isBoxFinal: boolean,
 ): Progress {
   const value = line ? statValue(line, stat) : 0;
-  const ended = status === 'Final';
-  const satOut = ended && !line?.played;
+  const satOut = isBoxFinal && !line?.played;
   if (target === undefined) return { value, satOut, percent: 0 };
   if (value >= target) return { value, satOut, percent: 100, outcome: 'Hit' };
   const percent = Math.floor((value * 100) / target);
-  return { value, satOut, percent, outcome: ended ? 'Missed' : undefined };
+  return { value, satOut, percent, outcome: isBoxFinal ? 'Missed' : undefined };
 }

@@ -1,5 +1,7 @@
 import sortBy from 'lodash/sortBy';
+import { formatSeason, seasonOf } from '@league/gameId';
 import type { Standing, Team } from '@league/model';
+import type { StandingsReply } from '@league/replies';
 import { CONFERENCE_OF_DIVISION, fullTeamName, teamById } from '@league/teams';
 import { NO_FIGURE } from './stats';
 
@@ -82,8 +84,31 @@ export function describeRow({ team, rank, cells }: StandingsRow): string {
     .join(', ');
 }
 
-/** As in `27-11 · 2nd in the East`. */
-export function formatPlace({ conference }: Team, { wins, losses, confRank }: Standing): string {
+function findStanding({ standings }: StandingsReply, teamId: number): Standing | undefined {
+  return standings.find((standing) => standing.teamId === teamId);
+}
+
+/** As in `27-11 · 2nd in the East in 2026-27`. */
+export function formatTeamStanding(reply: StandingsReply, team: Team): string | undefined {
+  const standing = findStanding(reply, team.id);
+  if (!standing) return undefined;
+  const { wins, losses, confRank } = standing;
   const suffix = ['st', 'nd', 'rd'][confRank - 1] ?? 'th';
-  return `${wins}-${losses} · ${confRank}${suffix} in the ${conference}`;
+  const summary = `${wins}-${losses} · ${confRank}${suffix} in the ${team.conference}`;
+  return reply.season ? `${summary} in ${reply.season}` : summary;
+}
+
+/** A team's record in the season of `gameId`, as in `27-11`, if `reply` determines it. */
+export function formatRecord(
+  reply: StandingsReply,
+  teamId: number,
+  gameId: number,
+): string | undefined {
+  const standing = findStanding(reply, teamId);
+  const gameSeason = formatSeason(seasonOf(gameId));
+  // Standings cached in device format 1 have no season.
+  const { season = gameSeason } = reply;
+  if (!standing || gameSeason < season) return undefined;
+  // The standings are of the latest season with a result, so a later season has none yet.
+  return gameSeason > season ? '0-0' : `${standing.wins}-${standing.losses}`;
 }

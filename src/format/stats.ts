@@ -1,4 +1,5 @@
 import { isOvertime, periodName, REGULATION_PERIODS, type GameTime } from '@league/clock';
+import { getFoulStatus } from '@league/fouls';
 import type { Score } from '@league/model';
 
 export const NO_FIGURE = '–';
@@ -23,6 +24,17 @@ export function formatScore({ awayScore, homeScore }: Score): string {
 
 export function formatGameTime({ period, clock }: GameTime): string {
   return `${periodName(period)} ${clock}`;
+}
+
+/** `time.clock` is empty if the box score is a withdrawn Final. */
+export function formatStatsAsOf(time: GameTime): string {
+  return `Stats as of ${formatGameTime(time)}`.trim();
+}
+
+/** `5 fouls` or `Fouled out`; undefined unless the player is in foul trouble. */
+export function formatFoulStatus(foulCount: number, period: number): string | undefined {
+  const status = getFoulStatus(foulCount, period);
+  return status && (status === 'FouledOut' ? 'Fouled out' : `${foulCount} fouls`);
 }
 
 export function periodTitle(period: number): string {

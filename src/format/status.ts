@@ -1,5 +1,5 @@
 import { clockSeconds, isOvertime, periodName } from '@league/clock';
-import { hasTippedOff } from '@league/game';
+import { hasScore } from '@league/game';
 import type { Game } from '@league/model';
 import { clubOf } from '@league/teams';
 import { formatTime, type LocalClock } from './time';
@@ -23,7 +23,7 @@ export function statusOf(game: Game, localClock: LocalClock): Status {
     case 'Final':
       return { label: isOvertime(period) ? 'Final OT' : 'Final' };
     default:
-      return { label: status };
+      return { label: game.statusNote ?? status };
   }
 }
 
@@ -31,8 +31,9 @@ export function statusOf(game: Game, localClock: LocalClock): Status {
 export function describeGame(game: Game, localClock: LocalClock): string {
   const [away, home] = [clubOf(game, 'away').name, clubOf(game, 'home').name];
   const { label, gameClock = '' } = statusOf(game, localClock);
-  const matchup = hasTippedOff(game)
+  const matchup = hasScore(game)
     ? `${away} ${game.awayScore} at ${home} ${game.homeScore}`
     : `${away} at ${home}`;
-  return `${matchup}, ${label} ${gameClock}`.trim();
+  const summary = `${matchup}, ${label} ${gameClock}`.trim();
+  return game.ifNecessary ? `${summary}, if necessary` : summary;
 }

@@ -16,14 +16,15 @@ export function formatTime(instant: number, clock: LocalClock): string {
   return formatWallTime(wallTime(instant, clock.zone).time, clock);
 }
 
-/** `2027-01-12` as `Tue, Jan 12`. */
-export function formatDay(date: string): string {
-  return dayjs(date).format('ddd, MMM D');
+/** `2027-01-12` as `Tue, Jan 12`, or as `Jan 12, 2027` if `today` is in another year. */
+export function formatDay(date: string, today: string, sameYearFormat = 'ddd, MMM D'): string {
+  const day = dayjs(date);
+  return day.format(day.year() === dayjs(today).year() ? sameYearFormat : 'MMM D, YYYY');
 }
 
 /** The time, with the date when that is not today. */
 export function formatMoment(instant: number, clock: LocalClock, today: string): string {
   const { date, time } = wallTime(instant, clock.zone);
   const hour = formatWallTime(time, clock);
-  return date === today ? hour : `${hour} on ${formatDay(date)}`;
+  return date === today ? hour : `${hour} on ${formatDay(date, today)}`;
 }

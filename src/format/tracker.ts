@@ -10,13 +10,13 @@ export function formatLine({ stat, target }: Tracker): string {
 }
 
 /** `at NYK · Tue, Jan 12 · Live`, with the tip time for a game still to come. */
-export function formatMatchup(matchup: Matchup, clock: LocalClock): string {
+export function formatMatchup(matchup: Matchup, clock: LocalClock, today: string): string {
   const { atHome, opponent, date, tipTime, status } = matchup;
   const tip = tipTime ? wallTime(Date.parse(tipTime), clock.zone) : undefined;
   const tipLabel = tip ? formatWallTime(tip.time, clock) : 'Time TBD';
   return [
     `${atHome ? 'vs' : 'at'} ${opponent}`,
-    formatDay(tip?.date ?? date),
+    formatDay(tip?.date ?? date, today),
     status === 'Scheduled' ? tipLabel : status,
   ].join(' · ');
 }

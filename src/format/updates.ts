@@ -1,10 +1,9 @@
-import dayjs from 'dayjs';
 import uniq from 'lodash/uniq';
 import { wallTime } from '@league/calendar';
 import type { Update } from '@league/model';
 import { teamById } from '@league/teams';
 import type { UpdateFilter } from '@league/updateFilter';
-import { formatWallTime, type LocalClock } from './time';
+import { formatDay, formatWallTime, type LocalClock } from './time';
 
 const MOST_TEAMS_NAMED = 3;
 
@@ -25,7 +24,7 @@ export function ailmentOf({ body }: Update): string {
 /** The time of an item from today, or else its date. */
 export function formatPublished({ publishedAt }: Update, clock: LocalClock, today: string): string {
   const { date, time } = wallTime(Date.parse(publishedAt), clock.zone);
-  return date === today ? formatWallTime(time, clock) : dayjs(date).format('MMM D');
+  return date === today ? formatWallTime(time, clock) : formatDay(date, today, 'MMM D');
 }
 
 export function countUpdates({ length }: readonly Update[]): string {

@@ -1,3 +1,4 @@
+import { formatRecord } from '@/format/standings';
 import { standingsResource } from '@/store/resources';
 import { useGames } from '@/store/scoreboard';
 import type { StandingsReply } from '@league/replies';
@@ -11,10 +12,7 @@ export function useStandings(): Fetched<StandingsReply> {
   return useResource(standingsResource, finals);
 }
 
-/** A team's record, as in `27-11`. */
-export function useRecord(teamId: number): string | undefined {
-  return useEntry(standingsResource, ({ data }) => {
-    const standing = data?.standings.find((each) => each.teamId === teamId);
-    return standing && `${standing.wins}-${standing.losses}`;
-  });
+/** A team's record in the season of `gameId`, as in `27-11`. */
+export function useRecord(teamId: number, gameId: number): string | undefined {
+  return useEntry(standingsResource, ({ data }) => data && formatRecord(data, teamId, gameId));
 }

@@ -1,5 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import type { Feat } from '@league/badges';
+import { getTrailingTime, isBoxScoreFinal } from '@league/boxScoreTime';
+import type { GameTime } from '@league/clock';
 import { hasTippedOff } from '@league/game';
 import type { Game, PlayerGameLine } from '@league/model';
 import { clubOf } from '@league/teams';
@@ -21,6 +23,8 @@ export interface Reading {
   teamId: number;
   matchup?: Matchup;
   progress?: Progress;
+  /** The box score's time, while it trails the game. */
+  statsAsOf?: GameTime;
   badges: Feat[];
   /** Why there is no progress. */
   gap?: 'loading' | 'failed' | 'noGame' | 'noStats';
@@ -67,14 +71,13 @@ function read(tracker: Tracker, replies: Replies): Reading {
   const { data: box, failures } = entryOf(gameResource(game.id), replies);
   const line = box?.lines.find(isHis);
   const known = { ...blank, matchup: matchupOf(game, line?.teamId ?? blank.teamId) };
-  if (!hasTippedOff(game))
-    return { ...known, progress: progressOf(tracker, undefined, game.status) };
+  if (!hasTippedOff(game)) return { ...known, progress: progressOf(tracker, undefined, false) };
   if (box === undefined) return { ...known, gap: failures ? 'failed' : 'loading' };
   if (!box?.lines.length) return { ...known, gap: 'noStats' };
   return {
     ...known,
-    // The box score's own status: a Final from the stream must not judge last minute's line.
-    progress: progressOf(tracker, line, box.game.status),
+    progress: progressOf(tracker, line, isBoxScoreFinal(box, game)),
+    statsAsOf: getTrailingTime(box, game),
     badges: box.badges.filter(isHis).map(({ kind, stat, label }) => ({ kind, stat, label })),
   };
 }

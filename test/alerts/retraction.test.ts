@@ -1,7 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearCache } from '@/store/deviceCache';
 import { heldGames } from '@/store/scoreboard';
-import { aFinalGame, aGame, aLiveGame, GAME_ID } from '@test/fixtures/model';
+import {
+  aFinalGame,
+  aGame,
+  aLiveGame,
+  buildCancelledGame,
+  buildSuspendedGame,
+  GAME_ID,
+} from '@test/fixtures/model';
 import { asyncStorage as version1Storage } from '@test/store/deviceVersion1.json';
 import { REMINDER_BODY } from './support/alertBodies';
 import { buildInjury } from './support/builders';
@@ -159,14 +166,14 @@ test('a withdrawn Final replaces its held result with the reminder', async () =>
   expect(getPending()).toEqual([{ at: parseTime('Wed 07:00'), body: REMINDER_BODY }]);
 });
 
-test.each([
-  ['Cancelled', aGame()],
-  ['Suspended', aLiveGame({ clock: '' })],
-] as const)('the note %s cancels pending alerts', async (statusNote, game) => {
-  const { publishGame, getPending } = await startScenario();
-  await publishGame({ ...game, status: 'Postponed', statusNote });
-  expect(getPending()).toEqual([]);
-});
+test.each([buildCancelledGame(), buildSuspendedGame()])(
+  'the note $statusNote cancels pending alerts',
+  async (game) => {
+    const { publishGame, getPending } = await startScenario();
+    await publishGame(game);
+    expect(getPending()).toEqual([]);
+  },
+);
 
 describe('a game that may not be needed', () => {
   const options = { games: [aGame({ ifNecessary: true })] };

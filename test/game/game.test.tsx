@@ -1,7 +1,17 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { GAME_STATS } from '@test/fixtures/gameStats';
-import { aFinalGame, aGame, aLiveGame, aStanding, BOS, GAME_ID } from '@test/fixtures/model';
+import {
+  aFinalGame,
+  aGame,
+  aLine,
+  aLiveGame,
+  aStanding,
+  BOS,
+  buildCancelledGame,
+  buildSuspendedGame,
+  GAME_ID,
+} from '@test/fixtures/model';
 import { playsOf } from '@test/fixtures/plays';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
@@ -61,6 +71,83 @@ describe('the header', () => {
     await openGame(aGame({ awayTeamId: 15016, awayTeamName: 'Harbour Kings' }));
     expect(summary().getByText('Harbour Kings')).toBeOnTheScreen();
     expect(summary().getAllByRole('button')).toHaveLength(1);
+  });
+
+  test("shows a guest team's own code on its crest and in the quarter table", async () => {
+    await openGame(
+      aGame({ awayTeamId: 1610616833, awayTeamName: 'Team Veric', awayTeamCode: 'VRC' }),
+    );
+    expect(summary().getAllByText('VRC', { includeHiddenElements: true })).toHaveLength(2);
+  });
+});
+
+describe('a Final over a box score from Q2 8:00', () => {
+  const NOTICE = 'Stats as of Q2 8:00';
+
+  function openTrailingGame() {
+    const game = aFinalGame({ periodScores: { away: [28], home: [25] } });
+    return openGame(game, {
+      ...GAME_STATS,
+      boxScoreAt: { period: 2, clock: '8:00', final: false },
+    });
+  }
+
+  test.each(['Box score', 'Top performers', 'Insights'])('says so on %s', async (segment) => {
+    await openTrailingGame();
+    await pressControl('tab', segment);
+    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test.each(['Play-by-play', 'Flow'])('has no notice on %s', async (segment) => {
+    await openTrailingGame();
+    await pressControl('tab', segment);
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
+
+  test('does not say that a player did not play', async () => {
+    await openTrailingGame();
+    expect(screen.getByText('Has not played: Sol Brandt')).toBeOnTheScreen();
+  });
+
+  test('has a dash for each quarter whose full score is unknown', async () => {
+    await openTrailingGame();
+    expectLabels('Celtics, Q1 28, total 102');
+    expect(summary().getAllByText('–')).toHaveLength(6);
+  });
+
+  test("computes pace from the box score's 16 minutes", async () => {
+    await openTrailingGame();
+    await pressControl('tab', 'Insights');
+    expectLabels(/^Possessions: 37\.4/, /^Pace: 112\.1/);
+  });
+
+  test('shows the final box score when it arrives', async () => {
+    const { league } = await openTrailingGame();
+    league.putGame(aFinalGame(), { boxScoreAt: { period: 4, clock: '', final: true } });
+    await pass();
+    await pass();
+    expect(screen.queryByText(NOTICE)).toBeNull();
+    expect(screen.getByText('Did not play: Sol Brandt')).toBeOnTheScreen();
+  });
+});
+
+describe('foul trouble', () => {
+  const lines = [
+    aLine({ pf: 5 }),
+    aLine({ playerId: 102, pf: 6 }),
+    aLine({ playerId: 103, pf: 3 }),
+  ];
+  const getFoulMarks = () => screen.queryAllByText(/foul/i).map(({ props }) => props.children);
+
+  test('is marked in a live box score', async () => {
+    await openGame(aLiveGame(), { ...GAME_STATS, lines });
+    expect(getFoulMarks()).toEqual(['5 fouls', 'Fouled out']);
+  });
+
+  test('is not marked after the game', async () => {
+    await openGame(aFinalGame(), { ...GAME_STATS, lines });
+    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+    expect(getFoulMarks()).toEqual([]);
   });
 });
 
@@ -172,6 +259,25 @@ describe('states', () => {
     league.requests.length = 0;
     await pass(2 * MINUTE);
     expect(league.requests).toEqual([]);
+  });
+
+  test('a cancelled game promises no stats', async () => {
+    await openGame(buildCancelledGame());
+    expect(summary().getByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.getByText('This game will not be played.')).toBeOnTheScreen();
+    expect(screen.queryByText(PENDING)).toBeNull();
+  });
+
+  test('a suspended game keeps its score and box score', async () => {
+    await openGame(buildSuspendedGame(), GAME_STATS);
+    expect(summary().getByText('Suspended')).toBeOnTheScreen();
+    expectLabels('Celtics, Q1 28, Q2 27, Q3 16, total 71');
+    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+  });
+
+  test('a game that may not be needed says so', async () => {
+    await openGame(aGame({ ifNecessary: true }));
+    expect(summary().getByText('If necessary')).toBeOnTheScreen();
   });
 
   test('plays show before the box score has arrived, and an empty filter says so', async () => {

@@ -1,8 +1,15 @@
-import { describeRow, formatPlace, standingsTables, type Grouping } from '@/format/standings';
+import {
+  describeRow,
+  formatRecord,
+  formatTeamStanding,
+  standingsTables,
+  type Grouping,
+} from '@/format/standings';
+import { gameIdOf } from '@league/gameId';
 import type { Standing } from '@league/model';
 import { standingsOf } from '@league/standings/table';
 import { teamById } from '@league/teams';
-import { aStanding, BOS } from '@test/fixtures/model';
+import { aStanding, BOS, GAME_ID, NOW } from '@test/fixtures/model';
 
 const rowOf = (fields: Partial<Standing>, grouping: Grouping = 'Conference') =>
   standingsTables([aStanding(fields)], grouping)[0].rows[0];
@@ -57,6 +64,33 @@ test('a team that this release does not know is left out', () => {
 });
 
 test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th'])('a place reads %s', (place) => {
-  const standing = aStanding({ confRank: parseInt(place, 10) });
-  expect(formatPlace(teamById(BOS)!, standing)).toBe(`27-11 · ${place} in the East`);
+  const standings = [aStanding({ confRank: parseInt(place, 10) })];
+  expect(formatTeamStanding({ updatedAt: NOW, season: '2026-27', standings }, teamById(BOS)!)).toBe(
+    `27-11 · ${place} in the East in 2026-27`,
+  );
+});
+
+describe('with the standings of 2025-26', () => {
+  const reply = {
+    updatedAt: NOW,
+    season: '2025-26',
+    standings: [aStanding({ wins: 64, losses: 18 })],
+  };
+
+  test.each([
+    ['Regular', 2025, '64-18'],
+    ['Playoffs', 2025, '64-18'],
+    ['Regular', 2026, '0-0'],
+    ['Regular', 2024, undefined],
+  ] as const)('a %s game of %i has the record %s', (gameType, season, expected) => {
+    expect(formatRecord(reply, BOS, gameIdOf(gameType, season, 1))).toBe(expected);
+  });
+
+  test('a guest team has no record in a later season', () => {
+    expect(formatRecord(reply, 15016, gameIdOf('Preseason', 2026, 1))).toBeUndefined();
+  });
+});
+
+test('cached standings with no season still give records', () => {
+  expect(formatRecord({ updatedAt: NOW, standings: [aStanding()] }, BOS, GAME_ID)).toBe('27-11');
 });

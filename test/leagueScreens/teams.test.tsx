@@ -78,7 +78,7 @@ describe('the Teams tab', () => {
 describe('a team', () => {
   test('shows its place and its own live, upcoming and recent games, or one month', async () => {
     await renderApp(`/team/${BOS}`, { league: aLeague() });
-    expect(screen.getByText('27-11 · 1st in the East')).toBeOnTheScreen();
+    expect(screen.getByText('27-11 · 1st in the East in 2026-27')).toBeOnTheScreen();
     expect(labelsOf('game-card')).toEqual([
       'Celtics 71 at Knicks 68, Live Q3 4:12',
       'Celtics at Nuggets, Time TBD',
@@ -87,6 +87,12 @@ describe('a team', () => {
 
     await pressControl('tab', 'Dec');
     expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final']);
+  });
+
+  test('shows the year of a game in another year', async () => {
+    await renderApp(`/team/${BOS}`, { league: aLeague() });
+    expect(screen.getByText('Dec 25, 2026')).toBeOnTheScreen();
+    expect(screen.getByText('Sat, Feb 20')).toBeOnTheScreen();
   });
 
   test('keeps a game live from the stream, and by polling without it', async () => {
@@ -171,6 +177,11 @@ test('standings show by conference or division, and a row opens its team', async
 
   await pressControl('button', /Denver Nuggets/);
   expect(app.getPathname()).toBe(`/team/${DEN}`);
+});
+
+test('each standings table names its season', async () => {
+  await renderApp('/standings', { league: aLeague() });
+  expect(screen.getAllByText('2026-27')).toHaveLength(2);
 });
 
 describe.each([

@@ -19,6 +19,13 @@ test("an item shows its time on the fan's own day, and its date after that", () 
   expect(formatPublished(update, berlin, '2027-01-14')).toBe('Jan 13');
 });
 
+test('an item from another year shows its year', () => {
+  const update = anUpdate({ publishedAt: '2026-12-25T12:00:00.000Z' });
+  expect(formatPublished(update, { zone: 'UTC', uses24Hours: true }, '2027-01-13')).toBe(
+    'Dec 25, 2026',
+  );
+});
+
 test('a filter names a few teams and counts many', () => {
   expect(describeFilter({ severities: [], teamIds: [BOS, NYK] })).toBe('Celtics, Knicks');
   expect(describeFilter({ type: 'Trade', severities: [], teamIds: [BOS, NYK, LAL, DEN] })).toBe(

@@ -1,7 +1,16 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import type { Game } from '@league/model';
-import { aFinalGame, aGame, aLiveGame, BOS, LAL, TIP } from '@test/fixtures/model';
+import {
+  aFinalGame,
+  aGame,
+  aLiveGame,
+  BOS,
+  buildCancelledGame,
+  buildSuspendedGame,
+  LAL,
+  TIP,
+} from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
 
@@ -40,6 +49,8 @@ test.each([
 test.each([
   ['final', aFinalGame(), {}],
   ['postponed', aGame({ status: 'Postponed' }), {}],
+  ['cancelled', buildCancelledGame(), {}],
+  ['suspended', buildSuspendedGame(), {}],
   ['not yet due', aGame(), { time: afterTip(-HOUR) }],
   ['never started', aGame(), { time: afterTip(3 * HOUR) }],
 ])('a %s game is not polled', async (_, game, launch) => {

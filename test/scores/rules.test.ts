@@ -6,7 +6,16 @@ import { stalledSince } from '@/store/polling';
 import { localDay, slateOf } from '@/store/slate';
 import { addDays, MINUTE } from '@league/calendar';
 import type { Game } from '@league/model';
-import { aBadge, aFinalGame, aGame, aLiveGame, GAME_ID, NOW } from '@test/fixtures/model';
+import {
+  aBadge,
+  aFinalGame,
+  aGame,
+  aLiveGame,
+  buildCancelledGame,
+  buildSuspendedGame,
+  GAME_ID,
+  NOW,
+} from '@test/fixtures/model';
 
 const FORTNIGHT = { from: '2027-01-04', days: 17 };
 const NEW_YORK = { zone: 'America/New_York', uses24Hours: false };
@@ -57,6 +66,8 @@ test.each([
   ['Final', aFinalGame()],
   ['Final OT', aFinalGame({ period: 7 })],
   ['Postponed', aGame({ status: 'Postponed' })],
+  ['Cancelled', buildCancelledGame()],
+  ['Suspended', buildSuspendedGame()],
 ])('the chip reads %s', (chip, game) => {
   expect(Object.values(statusOf(game, NEW_YORK)).join(' ')).toBe(chip);
 });

@@ -1,6 +1,15 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
-import { aGame, aLiveGame, DEN, GAME_ID, NOW } from '@test/fixtures/model';
+import {
+  aGame,
+  aLiveGame,
+  aStanding,
+  buildCancelledGame,
+  buildSuspendedGame,
+  DEN,
+  GAME_ID,
+  NOW,
+} from '@test/fixtures/model';
 import { putSlate } from '@test/fixtures/slate';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
@@ -48,6 +57,25 @@ test('a team outside the 30 shows its own name', async () => {
   const game = aGame({ awayTeamId: 15016, awayTeamName: 'Harbour Kings' });
   await renderApp('/', { league: new FixedLeague().putGame(game), uses24Hours: true });
   expect(cards()).toEqual(['Harbour Kings at Knicks, 19:30']);
+});
+
+test.each([
+  ['Cancelled', 'Celtics at Knicks, Cancelled', buildCancelledGame()],
+  ['Suspended', 'Celtics 71 at Knicks 68, Suspended', buildSuspendedGame()],
+  ['If necessary', 'Celtics at Knicks, 7:30 PM, if necessary', aGame({ ifNecessary: true })],
+])('a card says %s', async (expectedText, expectedLabel, game) => {
+  await renderApp('/', { league: new FixedLeague().putGame(game) });
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(cards()).toEqual([expectedLabel]);
+});
+
+test("on opening night a card shows 0-0, not last season's record", async () => {
+  const league = new FixedLeague().putGame(aGame());
+  league.season = '2025-26';
+  league.standings = [aStanding({ wins: 64, losses: 18 })];
+  await renderApp('/', { league });
+  expect(screen.getByText('0-0')).toBeOnTheScreen();
+  expect(screen.queryByText('64-18')).toBeNull();
 });
 
 test('shows skeletons until the first reply', async () => {

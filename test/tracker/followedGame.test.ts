@@ -101,7 +101,7 @@ test.each([
 ])('in %s, the matchup with tipTime %s reads "%s"', async (zone, tipTime, expected) => {
   league.putGame(aGame({ tipTime }));
   const { matchup } = await fetchReading();
-  expect(formatMatchup(matchup, { zone, uses24Hours: true })).toBe(expected);
+  expect(formatMatchup(matchup, { zone, uses24Hours: true }, TUESDAY.date)).toBe(expected);
 });
 
 describe.each([0, -DAY, DAY])('with a device clock skew of %d ms', (skewMs) => {

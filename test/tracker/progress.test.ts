@@ -33,13 +33,13 @@ test.each([
 ] as const)(
   '%d/%d in a %s game is %d%% with outcome %s',
   (pts, target, status, percent, outcome) => {
-    const progress = progressOf({ stat: 'PTS', target }, aLine({ pts }), status);
+    const progress = progressOf({ stat: 'PTS', target }, aLine({ pts }), status === 'Final');
     expect(progress).toEqual({ value: pts, percent, outcome, satOut: false });
   },
 );
 
 test('a tracker with no target has no outcome at Final', () => {
-  expect(formatOutcome(progressOf(aTracker(), aLine(), 'Final'))).toBeUndefined();
+  expect(formatOutcome(progressOf(aTracker(), aLine(), true))).toBeUndefined();
 });
 
 describe.each([
@@ -49,14 +49,14 @@ describe.each([
   const prop = aTracker({ target: 0.5 });
 
   test('has no outcome while the game is live', () => {
-    expect(formatOutcome(progressOf(prop, line, 'Live'))).toBeUndefined();
+    expect(formatOutcome(progressOf(prop, line, false))).toBeUndefined();
   });
 
   test('reads "Missed · did not play" at Final', () => {
-    expect(formatOutcome(progressOf(prop, line, 'Final'))).toBe('Missed · did not play');
+    expect(formatOutcome(progressOf(prop, line, true))).toBe('Missed · did not play');
   });
 
   test('reads "Did not play" at Final when there is no target', () => {
-    expect(formatOutcome(progressOf(aTracker(), line, 'Final'))).toBe('Did not play');
+    expect(formatOutcome(progressOf(aTracker(), line, true))).toBe('Did not play');
   });
 });

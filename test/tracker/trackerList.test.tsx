@@ -43,6 +43,31 @@ describe('a row', () => {
   });
 });
 
+describe('a Final over a box score from Q2 8:00', () => {
+  const boxScoreAt = { period: 2, clock: '8:00', final: false };
+
+  test.each([
+    ['is below the target', { pts: 20 }],
+    ['has not played', { pts: 0, played: false }],
+  ])('gives no verdict on a player who %s', async (_name, stats) => {
+    await renderTracker(
+      putLiveGame(new FixedLeague(), stats).putGame(aFinalGame(), { boxScoreAt }),
+    );
+    expect(screen.getByText('Stats as of Q2 8:00')).toBeOnTheScreen();
+    expect(screen.queryByText(/Missed|did not play/i)).toBeNull();
+  });
+
+  test('gives its verdict when the final box score arrives', async () => {
+    const league = putLiveGame().putGame(aFinalGame(), { boxScoreAt });
+    await renderTracker(league);
+    league.putGame(aFinalGame(), { boxScoreAt: { period: 4, clock: '', final: true } });
+    await pass();
+    await pass();
+    expect(screen.getByText('Missed')).toBeOnTheScreen();
+    expect(screen.queryByText(/Stats as of/)).toBeNull();
+  });
+});
+
 test.each([
   ['/tracker', '14/25'],
   [`/track?id=${PTS_25.id}`, 'Edit Tracker'],

@@ -36,7 +36,7 @@ export function AlertRow({ alert }: { alert: PendingAlert | SentAlert }): ReactN
           {formatWallTime(time, clock)}
         </Text>
         <Text size={12} tone="secondary" align="right">
-          {NEAR_DAYS[daysBetween(today, date) + 1] ?? formatDay(date)}
+          {NEAR_DAYS[daysBetween(today, date) + 1] ?? formatDay(date, today)}
         </Text>
       </View>
     </Touchable>

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { PremiumOnly } from '@/components/premium/PremiumOnly';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
+import { formatStatsAsOf } from '@/format/stats';
 import type { Fetched } from '@/hooks/useResource';
 import type { GameDetail } from '@/store/gameDetail';
-import { hasTippedOff, SIDES } from '@league/game';
+import { getTrailingTime } from '@league/boxScoreTime';
+import { hasScore, SIDES } from '@league/game';
 import type { Game } from '@league/model';
 import { BoxPanel } from './box/BoxPanel';
 import { GameFlow } from './flow/GameFlow';
@@ -24,10 +27,18 @@ interface Props {
   playFilters: ReactNode;
 }
 
+function usesBoxScore(segment: Segment): boolean {
+  return segment !== 'Play-by-play' && segment !== 'Flow';
+}
+
 /** The box score and the plays arrive apart, so a game can have either without the other. */
 function canShow(segment: Segment, { lines, plays }: GameDetail): boolean {
-  const fromPlays = segment === 'Play-by-play' || segment === 'Flow';
-  return fromPlays ? plays.length > 0 : lines.some(({ played }) => played);
+  return usesBoxScore(segment) ? lines.some(({ played }) => played) : plays.length > 0;
+}
+
+function TrailingNotice({ game, stats }: { game: Game; stats: GameDetail }): ReactNode {
+  const time = getTrailingTime(stats, game);
+  return time && <Notice icon="time-outline" message={formatStatsAsOf(time)} />;
 }
 
 export function SegmentBody({ selectedSegment, game, detail, playFilters }: Props): ReactNode {
@@ -35,7 +46,7 @@ export function SegmentBody({ selectedSegment, game, detail, playFilters }: Prop
   const deferredSegment = useDeferredValue(selectedSegment);
   // Plays are not deferred: their rows would queue below the old content, then all mount at once.
   const segment = selectedSegment === 'Play-by-play' ? selectedSegment : deferredSegment;
-  const pending = <StatsPending status={game.status} />;
+  const pending = <StatsPending game={game} />;
 
   function content(stats: GameDetail): ReactNode {
     switch (segment) {
@@ -71,7 +82,7 @@ export function SegmentBody({ selectedSegment, game, detail, playFilters }: Prop
       from={{ ...detail, staleSince: undefined }}
       subject="the stats"
       skeleton={
-        hasTippedOff(game) ? (
+        hasScore(game) ? (
           <DeferredMount>
             <StatsSkeleton />
           </DeferredMount>
@@ -83,7 +94,10 @@ export function SegmentBody({ selectedSegment, game, detail, playFilters }: Prop
       {(stats) =>
         stats && canShow(segment, stats) ? (
           <DeferredMount>
-            <View style={segment !== 'Play-by-play' && styles.sections}>{content(stats)}</View>
+            <View style={segment !== 'Play-by-play' && styles.sections}>
+              {usesBoxScore(segment) && <TrailingNotice game={game} stats={stats} />}
+              {content(stats)}
+            </View>
           </DeferredMount>
         ) : (
           pending

@@ -40,12 +40,13 @@ export function DateStrip({ today, selected, onSelect }: Props): ReactNode {
         <View role="tablist" aria-label="Days" style={styles.days}>
           {range(-REACH, REACH + 1).map((offset) => {
             const day = addDays(today, offset);
+            const label = formatDay(day, today);
             const active = day === selected;
             return (
               <Touchable
                 key={day}
                 role="tab"
-                aria-label={offset === 0 ? `Today, ${formatDay(day)}` : formatDay(day)}
+                aria-label={offset === 0 ? `Today, ${label}` : label}
                 aria-selected={active}
                 onPress={() => onSelect(day)}
                 style={[styles.day, active && styles.active]}

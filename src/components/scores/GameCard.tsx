@@ -12,7 +12,7 @@ import { useRecord } from '@/hooks/useStandings';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
 import { favouriteIds, useFavourites, useIsFavourite } from '@/store/favourites';
-import { hasTippedOff, involvesAny, winner } from '@league/game';
+import { hasScore, involvesAny, winner } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
 import { StatusChip } from './StatusChip';
@@ -21,13 +21,13 @@ function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
   const styles = useStyles();
   const club = clubOf(game, side);
   const followed = useIsFavourite(club.id);
-  const record = useRecord(club.id);
+  const record = useRecord(club.id, game.id);
   const lost = (winner(game) ?? side) !== side;
 
   return (
     <View style={[styles.side, side === 'home' && styles.mirrored]}>
       <View style={styles.team}>
-        <Crest teamId={club.id} size={40} />
+        <Crest teamId={club.id} code={club.abbreviation} size={40} />
         <Text size={12} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
           {club.name}
         </Text>
@@ -38,7 +38,7 @@ function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
         )}
       </View>
       <View style={styles.figure}>
-        {hasTippedOff(game) ? (
+        {hasScore(game) ? (
           <Text size={28} weight={700} tone={lost ? 'idle' : 'ink'} maxFontSizeMultiplier={1.1}>
             {game[`${side}Score`]}
           </Text>

@@ -4,9 +4,17 @@ import { Text } from '@/components/ui/Text';
 import type { ColourRole } from '@/constants/theme';
 import { statusOf } from '@/format/status';
 import { formatDay } from '@/format/time';
-import { useLocalClock } from '@/store/device';
+import { useDevice, useLocalClock } from '@/store/device';
 import { localDay } from '@/store/slate';
+import { periodName } from '@league/clock';
 import type { Game } from '@league/model';
+
+const CAPTION = {
+  size: 12,
+  tone: 'secondary',
+  align: 'center',
+  maxFontSizeMultiplier: 1.2,
+} as const;
 
 interface Props {
   game: Game;
@@ -15,6 +23,7 @@ interface Props {
 
 export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
   const localClock = useLocalClock();
+  const today = useDevice((device) => device.today);
   const { label, gameClock } = statusOf(game, localClock);
   const settled = game.status === 'Final' || game.status === 'Postponed';
   const dated = game.status === 'Final' || game.status === 'Scheduled';
@@ -33,10 +42,14 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
           <Text weight={500} tone={clockTone} maxFontSizeMultiplier={1.2}>{`\n${gameClock}`}</Text>
         )}
       </Text>
-      {dated && (
-        <Text size={12} tone="secondary" align="center" maxFontSizeMultiplier={1.2}>
-          {formatDay(localDay(game, localClock.zone))}
+      {dated && <Text {...CAPTION}>{formatDay(localDay(game, localClock.zone), today)}</Text>}
+      {game.ifNecessary && (
+        <Text {...CAPTION} weight={500} tone="ink">
+          If necessary
         </Text>
+      )}
+      {game.statusNote === 'Suspended' && game.period > 0 && (
+        <Text {...CAPTION}>in {periodName(game.period)}</Text>
       )}
     </View>
   );

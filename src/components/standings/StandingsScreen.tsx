@@ -20,7 +20,7 @@ export function StandingsScreen(): ReactNode {
       <Header title="Standings" right={<SettingsButton />} />
       <SegmentedTabs<Grouping> options={GROUPINGS} selected={grouping} onSelect={setGrouping} />
       <Loaded from={fetched} subject="the standings" skeleton={<RowsSkeleton />}>
-        {({ standings }) => (
+        {({ standings, season }) => (
           <SectionList
             key={grouping}
             sections={standingsTables(standings, grouping).map(({ title, rows }) => ({
@@ -28,7 +28,9 @@ export function StandingsScreen(): ReactNode {
               data: rows,
             }))}
             keyExtractor={({ team }) => team.abbreviation}
-            renderSectionHeader={({ section }) => <TableHeading title={section.key} />}
+            renderSectionHeader={({ section }) => (
+              <TableHeading title={section.key} season={season} />
+            )}
             renderItem={({ item }) => <TableRow row={item} />}
             stickySectionHeadersEnabled
             initialNumToRender={12}

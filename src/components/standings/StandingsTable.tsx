@@ -15,13 +15,18 @@ const LARGEST_TEXT = 1.2;
 
 const STREAK_TONES: Partial<Record<string, ColourRole>> = { W: 'green', L: 'red' };
 
-export function TableHeading({ title }: { title: string }): ReactNode {
+export function TableHeading({ title, season }: { title: string; season?: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.heading}>
-      <Text role="heading" aria-level={2} size={22} weight={700} maxFontSizeMultiplier={1.4}>
-        {title}
-      </Text>
+      <View style={styles.title}>
+        <Text role="heading" aria-level={2} size={22} weight={700} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Text>
+        <Text tone="secondary" maxFontSizeMultiplier={LARGEST_TEXT}>
+          {season}
+        </Text>
+      </View>
       <View aria-hidden style={styles.columns}>
         <View style={styles.team} />
         {COLUMNS.map((column) => (
@@ -88,6 +93,13 @@ const useStyles = themedStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderColor: colours.rule,
     backgroundColor: colours.page,
+  },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: 8,
   },
   columns: { flexDirection: 'row', paddingVertical: 6 },
   row: {

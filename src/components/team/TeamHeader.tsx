@@ -7,14 +7,15 @@ import { FollowButton } from '@/components/teams/FollowButton';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { teamColours } from '@/constants/teamColours';
-import { formatPlace } from '@/format/standings';
+import { formatTeamStanding } from '@/format/standings';
 import { useStandings } from '@/hooks/useStandings';
 import type { Team } from '@league/model';
 import { fullTeamName } from '@league/teams';
 
 export function TeamHeader({ team }: { team: Team }): ReactNode {
   const focused = useIsFocused();
-  const standing = useStandings().data?.standings.find(({ teamId }) => teamId === team.id);
+  const standings = useStandings().data;
+  const standing = standings && formatTeamStanding(standings, team);
 
   return (
     <View style={[styles.band, { backgroundColor: teamColours(team.id).primary }]}>
@@ -36,7 +37,7 @@ export function TeamHeader({ team }: { team: Team }): ReactNode {
           </Text>
         </View>
         <Text tone="onColour" maxFontSizeMultiplier={1.4}>
-          {standing ? formatPlace(team, standing) : `${team.division} Division`}
+          {standing ?? `${team.division} Division`}
         </Text>
       </View>
     </View>

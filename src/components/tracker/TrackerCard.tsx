@@ -5,8 +5,9 @@ import { BadgePill } from '@/components/ui/BadgePill';
 import { Notice } from '@/components/ui/Notice';
 import { Bone } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { formatStatsAsOf } from '@/format/stats';
 import { formatLine, formatMatchup } from '@/format/tracker';
-import { useLocalClock } from '@/store/device';
+import { useDevice, useLocalClock } from '@/store/device';
 import { useReplies } from '@/store/replies';
 import { readingOf } from '@/store/trackerReading';
 import type { Tracker } from '@/store/trackers';
@@ -27,17 +28,20 @@ interface Props {
 
 export function LiveTracker({ tracker, menu }: Props): ReactNode {
   const clock = useLocalClock();
-  const { teamId, matchup, progress, badges, gap } = useReplies((all) => readingOf(tracker, all));
+  const today = useDevice((device) => device.today);
+  const reading = useReplies((replies) => readingOf(tracker, replies));
+  const { teamId, matchup, progress, statsAsOf, badges, gap } = reading;
   return (
     <>
       <PlayerLabel
         name={tracker.playerName}
         teamId={teamId}
-        caption={matchup && formatMatchup(matchup, clock)}
+        caption={matchup && formatMatchup(matchup, clock, today)}
         captionTone={matchup && isInPlay(matchup) ? 'red' : 'secondary'}
         trailing={menu}
       />
       {progress && <TrackerProgress tracker={tracker} progress={progress} />}
+      {statsAsOf && <Text tone="secondary">{formatStatsAsOf(statsAsOf)}</Text>}
       {gap === 'loading' && (
         <View accessible role="progressbar" aria-label="Loading" style={styles.bones}>
           <Bone width={120} height={22} />

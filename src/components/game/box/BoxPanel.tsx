@@ -5,7 +5,10 @@ import { Text } from '@/components/ui/Text';
 import { teamAccent, teamInk } from '@/constants/teamColours';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { teamBox, type GameStats } from '@league/boxScore';
+import type { GameDetail } from '@/store/gameDetail';
+import { teamBox } from '@league/boxScore';
+import { getBoxScoreTime, isBoxScoreFinal } from '@league/boxScoreTime';
+import { isInPlay } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { fullName } from '@league/names';
 import { clubOf } from '@league/teams';
@@ -16,19 +19,20 @@ import { describeShooting } from './columns';
 export interface TeamStatsProps {
   game: Game;
   side: Side;
-  stats: GameStats;
+  stats: GameDetail;
 }
 
 export function BoxPanel({ game, side, stats }: TeamStatsProps): ReactNode {
   const theme = useTheme();
-  const { id, name } = clubOf(game, side);
+  const { id, name, abbreviation } = clubOf(game, side);
   const box = teamBox(stats, id);
+  const livePeriod = isInPlay(game) ? getBoxScoreTime(stats).period : undefined;
   const unused = box.didNotPlay.map(({ player }) => fullName(player)).join(', ');
 
   return (
     <View testID={`box-${side}`} style={[styles.panel, { borderColor: teamAccent(id, theme) }]}>
       <View style={styles.title}>
-        <Crest teamId={id} size={28} />
+        <Crest teamId={id} code={abbreviation} size={28} />
         <Text
           role="heading"
           aria-level={2}
@@ -39,14 +43,14 @@ export function BoxPanel({ game, side, stats }: TeamStatsProps): ReactNode {
           {name}
         </Text>
       </View>
-      <BoxTable label={`${name} box score`} rows={boxRows(box)} />
+      <BoxTable label={`${name} box score`} rows={boxRows(box, livePeriod)} />
       <View style={styles.notes}>
         <Text size={13} weight={500}>
           {describeShooting(box.totals)}
         </Text>
         {unused !== '' && (
           <Text size={13} tone="secondary">
-            {game.status === 'Final' ? 'Did not play' : 'Has not played'}: {unused}
+            {isBoxScoreFinal(stats, game) ? 'Did not play' : 'Has not played'}: {unused}
           </Text>
         )}
       </View>

@@ -34,6 +34,11 @@ const Title = memo(function Title({ row, height }: RowProps): ReactNode {
       <Text {...LOOKS[row.kind].title} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
         {row.title}
       </Text>
+      {row.foulStatus && (
+        <Text size={11} weight={500} tone="red" maxFontSizeMultiplier={1.3}>
+          {row.foulStatus}
+        </Text>
+      )}
       {row.badges.map((badge) => (
         <BadgePill key={badge.stat ?? badge.kind} badge={badge} short />
       ))}

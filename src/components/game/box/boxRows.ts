@@ -1,3 +1,4 @@
+import { formatFoulStatus } from '@/format/stats';
 import type { BoxEntry, TeamBox } from '@league/boxScore';
 import type { Badge } from '@league/model';
 import { fullName, shortName } from '@league/names';
@@ -10,6 +11,7 @@ export interface BoxRow {
   /** The title for screen readers, with a player's whole name. */
   name: string;
   badges: Badge[];
+  foulStatus?: string;
   /** One for each column. */
   cells: string[];
 }
@@ -23,8 +25,8 @@ function row(
   return { kind, key: title, title, name: title, badges: [], cells };
 }
 
-/** A team's table from top to bottom: starters, bench and totals. */
-export function boxRows({ starters, bench, totals }: TeamBox): BoxRow[] {
+/** A team's starters, bench and totals. `livePeriod` enables foul marks. */
+export function boxRows({ starters, bench, totals }: TeamBox, livePeriod?: number): BoxRow[] {
   const shortNames = [...starters, ...bench].map(({ player }) => shortName(player));
 
   function playerRow({ player, line, badges }: BoxEntry): BoxRow {
@@ -32,7 +34,8 @@ export function boxRows({ starters, bench, totals }: TeamBox): BoxRow[] {
     // Team-mates can share an initial and a surname.
     const title = shortNames.indexOf(short) === shortNames.lastIndexOf(short) ? short : name;
     const key = String(line.playerId);
-    return { ...row('player', title, ({ ofLine }) => ofLine(line)), key, name, badges };
+    const foulStatus = livePeriod ? formatFoulStatus(line.pf ?? 0, livePeriod) : undefined;
+    return { ...row('player', title, ({ ofLine }) => ofLine(line)), key, name, badges, foulStatus };
   }
 
   function unit(title: string, entries: BoxEntry[]): BoxRow[] {

@@ -7,16 +7,16 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useRecord } from '@/hooks/useStandings';
-import { hasTippedOff, winner } from '@league/game';
+import { hasScore, winner } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf, teamById, type Club } from '@league/teams';
 import { LineScore } from './LineScore';
 
-function TeamLink({ club }: { club: Club }): ReactNode {
-  const record = useRecord(club.id);
+function TeamLink({ club, gameId }: { club: Club; gameId: number }): ReactNode {
+  const record = useRecord(club.id, gameId);
   const face = (
     <>
-      <Crest teamId={club.id} size={50} />
+      <Crest teamId={club.id} code={club.abbreviation} size={50} />
       <Text size={12} weight={500} align="center" maxFontSizeMultiplier={1.2} style={styles.name}>
         {club.name}
       </Text>
@@ -44,8 +44,8 @@ function SummarySide({ game, side }: { game: Game; side: Side }): ReactNode {
   const lost = (winner(game) ?? side) !== side;
   return (
     <View style={[styles.side, side === 'home' && styles.mirrored]}>
-      <TeamLink club={clubOf(game, side)} />
-      {hasTippedOff(game) && (
+      <TeamLink club={clubOf(game, side)} gameId={game.id} />
+      {hasScore(game) && (
         <Text
           size={28}
           weight={700}
@@ -72,7 +72,7 @@ export function GameSummary({
         <StatusChip game={game} clockTone="orange" />
         <SummarySide game={game} side="home" />
       </View>
-      {game.status !== 'Postponed' && <LineScore game={game} />}
+      {(game.status === 'Scheduled' || hasScore(game)) && <LineScore game={game} />}
     </View>
   );
 }

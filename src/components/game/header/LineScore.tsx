@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/theme';
 import { NO_FIGURE } from '@/format/stats';
 import { themedStyles } from '@/hooks/useTheme';
 import { periodName, REGULATION_PERIODS } from '@league/clock';
-import { hasTippedOff, SIDES } from '@league/game';
+import { hasScore, SIDES } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
 
@@ -24,7 +24,7 @@ function TeamRow({
   const styles = useStyles();
   const club = clubOf(game, side);
   const scores = game.periodScores[side];
-  const total = hasTippedOff(game) ? game[`${side}Score`] : NO_FIGURE;
+  const total = hasScore(game) ? game[`${side}Score`] : NO_FIGURE;
   const spoken = scores.map((points, index) => `${periods[index]} ${points}`);
 
   return (

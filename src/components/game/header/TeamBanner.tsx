@@ -8,7 +8,7 @@ import { RADIUS, SIZE } from '@/constants/theme';
 import { describeGame, statusOf } from '@/format/status';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
-import { hasTippedOff } from '@league/game';
+import { hasScore } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
 import { BannerColours } from './BannerColours';
@@ -23,7 +23,7 @@ interface Props {
 
 function BannerSide({ game, side, showsScore }: Props & { side: Side }): ReactNode {
   const styles = useStyles();
-  const scored = showsScore && hasTippedOff(game);
+  const scored = showsScore && hasScore(game);
   return (
     <View style={[styles.side, side === 'home' && styles.mirrored]}>
       <Text {...ON_COLOUR} size={scored ? 16 : 24} weight={scored ? 500 : 700}>

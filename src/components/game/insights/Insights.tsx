@@ -4,6 +4,7 @@ import { SPACE } from '@/constants/theme';
 import { formatPercentage, formatTenths, NO_FIGURE } from '@/format/stats';
 import type { GameDetail } from '@/store/gameDetail';
 import { teamTotals } from '@league/boxScore';
+import { getBoxScoreTime } from '@league/boxScoreTime';
 import {
   effectiveFieldGoals,
   pace,
@@ -17,7 +18,8 @@ import { FigureCards } from '../FigureCards';
 import { ScoringRuns } from './ScoringRuns';
 import { TeamComparison, type Measure } from './TeamComparison';
 
-export function Insights({ detail: { game, lines, plays } }: { detail: GameDetail }): ReactNode {
+export function Insights({ detail }: { detail: GameDetail }): ReactNode {
+  const { game, lines, plays } = detail;
   const totals = {
     away: teamTotals(lines, game.awayTeamId),
     home: teamTotals(lines, game.homeTeamId),
@@ -60,7 +62,7 @@ export function Insights({ detail: { game, lines, plays } }: { detail: GameDetai
           figures={[
             {
               label: 'Pace',
-              value: formatTenths(pace(totals, game)),
+              value: formatTenths(pace(totals, getBoxScoreTime(detail))),
               note: 'Possessions per 48 min',
             },
             {

@@ -17,7 +17,7 @@ export function ScoringRuns({ game, runs }: { game: Game; runs: Run[] }): ReactN
       <SectionHeading title="Scoring Runs" />
       {runs.map(({ side, points, before, first, last }) => (
         <View accessible key={`${side} ${first.seq}`} testID="run" style={styles.run}>
-          <Crest teamId={game[`${side}TeamId`]} size={32} />
+          <Crest teamId={game[`${side}TeamId`]} code={clubOf(game, side).abbreviation} size={32} />
           <View style={styles.words}>
             <Text size={16} weight={500}>
               {clubOf(game, side).name} {points}–0

@@ -63,7 +63,11 @@ export function TeamComparison({ game, measures }: { game: Game; measures: Measu
       <View style={[styles.halves, styles.teams]}>
         {SIDES.map((side) => (
           <View key={side} style={[styles.half, styles[side]]}>
-            <Crest teamId={game[`${side}TeamId`]} size={32} />
+            <Crest
+              teamId={game[`${side}TeamId`]}
+              code={clubOf(game, side).abbreviation}
+              size={32}
+            />
             <Text size={16} weight={500}>
               {clubOf(game, side).abbreviation}
             </Text>

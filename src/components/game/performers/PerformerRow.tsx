@@ -11,7 +11,12 @@ import type { BoxEntry } from '@league/boxScore';
 import { gameScore } from '@league/gameScore';
 import { fullName } from '@league/names';
 
-export function PerformerRow({ player, line, badges }: BoxEntry): ReactNode {
+export function PerformerRow({
+  player,
+  line,
+  badges,
+  teamCode,
+}: BoxEntry & { teamCode: string }): ReactNode {
   const styles = useStyles();
   const figures = {
     PTS: line.pts,
@@ -46,7 +51,7 @@ export function PerformerRow({ player, line, badges }: BoxEntry): ReactNode {
           </View>
         )}
       </View>
-      <Crest teamId={line.teamId} size={28} />
+      <Crest teamId={line.teamId} code={teamCode} size={28} />
     </View>
   );
 }

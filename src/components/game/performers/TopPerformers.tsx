@@ -13,7 +13,7 @@ export function TopPerformers({ game, side, stats }: TeamStatsProps): ReactNode 
     <View>
       <SectionHeading title={club.name} />
       {topPerformers(teamBox(stats, club.id)).map((entry) => (
-        <PerformerRow key={entry.line.playerId} {...entry} />
+        <PerformerRow key={entry.line.playerId} {...entry} teamCode={club.abbreviation} />
       ))}
     </View>
   );

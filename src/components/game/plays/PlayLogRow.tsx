@@ -17,11 +17,13 @@ export function PlayLogRow({ entry, game }: { entry: LogEntry; game: Game }): Re
   if (entry.kind === 'play') {
     const { play, scored, highlight } = entry;
     const side = SIDES.find((each) => game[`${each}TeamId`] === play.teamId);
+    const club = side && clubOf(game, side);
     return (
       <PlayRow
         play={play}
         highlight={highlight}
-        teamName={side && clubOf(game, side).name}
+        teamName={club?.name}
+        teamCode={club?.abbreviation}
         scorer={scored ? side : undefined}
       />
     );

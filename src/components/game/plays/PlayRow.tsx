@@ -17,11 +17,12 @@ interface Props {
   play: Play;
   highlight: Highlight | null;
   teamName: string | undefined;
+  teamCode: string | undefined;
   scorer: Side | undefined;
 }
 
 export const PlayRow = memo(function PlayRow(props: Props): ReactNode {
-  const { play, highlight, teamName, scorer } = props;
+  const { play, highlight, teamName, teamCode, scorer } = props;
   const styles = useStyles();
   const strong = highlight === 'Clutch';
   const spoken = [highlight, formatGameTime(play), teamName, play.text, formatScore(play)];
@@ -43,7 +44,7 @@ export const PlayRow = memo(function PlayRow(props: Props): ReactNode {
         </Text>
       </View>
       <View style={styles.crest}>
-        {play.teamId !== undefined && <Crest teamId={play.teamId} size={CREST} />}
+        {play.teamId !== undefined && <Crest teamId={play.teamId} code={teamCode} size={CREST} />}
       </View>
       <View style={styles.words}>
         {highlight && (
