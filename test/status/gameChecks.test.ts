@@ -17,6 +17,7 @@ describe('stalled-game', () => {
     { game: aLiveGame(), minutes: 10, expectedCount: 1 },
     { game: halftime, minutes: 24, expectedCount: 0 },
     { game: halftime, minutes: 25, expectedCount: 1 },
+    { game: aLiveGame({ status: 'Postponed' }), minutes: 60, expectedCount: 0 },
     { game: aFinalGame(), minutes: 60, expectedCount: 0 },
   ])(
     'has $expectedCount for a $game.status game unchanged for $minutes minutes',
@@ -68,6 +69,8 @@ describe('overdue-tip', () => {
 
   test.each([
     ['is postponed', aGame({ status: 'Postponed' })],
+    ['is cancelled', aGame({ status: 'Postponed', statusNote: 'Cancelled' })],
+    ['may not be necessary', aGame({ id: 42600105, ifNecessary: true })],
     ['has no tip time', aGame({ tipTime: null })],
     ['has started', aLiveGame()],
   ])('ignores a game that %s', async (_, game) => {
@@ -96,6 +99,11 @@ describe('missing-box-score', () => {
     expect(await getMessages('missing-box-score', afterGracePeriod)).toEqual([
       'Game 0022600501 (BOS at NYK) is Final but has no final box score. Import its latest one.',
     ]);
+  });
+
+  test('clears with the final box score', async () => {
+    await league.put(aBoxScore(aLiveGame()), aScoreboard(aFinalGame()), aBoxScore(aFinalGame()));
+    expect(await getMessages('missing-box-score', addMinutes(NOW, 60))).toEqual([]);
   });
 
   test('counts from the end of the game while a trailing box score still changes', async () => {

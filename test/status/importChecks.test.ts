@@ -1,6 +1,8 @@
+import { importPaths } from '@server/importer/importPaths';
+import { resync } from '@server/repair/resync';
 import { aSchedule } from '@test/fixtures/leagueFiles';
 import { aGame, NOW } from '@test/fixtures/model';
-import { setNow } from '@test/importer/harness';
+import { setNow, setUpFolder } from '@test/importer/harness';
 import { addMinutes, setUpStatus } from './harness';
 
 const { league, getProblems, getMessages } = setUpStatus();
@@ -34,5 +36,40 @@ describe('clock-ahead', () => {
     expect(await getMessages('clock-ahead')).toEqual([
       expect.stringMatching(/dated 2027-01-14T02:00:00.000Z.*admin -- resync/),
     ]);
+  });
+
+  test('clears with a resync', async () => {
+    setNow('2027-01-14T02:00:00.000Z');
+    await league.put(aSchedule(aGame()));
+    setNow(NOW);
+    await resync(league.db());
+    expect(await getMessages('clock-ahead')).toEqual([]);
+  });
+});
+
+describe('refused-file', () => {
+  const directory = setUpFolder();
+
+  async function importSchedule(text: string) {
+    await importPaths(league.db(), [await directory.write('private/schedule.json', text)]);
+  }
+
+  beforeEach(() => importSchedule('<Error>Access denied</Error>'));
+
+  test('names the file without its directory', async () => {
+    expect(await getMessages('refused-file')).toEqual([
+      `schedule.json was refused at ${NOW}. ` +
+        "See the importer's log for the cause, then fix or delete the file.",
+    ]);
+  });
+
+  test('clears when the file imports', async () => {
+    await importSchedule(aSchedule(aGame()));
+    expect(await getMessages('refused-file')).toEqual([]);
+  });
+
+  test('expires after 24 hours', async () => {
+    expect(await getMessages('refused-file', addMinutes(NOW, 24 * 60 - 1))).toHaveLength(1);
+    expect(await getMessages('refused-file', addMinutes(NOW, 24 * 60))).toEqual([]);
   });
 });

@@ -78,14 +78,10 @@ test('ignores results that came after the scoreboard', async () => {
   expect(await getMismatches()).toEqual([]);
 });
 
-test("compares a postponed game's records as of its original date", async () => {
-  const postponed = aGame({
-    status: 'Postponed',
-    date: '2027-01-09',
-    tipTime: '2027-01-10T00:30:00.000Z',
-  });
+test("compares a moved game's records as of the scoreboard's date", async () => {
+  const original = aGame({ date: '2027-01-09', tipTime: '2027-01-10T00:30:00.000Z' });
   const makeUpResult = aResultsFile(['0022600501', '2027-01-12', 'BOS', 'NYK', 102, 99]);
-  await league.put(EARLIER_RESULTS, aScoreboardWithRecords(postponed, '1-0', '0-0'), makeUpResult);
+  await league.put(EARLIER_RESULTS, aScoreboardWithRecords(original, '1-0', '0-0'), makeUpResult);
   expect(await getMismatches()).toEqual([]);
 });
 
