@@ -2,6 +2,7 @@ import once from 'lodash/once';
 import { SECOND } from '@league/calendar';
 import { openDatabase } from '@server/db/open';
 import { startServer } from '@server/http/startServer';
+import { createLogger } from '@server/logger';
 import { readSettings } from '@server/settings';
 import { controlServer } from './control/server';
 import { recreateDatabase } from './database';
@@ -17,6 +18,11 @@ import { REPLAY_LEAD, replayNight } from './league/replay';
 
 // Expo is the only other process. The rest lives and ends with this one.
 let expo: Expo | undefined;
+
+function printLogLine(line: string): void {
+  const { msg, err }: { msg: string; err?: { stack: string } } = JSON.parse(line);
+  console.error(err ? `${msg} ${err.stack}` : msg);
+}
 
 async function run(): Promise<void> {
   const { replay, date, speed = 1 } = readOptions(process.argv.slice(2));
@@ -37,7 +43,7 @@ async function run(): Promise<void> {
   if (night) await expo.bundled;
   const league = night ? replayNight(night, Date.now(), speed) : openingNight(Date.now());
   await publish(db, league, Date.now());
-  await startServer(address, settings);
+  await startServer(address, settings, createLogger('warn', { write: printLogLine }));
   await controlServer(league).listen({ host, port: ports.control });
   void keepPublishing(db, league);
 

@@ -7,6 +7,8 @@ export interface Settings {
   port: number;
   /** Requests a minute from one address. */
   rateLimit: number;
+  /** Concurrent stream connections from one address. */
+  streamLimit: number;
   /** Whose `X-Forwarded-For` to believe: nobody's, the nearest proxy's, or these addresses'. */
   trustProxy: boolean | string[];
 }
@@ -22,6 +24,8 @@ const environmentSchema = z.object({
   HOST: z.string().trim().default('127.0.0.1'),
   PORT: wholeNumber(0, 65_535).default(4000),
   RATE_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(6000),
+  // A mobile carrier's NAT can put hundreds of phones behind one IPv4 address.
+  STREAM_LIMIT: wholeNumber(1, Number.MAX_SAFE_INTEGER).default(1000),
   TRUST_PROXY: z
     .union(
       [z.stringbool(), proxyAddresses],
@@ -38,8 +42,13 @@ export function readSettings(environment: Record<string, string | undefined>): S
       error.issues.map(({ path, message }) => `${path.join()} ${message}.`).join(' '),
     );
   }
-  const { HOST: host, PORT: port, RATE_LIMIT: rateLimit, TRUST_PROXY: trustProxy } = data;
-  return { host, port, rateLimit, trustProxy };
+  return {
+    host: data.HOST,
+    port: data.PORT,
+    rateLimit: data.RATE_LIMIT,
+    streamLimit: data.STREAM_LIMIT,
+    trustProxy: data.TRUST_PROXY,
+  };
 }
 
 export const DEFAULT_SETTINGS = readSettings({});

@@ -8,7 +8,7 @@ import type { Database } from './schema';
 
 const HOW_TO_SET = 'set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE';
 
-export function connectionConfig(address: string): ClientConfig {
+export function createClientConfig(address: string): ClientConfig {
   return {
     connectionString: address,
     connectionTimeoutMillis: 5000,
@@ -18,7 +18,7 @@ export function connectionConfig(address: string): ClientConfig {
 }
 
 /** Reads columns as the data model spells them. */
-function modelTypes(): TypeOverrides {
+function createTypeOverrides(): TypeOverrides {
   const { DATE, INT8, TIMESTAMPTZ } = types.builtins;
   const readInstant: (text: string) => Date = types.getTypeParser(TIMESTAMPTZ);
   const overrides = new TypeOverrides();
@@ -28,19 +28,19 @@ function modelTypes(): TypeOverrides {
   return overrides;
 }
 
-/** Hangs up after a minute of silence, or a query lost in the network would wait for ever. */
-function impatientSocket(): Socket {
+/** Destroyed after an idle minute, or a query on a half-open connection would never settle. */
+function createSocketWithTimeout(): Socket {
   const socket = new Socket();
   return socket.setTimeout(MINUTE, () => socket.destroy());
 }
 
 async function connect(address: string): Promise<Pool> {
   const pool = new Pool({
-    ...connectionConfig(address),
-    types: modelTypes(),
-    stream: impatientSocket,
+    ...createClientConfig(address),
+    types: createTypeOverrides(),
+    stream: createSocketWithTimeout,
   });
-  // A dropped connection fails its query and is replaced. Unheard, it would end the process.
+  // A dropped connection fails its query and is replaced. An unhandled `error` ends the process.
   pool.on('error', noop).on('connect', (client) => client.on('error', noop));
   try {
     (await pool.connect()).release();

@@ -1,26 +1,30 @@
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastify, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { SECOND } from '@league/calendar';
 import type { Settings } from '../settings';
-import { refuse, sendError } from './errors';
+import { handleError, sendErrorResponse } from './errors';
 import { limitRate } from './rateLimit';
-import { cutOffStragglersOnClose } from './shutdown';
+import { destroySocketsOnClose } from './shutdown';
 
-/** Hop 0 is the machine that connected. Any address further back is the client's own claim. */
-function trustNearestHop(_address: string, hop: number): boolean {
-  return hop === 0;
-}
-
-/** What every route shares: the rate limit, errors as JSON, and a close that ends. */
-export async function createApp({ trustProxy, rateLimit }: Settings): Promise<FastifyInstance> {
+/** What every route shares: the log, the rate limit, errors as JSON, and a bounded shutdown. */
+export async function createApp(
+  settings: Settings,
+  logger: FastifyBaseLogger,
+): Promise<FastifyInstance> {
+  // Fastify's lines about a request contain its URL or address, and `disableRequestLogging` turns
+  // off only some of them.
+  const requestLogger = logger.child({}, { level: 'silent' });
   const app = fastify({
-    trustProxy: trustProxy === true ? trustNearestHop : trustProxy,
+    loggerInstance: logger,
+    childLoggerFactory: () => requestLogger,
     requestTimeout: 30 * SECOND,
-    frameworkErrors: sendError,
+    frameworkErrors: handleError,
   });
   app.removeAllContentTypeParsers();
-  app.setErrorHandler(sendError);
-  app.setNotFoundHandler((_request, reply) => refuse(reply, 404, 'There is no such route.'));
-  await limitRate(app, rateLimit);
-  cutOffStragglersOnClose(app);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler((_request, reply) =>
+    sendErrorResponse(reply, 404, 'There is no such route.'),
+  );
+  await limitRate(app, settings);
+  destroySocketsOnClose(app);
   return app;
 }

@@ -1,51 +1,100 @@
 import { LRUCache } from 'lru-cache';
 import type { Change, Topic } from '../db/changes';
+import { ReadFailed } from '../db/read/snapshot';
+import type { Priority } from './priority';
 
 /** What a value is made from: a topic, or the id of a game. */
 export type Source = Topic | number;
 
+export interface CacheRequest {
+  key: string;
+  sources: Source[];
+  priority: Priority;
+}
+
 interface Entry<T> {
   sources: Source[];
   value: T;
+  isStale: boolean;
 }
 
-/** Keeps each value until one of its sources changes, or until its room is needed. */
+interface PendingLoad<T> {
+  sources: Source[];
+  result: Promise<T>;
+}
+
+/**
+ * An LRU cache with one segment for each priority. A value is stale once one of its sources changes,
+ * and is then served only if the database cannot supply a new one.
+ */
 export class Cache<T> {
-  private readonly ready: LRUCache<string, Entry<T>>;
-  private readonly underWay = new Map<string, Entry<Promise<T>>>();
+  private readonly segments: Record<Priority, LRUCache<string, Entry<T>>>;
+  private readonly pendingLoads = new Map<string, PendingLoad<T>>();
 
-  constructor(maxSize: number, sizeOf: (value: T) => number = () => 1) {
-    this.ready = new LRUCache({ maxSize, sizeCalculation: ({ value }) => sizeOf(value) });
+  constructor(maxSegmentSize: number, getSize: (value: T) => number = () => 1) {
+    const createSegment = (): LRUCache<string, Entry<T>> =>
+      new LRUCache({ maxSize: maxSegmentSize, sizeCalculation: ({ value }) => getSize(value) });
+    this.segments = { live: createSegment(), background: createSegment() };
   }
 
-  peek(key: string): T | undefined {
-    return this.ready.get(key)?.value;
+  getFresh(key: string): T | undefined {
+    const entry = this.findEntry(key);
+    return entry?.isStale ? undefined : entry?.value;
   }
 
-  /** Concurrent misses share one call of `make`. */
-  async get(key: string, sources: Source[], make: () => Promise<T>): Promise<T> {
-    const known = this.ready.get(key) ?? this.underWay.get(key);
-    if (known) return known.value;
+  /** Concurrent misses share one call of `load`. */
+  async getOrLoad(request: CacheRequest, load: () => Promise<T>): Promise<T> {
+    const { key } = request;
+    const fresh = this.getFresh(key);
+    if (fresh !== undefined) return fresh;
 
-    const work = { sources, value: make() };
-    // Work that was dropped while under way may have read the rows from before the change.
-    const finish = (): boolean => this.underWay.get(key) === work && this.underWay.delete(key);
-    this.underWay.set(key, work);
-    work.value.then((value) => finish() && this.ready.set(key, { sources, value }), finish);
-    return work.value;
+    try {
+      return await (this.pendingLoads.get(key)?.result ?? this.loadAndStore(request, load));
+    } catch (error) {
+      const lastGood = this.findEntry(key);
+      if (lastGood && error instanceof ReadFailed) return lastGood.value;
+      throw error;
+    }
   }
 
-  drop({ gameIds, topics }: Change): void {
-    const changed = new Set([...gameIds, ...topics]);
-    for (const entries of [this.ready, this.underWay]) {
-      for (const [key, { sources }] of [...entries]) {
-        if (sources.some((source) => changed.has(source))) entries.delete(key);
-      }
+  /** Marks the values made from `change` as stale, or all values if it is omitted. */
+  invalidate(change?: Change): void {
+    const changedSources = change && new Set([...change.gameIds, ...change.topics]);
+    const isAffected = (sources: Source[]): boolean =>
+      !changedSources || sources.some((source) => changedSources.has(source));
+
+    for (const segment of Object.values(this.segments)) {
+      for (const entry of segment.values()) entry.isStale ||= isAffected(entry.sources);
+    }
+    for (const [key, { sources }] of this.pendingLoads) {
+      if (isAffected(sources)) this.pendingLoads.delete(key);
     }
   }
 
   clear(): void {
-    this.ready.clear();
-    this.underWay.clear();
+    for (const segment of Object.values(this.segments)) segment.clear();
+    this.pendingLoads.clear();
+  }
+
+  private findEntry(key: string): Entry<T> | undefined {
+    return this.segments.live.get(key) ?? this.segments.background.get(key);
+  }
+
+  private async loadAndStore(request: CacheRequest, load: () => Promise<T>): Promise<T> {
+    const { key, sources, priority } = request;
+    const pendingLoad = { sources, result: load() };
+    // A load that was invalidated meanwhile may have read the rows from before the change.
+    const isCurrent = (): boolean => this.pendingLoads.get(key) === pendingLoad;
+    this.pendingLoads.set(key, pendingLoad);
+    try {
+      const value = await pendingLoad.result;
+      if (isCurrent()) {
+        for (const segment of Object.values(this.segments)) segment.delete(key);
+        this.segments[priority].set(key, { sources, value, isStale: false });
+      }
+      return value;
+    } finally {
+      if (isCurrent()) this.pendingLoads.delete(key);
+    }
   }
 }

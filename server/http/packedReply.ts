@@ -13,7 +13,7 @@ const CORS_HEADERS = {
   'access-control-expose-headers': 'Date',
 };
 
-/** The headers of a reply that is not packed: an error, or the server's health. */
+/** The headers of a reply that is not packed: an error, /health or /status. */
 export const UNCACHED = { ...CORS_HEADERS, 'cache-control': 'no-store' };
 
 interface Variant {
@@ -29,7 +29,7 @@ export interface PackedReply extends Record<Encoding, Variant> {
   notModified: Variant;
 }
 
-export async function pack(
+export async function packReply(
   content: object,
   cacheControl = SHARED_BRIEFLY,
   status = 200,
@@ -52,6 +52,10 @@ export async function pack(
     br: createVariant(br, { 'content-encoding': 'br' }),
     notModified: { status: 304, headers },
   };
+}
+
+export function packNotFound(message: string, generation?: string): Promise<PackedReply> {
+  return packReply({ generation, message }, ALWAYS_REVALIDATED, 404);
 }
 
 function selectVariant({ request }: FastifyReply, packed: PackedReply): Variant {

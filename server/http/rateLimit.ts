@@ -1,18 +1,20 @@
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { MINUTE } from '@league/calendar';
+import type { Settings } from '../settings';
+import { createClientKeyGetter } from './clientAddress';
 
 const MAX_TRACKED_ADDRESSES = 100_000;
 
 /** Limits each client address, counting all routes and unknown paths together. */
-export async function limitRate(app: FastifyInstance, requestsPerMinute: number): Promise<void> {
+export async function limitRate(app: FastifyInstance, settings: Settings): Promise<void> {
+  const getClientKey = createClientKeyGetter(settings.trustProxy);
   await app.register(rateLimit, {
     global: false,
-    max: requestsPerMinute,
+    max: settings.rateLimit,
     timeWindow: MINUTE,
     cache: MAX_TRACKED_ADDRESSES,
-    // `ip` is undefined once the socket has closed, and the default generator then throws.
-    keyGenerator: ({ ip = '' }) => normalizeIP(ip),
+    keyGenerator: ({ raw }) => getClientKey(raw),
     // A CDN shares successful replies between clients, so they carry no per-client counters.
     addHeadersOnExceeding: {
       'x-ratelimit-limit': false,

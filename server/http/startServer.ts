@@ -1,11 +1,15 @@
 import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
 import { openDatabase } from '../db/open';
 import { startChangeFeed } from '../db/read/changeFeed';
 import { listenForChanges } from '../db/read/listen';
+import { createSnapshotReader } from '../db/read/snapshot';
+import { createLogger } from '../logger';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { createApp } from './app';
+import { addLeagueRoutes } from './leagueRoutes';
+import { addHealthRoute, addStatusRoute } from './monitoringRoutes';
 import { Replies } from './replies';
-import { addHealthRoute, addLeagueRoutes } from './routes';
 import { attachStream } from './stream';
 
 export interface RunningServer {
@@ -14,47 +18,62 @@ export interface RunningServer {
 }
 
 /** Each part adds its own closing hook. Fastify runs them last to first. */
-async function serveLeague(app: FastifyInstance, databaseUrl: string): Promise<void> {
+async function serveLeague(
+  app: FastifyInstance,
+  databaseUrl: string,
+  settings: Settings,
+  logger: Logger,
+): Promise<void> {
   const db = await openDatabase(databaseUrl);
   app.addHook('onClose', () => db.destroy());
 
-  const replies = new Replies(db);
-  const broadcast = attachStream(app);
+  const readSnapshot = createSnapshotReader(db, logger);
+  const replies = new Replies(readSnapshot);
+  const broadcastBatch = attachStream(app, settings);
 
-  const feed = await startChangeFeed(db, (batch) => {
+  const feed = await startChangeFeed(readSnapshot, (batch) => {
     // A batch can be ahead of the notifications, and clients fetch what it names at once.
-    if (batch.kind === 'changed') replies.drop(batch.change);
-    else if (batch.kind !== 'unchanged') replies.clear();
-    broadcast(batch);
+    replies.applyBatch(batch);
+    broadcastBatch(batch);
   });
   app.addHook('onClose', async () => feed.stop());
 
-  const listener = await listenForChanges(databaseUrl, {
+  const listener = await listenForChanges({
+    databaseUrl,
+    db,
+    logger,
     onChange(change) {
-      replies.drop(change);
+      replies.invalidate(change);
       feed.checkForChanges();
     },
     onGap() {
-      replies.clear();
+      replies.invalidate();
       feed.checkForChanges();
     },
+    onHeartbeatFailed: feed.checkForChanges,
   });
   app.addHook('onClose', () => listener.close());
 
-  addLeagueRoutes(app, replies);
-  addHealthRoute(app, db, listener);
+  addLeagueRoutes(app, replies, feed.getLiveGames);
+  addHealthRoute(app, readSnapshot, listener);
+  addStatusRoute(app, readSnapshot, listener, feed);
 }
 
 /** Migrates the database, then serves the routes and the stream. Port 0 takes any free port. */
 export async function startServer(
   databaseUrl: string,
   options: Partial<Settings> = {},
+  logger: Logger = createLogger('silent'),
 ): Promise<RunningServer> {
   const settings = { ...DEFAULT_SETTINGS, ...options };
-  const app = await createApp(settings);
+  const app = await createApp(settings, logger);
   try {
-    await serveLeague(app, databaseUrl);
-    const url = await app.listen({ host: settings.host, port: settings.port });
+    await serveLeague(app, databaseUrl, settings, logger);
+    const url = await app.listen({
+      host: settings.host,
+      port: settings.port,
+      listenTextResolver: (address) => `Rimlight is serving at ${address}`,
+    });
     return { url, close: () => app.close() };
   } catch (error) {
     await app.close();

@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { gameFiles } from '@dev/league/files/json';
 import { SECOND } from '@league/calendar';
 import { createApp } from '@server/http/app';
+import { createLogger } from '@server/logger';
 import { DEFAULT_SETTINGS } from '@server/settings';
 import { BOS } from '@test/fixtures/model';
 import { rawReply } from '@test/support/wire';
@@ -112,7 +113,7 @@ describe('the rate limit', () => {
 
   it('starts again each minute', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-    const app = await createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 });
+    const app = await createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 }, createLogger('silent'));
     afterTest(() => app.close().finally(jest.useRealTimers));
     await app.inject('/');
 

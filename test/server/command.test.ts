@@ -23,7 +23,11 @@ it('ends cleanly on SIGTERM, even with a client that never hangs up, having logg
 
   expect(await server.stop('SIGTERM')).toBe(0);
   expect(await dropped).toBe('transport close');
-  expect(server.output()).toBe(`Rimlight is serving at ${server.url}\n`);
+  expect(JSON.parse(server.output())).toEqual({
+    level: 'info',
+    time: expect.any(String),
+    msg: `Rimlight is serving at ${server.url}`,
+  });
 });
 
 it('completes a request that is in flight at SIGTERM', async () => {
@@ -99,6 +103,10 @@ it('says in one line what to set when it cannot start', async () => {
     const environment = { DATABASE_URL: databaseUrl, HOST: '127.0.0.1', ...settings };
     const command = startCommand('server/serve.ts', [], environment);
     expect(await command.exited).toBe(1);
-    expect(command.output().trim().split('\n')).toEqual([expect.stringMatching(message)]);
+    expect(JSON.parse(command.output())).toEqual({
+      level: 'fatal',
+      time: expect.any(String),
+      msg: expect.stringMatching(message),
+    });
   }
 });

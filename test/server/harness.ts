@@ -3,6 +3,7 @@ import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { LeagueFile } from '@dev/league/feed';
 import type { GamesReply, UpdatesReply } from '@league/replies';
 import { startServer } from '@server/http/startServer';
+import { createLogger } from '@server/logger';
 import type { Settings } from '@server/settings';
 import { startDatabaseProxy } from '@test/support/databaseProxy';
 import { createStoredLeague } from '@test/support/storedLeague';
@@ -54,18 +55,22 @@ export async function aLeague(...files: LeagueFile[]) {
   return league;
 }
 
+/** A logger that collects its lines, of every level. */
+export function createTestLogger() {
+  const logLines: string[] = [];
+  return { logLines, logger: createLogger('trace', { write: (line) => logLines.push(line) }) };
+}
+
 /** A server in this process, which reaches its database through a proxy. */
 export async function aServer(files: LeagueFile[] = [], settings: Partial<Settings> = {}) {
   const league = await aLeague(...files);
   const proxy = await startDatabaseProxy(league.databaseUrl);
-  const { url, close } = await startServer(proxy.url, { port: 0, ...settings });
+  const { logger, logLines } = createTestLogger();
+  const { url, close } = await startServer(proxy.url, { port: 0, ...settings }, logger);
   afterTest(async () => {
     const closed = close();
     await proxy.close();
     await closed;
   });
-  return { ...league, ...routesAt(url), url, proxy };
+  return { ...league, ...routesAt(url), url, proxy, logLines };
 }
-
-// The server reports each outage, and every test ends with one.
-beforeAll(() => void jest.spyOn(console, 'warn').mockImplementation());

@@ -70,7 +70,7 @@ it('ends a night of dropped connections with the same data as an undisturbed one
   });
 });
 
-it('empties its cache on a notification that it cannot read', async () => {
+it('invalidates its cache on a notification that it cannot read', async () => {
   const server = await aServer([TRADE]);
   expect((await server.updates()).updates).toHaveLength(1);
 

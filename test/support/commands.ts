@@ -48,13 +48,19 @@ export function startCommand(script: string, args: string[], environment: Enviro
   };
 }
 
-export const PRINTED_URL = /http:\S+(?=\n)/;
+export const PRINTED_URL = /http:[^\s"]+(?=["\n])/;
 
 export type ServerCommand = Command & { url: string };
 
 /** The `server` command on a free loopback port, unless the environment names one. */
 export async function startServerCommand(environment: Environment): Promise<ServerCommand> {
-  const defaults = { HOST: '127.0.0.1', PORT: '0', RATE_LIMIT: '', TRUST_PROXY: '' };
+  const defaults = {
+    HOST: '127.0.0.1',
+    PORT: '0',
+    RATE_LIMIT: '',
+    STREAM_LIMIT: '',
+    TRUST_PROXY: '',
+  };
   const command = startCommand('server/serve.ts', [], { ...defaults, ...environment });
   return { ...command, url: await command.printed(PRINTED_URL) };
 }

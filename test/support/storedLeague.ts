@@ -4,6 +4,8 @@ import { importContent } from '@server/importer/importContent';
 import { startServerCommand, type Command, type Environment } from './commands';
 import { createTestDatabase } from './database';
 
+const UNLIMITED = String(Number.MAX_SAFE_INTEGER);
+
 /** A test database that is filled from this process, and served by any number of others. */
 export async function createStoredLeague() {
   const database = await createTestDatabase();
@@ -17,12 +19,12 @@ export async function createStoredLeague() {
     async load(...files: LeagueFile[]) {
       for (const { name, text } of files) await importContent(db, name, text);
     },
-    /** Starts the `server` command. All its fans share one address, so it has no rate limit. */
+    /** Starts the `server` command. All its clients share one address, so its limits are off. */
     async serve(databaseUrl = database.url, environment: Environment = {}) {
-      const RATE_LIMIT = String(Number.MAX_SAFE_INTEGER);
       const server = await startServerCommand({
         DATABASE_URL: databaseUrl,
-        RATE_LIMIT,
+        RATE_LIMIT: UNLIMITED,
+        STREAM_LIMIT: UNLIMITED,
         ...environment,
       });
       servers.push(server);

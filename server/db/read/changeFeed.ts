@@ -1,13 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { Database } from '../schema';
 import { readChangeBatch, type ChangeBatch } from './changeBatch';
-import { RETRY_DELAY } from './listen';
-import { inSnapshot } from './snapshot';
-import { readVersion } from './version';
+import { RETRY_DELAY_MS } from './listen';
+import { readLiveGames, type LiveGame } from './liveGames';
+import type { SnapshotReader } from './snapshot';
+import { readVersion, type Version } from './version';
 
 export interface ChangeFeed {
   /** Publishes the changes since the last batch, retrying until the database answers. */
   checkForChanges(): void;
+  /** As of the last batch. */
+  getVersion(): Version;
+  /** As of the last batch. */
+  getLiveGames(): LiveGame[];
   stop(): void;
 }
 
@@ -16,25 +20,34 @@ export interface ChangeFeed {
  * burst of imports is merged into a few ordered batches.
  */
 export async function startChangeFeed(
-  db: Database,
+  readSnapshot: SnapshotReader,
   publishBatch: (batch: ChangeBatch) => void,
 ): Promise<ChangeFeed> {
-  let watermark = await inSnapshot(db, readVersion);
+  let watermark = await readSnapshot(readVersion);
+  let liveGames = await readSnapshot((snapshot) => readLiveGames(snapshot, Date.now()));
   let isCheckDue = false;
   let isRunning = false;
   let isStopped = false;
+
+  async function publishNextBatch(): Promise<void> {
+    const next = await readSnapshot(async (snapshot) => ({
+      batch: await readChangeBatch(snapshot, watermark),
+      liveGames: await readLiveGames(snapshot, Date.now()),
+    }));
+    watermark = next.batch.version;
+    liveGames = next.liveGames;
+    publishBatch(next.batch);
+  }
 
   async function publishWhileDue(): Promise<void> {
     isRunning = true;
     while (isCheckDue && !isStopped) {
       isCheckDue = false;
       try {
-        const batch = await inSnapshot(db, (snapshot) => readChangeBatch(snapshot, watermark));
-        watermark = batch.version;
-        publishBatch(batch);
+        await publishNextBatch();
       } catch {
         isCheckDue = true;
-        await sleep(RETRY_DELAY);
+        await sleep(RETRY_DELAY_MS);
       }
     }
     isRunning = false;
@@ -45,6 +58,8 @@ export async function startChangeFeed(
       isCheckDue = true;
       if (!isRunning) void publishWhileDue();
     },
+    getVersion: () => watermark,
+    getLiveGames: () => liveGames,
     stop() {
       isStopped = true;
     },

@@ -1,5 +1,5 @@
 import type { GameReply } from '@league/replies';
-import { playsUnchangedSince, type PlayEdit } from '../playEdits';
+import type { PlayEdit } from '../playEdits';
 import { toBadges, toGame, toLine, toPlayer } from './rows';
 import type { Snapshot } from './snapshot';
 import { readGeneration } from './version';
@@ -54,20 +54,5 @@ export async function readGameDetail(
     },
     edits: edits ?? [],
     playersRevision: game.playersRevision,
-  };
-}
-
-/** What a client that holds the revision `since` lacks. */
-export function changesSince(detail: GameDetail, since: number | undefined): GameReply {
-  const { whole, edits, playersRevision } = detail;
-  if (!since || since > whole.game.revision) return whole;
-  const playsFrom = playsUnchangedSince({ plays: whole.plays, edits }, since);
-  // With no box score, the client may still have the players from before the game was removed.
-  const includesPlayers = playersRevision > since || playersRevision === 0;
-  return {
-    ...whole,
-    players: includesPlayers ? whole.players : undefined,
-    playsFrom,
-    plays: whole.plays.slice(playsFrom),
   };
 }

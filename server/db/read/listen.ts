@@ -1,81 +1,89 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import attempt from 'lodash/attempt';
 import noop from 'lodash/noop';
-import { Client } from 'pg';
+import type { Logger } from 'pino';
 import { SECOND } from '@league/calendar';
-import { CHANGES_CHANNEL, changeSchema, type Change } from '../changes';
-import { connectionConfig } from '../open';
-import { READ_TIMEOUT } from './snapshot';
+import { changeSchema, type Change } from '../changes';
+import type { Database } from '../schema';
+import { openListenConnection } from './listenConnection';
 
-export const RETRY_DELAY = SECOND / 4;
-const HEARTBEAT = 5 * SECOND;
+export const RETRY_DELAY_MS = SECOND / 4;
+const HEARTBEAT_MS = 5 * SECOND;
 
-export interface ChangeHandlers {
+export const NOT_RECEIVING_MESSAGE =
+  "The server is not receiving the database's notifications: PostgreSQL is unreachable, or behind a transaction pooler.";
+
+export interface ChangeListenerOptions {
+  databaseUrl: string;
+  db: Database;
+  logger: Logger;
   onChange(change: Change): void;
   /** Notifications were missed or unreadable, so anything may have changed. */
   onGap(): void;
+  /** Called on every heartbeat for as long as notifications are not received. */
+  onHeartbeatFailed(): void;
 }
 
 export interface ChangeListener {
-  isListening(): boolean;
+  /** Whether the latest heartbeat's own NOTIFY was received. */
+  isReceiving(): boolean;
   close(): Promise<void>;
 }
 
-/** Hears the importer's notifications on a connection of its own, which it replaces when lost. */
-export async function listenForChanges(
-  address: string,
-  { onChange, onGap }: ChangeHandlers,
-): Promise<ChangeListener> {
-  let listening: Client | null = null;
-  let timer: NodeJS.Timeout | number | undefined;
-  let closed = false;
+/** Listens for the importer's notifications, and reconnects whenever a heartbeat fails. */
+export async function listenForChanges(options: ChangeListenerOptions): Promise<ChangeListener> {
+  const { databaseUrl, db, logger, onChange, onGap, onHeartbeatFailed } = options;
+  let connection = await openListenConnection(databaseUrl, handlePayload);
+  let isReceiving = true;
+  let isClosed = false;
 
-  function hear(payload = ''): void {
+  function handlePayload(payload: string): void {
     const { data } = changeSchema.safeParse(attempt(JSON.parse, payload));
     if (data) onChange(data);
     else onGap();
   }
 
-  async function listen(): Promise<void> {
-    const client = new Client({ ...connectionConfig(address), query_timeout: READ_TIMEOUT });
-    client.on('error', noop).on('notification', ({ payload }) => hear(payload));
-    try {
-      await client.connect();
-      await client.query(`listen ${CHANGES_CHANNEL}`);
-    } catch (error) {
-      void client.end();
-      throw error;
-    }
-    if (closed) return client.end();
-
-    listening = client.once('end', onLost);
-    // A connection that only listens cannot tell a quiet night from a dead network.
-    timer = setInterval(() => client.query('select 1').catch(() => client.end()), HEARTBEAT);
+  function handleHeartbeatFailure(): void {
+    void connection.close();
+    if (isClosed) return;
+    if (isReceiving) logger.warn(NOT_RECEIVING_MESSAGE);
+    isReceiving = false;
+    onHeartbeatFailed();
   }
 
-  function onLost(): void {
-    listening = null;
-    clearInterval(timer);
-    if (!closed) console.warn('Lost PostgreSQL. Serving cached replies until it is back.');
-    retrySoon();
-  }
-
-  function onBack(): void {
-    if (closed) return;
-    console.warn('PostgreSQL is back.');
+  async function reconnect(): Promise<void> {
+    connection = await openListenConnection(databaseUrl, handlePayload);
+    await connection.sendProbe(db);
+    isReceiving = true;
+    logger.info("The server is receiving the database's notifications again.");
     onGap();
   }
 
-  function retrySoon(): void {
-    if (!closed) timer = setTimeout(() => listen().then(onBack, retrySoon), RETRY_DELAY);
+  function sendHeartbeat(): Promise<void> {
+    return (isReceiving ? connection.sendProbe(db) : reconnect()).catch(handleHeartbeatFailure);
   }
 
-  await listen();
+  function waitForNextHeartbeat(): Promise<void> {
+    if (!isReceiving) return sleep(RETRY_DELAY_MS);
+    return sleep(HEARTBEAT_MS, undefined, { signal: connection.closeSignal }).catch(noop);
+  }
+
+  async function sendHeartbeatsUntilClosed(): Promise<void> {
+    while (!isClosed) {
+      await waitForNextHeartbeat();
+      if (!isClosed) await sendHeartbeat();
+    }
+    // A reconnect may have been in progress when `close` was called.
+    await connection.close();
+  }
+
+  await sendHeartbeat();
+  void sendHeartbeatsUntilClosed();
   return {
-    isListening: () => listening !== null,
-    async close() {
-      closed = true;
-      clearTimeout(timer);
-      await listening?.end();
+    isReceiving: () => isReceiving,
+    close() {
+      isClosed = true;
+      return connection.close();
     },
   };
 }

@@ -1,37 +1,55 @@
 import type { Transaction } from 'kysely';
-import throttle from 'lodash/throttle';
+import type { Logger } from 'pino';
 import { SECOND } from '@league/calendar';
 import type { Database, Tables } from '../schema';
 
-/** Shorter than the app's own timeout, so that the app hears why. */
-export const READ_TIMEOUT = 5 * SECOND;
+/** Shorter than the app's request timeout, so that the app still gets a response. */
+export const READ_TIMEOUT_MS = 5 * SECOND;
+
+// In an outage every read fails for the same reason.
+const FAILURE_LOG_INTERVAL_MS = 10 * SECOND;
 
 /** The database at one instant: no reply mixes rows from before and after an import. */
 export type Snapshot = Transaction<Tables>;
 
+export type SnapshotReader = <T>(read: (snapshot: Snapshot) => Promise<T>) => Promise<T>;
+
 export class ReadFailed extends Error {}
 
-// In an outage every request fails, and one line a second says as much as thousands.
-const report = throttle(
-  (cause: unknown) => console.warn(`A database read failed. ${cause}`),
-  SECOND,
-  { trailing: false },
-);
-
-export function inSnapshot<T>(db: Database, read: (snapshot: Snapshot) => Promise<T>): Promise<T> {
+/** Rejects with `ReadFailed` if `promise` is still pending after `READ_TIMEOUT_MS`. */
+export function withReadTimeout<T>(promise: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
-    function fail(cause: unknown): void {
-      report(cause);
-      reject(new ReadFailed());
-    }
-
-    // Many requests may share one read, and a connection that died silently would hold them all.
-    const timer = setTimeout(fail, READ_TIMEOUT, 'No answer came in time.');
-    db.transaction()
-      .setIsolationLevel('repeatable read')
-      .setAccessMode('read only')
-      .execute(read)
-      .then(resolve, fail)
-      .finally(() => clearTimeout(timer));
+    const timer = setTimeout(
+      () => reject(new ReadFailed(`PostgreSQL did not answer within ${READ_TIMEOUT_MS} ms`)),
+      READ_TIMEOUT_MS,
+    );
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
+}
+
+/** Rejects only with `ReadFailed`. */
+export function inSnapshot<T>(db: Database, read: (snapshot: Snapshot) => Promise<T>): Promise<T> {
+  const result = db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(read)
+    .catch((cause: NodeJS.ErrnoException) => {
+      throw new ReadFailed(cause.message || cause.code, { cause });
+    });
+  return withReadTimeout(result);
+}
+
+/** Returns `inSnapshot` for `db`, with its failures logged. */
+export function createSnapshotReader(db: Database, logger: Logger): SnapshotReader {
+  // Not lodash's `throttle`, whose timer would delay the process's exit.
+  let nextLogTime = 0;
+  return (read) =>
+    inSnapshot(db, read).catch((error: ReadFailed) => {
+      if (performance.now() >= nextLogTime) {
+        nextLogTime = performance.now() + FAILURE_LOG_INTERVAL_MS;
+        logger.warn(`A database read failed (${error.message}).`);
+      }
+      throw error;
+    });
 }
