@@ -1,7 +1,11 @@
 import fastq from 'fastq';
 import mapValues from 'lodash/mapValues';
+import { SECOND } from '@league/calendar';
 import { READ_TIMEOUT_MS, ReadFailed, withReadTimeout } from '../db/read/snapshot';
 import type { Priority } from './priority';
+
+/** Leaves a job time to finish. Otherwise a saturated queue would start only jobs that time out. */
+const MAX_QUEUE_TIME_MS = READ_TIMEOUT_MS - SECOND;
 
 type Job<T = unknown> = () => Promise<T>;
 
@@ -17,12 +21,12 @@ export class JobQueues {
     return this.queues[priority].push(job);
   }
 
-  /** The read timeout includes the time in the queue. A job that times out there never starts. */
+  /** The read timeout includes the time in the queue. A job that waits too long never starts. */
   runWithReadTimeout<T>(priority: Priority, job: Job<T>): Promise<T> {
-    const deadline = performance.now() + READ_TIMEOUT_MS;
+    const startDeadline = performance.now() + MAX_QUEUE_TIME_MS;
     return withReadTimeout(
       this.run(priority, async () => {
-        if (performance.now() >= deadline) throw new ReadFailed('The read timed out in its queue');
+        if (performance.now() >= startDeadline) throw new ReadFailed('Timed out in the queue');
         return job();
       }),
     );
