@@ -4,7 +4,10 @@ import { HEADER_ALIASES } from './headerAliases';
 import { isOtherLeagueTeamId } from './otherLeagues';
 import { ROSTERS } from './rosters';
 
-function getSkipReason({ team = '', roster_status: rosterStatus }: Cells): SkipReason | undefined {
+function getSkipReason(cells: Cells): SkipReason | undefined {
+  const { player_id: playerId, team = '', roster_status: rosterStatus } = cells;
+  // A totals row or a footnote has no team either, and must fail validation.
+  if (!ROSTERS.row.shape.player_id.safeParse(playerId).success) return undefined;
   if (isBlankOrZero(team)) return 'free agent';
   if (isOtherLeagueTeamId(plainDigits(team))) return 'other league';
   // A waived or retired player keeps the id of his last team.

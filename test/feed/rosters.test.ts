@@ -50,6 +50,12 @@ describe('a player index', () => {
     );
   });
 
+  it('is refused for a totals row', () => {
+    expect(() => readText(buildPlayerIndex(CURRENT_ROW, ['', 'Total', '', '', '', '', 1]))).toThrow(
+      'row 3: TEAM_ID is empty',
+    );
+  });
+
   it('names a missing column as the frame does', () => {
     expect(() => readText(buildPlayerIndex().replace('JERSEY_NUMBER,', ''))).toThrow(
       'the header of this player index lacks JERSEY_NUMBER',
