@@ -9,7 +9,7 @@ export const HEADER_ALIASES = {
     home: ['home', 'HOME_TEAM_ID', 'TEAM_ID_HOME', 'HOME_TEAM'],
     away_score: ['away_score', 'AWAY_PTS', 'PTS_AWAY'],
     home_score: ['home_score', 'HOME_PTS', 'PTS_HOME'],
-    status: ['GAME_STATUS_ID', 'GAME_STATUS', 'status'],
+    status: ['status', 'GAME_STATUS_ID', 'GAME_STATUS'],
   },
   playerIndex: {
     team: ['TEAM_ID'],
