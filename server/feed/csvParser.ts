@@ -10,7 +10,19 @@ export interface ParsedRow {
 }
 
 export const MAX_ROW_LENGTH = 100_000;
-const MAX_QUOTES_AND_LINE_BREAKS = 5_000_000;
+
+function validateSize(text: string, delimiter: string): void {
+  const limits = [
+    { name: 'line breaks', characters: '\r\n', maxCount: 1_000_000 },
+    { name: 'quotation marks', characters: '"', maxCount: 5_000_000 },
+    { name: 'cells', characters: delimiter, maxCount: 10_000_000 },
+  ];
+  for (const { name, characters, maxCount } of limits) {
+    if (exceedsCharacterCount(text, characters, maxCount)) {
+      throw new BadFile(`has more than ${maxCount} ${name}`);
+    }
+  }
+}
 
 /** People type `a, "b, c"`, but a quotation mark opens a cell only as its first character. */
 function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
@@ -20,11 +32,7 @@ function removeSpaceBeforeQuotes(text: string, delimiter: string): string {
 
 /** Parses in chunks, so that `onRow` can throw before the rest of a huge file is in memory. */
 export function forEachRow(text: string, delimiter: string, onRow: (row: ParsedRow) => void): void {
-  if (exceedsCharacterCount(text, /["\r\n]/, MAX_QUOTES_AND_LINE_BREAKS)) {
-    throw new BadFile(
-      `has more than ${MAX_QUOTES_AND_LINE_BREAKS} quotation marks and line breaks`,
-    );
-  }
+  validateSize(text, delimiter);
 
   let rowCount = 0;
   function handleChunk({ data, errors }: ParseResult<string[]>): void {
@@ -44,6 +52,7 @@ export function forEachRow(text: string, delimiter: string, onRow: (row: ParsedR
 
   const lines = text.replace(/\r\n?/g, '\n').replace(/\n$/, '');
   const syntax: ParseConfig<string[]> = { delimiter, newline: '\n', fastMode: false };
+  // Separate, because @types/papaparse declares these options for files but not for strings.
   const chunking = { chunkSize: MAX_ROW_LENGTH, chunk: handleChunk };
   parse<string[]>(removeSpaceBeforeQuotes(lines, delimiter), { ...syntax, ...chunking });
 }

@@ -19,7 +19,7 @@ const STATS_SITE_PATHS = [
 
 export function parseJson(text: string): unknown {
   // Every nested value follows an opening bracket or a comma.
-  if (exceedsCharacterCount(text, /[[{,]/, MAX_VALUES)) {
+  if (exceedsCharacterCount(text, '[{,', MAX_VALUES)) {
     throw new BadFile(`has more than ${MAX_VALUES} JSON values, far more than any league file`);
   }
   try {

@@ -9,7 +9,7 @@ import { startCommand } from '@test/support/commands';
 const FILE_SIZE = 31.5 * 2 ** 20;
 const CSV_HEADER = aResultsFile();
 
-const fill = (unit: string, size = FILE_SIZE) => unit.repeat(size / unit.length);
+const repeatToSize = (unit: string, size = FILE_SIZE) => unit.repeat(size / unit.length);
 const buildJsonList = (item: string, length: number) => `[${Array(length).fill(item)}]`;
 
 async function readWithSmallHeap(file: string) {
@@ -34,10 +34,13 @@ describe('a huge file under a 512 MB heap', () => {
   }
 
   it.each([
-    ['nested arrays', () => `{"game":${fill('[', FILE_SIZE / 2)}${fill(']', FILE_SIZE / 2)}}`],
-    ['nested objects', () => fill('{"game":')],
-    ['empty objects', () => `{"game":[${fill('{},')}{}]}`],
-    ['numbers', () => `{"game":[${fill('0.5,')}0]}`],
+    [
+      'nested arrays',
+      () => `{"game":${repeatToSize('[', FILE_SIZE / 2)}${repeatToSize(']', FILE_SIZE / 2)}}`,
+    ],
+    ['nested objects', () => repeatToSize('{"game":')],
+    ['empty objects', () => `{"game":[${repeatToSize('{},')}{}]}`],
+    ['numbers', () => `{"game":[${repeatToSize('0.5,')}0]}`],
     ['keys', () => `{${times(2_500_000, (index) => `"k${index}":0`)}}`],
   ])('is refused if it is JSON made of %s', async (_, build) => {
     expect(await readContent(build())).toContain('refused: has more than 1000000 JSON values');
@@ -50,17 +53,20 @@ describe('a huge file under a 512 MB heap', () => {
   });
 
   it.each(['[', ',', '"'])('is refused if it has nothing but %s', async (character) => {
-    expect(await readContent(fill(character))).toContain('refused: is neither league JSON nor CSV');
+    expect(await readContent(repeatToSize(character))).toContain(
+      'refused: is neither league JSON nor CSV',
+    );
   });
 
   it.each([
-    [',', 'row 2: is longer than 100000 characters'],
-    ['"\n",,,,,,,,,,,,,,,,,,,,,,,,,,', 'row 2: is longer than 100000 characters'],
-    [',,,,,,,,,\n', 'has more than 100000 rows'],
-    ['"', 'has more than 5000000 quotation marks and line breaks'],
-    ['\r', 'has more than 5000000 quotation marks and line breaks'],
+    [',', 'has more than 10000000 cells'],
+    ['"', 'has more than 5000000 quotation marks'],
+    ['\r', 'has more than 1000000 line breaks'],
+    ['abc,', 'row 2: is longer than 100000 characters'],
+    ['"abcdefg', 'row 2: is longer than 100000 characters, or a quotation mark is not closed'],
+    ['0022500061,2025-10-22,NYK,BOS,109,132\n', 'has more than 100000 rows'],
   ])('is refused if it repeats %j under a CSV header', async (unit, message) => {
-    expect(await readContent(CSV_HEADER + fill(unit))).toContain(`refused: ${message}`);
+    expect(await readContent(CSV_HEADER + repeatToSize(unit))).toContain(`refused: ${message}`);
   });
 
   it('is read if it has 100,000 valid rows of 90 columns', async () => {

@@ -61,6 +61,7 @@ it.each([
   ],
   ['has more than 100000 rows', SAMPLES.results + '\n'.repeat(100_000)],
   ['row 1: the header of this results file lacks home', SAMPLES.results.replace('home,', 'host,')],
+  ['row 3: away is longer than 10000', SAMPLES.results.replace('DEN', 'x'.repeat(10_001))],
   ['row 1: the header has two date columns', SAMPLES.results.replace('\n', ',Date\n')],
   ['row 3: away "Seattle" is not the code or name', SAMPLES.results.replace('DEN', 'Seattle')],
   [
