@@ -79,6 +79,19 @@ describe('GET /games/:id', () => {
     expect(plays.map(({ seq }) => seq)).toEqual(GAME.actions.map((action) => action.orderNumber));
   });
 
+  it('gives the time of a box score that trails the plays', async () => {
+    const server = await aServer([boxFile(GAME, 20), gameFiles(GAME)[1]]);
+    expect(await server.game(GAME_ID)).toMatchObject({
+      game: { status: 'Final' },
+      boxScoreAt: { period: 1, final: false },
+    });
+  });
+
+  it('has no box score time while the game has only plays', async () => {
+    const server = await aServer([scheduleFile([GAME]), gameFiles(GAME, 20)[1]]);
+    expect(await server.game(GAME_ID)).not.toHaveProperty('boxScoreAt');
+  });
+
   it("takes an id with the league's leading zeros", async () => {
     const server = await aServer([boxFile(GAME)]);
     expect(await server.statusOf(`/games/${GAME.box.gameId}`)).toBe(200);

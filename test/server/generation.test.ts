@@ -1,25 +1,13 @@
 import { sql } from 'kysely';
 import { dropDatabase } from '@dev/database';
-import { CHANGES_CHANNEL } from '@server/db/changes';
+import { resync } from '@server/repair/resync';
 import { BOS } from '@test/fixtures/model';
 import { waitUntil } from '@test/support/waitUntil';
 import { aLeague, aServer, connectStreamClient } from './harness';
 import { boxFile, GAME, GAME_ID, idOf, OTHER_GAME, TONIGHT, TRADE } from './night';
 
-const NEW_GENERATION = 'after-resync';
-
 async function readGeneration(db) {
   return (await db.selectFrom('importClock').selectAll().executeTakeFirstOrThrow()).generation;
-}
-
-/** Starts `NEW_GENERATION` with the stored times a day back, as after a clock that was a day ahead. */
-function resync(db) {
-  return sql`
-    update import_clock set generation = ${sql.lit(NEW_GENERATION)}, latest = latest - interval '1 day';
-    update topics set updated_at = updated_at - interval '1 day';
-    update games set updated_at = updated_at - interval '1 day';
-    notify ${sql.id(CHANGES_CHANNEL)}, '{"gameIds":[],"topics":[]}';
-  `.execute(db);
 }
 
 it('includes the generation in every reply', async () => {
@@ -58,11 +46,11 @@ describe('a new generation', () => {
     const server = await aServer([boxFile(GAME)]);
     const client = await connectStreamClient(server.url);
 
-    await resync(server.db);
+    const generation = await resync(server.db);
 
     await waitUntil(() =>
       expect(client.games).toEqual([
-        { generation: NEW_GENERATION, updatedAt: expect.any(String), games: [], milestones: [] },
+        { generation, updatedAt: expect.any(String), games: [], milestones: [] },
       ]),
     );
   });
@@ -126,8 +114,8 @@ describe('a database that is dropped and restored under a running server', () =>
     const server = await restoreOlderBackup();
     const client = await connectStreamClient(server.url);
 
-    await resync(server.db);
+    const generation = await resync(server.db);
 
-    await waitUntil(() => expect(client.games).toMatchObject([{ generation: NEW_GENERATION }]));
+    await waitUntil(() => expect(client.games).toMatchObject([{ generation }]));
   });
 });

@@ -1,28 +1,14 @@
-import { sql } from 'kysely';
 import { gameFiles } from '@dev/league/files/json';
-import { dateTopic, teamTopic } from '@server/db/changes';
-import { inWrite } from '@server/db/write/transaction';
+import { removeGame } from '@server/repair/remove';
 import { waitUntil } from '@test/support/waitUntil';
 import { aServer, connectStreamClient } from './harness';
 import { boxFile, GAME, GAME_ID, OTHER_GAME, TONIGHT } from './night';
-
-function removeGame(database) {
-  return inWrite(database, async ({ db, at, changedGameIds, changedTopics }) => {
-    await sql`
-      delete from lines; delete from play_lists; delete from game_evidence; delete from games;
-      delete from imported_files;
-    `.execute(db);
-    await db.insertInto('removedGames').values({ gameId: GAME_ID, removedAt: at }).execute();
-    changedGameIds.add(GAME_ID);
-    changedTopics.add(dateTopic(TONIGHT)).add(teamTopic(GAME.box.homeTeam.teamId));
-  });
-}
 
 it('streams the id of a removed game', async () => {
   const server = await aServer(gameFiles(GAME, 50));
   const client = await connectStreamClient(server.url);
 
-  await removeGame(server.db);
+  await removeGame(server.db, GAME_ID);
 
   await waitUntil(() => expect(client.games).toHaveLength(1));
   expect(client.games).toEqual([{ ...(await server.games(TONIGHT)), removedGameIds: [GAME_ID] }]);
@@ -31,7 +17,7 @@ it('streams the id of a removed game', async () => {
 it('does not repeat a removal in later messages', async () => {
   const server = await aServer(gameFiles(GAME, 50));
   const client = await connectStreamClient(server.url);
-  await removeGame(server.db);
+  await removeGame(server.db, GAME_ID);
   await waitUntil(() => expect(client.games).toHaveLength(1));
 
   await server.load(boxFile(OTHER_GAME, 50));
@@ -47,7 +33,7 @@ it("invalidates a removed game's replies when the notification was lost", async 
   await server.game(GAME_ID, revision);
 
   server.proxy.dropNotifications(new RegExp(String(GAME_ID)));
-  await removeGame(server.db);
+  await removeGame(server.db, GAME_ID);
   await server.load(boxFile(OTHER_GAME, 50));
 
   await waitUntil(() => expect(client.games).toMatchObject([{ removedGameIds: [GAME_ID] }]));
@@ -59,7 +45,7 @@ it('replaces the players and plays of a game that is restored with no box score'
   const server = await aServer(gameFiles(GAME, 50));
   const { revision } = (await server.game(GAME_ID)).game;
 
-  await removeGame(server.db);
+  await removeGame(server.db, GAME_ID);
   await server.load(boxFile(GAME, 0), gameFiles(GAME, 20)[1]);
 
   await waitUntil(async () => expect((await server.game(GAME_ID)).plays).toHaveLength(20));
