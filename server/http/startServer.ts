@@ -12,6 +12,9 @@ import { addHealthRoute, addStatusRoute } from './monitoringRoutes';
 import { Replies } from './replies';
 import { attachStream } from './stream';
 
+/** Past Node's default of 511, a burst of connections makes the kernel drop other clients' SYNs. */
+const LISTEN_BACKLOG = 4096;
+
 export interface RunningServer {
   url: string;
   close(): Promise<void>;
@@ -72,6 +75,7 @@ export async function startServer(
     const url = await app.listen({
       host: settings.host,
       port: settings.port,
+      backlog: LISTEN_BACKLOG,
       listenTextResolver: (address) => `Rimlight is serving at ${address}`,
     });
     return { url, close: () => app.close() };
