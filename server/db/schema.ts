@@ -80,6 +80,16 @@ export interface UpdatesTable extends Omit<Update, 'playerId' | 'playerName' | '
   severity: Severity | null;
 }
 
+/** The dates that a schedule covers. It removes the unstarted games that it omits there. */
+export interface ScheduleSpansTable {
+  firstDate: string;
+  lastDate: string;
+  fileName: string;
+  fileTime: string;
+  /** Games whose evidence was deleted, so that it is unknown whether the schedule lists them. */
+  exemptGameIds: number[];
+}
+
 export interface Tables {
   games: GamesTable;
   lines: LinesTable;
@@ -102,8 +112,7 @@ export interface Tables {
   gameEvidence: { gameId: number; evidence: JSONColumnType<Evidence> };
   /** The files that name each item. */
   itemSources: { item: Item; fileName: string; fileTime: string };
-  /** The dates that each schedule covers. It removes the unstarted games that it omits there. */
-  scheduleSpans: { firstDate: string; lastDate: string; fileTime: string };
+  scheduleSpans: ScheduleSpansTable;
   rosterEntries: RosterEntriesTable;
   /** Each team's latest submitted report. */
   injuryReports: { teamId: number; gameDate: string; fileTime: string };

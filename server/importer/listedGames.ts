@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import { getNecessity, getSeriesGameIds, type Necessity } from '@league/series';
-import type { Tables } from '@server/db/schema';
-import { getLatestFileTime, type Evidence } from './evidence';
+import type { ScheduleSpansTable } from '@server/db/schema';
+import { getLatestFileTime } from './evidence';
 import type { GameDraft } from './gameDrafts';
 import { deriveGameState, selectListingReport, type GameState } from './gameState';
 
@@ -9,16 +9,13 @@ export interface ListedGame extends GameState {
   ifNecessary: boolean;
 }
 
-type ScheduleSpan = Tables['scheduleSpans'];
 type GameStates = Map<number, GameState | undefined>;
 
 /** A schedule that listed the game would be part of its evidence, so a newer one has omitted it. */
-function isOmittedBySchedule(date: string, evidence: Evidence, spans: ScheduleSpan[]): boolean {
-  const lastListedAt = getLatestFileTime(evidence);
-  return spans.some(
-    ({ firstDate, lastDate, fileTime }) =>
-      firstDate <= date && date <= lastDate && Date.parse(fileTime) > lastListedAt,
-  );
+function isOmittedBy(span: ScheduleSpansTable, { id, evidence }: GameDraft, date: string): boolean {
+  const coversGame =
+    span.firstDate <= date && date <= span.lastDate && !span.exemptGameIds.includes(id);
+  return coversGame && Date.parse(span.fileTime) > getLatestFileTime(evidence);
 }
 
 function deriveNecessity({ id, evidence }: GameDraft, states: GameStates): Necessity {
@@ -37,7 +34,7 @@ function deriveNecessity({ id, evidence }: GameDraft, states: GameStates): Neces
 /** Returns the state of each game that fans should see, by id. A started game is always listed. */
 export function deriveListedGames(
   drafts: GameDraft[],
-  spans: ScheduleSpan[],
+  spans: ScheduleSpansTable[],
 ): Map<number, ListedGame> {
   const states: GameStates = new Map(
     drafts.map(({ id, evidence }) => [id, deriveGameState(evidence)]),
@@ -47,7 +44,7 @@ export function deriveListedGames(
     const state = states.get(draft.id);
     if (!state) continue;
     const hasStarted = state.period > 0 || state.boxScoreAt !== null;
-    if (!hasStarted && isOmittedBySchedule(state.date, draft.evidence, spans)) continue;
+    if (!hasStarted && spans.some((span) => isOmittedBy(span, draft, state.date))) continue;
 
     const necessity = hasStarted ? 'certain' : deriveNecessity(draft, states);
     if (necessity === 'unnecessary') continue;

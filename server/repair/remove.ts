@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+import map from 'lodash/map';
 import orderBy from 'lodash/orderBy';
 import { formatGameId } from '@league/gameId';
 import type { Team } from '@league/model';
@@ -18,6 +20,20 @@ export interface Removal {
   fileNames: string[];
 }
 
+async function deleteDigests(db: Database, fileNames: string[]): Promise<void> {
+  await db.deleteFrom('importedFiles').where('name', '=', anyOf(fileNames)).execute();
+}
+
+/** A schedule's omission of a game is also data about it, until that schedule is read again. */
+async function exemptFromSchedules(db: Database, gameId: number): Promise<void> {
+  const spans = await db
+    .updateTable('scheduleSpans')
+    .set({ exemptGameIds: sql`array_append(exempt_game_ids, ${gameId})` })
+    .returning('fileName')
+    .execute();
+  await deleteDigests(db, map(spans, 'fileName'));
+}
+
 /** Runs `deleteData`, and lets every file that names `item` be imported again. */
 function removeItem(
   database: Database,
@@ -33,7 +49,7 @@ function removeItem(
       .returningAll()
       .execute();
     const fileNames = orderBy(sources, 'fileTime', 'desc').map(({ fileName }) => fileName);
-    await db.deleteFrom('importedFiles').where('name', '=', anyOf(fileNames)).execute();
+    await deleteDigests(db, fileNames);
     await requestRescan(db);
     return { deleted, fileNames };
   });
@@ -69,6 +85,7 @@ export function removeGame(database: Database, gameId: number): Promise<Removal>
       .where('gameId', '=', gameId)
       .returning('plays')
       .executeTakeFirst();
+    await exemptFromSchedules(db, gameId);
 
     // With no evidence left, saving deletes the game and derives its series and players again.
     const drafts = await loadGameDrafts(db, [gameId]);

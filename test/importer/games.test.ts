@@ -1,6 +1,6 @@
 import omit from 'lodash/omit';
 import { aBoxScore, aSchedule, aScoreboard } from '@test/fixtures/leagueFiles';
-import { aFinalGame, aGame, aLiveGame, GAME_ID, NOW, TIP } from '@test/fixtures/model';
+import { aFinalGame, aGame, aLiveGame, NOW } from '@test/fixtures/model';
 import { setNow, setUpLeague } from './harness';
 import { BUZZER, JSON_SAMPLES, POSTPONED } from './samples';
 

@@ -61,3 +61,22 @@ it('takes a depth chart after the roster that it needs, and refuses it without o
   await folder.write('rosters.csv', SAMPLES.rosters, 1);
   expect(await importFolder()).toMatchObject({ imported: 2, refused: 0 });
 });
+
+describe('a refused file', () => {
+  beforeEach(async () => {
+    await folder.write('scores.json', scored(90));
+    await importFolder();
+    await folder.write('scores.json', '{');
+    await importFolder();
+  });
+
+  it('is recorded for the status checks', async () => {
+    expect(await league.rows('refusedFiles')).toMatchObject([{ name: folder.path('scores.json') }]);
+  });
+
+  it('is cleared when its previous content returns', async () => {
+    await folder.write('scores.json', scored(90));
+    await importFolder();
+    expect(await league.rows('refusedFiles')).toEqual([]);
+  });
+});

@@ -80,6 +80,18 @@ describe('a career high', () => {
     expect((await league.game(GAME_ID - 2))?.revision).toBeGreaterThan(revision);
   });
 
+  it.each([
+    ['preseason', 12600010],
+    ['All-Star', 32600001],
+  ])('is neither earned nor set in a %s game', async (_, id) => {
+    const exhibition = aBoxScore(aFinalGame({ id, tipTime: '2026-01-01T23:00:00Z' }), [
+      { pts: 30 },
+    ]);
+    await league.put(highs(20), exhibition, night(2, { pts: 26 }));
+    const marked = (await league.lines()).filter(({ careerHighs }) => careerHighs.length > 0);
+    expect(marked).toMatchObject([{ pts: 26, careerHighs: ['PTS'] }]);
+  });
+
   it('outlives a roster that has no columns of highs', async () => {
     const roster = 'team,player_id,first_name,last_name,jersey,position\nBOS,101,Marlon,Quill,7,G';
     await league.put(highs(30), night(1, { pts: 35 }), roster);

@@ -1,5 +1,5 @@
-import { aNewsFile, anInjuryReport } from '@test/fixtures/leagueFiles';
-import { BOS, DEN } from '@test/fixtures/model';
+import { aBoxScore, aNewsFile, anInjuryReport } from '@test/fixtures/leagueFiles';
+import { aFinalGame, BOS, DEN } from '@test/fixtures/model';
 import { setNow, setUpLeague } from './harness';
 import { SAMPLES } from './samples';
 
@@ -83,6 +83,16 @@ describe('an injury', () => {
     const [{ id }] = await report({});
     await report({ day: 10, team: 'DEN' });
     expect(await report({ day: 9, status: 'Doubtful' })).toMatchObject([{ id, teamId: DEN }]);
+  });
+
+  it('takes the spelling of a player who first appears in a later box score', async () => {
+    await report({ player: 'Velez, Nico' });
+    await league.put(
+      aBoxScore(aFinalGame(), [{ playerId: 104, firstName: 'Nico', lastName: 'Vélez' }]),
+    );
+    expect(await league.updates()).toMatchObject([
+      { playerId: 104, headline: 'Nico Vélez is out' },
+    ]);
   });
 
   it('keeps a name that is on no roster, and finds the player once he is on one', async () => {

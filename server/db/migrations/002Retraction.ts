@@ -29,7 +29,9 @@ const CHANGE_SCHEMA = sql`
   create table schedule_spans (
     first_date date not null,
     last_date date not null,
+    file_name text not null,
     file_time timestamptz not null,
+    exempt_game_ids integer[] not null,
     primary key (first_date, last_date)
   );
 

@@ -27,7 +27,7 @@ async function saveSpan(
     .execute();
   await db
     .insertInto('scheduleSpans')
-    .values({ firstDate, lastDate, fileTime })
+    .values({ firstDate, lastDate, fileName: file.name, fileTime, exemptGameIds: [] })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
