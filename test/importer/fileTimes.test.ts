@@ -72,6 +72,14 @@ describe('a rebuild nine days later', () => {
   });
 });
 
+it('gives an injury the same id after its file’s time is truncated to seconds', async () => {
+  await league.importFile(createReport('Out'), { modifiedAt: Date.parse(TUESDAY) + 789 });
+  const [{ id }] = await league.updates();
+  await league.clear();
+  await league.importFile(createReport('Out'), { modifiedAt: TUESDAY });
+  expect(await league.updates()).toMatchObject([{ id }]);
+});
+
 describe('a forced import', () => {
   it('of a roster does not undo a later trade', async () => {
     await league.importFile(SAMPLES.rosters, { modifiedAt: MONDAY });

@@ -50,7 +50,11 @@ describe('an injury', () => {
   it.each([{ status: 'Day-To-Day' }, { reason: 'Hip' }])(
     'is replaced by a new item on %j, and again on changing back',
     async (change) => {
-      const items = [await report({}), await report(change), await report({})].flat();
+      const items = [];
+      for (const [minute, fields] of [{}, change, {}].entries()) {
+        setNow(`2026-02-08T21:0${minute}:00Z`);
+        items.push(...(await report(fields)));
+      }
       expect(items).toHaveLength(3);
       expect(new Set(items.map(({ id }) => id)).size).toBe(3);
     },

@@ -1,5 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
+import { SECOND } from '@league/calendar';
 import type { Severity } from '@league/model';
 import type { Tables, UpdatesTable } from '@server/db/schema';
 import { anyOf, upsert } from '@server/db/write/statements';
@@ -55,15 +56,16 @@ function createInjury(
 ): UpdatesTable {
   const subject = resolveSubject(findPlayer, player, team);
   const endOfDate = leagueInstant(date, '23:59:59.999');
-  const publishedAt = new Date(Math.min(fileTime, endOfDate)).toISOString();
+  const publishedAt = Math.min(fileTime, endOfDate);
   return {
-    id: createUpdateId(team, player, severity, reason, publishedAt),
+    // Whole seconds, because an archive such as tar drops the fraction of a file's time.
+    id: createUpdateId(team, player, severity, reason, Math.floor(publishedAt / SECOND)),
     type: 'Injury',
     ...subject,
     severity,
     headline: formatInjuryHeadline(subject, severity),
     body: reason,
-    publishedAt,
+    publishedAt: new Date(publishedAt).toISOString(),
   };
 }
 
