@@ -67,6 +67,11 @@ describe('the import command', () => {
     expect(status).toBe(0);
   });
 
+  it('counts the rows that it skips', async () => {
+    await folder.write('results.csv', `${SAMPLES.results}0022501200,2026-04-12,BOS,MIA,,\n`);
+    expect((await run(['.'])).output).toContain('results.csv: skipped 1 row (unplayed game: 1)');
+  });
+
   it('restores a roster that a newer file replaced, with --force', async () => {
     await folder.write('rosters.csv', SAMPLES.rosters, 10);
     await folder.write('test.csv', aRosterFile(['BOS', 999, 'Test', 'Player', '1', 'G']), 5);

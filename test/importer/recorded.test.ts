@@ -1,11 +1,17 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import * as fc from 'fast-check';
+import countBy from 'lodash/countBy';
 import differenceBy from 'lodash/differenceBy';
 import { parse } from 'papaparse';
+import { getSeriesGameIds } from '@league/series';
 import { readFeed } from '@server/feed/readFeed';
+import { aSchedule } from '@test/fixtures/leagueFiles';
+import { aGame } from '@test/fixtures/model';
 import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
-import { setUpLeague } from './harness';
+import { setNow, setUpLeague } from './harness';
 import { fromASpreadsheet } from './resave';
+
+const COPIED_AT = '2026-12-01T00:00:00Z';
 
 const textOf = (...parts: string[]) => readFileSync(recordedPath(...parts), 'utf8');
 const textsIn = (folder: string) =>
@@ -16,7 +22,7 @@ describeRecorded('recorded league files', () => {
 
   async function servedAfter(texts: string[]) {
     await league.clear();
-    await league.put(...texts);
+    for (const text of texts) await league.importFile(text, { modifiedAt: COPIED_AT });
     return league.served();
   }
 
@@ -84,6 +90,43 @@ describeRecorded('recorded league files', () => {
         .map(({ reason }) => reason)
         .sort(),
     );
+  });
+
+  it.each([
+    ['full-schedules/2020-21_complete.json', { Final: 1221 }],
+    ['full-schedules/2025-26_march.json', { Final: 1007, Scheduled: 302 }],
+    ['frames/team_games_2019-20.csv', { Final: 1241 }],
+  ])('give every decided game of %s', async (name, expectedCounts) => {
+    await league.put(textOf(name));
+    expect(countBy(await league.rows('games'), 'status')).toEqual(expectedCounts);
+  });
+
+  it.each(['2021-22', '2023-24'])('leave no unplayed game of the %s playoffs', async (season) => {
+    const results = textOf(`playoffs/${season}.csv`);
+    const { games } = await servedAfter([results]);
+    const allSevenGames = games
+      .filter(({ id }) => id % 10 === 1)
+      .flatMap(({ id: firstId, homeTeamId, awayTeamId }) =>
+        getSeriesGameIds(firstId).map((id) => aGame({ id, homeTeamId, awayTeamId })),
+      );
+    expect(allSevenGames).toHaveLength(15 * 7);
+    expect((await servedAfter([aSchedule(...allSevenGames), results])).games).toEqual(games);
+  });
+
+  it('give the same players and injuries when rebuilt nine days later', async () => {
+    const importOn = async (instant: string) => {
+      setNow(instant);
+      await league.clear();
+      await league.importFile(textOf('rosters.csv'), { modifiedAt: '2025-02-01T12:00:00Z' });
+      for (const text of textsIn('games').filter((each) => !each.includes('"actions"'))) {
+        await league.importFile(text, { modifiedAt: '2026-02-08T12:00:00Z' });
+      }
+      const report = textOf('injuries/2026-02-08_1530.csv');
+      await league.importFile(report, { modifiedAt: '2026-02-08T20:30:00Z' });
+      return league.served();
+    };
+    const expected = await importOn('2026-02-08T21:00:00Z');
+    expect(await importOn('2026-02-17T21:00:00Z')).toEqual(expected);
   });
 
   it('refuse what a failed download leaves behind', async () => {

@@ -79,3 +79,26 @@ describe('a results row', () => {
     expect(await league.rows('games')).toMatchObject([{ status: 'Scheduled' }]);
   });
 });
+
+describe('a neutral-site game whose file names no home team', () => {
+  const createTeamGames = (rows: string[]) =>
+    ['GAME_ID,GAME_DATE,TEAM_ID,MATCHUP,PTS', ...rows].join('\n');
+  const ROWS = [
+    `0022600501,2027-01-12,${BOS},BOS @ NYK,110`,
+    `0022600501,2027-01-12,${NYK},NYK @ BOS,104`,
+  ];
+
+  it.each([[ROWS], [[...ROWS].reverse()]])(
+    'takes its home team from the schedule',
+    async (rows) => {
+      await league.put(aSchedule(aGame()), createTeamGames(rows));
+      expect(await league.game()).toMatchObject({ ...FINAL, homeTeamId: NYK, tipTime: TIP });
+    },
+  );
+
+  it('is counted as skipped with no schedule', async () => {
+    const { skippedRowCounts } = await league.importFile(createTeamGames(ROWS));
+    expect(skippedRowCounts).toEqual({ 'no known home team': 2 });
+    expect(await league.game()).toBeUndefined();
+  });
+});

@@ -1,5 +1,5 @@
-import { aGame } from '@test/fixtures/model';
 import { aSchedule } from '@test/fixtures/leagueFiles';
+import { aGame } from '@test/fixtures/model';
 import { setUpLeague } from '@test/importer/harness';
 import { SAMPLES } from '@test/importer/samples';
 import { startCommand } from '@test/support/commands';

@@ -78,7 +78,8 @@ export async function storeResults(write: FileImport, rows: ResultRow[]): Promis
     return isReplaced || isResultOverruled(result, evidence) ? undefined : { ...evidence, result };
   });
 
-  const skippedCount = rows.length - results.length;
+  // Such a game comes from team games, which have a row for each team.
+  const skippedCount = 2 * (rows.length - results.length);
   if (skippedCount === 0) return storeResult;
   return { ...storeResult, skippedRowCounts: { 'no known home team': skippedCount } };
 }
