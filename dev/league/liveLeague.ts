@@ -1,6 +1,6 @@
 import type { LeagueFile, LeagueGame } from './feed';
 import type { InjuryRow } from './files/csv';
-import { gameFiles, postponementFile } from './files/json';
+import { gameFiles, postponementFile, type PostponementText } from './files/json';
 import { actionsBy } from './timeline';
 
 /** A game that is known to the end, and given out action by action as its time comes. */
@@ -37,7 +37,11 @@ export function advance({ broadcasts, outbox }: LiveLeague, now: number): void {
   }
 }
 
-export function postpone({ outbox }: LiveLeague, broadcast: Broadcast): void {
+export function postpone(
+  { outbox }: LiveLeague,
+  broadcast: Broadcast,
+  statusText: PostponementText = 'PPD',
+): void {
   broadcast.postponed = true;
-  outbox.push(postponementFile(broadcast.game));
+  outbox.push(postponementFile(broadcast.game, broadcast.shown, statusText));
 }

@@ -11,9 +11,9 @@ import {
   rostersFile,
   SIMULATED_INJURIES,
 } from './files/csv';
-import { scheduleFile } from './files/json';
+import { gameFiles, scheduleFile } from './files/json';
 import { freshGameIds } from './gameIds';
-import { broadcastOf, postpone, type LiveLeague } from './liveLeague';
+import { broadcastOf, postpone, type Broadcast, type LiveLeague } from './liveLeague';
 import {
   actionsUntil,
   closeWithin,
@@ -89,6 +89,12 @@ function tonight(now: number, random: Random, nextId: () => string): SimulatedGa
   });
 }
 
+function suspendInThirdQuarter(league: LiveLeague, broadcast: Broadcast): void {
+  broadcast.shown = actionsUntil(broadcast.game, minutesPlayed(30)) ?? 0;
+  league.outbox.push(...gameFiles(broadcast.game, broadcast.shown));
+  postpone(league, broadcast);
+}
+
 /** A simulated league in full swing at an instant, whatever the hour or the month. */
 export function openingNight(now: number): LiveLeague {
   const random = new Random(now);
@@ -121,5 +127,8 @@ export function openingNight(now: number): LiveLeague {
   };
   const calledOff = league.broadcasts.find(({ game }) => game === games[POSTPONED]);
   if (calledOff) postpone(league, calledOff);
+  // Yesterday's last two games, because all of tonight's are needed to keep one live.
+  postpone(league, league.broadcasts[lastWeek.length - 1]!, 'Cancelled');
+  suspendInThirdQuarter(league, league.broadcasts[lastWeek.length - 2]!);
   return league;
 }

@@ -51,13 +51,21 @@ describe.each([
 
   it('has a week of finals with box scores behind it, and a week of games ahead', async () => {
     for (const days of range(1, 8)) {
-      const past = await gamesOn(-days);
+      const past = (await gamesOn(-days)).filter(({ statusNote }) => !statusNote);
       expect(Object.keys(countBy(past, 'status'))).toEqual(['Final']);
       expect(Object.keys(countBy(await gamesOn(days), 'status'))).toEqual(['Scheduled']);
       const { lines, plays } = await backend.get(`/games/${past[0].id}`);
       expect(lines.filter(({ starter }) => starter)).toHaveLength(10);
       expect(plays.length).toBeGreaterThan(400);
     }
+  });
+
+  it('has a cancelled and a suspended game yesterday', async () => {
+    const games = (await gamesOn(-1)).filter(({ status }) => status === 'Postponed');
+    expect(games).toMatchObject([
+      { statusNote: 'Suspended', period: 3 },
+      { statusNote: 'Cancelled', period: 0 },
+    ]);
   });
 
   it('has standings from most of a season', async () => {

@@ -35,8 +35,15 @@ export function scoreboardFile(gameDate: string, boxes: readonly Box[]): LeagueF
   return jsonFile(`scoreboard_${gameDate}`, { scoreboard });
 }
 
-export function postponementFile(game: LeagueGame): LeagueFile {
-  const box = { ...boxAsOf(game, 0), gameStatusText: 'PPD' };
+export type PostponementText = 'PPD' | 'Cancelled';
+
+/** Stops a game after its first `count` actions. `PPD` on a started game suspends it. */
+export function postponementFile(
+  game: LeagueGame,
+  count: number,
+  gameStatusText: PostponementText,
+): LeagueFile {
+  const box = { ...boxAsOf(game, count), gameStatusText };
   return {
     ...scoreboardFile(leagueDate(tipOf(game)), [box]),
     name: `postponed_${box.gameId}.json`,
