@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BackButton, Header } from '@/components/navigation/Header';
+import { BackButton, goBack, Header } from '@/components/navigation/Header';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
@@ -27,7 +27,7 @@ function RemovedGame(): ReactNode {
         icon="calendar-clear-outline"
         title="Game no longer listed"
         message="It was taken off the schedule or moved to another date."
-        action={{ label: 'Go to Scores', onPress: () => router.replace('/') }}
+        action={{ label: 'Go back', onPress: goBack }}
       />
     </>
   );

@@ -26,12 +26,13 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
   const today = useDevice((device) => device.today);
   const { label, gameClock } = statusOf(game, localClock);
   const settled = game.status === 'Final' || game.status === 'Postponed';
+  const isSuspended = game.statusNote === 'Suspended';
   const dated = game.status === 'Final' || game.status === 'Scheduled';
 
   return (
     <View>
       <Text
-        size={gameClock ? 14 : 16}
+        size={gameClock || isSuspended ? 14 : 16}
         weight={500}
         tone={settled ? 'red' : 'ink'}
         align="center"
@@ -48,9 +49,7 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
           If necessary
         </Text>
       )}
-      {game.statusNote === 'Suspended' && game.period > 0 && (
-        <Text {...CAPTION}>in {periodName(game.period)}</Text>
-      )}
+      {isSuspended && game.period > 0 && <Text {...CAPTION}>in {periodName(game.period)}</Text>}
     </View>
   );
 }

@@ -27,6 +27,22 @@ interface RowProps {
   height: number;
 }
 
+/** Wraps below the name as one unit, because a row has room for only two lines. */
+function Marks({ row }: { row: BoxRow }): ReactNode {
+  return (
+    <View style={useStyles().marks}>
+      {row.foulStatus && (
+        <Text size={10} weight={500} tone="red" maxFontSizeMultiplier={1.3}>
+          {row.foulStatus}
+        </Text>
+      )}
+      {row.badges.map((badge) => (
+        <BadgePill key={badge.stat ?? badge.kind} badge={badge} short />
+      ))}
+    </View>
+  );
+}
+
 const Title = memo(function Title({ row, height }: RowProps): ReactNode {
   const styles = useStyles();
   return (
@@ -34,14 +50,7 @@ const Title = memo(function Title({ row, height }: RowProps): ReactNode {
       <Text {...LOOKS[row.kind].title} numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>
         {row.title}
       </Text>
-      {row.foulStatus && (
-        <Text size={11} weight={500} tone="red" maxFontSizeMultiplier={1.3}>
-          {row.foulStatus}
-        </Text>
-      )}
-      {row.badges.map((badge) => (
-        <BadgePill key={badge.stat ?? badge.kind} badge={badge} short />
-      ))}
+      {(row.foulStatus !== undefined || row.badges.length > 0) && <Marks row={row} />}
     </View>
   );
 }, isEqual);
@@ -104,6 +113,7 @@ const useStyles = themedStyles(({ colours }) => ({
     borderTopWidth: 1,
     borderColor: colours.rowRule,
   },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   banded: { backgroundColor: colours.card },
   title: {
     flexWrap: 'wrap',
