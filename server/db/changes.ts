@@ -6,14 +6,17 @@ import { z } from 'zod';
 export const CHANGES_CHANNEL = 'rimlight_changes';
 
 const topicSchema = z.union([
-  z.enum(['standings', 'updates', 'players']),
+  z.enum(['standings', 'updates', 'players', 'teams']),
   z.templateLiteral(['date:', z.string()]),
   z.templateLiteral(['team:', z.number()]),
 ]);
 
 export const changeSchema = z.object({ gameIds: z.array(z.int()), topics: z.array(topicSchema) });
 
-/** What a reply is made from. A change to a game also changes its date and its two teams. */
+/**
+ * What a reply is made from. A change to a game also changes its date and its two teams. `teams`
+ * changes with any roster or depth chart.
+ */
 export type Topic = z.infer<typeof topicSchema>;
 export type Change = z.infer<typeof changeSchema>;
 

@@ -1,4 +1,5 @@
 import uniqueId from 'lodash/uniqueId';
+import type { GameReply } from '@league/replies';
 import type { Change } from '../db/changes';
 import { readGameDetail, type GameDetail, type MissingGame } from '../db/read/gameDetail';
 import type { SnapshotReader } from '../db/read/snapshot';
@@ -10,6 +11,7 @@ import {
   packNotFound,
   packReply,
   SHARED_BRIEFLY,
+  UNCHANGED,
   type PackedReply,
 } from './packedReply';
 import type { Priority } from './priority';
@@ -24,6 +26,12 @@ const MAX_RECENT_PLAYS = 30;
 /** `readId` is unique to one database read. */
 type StoredGame = (GameDetail | MissingGame) & { readId: string };
 
+export interface GameQuery {
+  since?: number;
+  /** The generation that `since` belongs to. A client that names it gets a 204 if it is up to date. */
+  generation?: string;
+}
+
 interface ReplyPlan {
   /** Equal for all values of `since` that give the same content. */
   key: string;
@@ -32,7 +40,11 @@ interface ReplyPlan {
   pack(): Promise<PackedReply>;
 }
 
-function planReply(game: StoredGame, since: number | undefined): ReplyPlan {
+function isUnchanged({ whole }: StoredGame, { since, generation }: GameQuery): boolean {
+  return whole !== null && whole.generation === generation && whole.game.revision === since;
+}
+
+function planReply(game: StoredGame, { since, generation }: GameQuery): ReplyPlan {
   if (!game.whole) {
     return {
       key: `missing/${game.generation}`,
@@ -40,7 +52,8 @@ function planReply(game: StoredGame, since: number | undefined): ReplyPlan {
       pack: () => packNotFound('Stats are not yet available for this game.', game.generation),
     };
   }
-  const delta = getGameDelta(game, since);
+  const isOtherGeneration = generation !== undefined && generation !== game.whole.generation;
+  const delta = getGameDelta(game, isOtherGeneration ? undefined : since);
   const { playsFrom, includesPlayers, isUpToDate } = delta;
   // Clients request this same URL when the game next changes, so a CDN must not reuse the reply.
   const cacheControl = isUpToDate ? ALWAYS_REVALIDATED : SHARED_BRIEFLY;
@@ -65,17 +78,21 @@ export class GameReplies {
     this.readQueues = readQueues;
   }
 
-  getCached(gameId: number, since: number | undefined): PackedReply | undefined {
+  getCached(gameId: number, query: GameQuery): PackedReply | undefined {
     const game = this.games.getFresh(String(gameId));
-    return game && this.replies.getFresh(planReply(game, since).key);
+    if (!game) return undefined;
+    return isUnchanged(game, query) ? UNCHANGED : this.replies.getFresh(planReply(game, query).key);
   }
 
-  async getGame(
-    gameId: number,
-    since: number | undefined,
-    gamePriority: Priority,
-  ): Promise<PackedReply> {
-    const { key, isCommon, pack } = planReply(await this.loadGame(gameId, gamePriority), since);
+  async getWholeGame(gameId: number, priority: Priority): Promise<GameReply | null> {
+    return (await this.loadGame(gameId, priority)).whole;
+  }
+
+  async getGame(gameId: number, query: GameQuery, gamePriority: Priority): Promise<PackedReply> {
+    const game = await this.loadGame(gameId, gamePriority);
+    if (isUnchanged(game, query)) return UNCHANGED;
+
+    const { key, isCommon, pack } = planReply(game, query);
     const priority = isCommon ? gamePriority : 'background';
     return this.replies.getOrLoad({ key, sources: [], priority }, () =>
       this.packQueues.run(priority, pack),

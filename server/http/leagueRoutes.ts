@@ -14,6 +14,8 @@ import type { Replies } from './replies';
 
 const MAX_ID = 2 ** 31 - 1;
 
+const tokenSchema = z.string().regex(/^\w{1,32}$/, 'must be 1 to 32 letters or digits');
+
 const idParams = z.object({ id: wholeNumber(0, MAX_ID) });
 
 const gamesQuery = z.object({
@@ -21,18 +23,28 @@ const gamesQuery = z.object({
     .date({ error: 'must be a date written as YYYY-MM-DD', abort: true })
     .refine((date) => date >= '1900', 'must be in 1900 or later'),
   days: wholeNumber(1, MAX_DAYS).optional(),
+  digest: tokenSchema.optional(),
 });
 
-const gameQuery = z.object({ since: wholeNumber(0, Number.MAX_SAFE_INTEGER).optional() });
+const gameQuery = z.object({
+  since: wholeNumber(0, Number.MAX_SAFE_INTEGER).optional(),
+  generation: tokenSchema.optional(),
+});
 
 /** Matches only paths that `idParams` and `gameQuery` accept. */
-const VALID_GAME_PATH = /^\/games\/(\d{1,9})(?:\?since=(\d{1,15}))?$/;
+const VALID_GAME_PATH = /^\/games\/(\d{1,9})(?:\?since=(\d{1,15})(?:&generation=(\w{1,32}))?)?$/;
+const PATH_WITH_DIGEST = /^(\/games\?.+)&digest=(\w{1,32})$/;
 
 const packUnknownTeam = once(() => packNotFound('No team has this id.'));
 
 function findCachedReply({ games, lists }: Replies, path: string): PackedReply | undefined {
-  const match = VALID_GAME_PATH.exec(path);
-  return match ? games.getCached(Number(match[1]), Number(match[2] ?? 0)) : lists.getCached(path);
+  const gameMatch = VALID_GAME_PATH.exec(path);
+  if (gameMatch) {
+    const [, id, since = 0, generation] = gameMatch;
+    return games.getCached(Number(id), { since: Number(since), generation });
+  }
+  const [, listPath = path, digest] = PATH_WITH_DIGEST.exec(path) ?? [];
+  return lists.getCached(listPath, digest);
 }
 
 async function sendWhenPacked(reply: FastifyReply, packed: Promise<PackedReply>): Promise<void> {
@@ -46,14 +58,15 @@ export function addLeagueRoutes(
 ): void {
   const { games, lists } = replies;
 
-  function getGames(date: string, days: number | undefined): Promise<PackedReply> {
+  function getGames({ date, days, digest }: z.output<typeof gamesQuery>): Promise<PackedReply> {
     const path = `/games?date=${date}${days ? `&days=${days}` : ''}`;
     const dates = range(days ?? 1).map((offset) => addDays(date, offset));
-    return lists.getGames(path, dates, getDateRangePriority(dates, getLiveGames(), Date.now()));
+    const priority = getDateRangePriority(dates, getLiveGames(), Date.now());
+    return lists.getGames(path, dates, priority, digest);
   }
 
-  function getGame(id: number, since: number | undefined): Promise<PackedReply> {
-    return games.getGame(id, since, getGamePriority(id, getLiveGames()));
+  function getGame(id: number, query: z.output<typeof gameQuery>): Promise<PackedReply> {
+    return games.getGame(id, query, getGamePriority(id, getLiveGames()));
   }
 
   function getTeam(id: number): Promise<PackedReply> {
@@ -72,12 +85,12 @@ export function addLeagueRoutes(
     .setValidatorCompiler(validatorCompiler)
     .withTypeProvider<ZodTypeProvider>()
     .get('/games', { schema: { querystring: gamesQuery } }, ({ query }, reply) =>
-      sendWhenPacked(reply, getGames(query.date, query.days)),
+      sendWhenPacked(reply, getGames(query)),
     )
     .get(
       '/games/:id',
       { schema: { params: idParams, querystring: gameQuery } },
-      ({ params, query }, reply) => sendWhenPacked(reply, getGame(params.id, query.since)),
+      ({ params, query }, reply) => sendWhenPacked(reply, getGame(params.id, query)),
     )
     .get('/teams/:id', { schema: { params: idParams } }, ({ params }, reply) =>
       sendWhenPacked(reply, getTeam(params.id)),

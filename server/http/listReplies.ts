@@ -1,4 +1,5 @@
 import type { Team } from '@league/model';
+import { getGamesDigest } from '@league/stream/gamePatch';
 import { dateTopic, teamTopic, type Change, type Topic } from '../db/changes';
 import { readGames } from '../db/read/games';
 import type { Snapshot, SnapshotReader } from '../db/read/snapshot';
@@ -7,31 +8,50 @@ import { readPlayers, readTeam } from '../db/read/teams';
 import { readUpdates } from '../db/read/updates';
 import type { CacheRequest } from './cache';
 import type { JobQueues } from './jobQueues';
-import { packReply, type PackedReply } from './packedReply';
+import { packReply, UNCHANGED, type PackedReply } from './packedReply';
 import type { Priority } from './priority';
 import { createReplyCache } from './replyCache';
 
 type Query = (snapshot: Snapshot) => Promise<object>;
+
+interface ListReply extends PackedReply {
+  /** Only for `/games`. */
+  digest?: string;
+}
+
+function skipIfUnchanged(reply: ListReply, clientDigest: string | undefined): PackedReply {
+  return clientDigest !== undefined && clientDigest === reply.digest ? UNCHANGED : reply;
+}
 
 /** The replies of every league route except `/games/:id`, each read once for each change. */
 export class ListReplies {
   private readonly readSnapshot: SnapshotReader;
   private readonly readQueues: JobQueues;
   /** Keyed by canonical path, so that other spellings of a path cost no further reads. */
-  private readonly replies = createReplyCache();
+  private readonly replies = createReplyCache<ListReply>();
 
   constructor(readSnapshot: SnapshotReader, readQueues: JobQueues) {
     this.readSnapshot = readSnapshot;
     this.readQueues = readQueues;
   }
 
-  getCached(path: string): PackedReply | undefined {
-    return this.replies.getFresh(path);
+  getCached(path: string, digest?: string): PackedReply | undefined {
+    const reply = this.replies.getFresh(path);
+    return reply && skipIfUnchanged(reply, digest);
   }
 
-  getGames(path: string, dates: string[], priority: Priority): Promise<PackedReply> {
+  async getGames(
+    path: string,
+    dates: string[],
+    priority: Priority,
+    digest?: string,
+  ): Promise<PackedReply> {
     const request = { key: path, sources: dates.map(dateTopic), priority };
-    return this.loadReply(request, (snapshot) => readGames(snapshot, dates));
+    const reply = await this.loadReply(request, async () => {
+      const games = await this.readSnapshot((snapshot) => readGames(snapshot, dates));
+      return { ...(await packReply(games)), digest: getGamesDigest(games) };
+    });
+    return skipIfUnchanged(reply, digest);
   }
 
   getTeam(team: Team): Promise<PackedReply> {
@@ -61,11 +81,15 @@ export class ListReplies {
 
   /** These paths are a fixed set, so all of them are `live`. */
   private loadTopic(path: string, topic: Topic, query: Query): Promise<PackedReply> {
-    return this.loadReply({ key: path, sources: [topic], priority: 'live' }, query);
+    return this.loadReply({ key: path, sources: [topic], priority: 'live' }, () =>
+      this.readSnapshot(query).then(packReply),
+    );
   }
 
-  private loadReply(request: CacheRequest, query: Query): Promise<PackedReply> {
-    const readAndPack = (): Promise<PackedReply> => this.readSnapshot(query).then(packReply);
+  private loadReply(
+    request: CacheRequest,
+    readAndPack: () => Promise<ListReply>,
+  ): Promise<ListReply> {
     return this.replies.getOrLoad(request, () =>
       this.readQueues.runWithReadTimeout(request.priority, readAndPack),
     );

@@ -13,7 +13,7 @@ const CORS_HEADERS = {
   'access-control-expose-headers': 'Date',
 };
 
-/** The headers of a reply that is not packed: an error, /health or /status. */
+/** The headers of an error, a 204, /health or /status. */
 export const UNCACHED = { ...CORS_HEADERS, 'cache-control': 'no-store' };
 
 interface Variant {
@@ -57,6 +57,18 @@ export async function packReply(
 export function packNotFound(message: string, generation?: string): Promise<PackedReply> {
   return packReply({ generation, message }, ALWAYS_REVALIDATED, 404);
 }
+
+const NO_CONTENT: Variant = { status: 204, headers: UNCACHED };
+
+/** The answer to a poll from a client that is up to date. */
+export const UNCHANGED: PackedReply = {
+  etag: '',
+  bytes: 0,
+  identity: NO_CONTENT,
+  gzip: NO_CONTENT,
+  br: NO_CONTENT,
+  notModified: NO_CONTENT,
+};
 
 function selectVariant({ request }: FastifyReply, packed: PackedReply): Variant {
   const { 'if-none-match': ifNoneMatch, 'accept-encoding': acceptEncoding } = request.headers;

@@ -1,16 +1,18 @@
 import type { FastifyInstance } from 'fastify';
 import type { Logger } from 'pino';
 import { openDatabase } from '../db/open';
-import { startChangeFeed } from '../db/read/changeFeed';
+import { startChangeFeed, type ChangeFeed } from '../db/read/changeFeed';
 import { listenForChanges } from '../db/read/listen';
 import { createSnapshotReader } from '../db/read/snapshot';
+import { readStreamBaseline } from '../db/read/streamBaseline';
 import { createLogger } from '../logger';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
+import { attachStream } from '../stream/attachStream';
 import { createApp } from './app';
 import { addLeagueRoutes } from './leagueRoutes';
 import { addHealthRoute, addStatusRoute } from './monitoringRoutes';
+import { getGamePriority } from './priority';
 import { Replies } from './replies';
-import { attachStream } from './stream';
 
 /** Past Node's default of 511, a burst of connections makes the kernel drop other clients' SYNs. */
 const LISTEN_BACKLOG = 4096;
@@ -32,9 +34,14 @@ async function serveLeague(
 
   const readSnapshot = createSnapshotReader(db, logger);
   const replies = new Replies(readSnapshot);
-  const broadcastBatch = attachStream(app, settings);
+  const { version, baseline } = await readSnapshot(readStreamBaseline);
+  const broadcastBatch = attachStream(app, {
+    settings,
+    baseline,
+    loadGame: (id) => replies.games.getWholeGame(id, getGamePriority(id, feed.getLiveGames())),
+  });
 
-  const feed = await startChangeFeed(readSnapshot, (batch) => {
+  const feed: ChangeFeed = await startChangeFeed(readSnapshot, version, (batch) => {
     // A batch can be ahead of the notifications, and clients fetch what it names at once.
     replies.applyBatch(batch);
     broadcastBatch(batch);

@@ -112,7 +112,7 @@ export async function refreshPlayers(write: Write, playerIds: number[]): Promise
 
   for (const { stored, next } of changes) {
     if (SERVED_FIELDS.every((field) => stored?.[field] === next?.[field])) continue;
-    changedTopics.add('players');
+    changedTopics.add('players').add('teams');
     if (stored) changedTopics.add(teamTopic(stored.teamId));
     if (next) changedTopics.add(teamTopic(next.teamId));
   }

@@ -122,7 +122,7 @@ it('counts a cleared injury and a player leaving a roster as changes', async () 
   const fit = anInjuryReport(['02/09/2026', 'BOS', 'Marsh Jr., Eli', 'Available', '']);
   expect(await topicsOf(fit)).toEqual(['updates']);
   const smaller = aRosterFile(['BOS', 101, 'Marlon', 'Quill', '7', 'G']);
-  expect(await topicsOf(smaller)).toEqual(['players', `team:${BOS}`]);
+  expect(await topicsOf(smaller)).toEqual(['players', `team:${BOS}`, 'teams']);
 });
 
 it('announces every game of a season, which no single notification could hold', async () => {

@@ -1,15 +1,16 @@
-import type { GamesReply, UpdatesReply } from '@league/replies';
+import type { LeagueChanges, StreamBaseline } from '../../stream/LeagueEncoder';
 import type { Change } from '../changes';
 import { buildGamesReply } from './games';
 import type { Snapshot } from './snapshot';
+import { readStreamBaseline, toTopicTimes } from './streamBaseline';
 import { readUpdates } from './updates';
 import { readVersion, type Version } from './version';
 
 /** The difference between an earlier version of the database and `version`. */
 export type ChangeBatch = { version: Version } & (
   | { kind: 'unchanged' }
-  | { kind: 'changed'; change: Change; games: GamesReply; updates: UpdatesReply | null }
-  | { kind: 'newGeneration' }
+  | ({ kind: 'changed'; change: Change } & LeagueChanges)
+  | { kind: 'newGeneration'; baseline: StreamBaseline }
   // A backup of the same generation was restored, and `admin resync` has not run yet.
   | { kind: 'rolledBack' }
 );
@@ -19,13 +20,15 @@ export async function readChangeBatch(
   watermark: Version,
 ): Promise<ChangeBatch> {
   const version = await readVersion(snapshot);
-  if (version.generation !== watermark.generation) return { kind: 'newGeneration', version };
+  if (version.generation !== watermark.generation) {
+    return { kind: 'newGeneration', ...(await readStreamBaseline(snapshot)) };
+  }
   if (version.updatedAt < watermark.updatedAt) return { kind: 'rolledBack', version };
   if (version.updatedAt === watermark.updatedAt) return { kind: 'unchanged', version };
 
   const topicRows = await snapshot
     .selectFrom('topics')
-    .select('topic')
+    .selectAll()
     .where('updatedAt', '>', watermark.updatedAt)
     .execute();
   const gameRows = await snapshot
@@ -42,12 +45,13 @@ export async function readChangeBatch(
 
   const topics = topicRows.map(({ topic }) => topic);
   const removedGameIds = tombstones.map(({ gameId }) => gameId);
-  const games = await buildGamesReply(snapshot, gameRows, version);
   return {
     kind: 'changed',
     version,
     change: { topics, gameIds: [...gameRows.map(({ id }) => id), ...removedGameIds] },
-    games: removedGameIds.length > 0 ? { ...games, removedGameIds } : games,
+    games: await buildGamesReply(snapshot, gameRows, version),
+    removedGameIds,
+    topics: toTopicTimes(topicRows),
     updates: topics.includes('updates') ? await readUpdates(snapshot) : null,
   };
 }

@@ -3,7 +3,7 @@ import { readChangeBatch, type ChangeBatch } from './changeBatch';
 import { RETRY_DELAY_MS } from './listen';
 import { readLiveGames, type LiveGame } from './liveGames';
 import type { SnapshotReader } from './snapshot';
-import { readVersion, type Version } from './version';
+import type { Version } from './version';
 
 export interface ChangeFeed {
   /** Publishes the changes since the last batch, retrying until the database answers. */
@@ -21,9 +21,10 @@ export interface ChangeFeed {
  */
 export async function startChangeFeed(
   readSnapshot: SnapshotReader,
+  startVersion: Version,
   publishBatch: (batch: ChangeBatch) => void,
 ): Promise<ChangeFeed> {
-  let watermark = await readSnapshot(readVersion);
+  let watermark = startVersion;
   let liveGames = await readSnapshot((snapshot) => readLiveGames(snapshot, Date.now()));
   let isCheckDue = false;
   let isRunning = false;

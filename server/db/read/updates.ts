@@ -1,5 +1,5 @@
-import orderBy from 'lodash/orderBy';
 import type { UpdatesReply } from '@league/replies';
+import { sortUpdates } from '@league/stream/updatesPatch';
 import { toUpdate } from './rows';
 import type { Snapshot } from './snapshot';
 import { readVersion } from './version';
@@ -15,6 +15,6 @@ export async function readUpdates(snapshot: Snapshot): Promise<UpdatesReply> {
     .orderBy('id')
     .limit(MAX_NEWS_ITEMS)
     .execute();
-  const rows = orderBy([...injuries, ...news], ['publishedAt', 'teamId', 'id'], ['desc']);
-  return { ...(await readVersion(snapshot, ['updates'])), updates: rows.map(toUpdate) };
+  const version = await readVersion(snapshot, ['updates']);
+  return { ...version, updates: sortUpdates([...injuries, ...news].map(toUpdate)) };
 }

@@ -54,7 +54,7 @@ export async function storeDepthCharts(
     if (isEqual(sortEntries(chart), sortEntries(stored[team]))) continue;
     await db.deleteFrom('depthEntries').where('teamId', '=', Number(team)).execute();
     await upsert(db, 'depthEntries', ['teamId', 'position', 'order'], chart);
-    changedTopics.add(teamTopic(Number(team)));
+    changedTopics.add('teams').add(teamTopic(Number(team)));
   }
   return createStoreResult(allRows.length, rows.length);
 }

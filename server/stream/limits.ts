@@ -1,8 +1,8 @@
 import type { Socket as TcpSocket } from 'node:net';
 import type { ServerOptions, Socket } from 'socket.io';
 import { MINUTE } from '@league/calendar';
+import { createClientKeyGetter } from '../http/clientAddress';
 import type { Settings } from '../settings';
-import { createClientKeyGetter } from './clientAddress';
 
 type Connection = Socket['conn'];
 
