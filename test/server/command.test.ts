@@ -81,12 +81,12 @@ it('delivers every change, and the same replies, from two processes on one datab
 
   for (const [index, count] of [50, 150, 250, undefined].entries()) {
     await league.load(boxFile(GAME, count));
-    await waitUntil(() => fans.forEach((fan) => expect(fan.games).toHaveLength(index + 1)));
+    await waitUntil(() => fans.forEach((fan) => expect(fan.messages).toHaveLength(index + 1)));
     for (const { url } of servers) {
-      expect(await routesAt(url).games(TONIGHT)).toEqual(fans[0].games[index]);
+      expect((await routesAt(url).games(TONIGHT)).games).toEqual([fans[0].lastGame()]);
     }
   }
-  expect(fans[1].games).toEqual(fans[0].games);
+  expect(fans[1].messages).toEqual(fans[0].messages);
 });
 
 it('says in one line what to set when it cannot start', async () => {

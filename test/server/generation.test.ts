@@ -30,29 +30,14 @@ it('includes the generation in every reply', async () => {
   }
 });
 
-it('includes the generation in every stream message', async () => {
-  const server = await aServer();
-  const client = await connectStreamClient(server.url);
-  const generation = await readGeneration(server.db);
-
-  await server.load(boxFile(GAME), TRADE);
-
-  await waitUntil(() => expect(client.updates).toMatchObject([{ generation }]));
-  expect(client.games).toMatchObject([{ generation }]);
-});
-
 describe('a new generation', () => {
-  it('is streamed as a message with no games', async () => {
+  it('is streamed as a sync message', async () => {
     const server = await aServer([boxFile(GAME)]);
     const client = await connectStreamClient(server.url);
 
     const generation = await resync(server.db);
 
-    await waitUntil(() =>
-      expect(client.games).toEqual([
-        { generation, updatedAt: expect.any(String), games: [], milestones: [] },
-      ]),
-    );
+    await waitUntil(() => expect(client.syncs[1]).toMatchObject({ generation, seq: 0 }));
   });
 
   it('discards the last good replies', async () => {
@@ -62,7 +47,7 @@ describe('a new generation', () => {
     await server.game(GAME_ID);
 
     await resync(server.db);
-    await waitUntil(() => expect(client.games).toHaveLength(1));
+    await waitUntil(() => expect(client.syncs).toHaveLength(2));
     server.proxy.goAway();
 
     expect(await server.statusOf(`/games?date=${TONIGHT}&days=1`)).toBe(503);
@@ -74,9 +59,9 @@ describe('a new generation', () => {
     const client = await connectStreamClient(server.url);
     await sql`update import_clock set latest = now() + interval '1 day'`.execute(server.db);
     await server.load(boxFile(GAME, 50));
-    await waitUntil(() => expect(client.games).toHaveLength(1));
+    await waitUntil(() => expect(client.messages).toHaveLength(1));
     await resync(server.db);
-    await waitUntil(() => expect(client.games).toHaveLength(2));
+    await waitUntil(() => expect(client.syncs).toHaveLength(2));
 
     await server.load(boxFile(GAME));
 
@@ -116,6 +101,6 @@ describe('a database that is dropped and restored under a running server', () =>
 
     const generation = await resync(server.db);
 
-    await waitUntil(() => expect(client.games).toMatchObject([{ generation }]));
+    await waitUntil(() => expect(client.syncs[1]).toMatchObject({ generation }));
   });
 });

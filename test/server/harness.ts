@@ -1,13 +1,22 @@
 import omit from 'lodash/omit';
+import { io } from 'socket.io-client';
 import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { LeagueFile } from '@dev/league/feed';
-import type { GamesReply, UpdatesReply } from '@league/replies';
+import { detailPatchSchema, type DetailPatch } from '@league/stream/detailPatch';
+import { applyGamePatch, type GameSummary } from '@league/stream/gamePatch';
+import {
+  leagueMessageSchema,
+  syncMessageSchema,
+  type LeagueMessage,
+  type SyncMessage,
+} from '@league/stream/messages';
 import { startServer } from '@server/http/startServer';
 import { createLogger } from '@server/logger';
 import type { Settings } from '@server/settings';
 import { startDatabaseProxy } from '@test/support/databaseProxy';
 import { createStoredLeague } from '@test/support/storedLeague';
-import { joinStream, rawReply } from '@test/support/wire';
+import { waitUntil } from '@test/support/waitUntil';
+import { rawReply } from '@test/support/wire';
 
 const undoSteps: (() => unknown)[] = [];
 
@@ -36,15 +45,38 @@ export function routesAt(url: string) {
   };
 }
 
-/** A stream client and the messages that it has received. */
+/** A stream client and the messages that it has received, once it has its first `sync`. */
 export async function connectStreamClient(url: string) {
-  const socket = await joinStream(url);
+  const socket = io(url, { transports: ['websocket'], forceNew: true });
   afterTest(() => socket.close());
-  const games: GamesReply[] = [];
-  const updates: UpdatesReply[] = [];
-  socket.on('games', (message) => games.push(message));
-  socket.on('updates', (message) => updates.push(message));
-  return { socket, games, updates, lastGame: () => games.at(-1)?.games[0] };
+  const syncs: SyncMessage[] = [];
+  const messages: LeagueMessage[] = [];
+  const detailPatches: DetailPatch[] = [];
+  const summaries = new Map<number, GameSummary | undefined>();
+  let lastGameId = 0;
+
+  socket.on('sync', (message) => {
+    syncs.push(syncMessageSchema.parse(message));
+    summaries.clear();
+  });
+  socket.on('game', (patch) => detailPatches.push(detailPatchSchema.parse(patch)));
+  socket.on('league', (payload) => {
+    const message = leagueMessageSchema.parse(payload);
+    const isHeartbeat = Object.keys(message).length === 1;
+    if (!isHeartbeat) messages.push(message);
+    for (const patch of message.games ?? []) {
+      [lastGameId] = patch;
+      summaries.set(lastGameId, applyGamePatch(summaries.get(lastGameId), patch));
+    }
+  });
+  await waitUntil(() => expect(syncs).toHaveLength(1));
+  return {
+    socket,
+    syncs,
+    messages,
+    detailPatches,
+    lastGame: () => summaries.get(lastGameId)?.game,
+  };
 }
 
 /** A database that holds these files. */

@@ -34,7 +34,7 @@ it('catches up its cache and its fans on what changed during an outage', async (
   await server.load(boxFile(GAME), TRADE);
   server.proxy.comeBack();
 
-  await waitUntil(() => expect(fan.updates).toHaveLength(1));
+  await waitUntil(() => expect(fan.messages.at(-1)?.updates?.changed).toHaveLength(1));
   expect(fan.lastGame()?.status).toBe('Final');
   expect((await server.games(TONIGHT)).games).toEqual([fan.lastGame()]);
 });
@@ -66,7 +66,7 @@ it('ends a night of dropped connections with the same data as an undisturbed one
   await waitUntil(async () => {
     const reply = await server.game(GAME_ID);
     expect(withoutImportTimes(reply)).toEqual(expected);
-    expect(fan.lastGame()).toEqual(reply.game);
+    expect(withoutImportTimes(fan.lastGame()!)).toEqual(expected.game);
   });
 });
 

@@ -47,7 +47,7 @@ describe('requests with distinct values of since', () => {
       paths.push(`/games/${GAME_ID}?since=${await readRevision(server.db)}`);
       await server.load(gameFiles(GAME, actionCount)[1]);
     }
-    await server.load(gameFiles(GAME, 400)[1]);
+    await server.load(...gameFiles(GAME, 400).reverse());
     const revision = await readRevision(server.db);
     await waitUntil(() => expect(client.lastGame()?.revision).toBe(revision));
 

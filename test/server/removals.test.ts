@@ -10,20 +10,21 @@ it('streams the id of a removed game', async () => {
 
   await removeGame(server.db, GAME_ID);
 
-  await waitUntil(() => expect(client.games).toHaveLength(1));
-  expect(client.games).toEqual([{ ...(await server.games(TONIGHT)), removedGameIds: [GAME_ID] }]);
+  await waitUntil(() => expect(client.messages).toHaveLength(1));
+  const { updatedAt } = await server.games(TONIGHT);
+  expect(client.messages).toMatchObject([{ removed: { gameIds: [GAME_ID], updatedAt } }]);
 });
 
 it('does not repeat a removal in later messages', async () => {
   const server = await aServer(gameFiles(GAME, 50));
   const client = await connectStreamClient(server.url);
   await removeGame(server.db, GAME_ID);
-  await waitUntil(() => expect(client.games).toHaveLength(1));
+  await waitUntil(() => expect(client.messages).toHaveLength(1));
 
   await server.load(boxFile(OTHER_GAME, 50));
 
-  await waitUntil(() => expect(client.games).toHaveLength(2));
-  expect(client.games[1]).not.toHaveProperty('removedGameIds');
+  await waitUntil(() => expect(client.messages).toHaveLength(2));
+  expect(client.messages[1]).not.toHaveProperty('removed');
 });
 
 it("invalidates a removed game's replies when the notification was lost", async () => {
@@ -36,7 +37,9 @@ it("invalidates a removed game's replies when the notification was lost", async 
   await removeGame(server.db, GAME_ID);
   await server.load(boxFile(OTHER_GAME, 50));
 
-  await waitUntil(() => expect(client.games).toMatchObject([{ removedGameIds: [GAME_ID] }]));
+  await waitUntil(() =>
+    expect(client.messages).toMatchObject([{ removed: { gameIds: [GAME_ID] } }]),
+  );
   expect(await server.game(GAME_ID)).toBeNull();
   expect(await server.game(GAME_ID, revision)).toBeNull();
 });

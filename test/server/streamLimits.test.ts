@@ -1,10 +1,12 @@
 import { once } from 'node:events';
-import range from 'lodash/range';
+import { fastify } from 'fastify';
 import times from 'lodash/times';
+import { DEFAULT_SETTINGS } from '@server/settings';
+import { attachStream } from '@server/stream/attachStream';
+import { anUpdate, NOW } from '@test/fixtures/model';
 import { waitUntil } from '@test/support/waitUntil';
 import { connectRawStream, joinStreamWithoutReading, PING_OPCODE } from '@test/support/wire';
 import { afterTest, aServer, connectStreamClient } from './harness';
-import { newsRows } from './night';
 
 async function connectClient(...args: Parameters<typeof connectRawStream>) {
   const client = await connectRawStream(...args);
@@ -61,18 +63,33 @@ describe('the limit on stream connections', () => {
 });
 
 it('drops only the client that sends heartbeats but never reads', async () => {
-  const createStory = (index: number) =>
-    `Lineup,NYK,,Story ${index},${'x'.repeat(1500)},2025-01-05T12:00:00Z`;
-  const server = await aServer([newsRows(...range(500).map(createStory))]);
-  const reader = await connectStreamClient(server.url);
-  const nonReader = await joinStreamWithoutReading(server.url);
+  const app = fastify();
+  const version = { generation: 'first', updatedAt: NOW };
+  const broadcastBatch = attachStream(app, {
+    settings: DEFAULT_SETTINGS,
+    baseline: { ...version, topics: {}, updates: { ...version, updates: [] } },
+    loadGame: async () => null,
+  });
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  afterTest(() => app.close());
+  const reader = await connectStreamClient(url);
+  const nonReader = await joinStreamWithoutReading(url);
   afterTest(() => nonReader.socket.destroy());
 
-  // Each message is 0.8 MB, and the kernel's buffers take the first few.
-  for (let messageCount = 1; messageCount <= 50 && !nonReader.socket.destroyed; messageCount++) {
-    await server.load(newsRows(createStory(500 + messageCount)));
-    await waitUntil(() => expect(reader.updates.length).toBe(messageCount));
-    nonReader.sendHeartbeat();
+  // Each message is 7 kB, and the kernel's buffers take the first few megabytes.
+  for (let messageCount = 1; messageCount <= 5000 && !nonReader.socket.destroyed; messageCount++) {
+    const received = once(reader.socket, 'league');
+    broadcastBatch({
+      kind: 'changed',
+      version,
+      change: { gameIds: [], topics: ['updates'] },
+      games: { ...version, games: [], milestones: [] },
+      removedGameIds: [],
+      updates: { ...version, updates: [anUpdate({ body: 'x'.repeat(7000) + messageCount })] },
+      topics: {},
+    });
+    await received;
+    if (messageCount % 50 === 0) nonReader.sendHeartbeat();
   }
 
   expect(nonReader.socket.destroyed).toBe(true);
