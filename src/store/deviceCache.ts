@@ -1,88 +1,74 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import sortBy from 'lodash/sortBy';
-import sum from 'lodash/sum';
-import throttle from 'lodash/throttle';
-import { SECOND } from '@league/calendar';
+import noop from 'lodash/noop';
+import { readText } from './cacheChunks';
+import { clearEntries, storeEntry } from './cacheEntries';
+import { recordUse, resetRecency, saveRecency } from './cacheRecency';
+import { isWriteDue, recordChange, recordWrite, resetThrottle } from './cacheThrottle';
 
-const NAMESPACE = 'cache:';
-const PREFIX = `${NAMESPACE}1:`;
+/** Bounds memory use. It allows for the four lists, 15 live games and an open team. */
+const MAX_PENDING_VALUES = 20;
 
-// Android gives an app 6 MB of this storage, and cannot read back a value of over 2 MB.
-const MAX_TOTAL_BYTES = 2_500_000;
-const MAX_VALUE_BYTES = 1_000_000;
-
-const unwritten = new Map<string, unknown>();
-const written = new Set<string>();
-/** Bytes by stored key, least recently written first. */
-let sizes: Map<string, number> | undefined;
+/** Values that wait to be written, least recently changed first. */
+let pendingValues = new Map<string, unknown>();
 let queue: Promise<void> = Promise.resolve();
 
-/** The cache is only a copy, so a failure costs nothing but measuring it again. */
-function enqueue(work: () => Promise<void>): Promise<void> {
-  queue = queue.then(work).catch(() => (sizes = undefined));
-  return queue;
+/** Runs storage tasks one at a time. Awaiting the result is optional: `queue` handles rejections. */
+function enqueueTask<T>(task: () => Promise<T>): Promise<T> {
+  const result = queue.then(task);
+  queue = result.then(noop, noop);
+  return result;
 }
 
-function byteLength(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
-async function storedKeys(): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(NAMESPACE));
-}
-
-async function measure(): Promise<Map<string, number>> {
-  const stored = await AsyncStorage.multiGet((await storedKeys()).sort());
-  return new Map(stored.map(([key, text]) => [key, byteLength(text ?? '')]));
-}
-
-async function write(key: string, text: string): Promise<void> {
-  const bytes = byteLength(text);
-  if (bytes > MAX_VALUE_BYTES) return;
-
-  sizes ??= await measure();
-  sizes.delete(key);
-  // Single games and teams (`game/1`) make way before the lists that every screen needs.
-  for (const victim of sortBy([...sizes.keys()], (each) => !each.includes('/'))) {
-    if (sum([...sizes.values()]) + bytes <= MAX_TOTAL_BYTES) break;
-    await AsyncStorage.removeItem(victim);
-    sizes.delete(victim);
+function enqueueWrites(shouldWrite: (key: string) => boolean): void {
+  // `clearCache` replaces the map, so a task queued before it never takes a later value.
+  const values = pendingValues;
+  for (const key of values.keys()) {
+    void enqueueTask(async () => {
+      if (!values.has(key) || !shouldWrite(key)) return;
+      const value = values.get(key);
+      // If this rejects, `value` stays pending: it hides the older copy, and is retried.
+      recordWrite(key, await storeEntry(key, JSON.stringify(value)));
+      if (values.get(key) === value) values.delete(key);
+    });
   }
-  await AsyncStorage.setItem(key, text);
-  sizes.set(key, bytes);
 }
 
-export function flushCache(): Promise<void> {
-  for (const [key, value] of unwritten) {
-    written.add(key);
-    void enqueue(() => write(PREFIX + key, JSON.stringify(value)));
-  }
-  unwritten.clear();
-  return queue;
-}
-
-const flushSoon = throttle(flushCache, 5 * SECOND, { leading: false });
-
-/** A key's first value is written at once; a live game's later ones are batched. */
+/** A key's first value is written at once, and its later ones are throttled by size. */
 export function writeCache(key: string, value: unknown): void {
-  unwritten.set(key, value);
-  void (written.has(key) ? flushSoon() : flushCache());
+  pendingValues.delete(key);
+  pendingValues.set(key, value);
+  recordUse(key);
+  recordChange(key);
+  enqueueWrites((pendingKey) => pendingValues.size > MAX_PENDING_VALUES || isWriteDue(pendingKey));
 }
 
+/** Writes every pending value. Never rejects. */
+export function flushCache(): Promise<void> {
+  enqueueWrites(() => true);
+  return queue;
+}
+
+/** Resolves to the key's latest value, or to null if it is missing or unreadable. */
 export async function readCache(key: string): Promise<unknown> {
   try {
-    return JSON.parse((await AsyncStorage.getItem(PREFIX + key)) ?? 'null');
+    const value: unknown = pendingValues.has(key)
+      ? pendingValues.get(key)
+      : JSON.parse(await enqueueTask(() => readText(key)));
+    recordUse(key);
+    void enqueueTask(() => saveRecency());
+    return value;
   } catch {
     return null;
   }
 }
 
+/** Discards every pending and stored value. Never rejects. */
 export function clearCache(): Promise<void> {
-  flushSoon.cancel();
-  unwritten.clear();
-  written.clear();
-  return enqueue(async () => {
-    sizes = undefined;
-    await AsyncStorage.multiRemove(await storedKeys());
+  pendingValues.clear();
+  pendingValues = new Map();
+  resetRecency();
+  void enqueueTask(() => {
+    resetThrottle();
+    return clearEntries();
   });
+  return queue;
 }
