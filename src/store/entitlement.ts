@@ -4,11 +4,11 @@ import type { Receipt } from '@/services/Billing';
 import { useDevice } from './device';
 import { clearCache } from './deviceCache';
 import { secureRecord } from './secureRecord';
-import { advance, daysLeft, trialFrom, trialSchema, type Trial } from './trial';
+import { advance, daysLeft, isCheckpointDue, trialFrom, trialSchema, type Trial } from './trial';
 
 const unlockSchema = z.object({ unlocked: z.boolean(), transactionId: z.string().optional() });
 
-// Two records, so that the trial's frequent writes can never damage the unlock.
+// Two records, so that the trial's periodic writes can never damage the unlock.
 export const trialRecord = secureRecord('trial', trialSchema);
 export const unlockRecord = secureRecord('unlock', unlockSchema);
 
@@ -19,33 +19,45 @@ interface Entitlement {
   trial?: Trial | null;
   /** The trial to start once the secure store shows that there was no earlier one. */
   requestedTrial?: Trial;
+  /** The last checkpoint, unless its write failed. */
+  savedTrial?: Trial;
 }
 
 export const useEntitlement = create<Entitlement>(() => ({ unlocked: false }));
 
-async function saveTrialAsOfNow(trial: Trial): Promise<void> {
+async function saveTrial(trial: Trial): Promise<void> {
+  useEntitlement.setState({ savedTrial: trial });
+  const result = await trialRecord.write(trial);
+  if (result === 'failed') useEntitlement.setState({ savedTrial: undefined });
+}
+
+async function advanceTrial(trial: Trial): Promise<void> {
   const current = advance(trial, Date.now());
   useEntitlement.setState({ trial: current });
-  await trialRecord.write(current);
+  const { savedTrial } = useEntitlement.getState();
+  if (!savedTrial || isCheckpointDue(savedTrial, current)) await saveTrial(current);
 }
 
 async function loadTrial(): Promise<void> {
   const stored = await trialRecord.read();
-  const { trial: held, requestedTrial = null } = useEntitlement.getState();
-  const trial = held ?? (stored === null ? requestedTrial : stored);
-  if (trial) await saveTrialAsOfNow(trial);
-  else useEntitlement.setState({ trial });
+  const { trial: loadedTrial, requestedTrial = null } = useEntitlement.getState();
+  const trial = loadedTrial ?? (stored === null ? requestedTrial : stored);
+  const current = trial && advance(trial, Date.now());
+  useEntitlement.setState({ trial: current });
+  if (!current) return;
+  // Saving `stored` again writes nothing, unless a copy needs repair or migration.
+  await saveTrial(stored && !isCheckpointDue(stored, current) ? stored : current);
 }
 
 async function loadUnlock(): Promise<void> {
   const stored = await unlockRecord.read();
   if (stored?.unlocked) useEntitlement.setState(stored);
   const { unlocked, transactionId } = useEntitlement.getState();
-  // Rewriting the record repairs a corrupt copy and retries a failed write.
+  // This writes only a copy that is corrupt, missing or of an older version.
   if (unlocked) await unlockRecord.write({ unlocked, transactionId });
 }
 
-/** Safe to repeat: it makes good what could not be read or written before. */
+/** Safe to repeat: it retries failed reads and writes. */
 export async function loadEntitlement(): Promise<void> {
   await Promise.all([loadTrial(), loadUnlock()]);
 }
@@ -60,18 +72,17 @@ export function startTrial(): Promise<void> {
 export async function unlock({ transactionId }: Receipt): Promise<void> {
   const state = { unlocked: true, transactionId };
   useEntitlement.setState(state);
-  await unlockRecord.write(state);
-  const stored = await unlockRecord.read();
-  if (stored?.unlocked) return;
+  const result = await unlockRecord.write(state, { force: true });
+  if (result !== 'failed') return;
   // The device may be full, so free the cache's space and retry.
   await clearCache();
-  await unlockRecord.write(state);
+  await unlockRecord.write(state, { force: true });
 }
 
-/** Brings a running trial up to the device's clock. */
+/** Advances a running trial to the device's clock. */
 export function noteTime(): void {
   const { trial, unlocked } = useEntitlement.getState();
-  if (trial && daysLeft(trial) > 0 && !unlocked) void saveTrialAsOfNow(trial);
+  if (trial && daysLeft(trial) > 0 && !unlocked) void advanceTrial(trial);
 }
 
 useDevice.subscribe(noteTime);

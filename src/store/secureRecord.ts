@@ -1,33 +1,76 @@
-import attempt from 'lodash/attempt';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { readSecure, writeSecure } from '@/services/secureStore';
+import {
+  findOutdatedKeys,
+  parseCopies,
+  serializeState,
+  type FormatVersions,
+  type StoredCopy,
+} from './storedFormat';
 
-export interface SecureRecord<T> {
-  /** Null if it was never written, and undefined if that cannot be told. */
-  read(): Promise<T | null | undefined>;
-  /** Never rejects: the value is still in memory, and the next load writes it again. */
-  write(state: T): Promise<void>;
+interface WriteOptions {
+  /** Also overwrites a copy whose read failed. */
+  force?: boolean;
 }
 
-/** A value in the secure store, kept in two copies so that one bad read costs nothing. */
-export function secureRecord<T>(name: string, schema: z.ZodType<T>): SecureRecord<T> {
-  const version = 1;
-  const keys = [name, `${name}.spare`];
-  const envelope = z.object({ version: z.literal(version), state: schema });
+type WriteResult = 'saved' | 'failed' | 'incompatible';
 
-  async function readCopy(key: string): Promise<T | null | undefined> {
-    const text = await readSecure(key).catch(() => '');
-    return text === null ? null : envelope.safeParse(attempt(JSON.parse, text)).data?.state;
+export interface SecureRecord<T> {
+  /** Resolves to null if the record was never written, and to undefined if it is unreadable. */
+  read(): Promise<T | null | undefined>;
+  /** Writes only the copies that differ from `state`, and none if either is incompatible. */
+  write(state: T, options?: WriteOptions): Promise<WriteResult>;
+}
+
+/** A value in the secure store, kept in two copies so that it survives the loss of either. */
+export function secureRecord<T>(
+  name: string,
+  schema: z.ZodType<T>,
+  versions: FormatVersions = { version: 1 },
+): SecureRecord<T> {
+  const format = { ...versions, schema };
+  const keys = [name, `${name}.spare`];
+  let lastWrite: Promise<WriteResult> = Promise.resolve('saved');
+
+  async function readCopies(): Promise<{ copies: StoredCopy[]; failedKeys: string[] }> {
+    const failedKeys: string[] = [];
+    async function readCopy(key: string): Promise<StoredCopy> {
+      try {
+        return [key, await readSecure(key)];
+      } catch {
+        failedKeys.push(key);
+        // Empty text parses as corrupt, whereas null would mean that it was never written.
+        return [key, ''];
+      }
+    }
+    return { copies: await Promise.all(keys.map(readCopy)), failedKeys };
+  }
+
+  async function writeCopies(state: T, { force }: WriteOptions): Promise<WriteResult> {
+    const { copies, failedKeys } = await readCopies();
+    if (parseCopies(format, copies).status === 'incompatible') return 'incompatible';
+
+    const writableCopies = copies.filter(([key]) => force || !failedKeys.includes(key));
+    let isSaved = writableCopies.length === copies.length;
+    for (const key of findOutdatedKeys(format, writableCopies, state)) {
+      try {
+        await writeSecure(key, serializeState(format, state));
+      } catch {
+        isSaved = false;
+      }
+    }
+    return isSaved ? 'saved' : 'failed';
   }
 
   return {
     async read() {
-      const copies = await Promise.all(keys.map(readCopy));
-      return copies.every((copy) => copy === null) ? null : copies.find(Boolean);
+      await lastWrite;
+      const { status, state } = parseCopies(format, (await readCopies()).copies);
+      return status === 'missing' ? null : state;
     },
-    async write(state) {
-      const text = JSON.stringify({ version, state });
-      await Promise.allSettled(keys.map((key) => writeSecure(key, text)));
+    write(state, options = {}) {
+      lastWrite = lastWrite.then(() => writeCopies(state, options));
+      return lastWrite;
     },
   };
 }

@@ -1,6 +1,6 @@
 import { flushCache, readCache, writeCache } from '@/store/deviceCache';
 import { hasPremium, loadEntitlement, startTrial, unlock } from '@/store/entitlement';
-import { DAY, HOUR } from '@league/calendar';
+import { DAY, HOUR, SECOND } from '@league/calendar';
 import {
   fillKeychain,
   getItemAsync,
@@ -32,6 +32,14 @@ describe('a failed secure store read', () => {
     setItemAsync.mockClear();
     await runWithFailure(getItemAsync, restartAndOnboard);
     await setClock(HOUR);
+    expect(setItemAsync).not.toHaveBeenCalled();
+  });
+
+  test('in a running app is not followed by a write', async () => {
+    await startTrial();
+    await unlock(RECEIPT);
+    setItemAsync.mockClear();
+    await runWithFailure(getItemAsync, loadEntitlement);
     expect(setItemAsync).not.toHaveBeenCalled();
   });
 
@@ -77,6 +85,22 @@ describe.each([
     expect(hasPremium()).toBe(true);
   });
 
+  test('is repaired while the app runs', async () => {
+    await grantPremium();
+    const expected = keychain.get(key);
+    keychain.set(key, 'corrupt');
+    await loadEntitlement();
+    expect(keychain.get(key)).toBe(expected);
+  });
+
+  test('is not overwritten if a newer release wrote it', async () => {
+    const entries: [string, string][] = [[key, '{"version":2,"state":{}}']];
+    fillKeychain(entries);
+    await restartApp();
+    await grantPremium();
+    expect([...keychain]).toEqual(entries);
+  });
+
   test('survives corruption of each copy in turn', async () => {
     await grantPremium();
     keychain.set(key, 'corrupt');
@@ -85,6 +109,14 @@ describe.each([
     await restartApp();
     expect(hasPremium()).toBe(true);
   });
+});
+
+test('a failed trial checkpoint is retried at the next clock tick', async () => {
+  await startTrial();
+  await runWithFailure(setItemAsync, () => setClock(DAY));
+  await setClock(DAY + 30 * SECOND);
+  await restartApp(0);
+  expect(getTrialDaysLeft()).toBe(2);
 });
 
 test('on a full device, the cache is evicted to store the unlock', async () => {

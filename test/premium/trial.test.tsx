@@ -1,7 +1,8 @@
 import { array, assert, integer, property, record } from 'fast-check';
-import { hasPremium, startTrial, unlock } from '@/store/entitlement';
+import { enterBackground, enterForeground } from '@/store/device';
+import { hasPremium, loadEntitlement, startTrial, unlock } from '@/store/entitlement';
 import { advance, daysLeft, trialFrom } from '@/store/trial';
-import { DAY, HOUR, MINUTE } from '@league/calendar';
+import { DAY, HOUR, MINUTE, SECOND } from '@league/calendar';
 import { AFTER_FIRST_UNLOCK, setItemAsync } from '@test/standIns/keychain';
 import {
   getTrialDaysLeft,
@@ -11,6 +12,28 @@ import {
   restartApp,
   setClock,
 } from './entitlementHarness';
+
+/** Ticks the clock every 30 s, as the open app does. */
+async function runInForeground(durationMs) {
+  const startOffsetMs = Date.now() - INSTALL_TIME;
+  for (let elapsedMs = 0; elapsedMs <= durationMs; elapsedMs += 30 * SECOND) {
+    await setClock(startOffsetMs + elapsedMs);
+  }
+}
+
+async function returnToForeground(offsetMs) {
+  enterBackground();
+  jest.setSystemTime(INSTALL_TIME + offsetMs);
+  enterForeground({ zone: 'UTC', uses24Hours: true });
+  jest.advanceTimersByTime(1);
+  await loadEntitlement();
+}
+
+async function countKeychainWrites(action) {
+  setItemAsync.mockClear();
+  await action();
+  return setItemAsync.mock.calls.length;
+}
 
 beforeEach(installApp);
 
@@ -57,6 +80,44 @@ describe('the trial', () => {
   });
 });
 
+describe('the keychain', () => {
+  const COPY_COUNT = 2;
+
+  beforeEach(startTrial);
+
+  test('is written every five minutes while the trial runs', async () => {
+    expect(await countKeychainWrites(() => runInForeground(HOUR))).toBe(12 * COPY_COUNT);
+  });
+
+  test('is written no more often on a clock that was set back', async () => {
+    await setClock(-DAY);
+    expect(await countKeychainWrites(() => runInForeground(HOUR))).toBe(12 * COPY_COUNT);
+  });
+
+  test('is not written on a return to the foreground within five minutes', async () => {
+    expect(await countKeychainWrites(() => returnToForeground(4 * MINUTE))).toBe(0);
+  });
+
+  test('is written once on a later return to the foreground', async () => {
+    expect(await countKeychainWrites(() => returnToForeground(HOUR))).toBe(COPY_COUNT);
+  });
+
+  test('is not written again once the trial has expired', async () => {
+    await setClock(4 * DAY);
+    expect(await countKeychainWrites(() => restartApp(5 * DAY))).toBe(0);
+  });
+
+  test('is not written at launch for a stored unlock', async () => {
+    await unlock(RECEIPT);
+    expect(await countKeychainWrites(() => restartApp())).toBe(0);
+  });
+
+  test('is not written when billing repeats a receipt', async () => {
+    await unlock(RECEIPT);
+    expect(await countKeychainWrites(() => unlock(RECEIPT))).toBe(0);
+  });
+});
+
 describe('setting the clock back', () => {
   beforeEach(startTrial);
 
@@ -69,6 +130,21 @@ describe('setting the clock back', () => {
   test('does not renew an expired trial across a restart', async () => {
     await setClock(73 * HOUR);
     await restartApp(HOUR);
+    expect(hasPremium()).toBe(false);
+  });
+
+  test('does not renew a trial that expired just after a checkpoint', async () => {
+    await setClock(72 * HOUR - MINUTE);
+    await runInForeground(MINUTE);
+    await restartApp(HOUR);
+    expect(hasPremium()).toBe(false);
+  });
+
+  test('after a kill regains under five minutes', async () => {
+    await setClock(71 * HOUR);
+    await runInForeground(29.5 * MINUTE);
+    await restartApp(0);
+    await setClock(35 * MINUTE);
     expect(hasPremium()).toBe(false);
   });
 
