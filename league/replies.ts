@@ -33,8 +33,6 @@ const reply = z.object({
 export const gamesReplySchema = reply.extend({
   games: readableItems(gameSchema),
   milestones: readableItems(badgeSchema),
-  /** In stream messages only, and absent if no game was removed. */
-  removedGameIds: z.array(z.int()).optional(),
 });
 
 export const gameReplySchema = reply.extend({

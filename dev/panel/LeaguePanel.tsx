@@ -7,7 +7,7 @@ import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACE } from '@/constants/theme';
-import { useFetched } from '@/hooks/useResource';
+import { useResource } from '@/hooks/useResource';
 import { toggleFavourite, useFavouriteIds } from '@/store/favourites';
 import type { Games } from '@/store/games';
 import { scoreboard } from '@/store/scoreboard';
@@ -80,7 +80,7 @@ export function LeaguePanel(): ReactNode {
   return (
     <View style={styles.panel}>
       <SectionHeading title="Dev League" />
-      <Loaded from={useFetched(scoreboard)} subject="the games" skeleton={<GameCardsSkeleton />}>
+      <Loaded from={useResource(scoreboard)} subject="the games" skeleton={<GameCardsSkeleton />}>
         {({ byId }) => <GameDesk byId={byId} />}
       </Loaded>
     </View>

@@ -37,12 +37,11 @@ export function missingFrom(waiting: Set<string>, ledger: Ledger, now: number): 
  * so that it is planned afresh. One that is missing early did arrive if the server's clock has
  * passed its instant: the device's clock has been set back since.
  */
-export function audit(ledger: Ledger, waiting: Set<string>, { now, contact }: Facts): Ledger {
+export function audit(ledger: Ledger, waiting: Set<string>, { now, serverNow }: Facts): Ledger {
   if (!wasPermitted(ledger)) {
     // Without permission the gateway delivered nothing, so due alerts are not marked as sent.
     return { ...ledger, pending: omitBy(ledger.pending, ({ at }) => at <= now) };
   }
-  const serverNow = now + (contact?.skew ?? 0);
   const early = missingFrom(waiting, ledger, now).filter(({ at }) => at <= serverNow);
   const settled = markSent(ledger, [...dueBy(ledger, now), ...early]);
   const neverArrived = ({ id, at }: SentAlert): boolean =>
@@ -51,9 +50,9 @@ export function audit(ledger: Ledger, waiting: Set<string>, { now, contact }: Fa
 }
 
 /** Both clocks must agree that an alert is old, so that setting one forward forgets nothing. */
-export function forgetOld(ledger: Ledger, { contact }: Facts): Ledger {
-  if (!contact) return ledger;
-  const isOld = (at: number): boolean => at < contact.at + Math.min(contact.skew, 0) - SPENT_FOR;
+export function forgetOld(ledger: Ledger, { now, serverNow, syncedAt }: Facts): Ledger {
+  if (syncedAt === undefined) return ledger;
+  const isOld = (at: number): boolean => at < syncedAt + Math.min(serverNow - now, 0) - SPENT_FOR;
   const { sent, dropped } = ledger;
   if (!Object.values(sent).some(({ at }) => isOld(at)) && !Object.values(dropped).some(isOld)) {
     return ledger;

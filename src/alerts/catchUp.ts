@@ -3,8 +3,9 @@ import type { Services } from '@/services/services';
 import { tick } from '@/store/device';
 import { flushCache } from '@/store/deviceCache';
 import { loadFanData } from '@/store/fanData';
+import { getEntry } from '@/store/replies';
+import { scoreboard } from '@/store/scoreboard';
 import { refreshLeague } from '@/store/sync';
-import { readContact } from './readFacts';
 import { reconcilerOf } from './reconciler';
 
 /** One wake-up with no screen: fetches, reconciles, and tells whether the server answered. */
@@ -13,5 +14,5 @@ export async function catchUp(services: Services, clock: LocalClock): Promise<bo
   await Promise.all([loadFanData(), refreshLeague(services.league)]);
   await reconcilerOf(services).wake();
   await flushCache();
-  return readContact() !== undefined;
+  return getEntry(scoreboard).failureCount === 0;
 }

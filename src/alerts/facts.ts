@@ -6,17 +6,11 @@ import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
 import type { UpdatesReply } from '@league/replies';
 
-/** The server's last answer in this run of the app. */
-export interface Contact {
-  /** On the device's clock. */
-  at: number;
-  /** How far the server's clock is ahead of the device's. */
-  skew: number;
-}
-
 /** All that the planner knows, besides the ledger. */
 export interface Facts {
   now: number;
+  /** `now` on the server's clock. */
+  serverNow: number;
   clock: LocalClock;
   /** As they act: without premium, the premium options are at their defaults. */
   prefs: Prefs;
@@ -28,8 +22,8 @@ export interface Facts {
   updates?: UpdatesReply;
   /** The server generation of `games` and `updates`. */
   generation?: string;
-  /** While this is absent, the league data is only what the device had cached. */
-  contact?: Contact;
+  /** When the server last confirmed `games`, on the device's clock. Absent for a cached copy. */
+  syncedAt?: number;
 }
 
 const FRESH_FOR = MINUTE;
@@ -41,8 +35,8 @@ export function isJustNow(instant: number, now: number): boolean {
 }
 
 /** When something that the server reports happened, on the device's clock. */
-export function happenedAt(serverTime: string, { now, contact }: Facts): number {
-  return Math.min(now, Date.parse(serverTime) - (contact?.skew ?? 0));
+export function happenedAt(serverTime: string, { now, serverNow }: Facts): number {
+  return Math.min(now, Date.parse(serverTime) - (serverNow - now));
 }
 
 function ageOf(game: Game, facts: Facts): number {
@@ -50,13 +44,13 @@ function ageOf(game: Game, facts: Facts): number {
 }
 
 export function hasJustChanged(game: Game, facts: Facts): boolean {
-  return facts.contact !== undefined && ageOf(game, facts) < FRESH_FOR;
+  return facts.syncedAt !== undefined && ageOf(game, facts) < FRESH_FOR;
 }
 
 /** Whether the game is known to be in this state now, and is not merely remembered so. */
 export function isSeenNow(game: Game, facts: Facts): boolean {
-  const { contact, now } = facts;
-  return contact !== undefined && (isJustNow(contact.at, now) || hasJustChanged(game, facts));
+  const { syncedAt, now } = facts;
+  return syncedAt !== undefined && (isJustNow(syncedAt, now) || hasJustChanged(game, facts));
 }
 
 export function isSeenInPlay(game: Game, facts: Facts): boolean {

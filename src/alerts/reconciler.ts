@@ -5,12 +5,12 @@ import { useDevice } from '@/store/device';
 import { useLedger, type Ledger, type LedgerEntry } from '@/store/ledger';
 import { dismissBanners, queueBanners } from './banners';
 import { audit, dueBy, forgetOld, isSameLedger, markSent, missingFrom } from './bookkeeping';
-import type { Contact, Facts } from './facts';
+import type { Facts } from './facts';
 import { Outbox } from './outbox';
 import { usePermission } from './permission';
 import { plan } from './planner';
 import { isQuiet } from './quietHours';
-import { hasJustTriedServer, isFanDataLoaded, readContact, readFacts } from './readFacts';
+import { hasJustTriedServer, isFanDataLoaded, readFacts } from './readFacts';
 
 /** What did not reach storage did not happen, or a restart would send it again. */
 async function record(ledger: Ledger): Promise<boolean> {
@@ -35,7 +35,6 @@ export class Reconciler {
   private nextPass?: Promise<void>;
   /** Whether the gateway may have changed without the app seeing it. */
   private wasAway = true;
-  private contact?: Contact;
   /** The alerts that the in-app banner has shown. */
   private readonly shown = new Set<string>();
 
@@ -86,8 +85,7 @@ export class Reconciler {
   }
 
   private readFacts(): Facts | undefined {
-    this.contact = readContact() ?? this.contact;
-    return isFanDataLoaded() && canDeliverAlerts() ? readFacts(this.contact) : undefined;
+    return isFanDataLoaded() && canDeliverAlerts() ? readFacts() : undefined;
   }
 
   private async keepUp(): Promise<void> {
@@ -119,15 +117,15 @@ export class Reconciler {
   private async apply(facts: Facts, settled: Ledger, arrived: LedgerEntry[]): Promise<void> {
     const planned = plan(facts, forgetOld(settled, facts));
     const dueNow = dueBy(planned, facts.now);
-    const wanted = facts.permitted ? planned.pending : {};
+    const expected = facts.permitted ? planned.pending : {};
 
     await this.outbox.cancel((id) => {
       const scheduled = settled.pending[id];
-      return scheduled ? scheduled.at !== wanted[id]?.at : !(id in settled.sent);
+      return scheduled ? scheduled.at !== expected[id]?.at : !(id in settled.sent);
     });
     if (!(await record(markSent(planned, dueNow)))) return;
     this.show([...arrived, ...dueNow]);
-    await this.outbox.schedule(Object.values(wanted));
+    await this.outbox.schedule(Object.values(expected));
   }
 
   private show(alerts: readonly LedgerEntry[]): void {

@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent } from 'react';
-import { gameResource, type GameDetail } from '@/store/gameDetail';
+import { gameResource, selectGameDetail, type GameDetail } from '@/store/gameDetail';
 import { isRemoved } from '@/store/games';
+import { useReplies } from '@/store/replies';
 import { scoreboard, useGame, useGames } from '@/store/scoreboard';
 import type { Game } from '@league/model';
-import { useIsVisible } from './useIsVisible';
-import { useEntry, useResource, type Fetched } from './useResource';
+import { useFetchStatus, type Fetched } from './useResource';
+import { useSubscription } from './useSubscription';
 
 export interface OpenGame extends Fetched<GameDetail | null> {
   /** Known from the scoreboard before the game has any stats. */
@@ -13,22 +13,15 @@ export interface OpenGame extends Fetched<GameDetail | null> {
   removed: boolean;
 }
 
-/** A game's box score and plays, fetched again whenever its revision grows. */
+/** A game with its box score and plays, kept current while the screen is visible. */
 export function useGameDetail(id: number): OpenGame {
-  const visible = useIsVisible();
-  const detail = useResource(gameResource(id));
-  const game = useGame(id) ?? detail.data?.game;
+  const resource = gameResource(id);
+  useSubscription([resource]);
+  const data = useReplies((state) => selectGameDetail(id, state));
+  const game = useGame(id) ?? data?.game;
   const removed = useGames((games) => (game ? isRemoved(games, game) : id in games.removedAt));
 
-  const wanted = game?.revision ?? 0;
-  const held = detail.data?.game.revision ?? 0;
-  const behind = held < wanted || detail.failed;
-  // A request that failed is tried again at the pace of the poll.
-  const polledAt = useEntry(scoreboard, ({ attemptedAt }) => (behind ? attemptedAt : 0));
-  const catchUp = useEffectEvent(() => {
-    if (visible && behind) void detail.refresh();
-  });
-  useEffect(() => catchUp(), [wanted, held, polledAt]);
-
-  return { ...detail, game, removed };
+  // With no stats, the score comes from the scoreboard.
+  const status = useFetchStatus(data ? [resource] : [resource, scoreboard], game ? [game] : []);
+  return { ...status, data, game, removed };
 }

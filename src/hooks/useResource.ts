@@ -1,48 +1,44 @@
-import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/services/services';
-import { entryOf, refresh, useReplies, type Entry, type Resource } from '@/store/replies';
-import { useIsVisible } from './useIsVisible';
+import { selectStaleSince } from '@/store/dataAge';
+import { refreshResources } from '@/store/query/requests';
+import { getEntry, useReplies, type Entry, type Resource } from '@/store/replies';
+import type { Game } from '@league/model';
+import { useSubscription } from './useSubscription';
 
-export interface Fetched<T> {
-  /** Undefined until the cache or the server has answered. */
-  data: T | undefined;
+export interface FetchStatus {
   /** Whether the last request failed. */
   failed: boolean;
-  /** The time of the data, while it cannot be refreshed. */
+  /** The time of the data, while it is not current. */
   staleSince: number | undefined;
   refresh(): Promise<void>;
 }
 
-/** Reads part of what is held, without fetching. */
+export interface Fetched<T> extends FetchStatus {
+  /** Undefined until the cache or the server has answered. */
+  data: T | undefined;
+}
+
+/** Reads part of an entry, without fetching. */
 export function useEntry<T, R, S>(resource: Resource<T, R>, select: (entry: Entry<T>) => S): S {
-  return useReplies((state) => select(entryOf(resource, state)));
+  return useReplies((state) => select(getEntry(resource, state)));
 }
 
-/** Refreshes when the screen comes into view, after a reconnect, and when `cue` changes. */
-export function useAutoRefresh<T, R>(resource: Resource<T, R>, cue?: unknown): void {
-  const { league } = useServices();
-  const visible = useIsVisible();
-  const epoch = useReplies((state) => state.epoch);
-  const ask = useEffectEvent(() => refresh(league, resource));
-
-  useEffect(() => {
-    if (visible) void ask();
-  }, [visible, epoch, resource.key, cue]);
-}
-
-/** What is held of a resource that something else keeps fresh. */
-export function useFetched<T, R>(resource: Resource<T, R>): Fetched<T> {
+/** The status of a screen that shows `games` from `resources`. */
+export function useFetchStatus(
+  resources: readonly Resource[],
+  games: readonly Game[] = [],
+): FetchStatus {
   const { league } = useServices();
   return {
-    data: useEntry(resource, ({ data }) => data),
-    failed: useEntry(resource, ({ failures }) => failures > 0),
-    staleSince: useEntry(resource, (entry) => (entry.failures ? entry.confirmedAt : undefined)),
-    refresh: () => refresh(league, resource),
+    failed: useReplies((state) => resources.some((each) => getEntry(each, state).failureCount > 0)),
+    staleSince: useReplies((state) => selectStaleSince(state, resources, games)),
+    refresh: () => refreshResources(league, resources),
   };
 }
 
-/** Cached data at once, then the server's. */
-export function useResource<T, R>(resource: Resource<T, R>, cue?: unknown): Fetched<T> {
-  useAutoRefresh(resource, cue);
-  return useFetched(resource);
+/** Cached data at once, then the server's, kept current while the screen is visible. */
+export function useResource<T, R>(resource: Resource<T, R>): Fetched<T> {
+  useSubscription([resource]);
+  const data = useEntry(resource, (entry) => entry.data);
+  return { ...useFetchStatus([resource]), data };
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useDevice, useLocalClock } from '@/store/device';
 import { useFavouriteIds } from '@/store/favourites';
-import { NO_GAMES } from '@/store/games';
-import { scoreboard } from '@/store/scoreboard';
-import { hasLoaded, slateOf } from '@/store/slate';
+import { hasLoaded } from '@/store/games';
+import { useReplies } from '@/store/replies';
+import { getCachedGames, scoreboard } from '@/store/scoreboard';
+import { slateOf } from '@/store/slate';
 import type { Game } from '@league/model';
-import { usePolling } from './usePolling';
-import { useFetched, type Fetched } from './useResource';
+import { useFetchStatus, type Fetched } from './useResource';
+import { useSubscription } from './useSubscription';
 
 /** The day on show. It moves to a new today when the app returns, never at midnight itself. */
 export function useSelectedDay(): [day: string, select: (day: string) => void] {
@@ -23,14 +24,9 @@ export function useSlate(day: string): Fetched<Game[]> {
   const today = useDevice((device) => device.today);
   const { zone } = useLocalClock();
   const favourites = useFavouriteIds();
-  const fetched = useFetched(scoreboard);
-  const games = fetched.data ?? NO_GAMES;
+  const games = useReplies(getCachedGames);
   const slate = slateOf(games, { day, today, zone, favourites });
-  const stalledSince = usePolling(slate);
-
-  return {
-    ...fetched,
-    data: hasLoaded(games, day) ? slate : undefined,
-    staleSince: stalledSince ?? fetched.staleSince,
-  };
+  useSubscription([scoreboard], { polledGames: slate });
+  const status = useFetchStatus([scoreboard], slate);
+  return { ...status, data: hasLoaded(games, day) ? slate : undefined };
 }

@@ -1,15 +1,11 @@
 import { formatRecord } from '@/format/standings';
 import { standingsResource } from '@/store/resources';
-import { useGames } from '@/store/scoreboard';
 import type { StandingsReply } from '@league/replies';
 import { useEntry, useResource, type Fetched } from './useResource';
 
-/** The standings, fetched again as games end. A screen that shows records calls this once. */
+/** A screen that shows records calls this once. */
 export function useStandings(): Fetched<StandingsReply> {
-  const finals = useGames(
-    ({ byId }) => Object.values(byId).filter(({ status }) => status === 'Final').length,
-  );
-  return useResource(standingsResource, finals);
+  return useResource(standingsResource);
 }
 
 /** A team's record in the season of `gameId`, as in `27-11`. */

@@ -18,12 +18,13 @@ export function useUpdate(id: string, player?: string): Fetched<Update | null> {
   const update = updates.find((each) => each.id === id) ?? injuryOf(player, updates);
 
   // The cached feed may be older than the link, so only a fresh one can say that it has gone.
-  const [askedFor, setAskedFor] = useState<string>();
+  const missingId = update ? undefined : id;
+  const [refreshedId, setRefreshedId] = useState<string>();
   const refresh = useEffectEvent(() => feed.refresh());
   useEffect(() => {
-    void refresh().then(() => setAskedFor(id));
-  }, [id]);
-  const confirmed = askedFor === id && !feed.failed;
+    if (missingId !== undefined) void refresh().then(() => setRefreshedId(missingId));
+  }, [missingId]);
+  const confirmed = refreshedId === id && !feed.failed;
 
   return { ...feed, data: update ?? (confirmed ? null : undefined) };
 }

@@ -1,5 +1,4 @@
 import { create, type AxiosResponse } from 'axios';
-import { io } from 'socket.io-client';
 import { z } from 'zod';
 import { SECOND } from '@league/calendar';
 import {
@@ -9,11 +8,12 @@ import {
   standingsReplySchema,
   teamReplySchema,
   updatesReplySchema,
+  type Reply,
 } from '@league/replies';
-import type { Answer, GamesList, LeagueApi, StreamListener, TeamDetail } from './LeagueApi';
+import type { ApiResponse, GamesList, LeagueApi, RequestOptions, TeamDetail } from './LeagueApi';
+import { openSocketStream } from './socketStream';
 
 const TIMEOUT = 8 * SECOND;
-const LONGEST_STREAM_RETRY = 15 * SECOND;
 
 const rawGamesSchema = z.looseObject({ games: z.array(z.unknown()) });
 
@@ -29,54 +29,73 @@ const teamDetailSchema = rawGamesSchema.transform((sent): TeamDetail => {
   return { ...reply, partial: reply.games.length < sent.games.length };
 });
 
-function openStream(baseURL: string, listener: StreamListener): () => void {
-  const { origin, pathname } = new URL(baseURL);
-  const socket = io(origin, {
-    path: `${pathname.replace(/\/$/, '')}/socket.io`,
-    transports: ['websocket'],
-    reconnectionDelayMax: LONGEST_STREAM_RETRY,
-    timeout: TIMEOUT,
-    forceNew: true,
-  });
+/** A 404 that names no generation comes from a proxy, and says nothing about the game. */
+const notFoundSchema = z.object({ generation: z.string() });
 
-  function listen<T>(event: string, schema: z.ZodType<T>, receive: (message: T) => void): void {
-    socket.on(event, (message: unknown) => {
-      const { data } = schema.safeParse(message);
-      if (data) receive(data);
-    });
-  }
+type HttpResponse = AxiosResponse<unknown>;
 
-  socket.on('connect', listener.onConnect);
-  socket.on('connect_error', listener.onAttemptFailed);
-  listen('games', gamesReplySchema, listener.onGames);
-  listen('updates', updatesReplySchema, listener.onUpdates);
-  return () => socket.close();
+function readServerTime({ headers }: HttpResponse): number {
+  return Date.parse(String(headers.date)) || Date.now();
+}
+
+function parseReply<T extends Reply>(response: HttpResponse, schema: z.ZodType<T>): ApiResponse<T> {
+  if (response.status !== 200) throw new Error(`Unexpected HTTP status ${response.status}.`);
+  const body = schema.parse(response.data);
+  return { body, generation: body.generation, serverTime: readServerTime(response) };
+}
+
+function parseConditionalReply<T extends Reply>(
+  response: HttpResponse,
+  schema: z.ZodType<T>,
+): ApiResponse<T | undefined> {
+  if (response.status === 204) return { body: undefined, serverTime: readServerTime(response) };
+  return parseReply(response, schema);
+}
+
+function parseNotFound(response: HttpResponse): ApiResponse<null> {
+  const { generation } = notFoundSchema.parse(response.data);
+  return { body: null, generation, serverTime: readServerTime(response) };
 }
 
 export function httpLeagueApi(baseURL: string): LeagueApi {
-  const http = create({ baseURL, validateStatus: (status) => status === 200 || status === 404 });
+  // The server ignores `Accept`, and every poll would pay for axios's default value.
+  const http = create({ baseURL, headers: { Accept: false }, validateStatus: null });
 
-  async function get<T>(path: string, schema: z.ZodType<T>, params?: object): Promise<Answer<T>> {
+  async function get(
+    path: string,
+    { signal, params }: RequestOptions & { params?: object } = {},
+  ): Promise<HttpResponse> {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
     // axios's own timeout counts only idle time on iOS, so a trickling reply would never end.
-    const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT);
-    const { status, data, headers }: AxiosResponse<unknown> = await http
-      .get(path, { params, signal: abort.signal })
-      .finally(() => clearTimeout(timer));
-
-    return {
-      body: schema.parse(status === 404 ? null : data),
-      serverTime: Date.parse(String(headers.date)) || Date.now(),
-    };
+    const timer = setTimeout(abort, TIMEOUT);
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    try {
+      return await http.get(path, { params, signal: controller.signal });
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
   }
 
+  // The server's fast path matches the parameters in this order.
   return {
-    getGames: (date, days) => get('/games', gamesListSchema, { date, days }),
-    getGame: (id, since) => get(`/games/${id}`, gameReplySchema.nullable(), { since }),
-    getStandings: () => get('/standings', standingsReplySchema),
-    getTeam: (id) => get(`/teams/${id}`, teamDetailSchema.nullable()),
-    getUpdates: () => get('/updates', updatesReplySchema),
-    getPlayers: () => get('/players', playersReplySchema),
-    openStream: (listener) => openStream(baseURL, listener),
+    async getGames(date, days, { signal, digest } = {}) {
+      const response = await get('/games', { signal, params: { date, days, digest } });
+      return (digest ? parseConditionalReply : parseReply)(response, gamesListSchema);
+    },
+    async getGame(id, since, { signal, generation } = {}) {
+      const response = await get(`/games/${id}`, { signal, params: { since, generation } });
+      if (response.status === 404) return parseNotFound(response);
+      return (generation ? parseConditionalReply : parseReply)(response, gameReplySchema);
+    },
+    getStandings: async (options) =>
+      parseReply(await get('/standings', options), standingsReplySchema),
+    getTeam: async (id, options) =>
+      parseReply(await get(`/teams/${id}`, options), teamDetailSchema),
+    getUpdates: async (options) => parseReply(await get('/updates', options), updatesReplySchema),
+    getPlayers: async (options) => parseReply(await get('/players', options), playersReplySchema),
+    openStream: (listener) => openSocketStream(baseURL, listener),
   };
 }

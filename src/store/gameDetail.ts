@@ -1,53 +1,109 @@
 import type { z } from 'zod';
+import { getTrailingTime, isBoxScoreFinal } from '@league/boxScoreTime';
+import { MINUTE } from '@league/calendar';
+import { hasScore } from '@league/game';
+import type { Game } from '@league/model';
 import { gameReplySchema, isNewer, type GameReply } from '@league/replies';
 import { isRemoved } from './games';
-import { deliver, type Resource } from './replies';
-import { getGameDetailKey, heldGames, scoreboard } from './scoreboard';
+import { getPollInterval, POLL_INTERVAL } from './polling';
+import { getEntry, mergeReply, type Replies, type Resource } from './replies';
+import { getCachedGames, getGameDetailKey, scoreboard } from './scoreboard';
+import { getServerTime } from './serverClock';
 import { unlessSame } from './unlessSame';
 
+/** How long after a game's end the app polls for its final box score. */
+const FINAL_BOX_SCORE_TIMEOUT = 30 * MINUTE;
+
 const gameDetailSchema = gameReplySchema.omit({ playsFrom: true }).required({ players: true });
+const storedDetailSchema = gameDetailSchema.nullable();
 
 export type GameDetail = z.infer<typeof gameDetailSchema>;
 
-function reuse<T>(held: T[] | undefined, fresh: T[]): T[] {
+function reuse<T>(cached: T[] | undefined, fresh: T[]): T[] {
   return unlessSame(
-    held,
-    fresh.map((item, index) => unlessSame(held?.[index], item)),
+    cached,
+    fresh.map((item, index) => unlessSame(cached?.[index], item)),
   );
 }
 
-export function mergeGameDetail(held: GameDetail | null | undefined, reply: GameReply): GameDetail {
-  if (held && !isNewer(reply, held)) return held;
+export function mergeGameDetail(
+  cached: GameDetail | null | undefined,
+  reply: GameReply,
+): GameDetail {
+  if (cached && !isNewer(reply, cached)) return cached;
   // A removed game can return with plays but no box score.
-  const keptPlayers = reply.lines.length > 0 ? held?.players : [];
+  const keptPlayers = reply.lines.length > 0 ? cached?.players : [];
   const { playsFrom, plays, players = keptPlayers, lines, badges, ...rest } = reply;
-  const keptPlays = held?.plays.slice(0, playsFrom) ?? [];
+  const keptPlays = cached?.plays.slice(0, playsFrom) ?? [];
   if (!players || keptPlays.length < playsFrom) {
-    throw new Error('The reply builds on a copy that is no longer held.');
+    throw new Error('The reply builds on a copy that is no longer cached.');
   }
   return {
     ...rest,
-    players: reuse(held?.players, players),
-    lines: reuse(held?.lines, lines),
-    badges: reuse(held?.badges, badges),
+    players: reuse(cached?.players, players),
+    lines: reuse(cached?.lines, lines),
+    badges: reuse(cached?.badges, badges),
     plays: [...keptPlays, ...plays],
   };
+}
+
+function isAwaitingFinalBoxScore(game: Game, detail: GameDetail | null | undefined): boolean {
+  if (game.status !== 'Final' || (detail?.lines.length && isBoxScoreFinal(detail, game))) {
+    return false;
+  }
+  return getServerTime() - Date.parse(game.endedAt ?? game.updatedAt) < FINAL_BOX_SCORE_TIMEOUT;
+}
+
+function selectPollInterval(id: number, state: Replies): number | undefined {
+  const game = getCachedGames(state).byId[id];
+  if (!game) return undefined;
+  const detail = getEntry(gameResource(id), state).data;
+  const isBehind = detail && isNewer(game, detail.game);
+  return isBehind || isAwaitingFinalBoxScore(game, detail)
+    ? POLL_INTERVAL
+    : getPollInterval([game]);
+}
+
+function selectIsOutdated(id: number, state: Replies): boolean {
+  const game = getCachedGames(state).byId[id];
+  const { data, syncedAt } = getEntry(gameResource(id), state);
+  if (!game || !data || syncedAt !== undefined) return false;
+  return isNewer(game, data.game) && getTrailingTime(data, game) !== undefined;
+}
+
+function mergeIntoScoreboard(detail: GameDetail | null): void {
+  if (!detail) return;
+  mergeReply(scoreboard, {
+    updatedAt: detail.updatedAt,
+    games: [detail.game],
+    milestones: detail.badges.filter(({ kind }) => kind === 'Milestone'),
+  });
 }
 
 /** A game's box score and plays: null while it has none. */
 export function gameResource(id: number): Resource<GameDetail | null, GameReply | null> {
   return {
     key: getGameDetailKey(id),
-    schema: gameDetailSchema.nullable(),
-    fetch: (api, held) => api.getGame(id, held?.game.revision),
-    merge: (held, reply) =>
-      reply && !isRemoved(heldGames(), reply.game) ? mergeGameDetail(held, reply) : null,
-    onData: (detail) =>
-      detail &&
-      deliver(scoreboard, {
-        updatedAt: detail.updatedAt,
-        games: [detail.game],
-        milestones: detail.badges.filter(({ kind }) => kind === 'Milestone'),
-      }),
+    schema: storedDetailSchema,
+    isTransient: true,
+    fetch: (api, { cached, generation, signal }) =>
+      cached && generation
+        ? api.getGame(id, cached.game.revision, { generation, signal })
+        : api.getGame(id, undefined, { signal }),
+    merge: (cached, reply) =>
+      reply && !isRemoved(getCachedGames(), reply.game) ? mergeGameDetail(cached, reply) : null,
+    onData: mergeIntoScoreboard,
+    getGames: (detail) => (detail ? [detail.game] : []),
+    selectPollInterval: (state) => selectPollInterval(id, state),
+    selectIsOutdated: (state) => selectIsOutdated(id, state),
   };
+}
+
+/** Null if the game has no stats, and undefined if that is unknown. */
+export function selectGameDetail(id: number, state: Replies): GameDetail | null | undefined {
+  const { data, syncedAt, failureCount } = getEntry(gameResource(id), state);
+  const game = getCachedGames(state).byId[id];
+  const isUnconfirmed = syncedAt === undefined || failureCount > 0;
+  // An old 404 may be from before the tip.
+  return data === null && isUnconfirmed && game && hasScore(game) ? undefined : data;
 }

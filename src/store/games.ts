@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
 import times from 'lodash/times';
 import { z } from 'zod';
@@ -29,7 +30,7 @@ export interface DateSpan {
   days: number;
 }
 
-export interface GamesNews extends Reply {
+export interface GamesUpdate extends Reply {
   games: Game[];
   /** All the milestones of these games, if the source knows them. */
   milestones?: Badge[];
@@ -50,9 +51,25 @@ export const NO_GAMES: Games = {
   listedAt: {},
 };
 
-export function spanHolds({ from, days }: DateSpan, date: string): boolean {
+export function isInSpan({ from, days }: DateSpan, date: string): boolean {
   const offset = daysBetween(from, date);
   return offset >= 0 && offset < days;
+}
+
+export function hasLoaded({ loadedFrom }: Games, date: string): boolean {
+  return loadedFrom !== undefined && isInSpan({ from: loadedFrom, days: MAX_DAYS }, date);
+}
+
+function listDates({ from, days }: DateSpan): string[] {
+  return times(days, (offset) => addDays(from, offset));
+}
+
+/** The time up to which every loaded date has been listed in full. */
+export function getListedAt({ loadedFrom, listedAt }: Games): string | undefined {
+  if (!loadedFrom) return undefined;
+  const dates = listDates({ from: loadedFrom, days: MAX_DAYS });
+  const listTimes = dates.flatMap((date) => listedAt[date] ?? []);
+  return listTimes.length === dates.length ? minBy(listTimes, Date.parse) : undefined;
 }
 
 /** Whether `games` has evidence that this copy was removed. Absence alone is not evidence. */
@@ -63,64 +80,64 @@ export function isRemoved({ byId, removedAt, listedAt }: Games, copy: Game): boo
   return listTime !== undefined && isNewer({ updatedAt: listTime }, copy);
 }
 
-/** Whether `news` would list `game` if the server still had it as it is. */
-function isInScope({ span, partial, teamId, games }: GamesNews, game: Game): boolean {
+/** Whether `update` would list `game` if the server still had it as it is. */
+function isInScope({ span, partial, teamId, games }: GamesUpdate, game: Game): boolean {
   if (partial) return false;
-  if (span) return spanHolds(span, game.date);
+  if (span) return isInSpan(span, game.date);
   if (teamId === undefined || !involvesAny(game, [teamId])) return false;
   return games.length < MAX_TEAM_GAMES || game.date > games[0]!.date;
 }
 
 function findTombstones(
   cached: Games,
-  news: GamesNews,
+  update: GamesUpdate,
   listedIds: Set<number>,
 ): Games['removedAt'] {
   const tombstones: Games['removedAt'] = {};
   for (const game of Object.values(cached.byId)) {
-    const isMissing = !listedIds.has(game.id) && isInScope(news, game) && isNewer(news, game);
+    const isMissing = !listedIds.has(game.id) && isInScope(update, game) && isNewer(update, game);
     // It may only have moved out of the list's scope, so later versions stay valid.
     if (isMissing) tombstones[game.id] = game.updatedAt;
   }
-  for (const id of news.removedGameIds ?? []) {
+  for (const id of update.removedGameIds ?? []) {
     const game = cached.byId[id];
-    if (!game || !isNewer(game, news)) tombstones[id] = news.updatedAt;
+    if (!game || !isNewer(game, update)) tombstones[id] = update.updatedAt;
   }
   return tombstones;
 }
 
-function updateListedAt({ listedAt }: Games, news: GamesNews): Games['listedAt'] {
-  const { span, partial } = news;
+function updateListedAt({ listedAt }: Games, update: GamesUpdate): Games['listedAt'] {
+  const { span, partial } = update;
   if (!span || partial) return listedAt;
   const updated = { ...listedAt };
-  for (const date of times(span.days, (offset) => addDays(span.from, offset))) {
+  for (const date of listDates(span)) {
     const updatedAt = listedAt[date];
-    if (!updatedAt || isNewer(news, { updatedAt })) updated[date] = news.updatedAt;
+    if (!updatedAt || isNewer(update, { updatedAt })) updated[date] = update.updatedAt;
   }
   return updated;
 }
 
 /** The one merge of polls and stream messages. What did not change keeps its identity. */
-export function mergeGames(held: Games, news: GamesNews): Games {
-  const { span } = news;
-  const loadedFrom = span?.days === MAX_DAYS ? span.from : held.loadedFrom;
-  const dayChanged = held.loadedFrom !== undefined && loadedFrom !== held.loadedFrom;
-  const listed = new Set(news.games.map(({ id }) => id));
-  const isRetained = (date: string): boolean => !span || !dayChanged || spanHolds(span, date);
+export function mergeGames(cached: Games, update: GamesUpdate): Games {
+  const { span } = update;
+  const loadedFrom = span?.days === MAX_DAYS ? span.from : cached.loadedFrom;
+  const dayChanged = cached.loadedFrom !== undefined && loadedFrom !== cached.loadedFrom;
+  const listed = new Set(update.games.map(({ id }) => id));
+  const isRetained = (date: string): boolean => !span || !dayChanged || isInSpan(span, date);
 
-  const removedAt = { ...held.removedAt, ...findTombstones(held, news, listed) };
+  const removedAt = { ...cached.removedAt, ...findTombstones(cached, update, listed) };
   const byId = pickBy(
-    held.byId,
+    cached.byId,
     ({ id, date }) => !(id in removedAt) && (listed.has(id) || isRetained(date)),
   );
-  const milestonesOf = groupBy(held.milestones, 'gameId');
-  const reported = groupBy(news.milestones, 'gameId');
-  for (const game of news.games) {
+  const milestonesOf = groupBy(cached.milestones, 'gameId');
+  const reported = groupBy(update.milestones, 'gameId');
+  for (const game of update.games) {
     const known = byId[game.id];
-    if (known ? isNewer(known, game) : isRemoved(held, game)) continue;
+    if (known ? isNewer(known, game) : isRemoved(cached, game)) continue;
     delete removedAt[game.id];
     if (!known || isNewer(game, known)) byId[game.id] = game;
-    if (news.milestones) milestonesOf[game.id] = reported[game.id] ?? [];
+    if (update.milestones) milestonesOf[game.id] = reported[game.id] ?? [];
   }
 
   const milestones = Object.keys(byId).flatMap((id) => milestonesOf[id] ?? []);
@@ -128,16 +145,23 @@ export function mergeGames(held: Games, news: GamesNews): Games {
     .filter(({ id }) => !listed.has(id))
     .filter(
       ({ id, date }) =>
-        held.frozenIds.includes(id) || (news.partial && span && spanHolds(span, date)),
+        cached.frozenIds.includes(id) || (update.partial && span && isInSpan(span, date)),
     )
     .map(({ id }) => id);
 
-  return unlessSame(held, {
-    byId: unlessSame(held.byId, byId),
-    milestones: unlessSame(held.milestones, milestones),
+  return unlessSame(cached, {
+    byId: unlessSame(cached.byId, byId),
+    milestones: unlessSame(cached.milestones, milestones),
     loadedFrom,
     frozenIds,
     removedAt,
-    listedAt: pickBy(updateListedAt(held, news), (_updatedAt, date) => isRetained(date)),
+    listedAt: pickBy(updateListedAt(cached, update), (_updatedAt, date) => isRetained(date)),
   });
+}
+
+/** Drops the games outside the loaded dates, except `keptIds`. Returns `cached` if there are none. */
+export function discardDistantGames(cached: Games, keptIds: ReadonlySet<number>): Games {
+  const byId = pickBy(cached.byId, ({ id, date }) => keptIds.has(id) || hasLoaded(cached, date));
+  const milestones = cached.milestones.filter(({ gameId }) => gameId in byId);
+  return unlessSame(cached, { ...cached, byId, milestones });
 }

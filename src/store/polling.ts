@@ -1,45 +1,35 @@
 import min from 'lodash/min';
-import { HOUR, SECOND } from '@league/calendar';
+import { DAY, HOUR, MINUTE, SECOND } from '@league/calendar';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
-import { isStalled } from '@league/stalledGame';
-import type { Entry } from './replies';
 
-const POLL_INTERVAL = 15 * SECOND;
-const LONGEST_BACK_OFF = 60 * SECOND;
-const LATEST_START = 3 * HOUR;
+export const POLL_INTERVAL = 15 * SECOND;
+/** For a list that the stream is not keeping current. With a slow reply, it is still under a minute. */
+export const FALLBACK_INTERVAL = 50 * SECOND;
+const MAX_RETRY_DELAY = MINUTE;
+const MAX_START_DELAY = 3 * HOUR;
+/** Timers overflow after 24 days, and each new day brings a refresh anyway. */
+const MAX_INTERVAL = 2 * DAY;
 
 /** In play, or past its tip and liable to start at any moment. */
 export function isOn(game: Game, at: number): boolean {
   if (game.status !== 'Scheduled' || !game.tipTime) return isInPlay(game);
   const sinceTip = at - Date.parse(game.tipTime);
-  return sinceTip >= 0 && sinceTip <= LATEST_START;
+  return sinceTip >= 0 && sinceTip <= MAX_START_DELAY;
 }
 
-/** When these games next need a poll, if ever. */
-export function nextPollAt(
-  games: readonly Game[],
-  { attemptedAt, failures }: Pick<Entry<unknown>, 'attemptedAt' | 'failures'>,
-): number | undefined {
-  const earliest = attemptedAt + Math.min(POLL_INTERVAL * 2 ** failures, LONGEST_BACK_OFF);
+/** The time until `games` next need a poll, if they ever do. */
+export function getPollInterval(games: readonly Game[]): number | undefined {
+  const now = Date.now();
   return min(
     games.flatMap((game) => {
       const tip = game.status === 'Scheduled' && game.tipTime ? Date.parse(game.tipTime) : 0;
-      const at = Math.max(earliest, tip);
-      return isOn(game, at) ? [at] : [];
+      const interval = Math.max(POLL_INTERVAL, tip - now);
+      return interval <= MAX_INTERVAL && isOn(game, now + interval) ? [interval] : [];
     }),
   );
 }
 
-/** The time of the data, if a game is frozen or has been still for longer than any real pause. */
-export function stalledSince(
-  games: readonly Game[],
-  serverTime: number,
-  frozenIds: readonly number[] = [],
-): number | undefined {
-  return min(
-    games
-      .filter((game) => isStalled(game, serverTime) || frozenIds.includes(game.id))
-      .map((game) => Date.parse(game.updatedAt)),
-  );
+export function getRetryDelay(failureCount: number): number {
+  return Math.min(POLL_INTERVAL * 2 ** failureCount, MAX_RETRY_DELAY);
 }

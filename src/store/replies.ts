@@ -1,89 +1,134 @@
+import omit from 'lodash/omit';
 import { z } from 'zod';
 import { create } from 'zustand';
-import type { Answer, LeagueApi } from '@/services/LeagueApi';
+import type { ApiResponse, LeagueApi } from '@/services/LeagueApi';
 import { MINUTE } from '@league/calendar';
-import type { Reply } from '@league/replies';
+import type { Game } from '@league/model';
+import type { TopicTimes } from '@league/stream/messages';
 import { clearCache, readCache, writeCache } from './deviceCache';
 
-/** Something the backend serves: how to ask for it, and how a reply joins what is held. */
-export interface Resource<T, R = T> {
+export interface FetchContext<T> {
+  cached: T | undefined;
+  /** The generation of `cached`. */
+  generation: string | undefined;
+  /** True if only time has passed since the last reply: no failure, and no invalidation. */
+  isPoll: boolean;
+  signal: AbortSignal;
+}
+
+/** One route of the backend: how to request it, and how a reply `R` merges into its data `T`. */
+export interface Resource<T = unknown, R = T> {
   key: string;
   schema: z.ZodType<T>;
-  fetch(api: LeagueApi, held: T | undefined): Promise<Answer<R & (Reply | null)>>;
-  merge(held: T | undefined, reply: R): T;
-  /** Called with data from the cache and from the network alike. */
+  /** True for one game or team, which is kept current and in memory only while a screen uses it. */
+  isTransient?: boolean;
+  /** A `body` of undefined confirms `cached`. */
+  fetch(api: LeagueApi, context: FetchContext<T>): Promise<ApiResponse<R | undefined>>;
+  merge(cached: T | undefined, reply: R): T;
+  /** Called with data from the device cache and from the network alike. */
   onData?(data: T, previous: T | undefined): void;
+  /** The games that `onData` adds to the scoreboard. */
+  getGames?(data: T): Game[];
+  /** The time between requests while a visible screen uses it. */
+  selectPollInterval?(state: Replies): number | undefined;
+  /** Whether other data shows that this data is old. */
+  selectIsOutdated?(state: Replies): boolean;
 }
 
 export interface Entry<T> {
   data?: T;
-  /** When the server last vouched for the data, on its clock. */
+  /** When a reply or the stream last confirmed `data`, on the server's clock. */
   confirmedAt?: number;
-  /** When the last finished request began, on the device's clock. */
+  /** The same moment on the device's clock. Undefined while `data` is only a cached copy. */
+  syncedAt?: number;
+  /** When the last request finished, on the device's clock. */
   attemptedAt: number;
-  /** Failed requests since the last good one. */
-  failures: number;
+  /** Failed requests since the last successful one. */
+  failureCount: number;
 }
 
 export interface Replies {
   entries: Partial<Record<string, Entry<unknown>>>;
-  /** Grows whenever everything held may be out of date. */
-  epoch: number;
   /** The server generation that all of `entries` came from, if any reply has named one. */
   generation?: string;
   /** The previous generation, and when it was replaced on the device's clock. */
   superseded?: { generation?: string; at: number };
+  /** The generation of the stream's messages, while it is connected. */
+  streamGeneration?: string;
+  /** The latest change that the stream has announced for each topic. */
+  topicTimes: TopicTimes;
 }
 
 /** How long a delayed message or a lagging server process cannot bring a generation back. */
 const SUPERSEDED_TIMEOUT = MINUTE;
 
-const NOTHING_YET: Entry<never> = { attemptedAt: 0, failures: 0 };
+const EMPTY_ENTRY: Entry<never> = { attemptedAt: 0, failureCount: 0 };
 
-export const useReplies = create<Replies>(() => ({ entries: {}, epoch: 0 }));
+export const useReplies = create<Replies>(() => ({ entries: {}, topicTimes: {} }));
 
-const restored = new Map<string, Promise<void>>();
-const inFlight = new Map<string, { epoch: number; done: Promise<void> }>();
+const pendingReads = new Map<string, Promise<void>>();
+let pendingClear = Promise.resolve();
 
-export function entryOf<T, R>({ key }: Resource<T, R>, state = useReplies.getState()): Entry<T> {
-  return (state.entries[key] as Entry<T> | undefined) ?? NOTHING_YET;
+export function getEntry<T, R>({ key }: Resource<T, R>, state = useReplies.getState()): Entry<T> {
+  return (state.entries[key] as Entry<T> | undefined) ?? EMPTY_ENTRY;
 }
 
-function setEntry(key: string, change: Partial<Entry<unknown>>): void {
-  useReplies.setState(({ entries }) => ({
-    entries: { ...entries, [key]: { ...NOTHING_YET, ...entries[key], ...change } },
-  }));
+/** Whether the stream is connected, and its messages apply to the data in the store. */
+export function isStreamLive({ generation, streamGeneration } = useReplies.getState()): boolean {
+  return streamGeneration !== undefined && streamGeneration === generation;
 }
 
-function persistEntry(key: string): void {
-  const { entries, generation } = useReplies.getState();
-  writeCache(key, { data: entries[key]?.data, confirmedAt: entries[key]?.confirmedAt, generation });
+/** Changes memory only. */
+export function updateEntries(keys: string[], change: Partial<Entry<unknown>>): void {
+  const entries = { ...useReplies.getState().entries };
+  for (const key of keys) entries[key] = { ...EMPTY_ENTRY, ...entries[key], ...change };
+  useReplies.setState({ entries });
 }
 
-function update<T, R>(resource: Resource<T, R>, change: Partial<Entry<T>>): void {
-  const previous = entryOf(resource).data;
-  setEntry(resource.key, change);
+function persistEntry(key: string, { data, confirmedAt }: Partial<Entry<unknown>>): void {
+  writeCache(key, { data, confirmedAt, generation: useReplies.getState().generation });
+}
+
+function updateResource<T, R>(resource: Resource<T, R>, change: Partial<Entry<T>>): void {
+  const previous = getEntry(resource).data;
+  updateEntries([resource.key], change);
   if (change.data !== undefined) resource.onData?.(change.data, previous);
 }
 
-function accept<T, R>(resource: Resource<T, R>, reply: R, change?: Partial<Entry<T>>): void {
-  const held = entryOf(resource).data;
-  const data = resource.merge(held, reply);
-  if (data === held && !change) return;
-  update(resource, { ...change, data });
-  persistEntry(resource.key);
+/** Changes memory and the device cache. */
+export function saveEntry<T, R>(resource: Resource<T, R>, change: Partial<Entry<T>>): void {
+  updateResource(resource, change);
+  persistEntry(resource.key, getEntry(resource));
 }
 
-function resetReplies(next: Pick<Replies, 'generation' | 'superseded'>): Promise<void> {
-  const cleared = clearCache();
-  useReplies.setState(({ epoch }) => ({ entries: {}, epoch: epoch + 1, ...next }), true);
-  return cleared;
+/** Call `restoreResource` first, or `reply` replaces the copy on the device. */
+export function mergeReply<T, R>(resource: Resource<T, R>, reply: R): void {
+  const cached = getEntry(resource).data;
+  const data = resource.merge(cached, reply);
+  if (data !== cached) saveEntry(resource, { data });
 }
 
-/** Discards the data of any other generation. Returns false if `reply` itself is superseded. */
-function adoptGeneration(reply: Reply | null): boolean {
+/** Replaces the data under `key` with null, as a 404 would. */
+export function markNotFound(key: string): void {
+  if (key in useReplies.getState().entries) updateEntries([key], { data: null });
+  persistEntry(key, { data: null });
+}
+
+/** Frees the memory of an entry. Its copy on the device stays. */
+export function evictEntry(key: string): void {
+  useReplies.setState(({ entries }) => ({ entries: omit(entries, key) }));
+}
+
+/** Discards every entry, in memory and on the device. */
+export function resetReplies(next: Pick<Replies, 'generation' | 'superseded'>): Promise<void> {
+  pendingClear = clearCache();
+  useReplies.setState({ entries: {}, topicTimes: {}, superseded: undefined, ...next });
+  return pendingClear;
+}
+
+/** Discards the data of any other generation. Returns false if `next` itself is superseded. */
+export function adoptGeneration(next: string | undefined): boolean {
   const { entries, generation, superseded } = useReplies.getState();
-  const next = reply?.generation;
   if (next === undefined || next === generation) return true;
 
   const now = Date.now();
@@ -96,74 +141,29 @@ function adoptGeneration(reply: Reply | null): boolean {
   return true;
 }
 
-async function readCached<T, R>(resource: Resource<T, R>): Promise<void> {
+async function readEntry<T, R>(resource: Resource<T, R>): Promise<void> {
   const schema = z.object({
     data: resource.schema,
     confirmedAt: z.number().optional(),
     generation: z.string().optional(),
   });
-  const cached = schema.safeParse(await readCache(resource.key));
-  if (!cached.success) return;
-
-  const { generation, ...entry } = cached.data;
+  await pendingClear;
+  const stored = schema.safeParse(await readCache(resource.key)).data;
   const current = useReplies.getState().generation;
-  if (current !== undefined && current !== generation) return;
-  useReplies.setState({ generation });
-  update(resource, entry);
-}
-
-/** Brings the cached copy into memory, once. */
-export function restore<T, R>(resource: Resource<T, R>): Promise<void> {
-  const reading = restored.get(resource.key) ?? readCached(resource);
-  restored.set(resource.key, reading);
-  return reading;
-}
-
-/** Takes in a reply that was not asked for, such as a stream message. */
-export async function deliver<T, R>(resource: Resource<T, R>, reply: R & Reply): Promise<void> {
-  await restore(resource);
-  if (adoptGeneration(reply)) accept<T, R>(resource, reply);
-}
-
-/** Replaces the data under `key` with null, as a 404 would. */
-export function markNotFound(key: string): void {
-  restored.set(key, Promise.resolve());
-  setEntry(key, { data: null });
-  persistEntry(key);
-}
-
-async function request<T, R>(api: LeagueApi, resource: Resource<T, R>): Promise<void> {
-  await restore(resource);
-  const attemptedAt = Date.now();
-  const { superseded } = useReplies.getState();
-  try {
-    const { body, serverTime } = await resource
-      .fetch(api, entryOf(resource).data)
-      .finally(() => inFlight.delete(resource.key));
-    const isCurrent = adoptGeneration(body);
-    // The generation changed during the request, so `body` may be a delta on a discarded copy.
-    if (useReplies.getState().superseded !== superseded) return refresh(api, resource);
-    if (!isCurrent) throw new Error(`Generation ${body?.generation} is superseded.`);
-    accept<T, R>(resource, body, { attemptedAt, confirmedAt: serverTime, failures: 0 });
-  } catch {
-    update(resource, { attemptedAt, failures: entryOf(resource).failures + 1 });
+  if (!stored || (current !== undefined && current !== stored.generation)) {
+    // An empty entry records that the device has been read.
+    return updateEntries([resource.key], {});
   }
+  const { generation, ...entry } = stored;
+  useReplies.setState({ generation });
+  updateResource(resource, entry);
 }
 
-/** Asks the server, one request at a time. It never rejects: failure shows in the entry. */
-export function refresh<T, R>(api: LeagueApi, resource: Resource<T, R>): Promise<void> {
-  const { epoch } = useReplies.getState();
-  const flight = inFlight.get(resource.key) ?? { epoch, done: request(api, resource) };
-  inFlight.set(resource.key, flight);
-  // A request from before a reconnect may have missed what changed since.
-  return flight.epoch === epoch ? flight.done : flight.done.then(() => refresh(api, resource));
-}
-
-export function expireReplies(): void {
-  useReplies.setState(({ epoch }) => ({ epoch: epoch + 1 }));
-}
-
-/** Drops every reply from memory and from the device. Screens then ask afresh. */
-export function forgetReplies(): Promise<void> {
-  return resetReplies({});
+/** Reads the copy on the device, unless the resource is already in memory. */
+export async function restoreResource<T, R>(resource: Resource<T, R>): Promise<void> {
+  const { key } = resource;
+  if (key in useReplies.getState().entries) return;
+  const read = pendingReads.get(key) ?? readEntry(resource).finally(() => pendingReads.delete(key));
+  pendingReads.set(key, read);
+  await read;
 }

@@ -6,46 +6,68 @@ import {
   standingsReplySchema,
   teamReplySchema,
   updatesReplySchema,
-  type PlayersReply,
   type Reply,
-  type StandingsReply,
-  type UpdatesReply,
 } from '@league/replies';
-import { deliver, type Resource } from './replies';
+import type { StreamTopic } from '@league/stream/messages';
+import { FALLBACK_INTERVAL } from './polling';
+import { getEntry, isStreamLive, mergeReply, type Resource } from './replies';
 import { scoreboard } from './scoreboard';
 
-export function newerOf<T extends Reply>(held: T | null | undefined, reply: T): T {
-  return held && !isNewer(reply, held) ? held : reply;
+const teamDetailSchema = teamReplySchema.extend({ partial: z.boolean().optional() });
+
+function pickNewer<T extends Reply>(cached: T | undefined, reply: T): T {
+  return cached && !isNewer(reply, cached) ? cached : reply;
 }
 
-export const standingsResource: Resource<StandingsReply> = {
-  key: 'standings',
-  schema: standingsReplySchema,
-  fetch: (api) => api.getStandings(),
-  merge: newerOf,
-};
+/** A route whose `updatedAt` is the time of `topic`. */
+function defineTopicResource<T extends Reply>(
+  topic: StreamTopic,
+  schema: z.ZodType<T>,
+  fetch: Resource<T>['fetch'],
+): Resource<T> {
+  const resource: Resource<T> = {
+    key: topic,
+    schema,
+    fetch,
+    merge: pickNewer,
+    selectPollInterval(state) {
+      const { data } = getEntry(resource, state);
+      const updatedAt = state.topicTimes[topic];
+      // A CDN or a lagging server process can answer a refetch with the previous version.
+      const isBehind = data && updatedAt && isNewer({ updatedAt }, data);
+      return isBehind || !isStreamLive(state) ? FALLBACK_INTERVAL : undefined;
+    },
+  };
+  return resource;
+}
 
-export const updatesResource: Resource<UpdatesReply> = {
-  key: 'updates',
-  schema: updatesReplySchema,
-  fetch: (api) => api.getUpdates(),
-  merge: newerOf,
-};
+export const standingsResource = defineTopicResource(
+  'standings',
+  standingsReplySchema,
+  (api, { signal }) => api.getStandings({ signal }),
+);
 
-export const playersResource: Resource<PlayersReply> = {
-  key: 'players',
-  schema: playersReplySchema,
-  fetch: (api) => api.getPlayers(),
-  merge: newerOf,
-};
+export const updatesResource = defineTopicResource(
+  'updates',
+  updatesReplySchema,
+  (api, { signal }) => api.getUpdates({ signal }),
+);
 
-/** Null for a team that the server does not know. */
-export function teamResource(id: number): Resource<TeamDetail | null> {
+export const playersResource = defineTopicResource(
+  'players',
+  playersReplySchema,
+  (api, { signal }) => api.getPlayers({ signal }),
+);
+
+export function teamResource(id: number): Resource<TeamDetail> {
   return {
     key: `team/${id}`,
-    schema: teamReplySchema.extend({ partial: z.boolean().optional() }).nullable(),
-    fetch: (api) => api.getTeam(id),
-    merge: (held, reply) => reply && newerOf(held, reply),
-    onData: (reply) => reply && deliver(scoreboard, { ...reply, teamId: id }),
+    schema: teamDetailSchema,
+    isTransient: true,
+    fetch: (api, { signal }) => api.getTeam(id, { signal }),
+    merge: pickNewer,
+    onData: (team) => mergeReply(scoreboard, { ...team, teamId: id }),
+    getGames: ({ games }) => games,
+    selectPollInterval: (state) => (isStreamLive(state) ? undefined : FALLBACK_INTERVAL),
   };
 }

@@ -1,27 +1,62 @@
-import type { Answer, LeagueApi } from '@/services/LeagueApi';
+import max from 'lodash/max';
+import type { ApiResponse, LeagueApi } from '@/services/LeagueApi';
 import { addDays, daysBetween, leagueDate } from '@league/calendar';
 import type { Game } from '@league/model';
-import { MAX_DAYS } from '@league/replies';
+import { MAX_DAYS, type GamesReply } from '@league/replies';
+import { getGamesDigest } from '@league/stream/gamePatch';
 import {
   gamesSchema,
+  isInSpan,
   mergeGames,
   NO_GAMES,
-  spanHolds,
   type DateSpan,
   type Games,
-  type GamesNews,
+  type GamesUpdate,
 } from './games';
 import { isOn } from './polling';
-import { entryOf, markNotFound, refresh, useReplies, type Resource } from './replies';
+import { getEntry, markNotFound, useReplies, type FetchContext, type Resource } from './replies';
 
 /** Counted from the league's date, so the request says nothing of the fan's zone. */
-function fortnight(): DateSpan {
+export function getScoreboardSpan(): DateSpan {
   return { from: addDays(leagueDate(Date.now()), -(MAX_DAYS - 1) / 2), days: MAX_DAYS };
 }
 
-async function fetchSpan(api: LeagueApi, span: DateSpan): Promise<Answer<GamesNews>> {
-  const answer = await api.getGames(span.from, span.days);
-  return { ...answer, body: { ...answer.body, span } };
+/** The league dates with a game on, unless a new day has moved the scoreboard's span. */
+function getPollSpan({ byId, loadedFrom }: Games): DateSpan {
+  const fullSpan = getScoreboardSpan();
+  const dates = Object.values(byId)
+    .filter((game) => isOn(game, Date.now()) && isInSpan(fullSpan, game.date))
+    .map(({ date }) => date)
+    .sort();
+  const [from, to] = [dates[0], dates.at(-1)];
+  if (loadedFrom !== fullSpan.from || !from || !to) return fullSpan;
+  return { from, days: daysBetween(from, to) + 1 };
+}
+
+/** The reply that the server would give for `span` if `cached` is up to date. */
+function buildExpectedReply(cached: Games, span: DateSpan): GamesReply {
+  const allGames = Object.values(cached.byId);
+  const changeTimes = [
+    ...allGames.map(({ updatedAt }) => updatedAt),
+    ...Object.values(cached.removedAt),
+    ...Object.values(cached.listedAt),
+  ];
+  return {
+    updatedAt: new Date(max(changeTimes.map(Date.parse)) ?? 0).toISOString(),
+    games: allGames.filter(({ date }) => isInSpan(span, date)),
+    milestones: cached.milestones,
+  };
+}
+
+async function fetchGames(
+  api: LeagueApi,
+  { cached, generation, isPoll, signal }: FetchContext<Games>,
+): Promise<ApiResponse<GamesUpdate>> {
+  const span = cached && isPoll ? getPollSpan(cached) : getScoreboardSpan();
+  const expected = buildExpectedReply(cached ?? NO_GAMES, span);
+  const digest = cached && getGamesDigest({ ...expected, generation });
+  const response = await api.getGames(span.from, span.days, { digest, signal });
+  return { ...response, body: { ...(response.body ?? expected), span } };
 }
 
 export function getGameDetailKey(id: number): string {
@@ -36,39 +71,22 @@ function discardRemovedDetails({ removedAt }: Games, previous: Games | undefined
 }
 
 /** Every game that the app knows, by id. */
-export const scoreboard: Resource<Games, GamesNews> = {
+export const scoreboard: Resource<Games, GamesUpdate> = {
   key: 'games',
   schema: gamesSchema,
-  fetch: (api) => fetchSpan(api, fortnight()),
-  merge: (held, news) => mergeGames(held ?? NO_GAMES, news),
+  fetch: fetchGames,
+  merge: (cached, update) => mergeGames(cached ?? NO_GAMES, update),
   onData: discardRemovedDetails,
 };
 
-export function heldGames(state = useReplies.getState()): Games {
-  return entryOf(scoreboard, state).data ?? NO_GAMES;
+export function getCachedGames(state = useReplies.getState()): Games {
+  return getEntry(scoreboard, state).data ?? NO_GAMES;
 }
 
 export function useGames<T>(select: (games: Games) => T): T {
-  return useReplies((state) => select(heldGames(state)));
+  return useReplies((state) => select(getCachedGames(state)));
 }
 
 export function useGame(id: number): Game | undefined {
   return useGames(({ byId }) => byId[id]);
-}
-
-/** The league dates with a game on, unless a failure or a new day may have hidden more. */
-function spanToPoll(): DateSpan {
-  const whole = fortnight();
-  const { byId, loadedFrom } = heldGames();
-  const dates = Object.values(byId)
-    .filter((game) => isOn(game, Date.now()) && spanHolds(whole, game.date))
-    .map(({ date }) => date)
-    .sort();
-  const [from, to] = [dates[0], dates.at(-1)];
-  const upToDate = entryOf(scoreboard).failures === 0 && loadedFrom === whole.from;
-  return upToDate && from && to ? { from, days: daysBetween(from, to) + 1 } : whole;
-}
-
-export function pollScores(api: LeagueApi): Promise<void> {
-  return refresh(api, { ...scoreboard, fetch: () => fetchSpan(api, spanToPoll()) });
 }

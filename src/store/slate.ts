@@ -3,8 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { wallTime } from '@league/calendar';
 import { involvesAny, isInPlay } from '@league/game';
 import type { Game, GameStatus } from '@league/model';
-import { MAX_DAYS } from '@league/replies';
-import { spanHolds, type Games } from './games';
+import { hasLoaded, type Games } from './games';
 
 const STATUS_ORDER: Record<GameStatus, number> = {
   Live: 0,
@@ -14,7 +13,7 @@ const STATUS_ORDER: Record<GameStatus, number> = {
   Postponed: 3,
 };
 
-// Every stream message sorts the fortnight into days, and Intl is slow on phones.
+// Every stream message sorts the scoreboard into days, and Intl is slow on phones.
 const dayOfTip = memoize(
   (tipTime: string, zone: string) => wallTime(Date.parse(tipTime), zone).date,
   (tipTime, zone) => tipTime + zone,
@@ -23,10 +22,6 @@ const dayOfTip = memoize(
 /** The local day of the tip or, with no tip time, the league date. */
 export function localDay({ tipTime, date }: Game, zone: string): string {
   return tipTime ? dayOfTip(tipTime, zone) : date;
-}
-
-export function hasLoaded({ loadedFrom }: Games, date: string): boolean {
-  return loadedFrom !== undefined && spanHolds({ from: loadedFrom, days: MAX_DAYS }, date);
 }
 
 interface Viewpoint {

@@ -7,10 +7,11 @@ import type { Game, PlayerGameLine } from '@league/model';
 import { clubOf } from '@league/teams';
 import { followedGame } from '@league/tracker/followedGame';
 import { progressOf, type Progress } from '@league/tracker/progress';
-import { gameResource } from './gameDetail';
-import { entryOf, type Replies } from './replies';
+import { gameResource, selectGameDetail } from './gameDetail';
+import { getEntry, type Replies } from './replies';
 import { playersResource } from './resources';
-import { heldGames, scoreboard } from './scoreboard';
+import { getCachedGames, scoreboard } from './scoreboard';
+import { getServerTime } from './serverClock';
 import type { Tracker } from './trackers';
 
 export interface Matchup extends Pick<Game, 'id' | 'date' | 'tipTime' | 'status'> {
@@ -31,23 +32,23 @@ export interface Reading {
 }
 
 export function getCurrentTeamId({ playerId, teamId }: Tracker, replies: Replies): number {
-  const players = entryOf(playersResource, replies).data?.players;
+  const players = getEntry(playersResource, replies).data?.players;
   return players?.find(({ id }) => id === playerId)?.teamId ?? teamId;
 }
 
 export function gameOf(tracker: Tracker, replies: Replies): Game | undefined {
   return followedGame(
-    Object.values(heldGames(replies).byId),
+    Object.values(getCachedGames(replies).byId),
     {
       teamId: getCurrentTeamId(tracker, replies),
       firstTeamId: tracker.teamId,
       madeAt: Date.parse(tracker.createdAt),
       isListed: (id) =>
-        entryOf(gameResource(id), replies).data?.lines.some(
+        getEntry(gameResource(id), replies).data?.lines.some(
           ({ playerId }) => playerId === tracker.playerId,
         ),
     },
-    entryOf(scoreboard, replies).confirmedAt ?? 0,
+    getServerTime(),
   );
 }
 
@@ -62,17 +63,18 @@ function read(tracker: Tracker, replies: Replies): Reading {
   const blank = { teamId: getCurrentTeamId(tracker, replies), badges: [] };
   const game = gameOf(tracker, replies);
   if (!game) {
-    if (heldGames(replies).loadedFrom) return { ...blank, gap: 'noGame' };
-    return { ...blank, gap: entryOf(scoreboard, replies).failures ? 'failed' : 'loading' };
+    if (getCachedGames(replies).loadedFrom) return { ...blank, gap: 'noGame' };
+    return { ...blank, gap: getEntry(scoreboard, replies).failureCount ? 'failed' : 'loading' };
   }
 
   const isHis = ({ playerId }: Pick<PlayerGameLine, 'playerId'>): boolean =>
     playerId === tracker.playerId;
-  const { data: box, failures } = entryOf(gameResource(game.id), replies);
+  const box = selectGameDetail(game.id, replies);
+  const { failureCount } = getEntry(gameResource(game.id), replies);
   const line = box?.lines.find(isHis);
   const known = { ...blank, matchup: matchupOf(game, line?.teamId ?? blank.teamId) };
   if (!hasTippedOff(game)) return { ...known, progress: progressOf(tracker, undefined, false) };
-  if (box === undefined) return { ...known, gap: failures ? 'failed' : 'loading' };
+  if (box === undefined) return { ...known, gap: failureCount ? 'failed' : 'loading' };
   if (!box?.lines.length) return { ...known, gap: 'noStats' };
   return {
     ...known,

@@ -1,4 +1,4 @@
-import { heldGames } from '@/store/scoreboard';
+import { getCachedGames } from '@/store/scoreboard';
 import { HOUR, leagueDate, wallTime } from '@league/calendar';
 import type { Game } from '@league/model';
 import { aBoxScore, anInjuryReport, aRosterFile, type BoxRow } from '@test/fixtures/leagueFiles';
@@ -86,7 +86,7 @@ test('a Final and its correction, each imported while the database connections a
     await server.load(buildBoxFile(aFinalGame({ awayScore })));
     server.proxy.comeBack();
     await app.runAction(() =>
-      waitUntil(() => expect(heldGames().byId[GAME_ID].awayScore).toBe(awayScore)),
+      waitUntil(() => expect(getCachedGames().byId[GAME_ID].awayScore).toBe(awayScore)),
     );
   }
   expect(gateway.delivered).toMatchObject([{ type: 'end', body: RESULT_BODY }]);

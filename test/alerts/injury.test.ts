@@ -1,4 +1,4 @@
-import { forgetReplies } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
 import { LAL } from '@test/fixtures/model';
 import { buildInjury } from './support/builders';
 import { startScenario } from './support/scenario';
@@ -61,7 +61,7 @@ describe('an injury alert held in quiet hours', () => {
 
   test('stays pending when the cache is cleared', async () => {
     const { app, getPending } = await holdInjury();
-    await app.runAction(forgetReplies);
+    await app.runAction(clearLeagueData);
     expect(getPending()).toHaveLength(1);
   });
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import times from 'lodash/times';
-import { forgetReplies } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
 import { useSaveStatus } from '@/store/savedStore';
 import { DAY, HOUR } from '@league/calendar';
 import { TEAMS } from '@league/teams';
@@ -49,7 +49,7 @@ describe('a pending alert whose game has left the cache', () => {
   async function holdResultAndClearCache() {
     const scenario = await startScenario(WITH_QUIET_HOURS);
     await scenario.endGameAt(parseTime('Tue 23:30'));
-    await scenario.app.runAction(forgetReplies);
+    await scenario.app.runAction(clearLeagueData);
     return scenario;
   }
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { clearCache } from '@/store/deviceCache';
-import { heldGames } from '@/store/scoreboard';
+import { getCachedGames } from '@/store/scoreboard';
 import {
   aFinalGame,
   aGame,
@@ -103,7 +103,7 @@ describe('if the refetch after a new generation fails', () => {
 
   test('pending alerts stay', async () => {
     const { getPending } = await failRefetch();
-    expect(heldGames().byId).toEqual({});
+    expect(getCachedGames().byId).toEqual({});
     expect(getPending()).toHaveLength(2);
   });
 
@@ -131,13 +131,13 @@ describe('storage in format version 1, which has no generation', () => {
 
   test('keeps its games and pending alerts offline', async () => {
     const { gateway } = await launchWithVersion1Storage({ isOffline: true });
-    expect(heldGames().byId[GAME_ID]).toMatchObject({ status: 'Live' });
+    expect(getCachedGames().byId[GAME_ID]).toMatchObject({ status: 'Live' });
     expect(gateway.pending).toMatchObject([{ type: 'end' }, { type: 'injury' }]);
   });
 
   test("does not outrank the server's data", async () => {
     const { gateway } = await launchWithVersion1Storage({ isOffline: false });
-    expect(heldGames().byId).toEqual({});
+    expect(getCachedGames().byId).toEqual({});
     expect(gateway.pending).toEqual([]);
   });
 });

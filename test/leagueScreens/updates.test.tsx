@@ -29,7 +29,7 @@ async function search(text: string) {
 test('lists injuries, trades and lineup changes, and opens one', async () => {
   await renderApp('/updates', { league: aLeague() });
   expect(labelsOf('update-row').slice(-3)).toEqual([
-    'Jean-Luc Ashby-Vale is day-to-day, Left Ankle; Sprain, Nuggets, Injury, 9:00 PM',
+    'T.J. Quell Jr. is out, Left Ankle; Sprain, Knicks, Injury, 9:00 PM',
     'Celtics add a centre from the Nuggets, Celtics, Trade, Jan 10',
     'A smaller starting five without a shootout, Lakers, Lineup, Jan 9',
   ]);

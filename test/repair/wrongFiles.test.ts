@@ -5,9 +5,10 @@ import once from 'lodash/once';
 import uniqBy from 'lodash/uniqBy';
 import { gameResource } from '@/store/gameDetail';
 import { useLedger } from '@/store/ledger';
-import { entryOf, refresh, type Resource } from '@/store/replies';
+import { refreshResource } from '@/store/query/requests';
+import { getEntry, type Resource } from '@/store/replies';
 import { playersResource, standingsResource, updatesResource } from '@/store/resources';
-import { heldGames } from '@/store/scoreboard';
+import { getCachedGames } from '@/store/scoreboard';
 import { HOUR, MINUTE } from '@league/calendar';
 import { importPaths } from '@server/importer/importPaths';
 import { connectApp } from '@test/alerts/support/connectApp';
@@ -35,17 +36,17 @@ async function readAppState({ app }: Connection) {
   const resources = [standingsResource, playersResource, ...TONIGHT_GAME_IDS.map(gameResource)];
   const replies = [];
   for (const resource of resources as Resource<unknown>[]) {
-    await app.runAction(() => refresh(app.services.league, resource));
-    replies.push(entryOf(resource).data);
+    await app.runAction(() => refreshResource(app.services.league, resource));
+    replies.push(getEntry(resource).data);
   }
-  const { byId, milestones } = heldGames();
-  return withoutImportTimes({ byId, milestones, updates: entryOf(updatesResource).data, replies });
+  const { byId, milestones } = getCachedGames();
+  return withoutImportTimes({ byId, milestones, updates: getEntry(updatesResource).data, replies });
 }
 
 const runCleanImport = once(async () => {
   const connection = await connectApp();
   await importDirectory(connection);
-  await waitUntil(() => expect(entryOf(updatesResource).data?.updates).not.toEqual([]));
+  await waitUntil(() => expect(getEntry(updatesResource).data?.updates).not.toEqual([]));
   await connection.app.refreshLeague();
   const clean = {
     database: await dumpServedData(connection.server.db),

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { statusOf } from '@/format/status';
 import { formatMoment } from '@/format/time';
+import { getStalledSince } from '@/store/dataAge';
 import { mergeGames, NO_GAMES } from '@/store/games';
-import { stalledSince } from '@/store/polling';
 import { localDay, slateOf } from '@/store/slate';
 import { addDays, MINUTE } from '@league/calendar';
 import type { Game } from '@league/model';
@@ -143,7 +143,7 @@ describe('stale data', () => {
     ['Halftime', 25, true],
     ['Final', 600, false],
   ] as const)('%s and still for %i minutes is stalled: %s', (status, minutes, stalled) => {
-    const since = stalledSince([aLiveGame({ status })], Date.parse(at(minutes)));
+    const since = getStalledSince([aLiveGame({ status })], Date.parse(at(minutes)));
     expect(since).toBe(stalled ? Date.parse(NOW) : undefined);
   });
 

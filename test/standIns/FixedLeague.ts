@@ -1,5 +1,6 @@
+import times from 'lodash/times';
 import type { LeagueApi, StreamListener } from '@/services/LeagueApi';
-import { DAY, daysBetween } from '@league/calendar';
+import { addDays, DAY } from '@league/calendar';
 import { involvesAny } from '@league/game';
 import type {
   Badge,
@@ -12,8 +13,13 @@ import type {
   Standing,
   Update,
 } from '@league/model';
+import { getGamesDigest } from '@league/stream/gamePatch';
+import { sortUpdates } from '@league/stream/updatesPatch';
 import { teamById } from '@league/teams';
+import { dateTopic, teamTopic, type Topic } from '@server/db/changes';
+import type { LeagueChanges } from '@server/stream/LeagueEncoder';
 import { NOW } from '@test/fixtures/model';
+import { FixedStream } from './FixedStream';
 
 export interface Stats {
   players: Player[];
@@ -26,152 +32,236 @@ export interface Stats {
 
 const NO_STATS: Stats = { players: [], lines: [], badges: [], plays: [] };
 
-/** A league that answers with whatever a test put in it. */
+function getGameTopics(game: Game | undefined): Topic[] {
+  return game ? [dateTopic(game.date), teamTopic(game.homeTeamId), teamTopic(game.awayTeamId)] : [];
+}
+
+/** A league that answers with whatever a test put in it, and streams every change. */
 export class FixedLeague implements LeagueApi {
-  generation = 'generation-0';
+  generation = 'generation0';
   /** The season of `standings`. */
   season = '2026-27';
-  standings: Standing[] = [];
-  players: Player[] = [];
-  depthChart: DepthEntry[] = [];
   /** The server's clock. */
   now = Date.parse(NOW);
-  /** While true, every request fails. */
-  down = false;
-  /** While false, the stream neither connects nor sends. */
-  streaming = true;
+  /** While true, every request fails but the stream works. */
+  isHttpDown = false;
+  /** How many milliseconds a reply takes to arrive. Its content is that of the request's time. */
+  latency = 0;
   readonly requests: string[] = [];
-  readonly listeners = new Set<StreamListener>();
+  readonly stream: FixedStream;
 
   private readonly games = new Map<number, Game>();
   private readonly stats = new Map<number, Stats>();
-  /** Outlives a removal, so that a restored game has a higher revision. */
-  private readonly revisions = new Map<number, number>();
-  private updates: Update[] = [];
+  private readonly topicTimes = new Map<Topic, number>();
+  private readonly lists = {
+    standings: [] as Standing[],
+    players: [] as Player[],
+    depthChart: [] as DepthEntry[],
+    updates: [] as Update[],
+  };
+  private isDown = false;
+  private isStreaming = true;
   private resyncCount = 0;
   private changedAt = 0;
 
+  constructor() {
+    this.stream = new FixedStream(this.buildStreamBaseline());
+  }
+
+  /** While true, every request fails and the stream is disconnected. */
+  get down() {
+    return this.isDown;
+  }
+
+  set down(isDown) {
+    this.isDown = isDown;
+    this.stream.setAvailable(this.isStreaming && !isDown);
+  }
+
+  /** While false, the stream is disconnected. */
+  get streaming() {
+    return this.isStreaming;
+  }
+
+  set streaming(isStreaming) {
+    this.isStreaming = isStreaming;
+    this.stream.setAvailable(isStreaming && !this.isDown);
+  }
+
+  set standings(standings: Standing[]) {
+    this.lists.standings = standings;
+    this.publish({ topics: { standings: this.change('standings') } });
+  }
+
+  get players() {
+    return this.lists.players;
+  }
+
+  set players(players: Player[]) {
+    this.lists.players = players;
+    const updatedAt = this.change('players', 'teams');
+    this.publish({ topics: { players: updatedAt, teams: updatedAt } });
+  }
+
+  set depthChart(depthChart: DepthEntry[]) {
+    this.lists.depthChart = depthChart;
+    this.publish({ topics: { teams: this.change('teams') } });
+  }
+
   /** Adds or changes a game as an import would: with a new revision, told to the stream. */
   putGame(game: Game, stats?: Partial<Stats>) {
-    const { id } = game;
-    const revision = (this.revisions.get(id) ?? 0) + 1;
-    this.revisions.set(id, revision);
-    const stored = { ...game, revision, updatedAt: this.change() };
-    this.games.set(id, stored);
-    if (stats) this.stats.set(id, { ...NO_STATS, ...this.stats.get(id), ...stats });
-    this.emit((listener) => listener.onGames(this.gamesReply([stored])));
+    if (stats) this.stats.set(game.id, { ...NO_STATS, ...this.stats.get(game.id), ...stats });
+    return this.putGames([game]);
+  }
+
+  /** Adds or changes games in one import. */
+  putGames(games: Game[]) {
+    const previousGames = games.map(({ id }) => this.games.get(id));
+    const updatedAt = this.change(...[...previousGames, ...games].flatMap(getGameTopics));
+    const storedGames = games.map((game) => ({ ...game, revision: this.changedAt, updatedAt }));
+    for (const game of storedGames) this.games.set(game.id, game);
+
+    this.publish({ games: this.buildGamesReply(storedGames) });
+    for (const { id } of games) {
+      const reply = this.buildGameReply(id);
+      if (reply) this.stream.sendGame(reply);
+    }
     return this;
   }
 
   removeGame(id: number) {
+    this.change(...getGameTopics(this.games.get(id)));
     this.games.delete(id);
     this.stats.delete(id);
-    this.change();
-    this.emit((listener) => listener.onGames({ ...this.gamesReply([]), removedGameIds: [id] }));
+    this.publish({ removedGameIds: [id] });
     return this;
   }
 
   putUpdates(updates: Update[]) {
-    this.updates = updates;
-    this.change();
-    this.emit((listener) => listener.onUpdates({ ...this.envelope, updates }));
+    this.lists.updates = sortUpdates(updates);
+    this.change('updates');
+    this.publish({ updates: this.buildUpdatesReply() });
     return this;
   }
 
   /** Starts a new generation with only what `fill` puts in it, as of a backup made a day ago. */
   restoreBackup(fill: () => unknown = () => {}) {
     const { now, streaming } = this;
-    for (const map of [this.games, this.stats, this.revisions]) map.clear();
-    Object.assign(this, { updates: [], changedAt: 0, now: now - DAY, streaming: false });
+    for (const map of [this.games, this.stats, this.topicTimes]) map.clear();
+    this.lists.updates = [];
+    Object.assign(this, { changedAt: 0, now: now - DAY, streaming: false });
     fill();
     Object.assign(this, { now, streaming });
 
     this.resyncCount += 1;
-    this.generation = `generation-${this.resyncCount}`;
-    this.emit((listener) => listener.onGames(this.gamesReply([])));
+    this.generation = `generation${this.resyncCount}`;
+    this.stream.startGeneration(this.buildStreamBaseline());
     return this;
   }
 
-  /** Moves `updatedAt` on. Call it after replacing a public list while the app is open. */
-  change() {
+  /** Returns the time of a new change to `topics`. */
+  change(...topics: Topic[]) {
     this.changedAt = Math.max(this.now, this.changedAt + 1);
-    return this.updatedAt;
+    for (const topic of topics) this.topicTimes.set(topic, this.changedAt);
+    return this.getVersion().updatedAt;
   }
 
-  getGames(date: string, days: number) {
-    const games = [...this.games.values()].filter(
-      (game) => game.date >= date && daysBetween(date, game.date) < days,
+  getGames(date: string, days: number, { digest }: { digest?: string } = {}) {
+    const dates = times(days, (offset) => addDays(date, offset));
+    const games = [...this.games.values()].filter((game) => dates.includes(game.date));
+    const reply = this.buildGamesReply(games, dates.map(dateTopic));
+    return this.respond(
+      `/games?date=${date}&days=${days}${digest ? `&digest=${digest}` : ''}`,
+      digest === getGamesDigest(reply) ? undefined : reply,
     );
-    return this.answer(`/games?date=${date}&days=${days}`, this.gamesReply(games));
   }
 
-  getGame(id: number, since?: number) {
-    const [game, stats] = [this.games.get(id), this.stats.get(id)];
-    return this.answer(
-      `/games/${id}${since === undefined ? '' : `?since=${since}`}`,
-      game && stats ? this.buildGameReply(game, stats) : null,
+  getGame(id: number, since?: number, { generation }: { generation?: string } = {}) {
+    const reply = this.buildGameReply(id);
+    const isUnchanged = reply && generation === this.generation && since === reply.game.revision;
+    return this.respond(
+      `/games/${id}${since === undefined ? '' : `?since=${since}&generation=${generation}`}`,
+      isUnchanged ? undefined : reply,
     );
   }
 
   getStandings() {
-    const { standings } = this;
+    const { standings } = this.lists;
     const season = standings.length > 0 ? this.season : undefined;
-    return this.answer('/standings', { ...this.envelope, season, standings });
+    return this.respond('/standings', { ...this.getVersion(['standings']), season, standings });
   }
 
   getTeam(id: number) {
-    const team = teamById(id);
-    const rest = {
-      ...this.envelope,
-      roster: this.players.filter(({ teamId }) => teamId === id),
-      depthChart: this.depthChart.filter(({ teamId }) => teamId === id),
+    return this.respond(`/teams/${id}`, {
+      ...this.getVersion(['teams', teamTopic(id)]),
+      team: teamById(id)!,
+      roster: this.lists.players.filter(({ teamId }) => teamId === id),
+      depthChart: this.lists.depthChart.filter(({ teamId }) => teamId === id),
       games: [...this.games.values()].filter((game) => involvesAny(game, [id])),
-    };
-    return this.answer(`/teams/${id}`, team ? { team, ...rest } : null);
+    });
   }
 
   getUpdates() {
-    return this.answer('/updates', { ...this.envelope, updates: this.updates });
+    return this.respond('/updates', this.buildUpdatesReply());
   }
 
   getPlayers() {
-    return this.answer('/players', { ...this.envelope, players: this.players });
+    const { players } = this.lists;
+    return this.respond('/players', { ...this.getVersion(['players']), players });
   }
 
   openStream(listener: StreamListener) {
-    this.listeners.add(listener);
-    if (this.streaming) listener.onConnect();
-    return () => void this.listeners.delete(listener);
+    return this.stream.open(listener);
   }
 
-  private get updatedAt() {
-    return new Date(this.changedAt).toISOString();
+  /** `updatedAt` is the last change to any of `topics` or, if they are omitted, to anything. */
+  private getVersion(topics?: Topic[]) {
+    const changeTimes = topics?.map((topic) => this.topicTimes.get(topic) ?? 0) ?? [this.changedAt];
+    const updatedAt = new Date(Math.max(...changeTimes)).toISOString();
+    return { generation: this.generation, updatedAt };
   }
 
-  private get envelope() {
-    return { generation: this.generation, updatedAt: this.updatedAt };
+  private buildStreamBaseline() {
+    const getTime = (...topics: Topic[]) => this.getVersion(topics).updatedAt;
+    const topics = {
+      games: this.getVersion().updatedAt,
+      standings: getTime('standings'),
+      updates: getTime('updates'),
+      players: getTime('players'),
+      teams: getTime('teams'),
+    };
+    return { generation: this.generation, topics, updates: this.buildUpdatesReply() };
   }
 
-  private buildGameReply(game: Game, stats: Stats) {
+  private buildGameReply(id: number) {
+    const [game, stats] = [this.games.get(id), this.stats.get(id)];
+    if (!game || !stats) return null;
     const { period, clock, status, updatedAt } = game;
     const gameTime = { period, clock, final: status === 'Final' };
     const boxScoreAt = stats.lines.length > 0 ? (stats.boxScoreAt ?? gameTime) : undefined;
-    return { ...this.envelope, updatedAt, game, playsFrom: 0, ...stats, boxScoreAt };
+    return { generation: this.generation, updatedAt, game, playsFrom: 0, ...stats, boxScoreAt };
   }
 
-  private gamesReply(games: Game[]) {
+  private buildGamesReply(games: Game[], topics?: Topic[]) {
     const badges = games.flatMap(({ id }) => this.stats.get(id)?.badges ?? []);
     const milestones = badges.filter(({ kind }) => kind === 'Milestone');
-    return { ...this.envelope, games, milestones };
+    return { ...this.getVersion(topics), games, milestones };
   }
 
-  private emit(send: (listener: StreamListener) => void) {
-    if (this.streaming && !this.down) this.listeners.forEach(send);
+  private buildUpdatesReply() {
+    return { ...this.getVersion(['updates']), updates: this.lists.updates };
   }
 
-  private async answer<T>(request: string, body: T) {
+  private publish(changes: Partial<LeagueChanges>) {
+    const games = this.buildGamesReply([]);
+    this.stream.sendChanges({ games, removedGameIds: [], updates: null, topics: {}, ...changes });
+  }
+
+  private async respond<T>(request: string, body: T) {
     this.requests.push(request);
-    if (this.down) throw new Error('The league is down.');
-    return { body, serverTime: this.now };
+    if (this.down || this.isHttpDown) throw new Error('The league is down.');
+    const generation = body === undefined ? undefined : this.generation;
+    if (this.latency > 0) await new Promise((resolve) => setTimeout(resolve, this.latency));
+    return { body, generation, serverTime: this.now };
   }
 }

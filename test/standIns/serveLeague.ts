@@ -3,11 +3,13 @@ import { Server as StreamServer } from 'socket.io';
 import { listen } from '@test/support/listen';
 import type { FixedLeague } from './FixedLeague';
 
-function ask(league: FixedLeague, { pathname, searchParams: query }: URL) {
+function routeRequest(league: FixedLeague, { pathname, searchParams: query }: URL) {
   const [, route, id] = pathname.split('/');
-  const since = query.has('since') ? Number(query.get('since')) : undefined;
-  if (route === 'games' && id) return league.getGame(Number(id), since);
-  if (route === 'games') return league.getGames(query.get('date')!, Number(query.get('days')));
+  const { date, days, digest, since, generation } = Object.fromEntries(query);
+  if (route === 'games' && id) {
+    return league.getGame(Number(id), since ? Number(since) : undefined, { generation });
+  }
+  if (route === 'games') return league.getGames(date!, Number(days), { digest });
   if (route === 'teams') return league.getTeam(Number(id));
   if (route === 'standings') return league.getStandings();
   return route === 'updates' ? league.getUpdates() : league.getPlayers();
@@ -20,9 +22,11 @@ export async function serveLeague(league: FixedLeague) {
     response.setHeader('Access-Control-Expose-Headers', 'Date');
     response.setHeader('Cache-Control', 'no-store');
     try {
-      const { body, serverTime } = await ask(league, new URL(request.url!, 'http://localhost'));
+      const url = new URL(request.url!, 'http://localhost');
+      const { body, generation, serverTime } = await routeRequest(league, url);
       response.setHeader('Date', new Date(serverTime).toUTCString());
-      response.writeHead(body ? 200 : 404).end(JSON.stringify(body));
+      if (body === undefined) response.writeHead(204).end();
+      else response.writeHead(body ? 200 : 404).end(JSON.stringify(body ?? { generation }));
     } catch {
       response.writeHead(503).end();
     }
@@ -31,11 +35,15 @@ export async function serveLeague(league: FixedLeague) {
   const stream = new StreamServer(server, {
     allowRequest: (_, answer) => answer(null, league.streaming && !league.down),
   });
-  league.listeners.add({
-    onConnect() {},
-    onAttemptFailed() {},
-    onGames: (changed) => stream.emit('games', changed),
-    onUpdates: (reply) => stream.emit('updates', reply),
+  stream.on('connection', (socket) => {
+    const { watch, close } = league.openStream({
+      onSync: (message) => socket.emit('sync', message),
+      onLeague: (message) => socket.emit('league', message),
+      onGame: (patch) => socket.emit('game', patch),
+      onUnreadable() {},
+      onDisconnect: () => socket.conn.close(),
+    });
+    socket.on('watch', watch).on('disconnect', close);
   });
 
   const { url, close } = await listen(server);

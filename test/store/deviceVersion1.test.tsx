@@ -7,7 +7,7 @@ import { gameResource } from '@/store/gameDetail';
 import { useLedger } from '@/store/ledger';
 import { useOnboarding } from '@/store/onboarding';
 import { usePrefs } from '@/store/prefs';
-import { entryOf, restore } from '@/store/replies';
+import { getEntry, restoreResource } from '@/store/replies';
 import {
   playersResource,
   standingsResource,
@@ -58,6 +58,6 @@ test.each([
   updatesResource,
   playersResource,
 ])('version 1 of the cached $key loads with every field', async (resource) => {
-  await restore(resource);
-  expect(entryOf(resource)).toMatchObject(asyncStorage[`cache:1:${resource.key}`]);
+  await restoreResource(resource);
+  expect(getEntry(resource)).toMatchObject(asyncStorage[`cache:1:${resource.key}`]);
 });

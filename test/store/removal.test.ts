@@ -1,10 +1,12 @@
 import times from 'lodash/times';
 import { flushCache, readCache } from '@/store/deviceCache';
 import { gameResource } from '@/store/gameDetail';
-import { deliver, entryOf, forgetReplies, refresh } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
+import { refreshResource } from '@/store/query/requests';
+import { getEntry, mergeReply } from '@/store/replies';
 import { teamResource } from '@/store/resources';
-import { heldGames, scoreboard } from '@/store/scoreboard';
-import { followStream } from '@/store/sync';
+import { getCachedGames, scoreboard } from '@/store/scoreboard';
+import { StreamSync } from '@/store/stream/StreamSync';
 import { MAX_TEAM_GAMES } from '@league/teamSchedule';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import { aFinalGame, aGame, aLiveGame, BOS, GAME_ID, NOW, NYK } from '@test/fixtures/model';
@@ -15,18 +17,19 @@ const DISTANT_GAME = aGame({ id: GAME_ID + 1, date: '2027-03-01' });
 let league: FixedLeague;
 
 const flushDeliveries = () => jest.advanceTimersByTimeAsync(0);
-const getDetail = () => entryOf(gameResource(GAME_ID)).data;
+const getDetail = () => getEntry(gameResource(GAME_ID)).data;
 
 async function load(resource) {
-  await refresh(league, resource);
+  await refreshResource(league, resource);
   await flushDeliveries();
 }
 
 async function removeByStream() {
-  const closeStream = followStream(league);
+  const stream = new StreamSync(league);
+  await flushDeliveries();
   league.removeGame(GAME_ID);
   await flushDeliveries();
-  closeStream();
+  stream.close();
 }
 
 async function removeByList(resource) {
@@ -36,12 +39,12 @@ async function removeByList(resource) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse(NOW) });
-  await forgetReplies();
+  await clearLeagueData();
   league = new FixedLeague().putGame(aFinalGame(), GAME_STATS);
   await load(scoreboard);
   await load(gameResource(GAME_ID));
 });
-afterAll(forgetReplies);
+afterAll(clearLeagueData);
 
 describe.each([
   ['a stream message', removeByStream],
@@ -50,8 +53,8 @@ describe.each([
 ])('a game removed by %s', (_name, removeGame) => {
   test('leaves the scoreboard with its milestones', async () => {
     await removeGame();
-    expect(heldGames().byId).toEqual({});
-    expect(heldGames().milestones).toEqual([]);
+    expect(getCachedGames().byId).toEqual({});
+    expect(getCachedGames().milestones).toEqual([]);
   });
 
   test('loses its detail in memory and on the device', async () => {
@@ -68,9 +71,9 @@ describe.each([
   ])('is not resurrected by an older %s reply', async (_kind, resource, fetchReply) => {
     const { body } = await fetchReply();
     await removeGame();
-    await deliver(resource, body);
+    mergeReply(resource, body);
     await flushDeliveries();
-    expect(heldGames().byId).toEqual({});
+    expect(getCachedGames().byId).toEqual({});
     expect(getDetail()).toBeNull();
   });
 
@@ -78,8 +81,8 @@ describe.each([
     await removeGame();
     league.putGame(aGame());
     await load(scoreboard);
-    expect(heldGames().byId[GAME_ID]).toMatchObject({ status: 'Scheduled' });
-    expect(heldGames().removedAt).toEqual({});
+    expect(getCachedGames().byId[GAME_ID]).toMatchObject({ status: 'Scheduled' });
+    expect(getCachedGames().removedAt).toEqual({});
   });
 });
 
@@ -87,8 +90,8 @@ test('a delayed removal message does not remove the restored game', async () => 
   const message = { updatedAt: league.change(), games: [], removedGameIds: [GAME_ID] };
   league.putGame(aLiveGame());
   await load(scoreboard);
-  await deliver(scoreboard, message);
-  expect(heldGames().byId[GAME_ID]).toMatchObject({ status: 'Live' });
+  mergeReply(scoreboard, message);
+  expect(getCachedGames().byId[GAME_ID]).toMatchObject({ status: 'Live' });
 });
 
 test('a 404 discards the detail of a game that was removed and restored unseen', async () => {
@@ -102,29 +105,29 @@ test("a game moved beyond the loaded dates is still accepted from its team's lis
   league.change();
   await load(scoreboard);
   await load(teamResource(BOS));
-  expect(heldGames().byId[GAME_ID]).toMatchObject({ date: DISTANT_GAME.date });
+  expect(getCachedGames().byId[GAME_ID]).toMatchObject({ date: DISTANT_GAME.date });
 });
 
 describe("a team's newer list", () => {
   const deliverTeamGames = (fields) =>
-    deliver(scoreboard, { updatedAt: league.change(), teamId: BOS, games: [], ...fields });
+    mergeReply(scoreboard, { updatedAt: league.change(), teamId: BOS, games: [], ...fields });
 
   test('removes a game beyond the loaded dates', async () => {
     league.putGame(DISTANT_GAME);
     await load(teamResource(BOS));
     league.removeGame(DISTANT_GAME.id);
     await load(teamResource(BOS));
-    expect(Object.keys(heldGames().byId)).toEqual([String(GAME_ID)]);
+    expect(Object.keys(getCachedGames().byId)).toEqual([String(GAME_ID)]);
   });
 
   test('removes no game from before its first date if it is at its length limit', async () => {
     const games = times(MAX_TEAM_GAMES, (index) => ({ ...DISTANT_GAME, id: index + 1 }));
     await deliverTeamGames({ games });
-    expect(heldGames().byId[GAME_ID]).toBeDefined();
+    expect(getCachedGames().byId[GAME_ID]).toBeDefined();
   });
 
   test('removes nothing if some of its games were unreadable', async () => {
     await deliverTeamGames({ partial: true });
-    expect(heldGames().byId[GAME_ID]).toBeDefined();
+    expect(getCachedGames().byId[GAME_ID]).toBeDefined();
   });
 });

@@ -5,8 +5,9 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { ServicesContext, type Services } from '@/services/services';
 import { useDevice } from '@/store/device';
 import { useEntitlement } from '@/store/entitlement';
-import { forgetReplies } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
 import { useSaveStatus } from '@/store/savedStore';
+import { setServerTime } from '@/store/serverClock';
 import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
 import { NOW } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
@@ -39,7 +40,7 @@ export async function renderApp(initialUrl: string, launch: Launch = {}) {
   const { time = NOW, zone = 'America/New_York', uses24Hours = false } = launch;
   const services = { league: new FixedLeague(), ...launch };
 
-  await forgetReplies();
+  await clearLeagueData();
   await AsyncStorage.clear();
   await AsyncStorage.multiSet(storageOf(launch));
   fillKeychain(secureStorageOf(launch, Date.parse(time)));
@@ -59,6 +60,7 @@ export async function renderApp(initialUrl: string, launch: Launch = {}) {
   });
 
   jest.useFakeTimers({ now: Date.parse(time) });
+  setServerTime(Date.now());
   const app = renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

@@ -1,5 +1,7 @@
 import { formatMatchup } from '@/format/tracker';
-import { deliver, forgetReplies, refresh, useReplies } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
+import { refreshResource } from '@/store/query/requests';
+import { mergeReply, useReplies } from '@/store/replies';
 import { playersResource } from '@/store/resources';
 import { scoreboard } from '@/store/scoreboard';
 import { refreshTrackedGames } from '@/store/trackedGames';
@@ -36,20 +38,20 @@ const [SUNDAY, TUESDAY, WEDNESDAY, THURSDAY] = [-2, 0, 1, 2].map(buildGameDay);
 let league: FixedLeague;
 
 async function fetchReading(tracker = PTS_25) {
-  await refresh(league, playersResource);
+  await refreshResource(league, playersResource);
   await refreshTrackedGames(league, [tracker]);
   return readingOf(tracker, useReplies.getState());
 }
 
 async function createTracker() {
-  await refresh(league, scoreboard);
+  await refreshResource(league, scoreboard);
   return trackerFrom('new', draftOf(PTS_25));
 }
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: Date.parse(NOW) });
   league = new FixedLeague();
-  await forgetReplies();
+  await clearLeagueData();
 });
 
 describe("after Tuesday's final", () => {
@@ -130,7 +132,7 @@ test('a Final status gives no outcome until the final box score arrives', async 
   league.putGame(aLiveGame(), buildStats(24));
   await fetchReading();
   league.putGame(aFinalGame(), buildStats(26));
-  await deliver(scoreboard, (await league.getGames(TUESDAY.date, 1)).body);
+  mergeReply(scoreboard, (await league.getGames(TUESDAY.date, 1)).body);
 
   expect(readingOf(PTS_25, useReplies.getState())).toMatchObject({
     matchup: { status: 'Final' },

@@ -1,7 +1,8 @@
 import range from 'lodash/range';
 import { httpLeagueApi } from '@/services/httpLeagueApi';
-import { forgetReplies, useReplies } from '@/store/replies';
-import { heldGames } from '@/store/scoreboard';
+import { clearLeagueData } from '@/store/query/eviction';
+import { useReplies } from '@/store/replies';
+import { getCachedGames } from '@/store/scoreboard';
 import { refreshTrackedGames } from '@/store/trackedGames';
 import { readingOf } from '@/store/trackerReading';
 import { gameFiles } from '@dev/league/files/json';
@@ -49,7 +50,7 @@ describeRecorded('a PTS 49.5 line in the replay of 2025-02-05', () => {
   });
 
   afterAll(async () => {
-    await Promise.all([server.close(), db.destroy(), forgetReplies()]);
+    await Promise.all([server.close(), db.destroy(), clearLeagueData()]);
     await database.drop();
   });
 
@@ -62,7 +63,7 @@ describeRecorded('a PTS 49.5 line in the replay of 2025-02-05', () => {
       .executeTakeFirstOrThrow();
     await waitUntil(async () => {
       await refreshTrackedGames(httpLeagueApi(server.url), [tracker]);
-      expect(heldGames().byId[gameId]?.revision).toBe(revision);
+      expect(getCachedGames().byId[gameId]?.revision).toBe(revision);
     });
     return readingOf(tracker, useReplies.getState());
   }

@@ -78,7 +78,7 @@ test.each([
   expect(screen.queryByText(BETTING_TERMS)).toBeNull();
 });
 
-test('trackers in one game share one box score request per change', async () => {
+test('trackers in one game share one box score request', async () => {
   const league = putLiveGame();
   const saved = buildSavedTrackers(...THREE_FREE_TRACKERS, aTracker(TEO));
   await renderApp('/', { league, saved });
@@ -87,10 +87,7 @@ test('trackers in one game share one box score request per change', async () => 
   await pass();
 
   expect(screen.getByText('16')).toBeOnTheScreen();
-  expect(league.requests.filter((url) => url.startsWith('/games/'))).toEqual([
-    `/games/${GAME_ID}`,
-    `/games/${GAME_ID}?since=1`,
-  ]);
+  expect(league.requests.filter((url) => url.startsWith('/games/'))).toEqual([`/games/${GAME_ID}`]);
 });
 
 describe('polling', () => {

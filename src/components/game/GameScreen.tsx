@@ -5,7 +5,6 @@ import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { useGameDetail } from '@/hooks/useGameDetail';
-import { usePolling } from '@/hooks/usePolling';
 import { useStandings } from '@/hooks/useStandings';
 import { GamePage } from './GamePage';
 import { GameSkeleton } from './GameSkeleton';
@@ -34,11 +33,9 @@ function RemovedGame(): ReactNode {
 }
 
 function FollowedGame({ id }: { id: number }): ReactNode {
-  const { game, removed, ...fetched } = useGameDetail(id);
-  const stalledSince = usePolling(game && !removed ? [game] : []);
+  const { game, removed, ...detail } = useGameDetail(id);
   useStandings();
 
-  const detail = { ...fetched, staleSince: stalledSince ?? fetched.staleSince };
   if (removed) return <RemovedGame />;
   if (game) return <GamePage game={game} detail={detail} />;
   return (

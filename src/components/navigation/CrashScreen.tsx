@@ -1,7 +1,7 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { forgetReplies } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
 import { AppFrame } from './AppFrame';
 import { Header } from './Header';
 
@@ -14,7 +14,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
         title="Something went wrong"
         message="Your teams, trackers and settings are safe."
         // Cached data would bring the same fault straight back.
-        action={{ label: 'Reload', onPress: () => forgetReplies().then(retry) }}
+        action={{ label: 'Reload', onPress: () => clearLeagueData().then(retry) }}
       />
     </AppFrame>
   );

@@ -9,7 +9,7 @@ import { SPACE } from '@/constants/theme';
 import { useServices, type Services } from '@/services/services';
 import { useFavourites } from '@/store/favourites';
 import { usePrefs } from '@/store/prefs';
-import { forgetReplies } from '@/store/replies';
+import { clearLeagueData } from '@/store/query/eviction';
 import { useTrackers } from '@/store/trackers';
 
 const RESULTS = {
@@ -21,7 +21,7 @@ const RESULTS = {
 async function clearAllData(services: Services): Promise<boolean> {
   // The fan's choices go first, or the alerts would be planned again from them.
   const saved = await Promise.all([useFavourites.reset(), useTrackers.reset(), usePrefs.reset()]);
-  await Promise.all([forgetReplies(), clearAlerts(services)]);
+  await Promise.all([clearLeagueData(), clearAlerts(services)]);
   return saved.every(Boolean);
 }
 

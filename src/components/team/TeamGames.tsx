@@ -3,9 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { GameCard, GameCardsSkeleton } from '@/components/scores/GameCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
-import { usePolling } from '@/hooks/usePolling';
+import { useFetchStatus } from '@/hooks/useResource';
+import { useSubscription } from '@/hooks/useSubscription';
 import { useTeamGames } from '@/hooks/useTeamGames';
 import { useDevice, useLocalClock } from '@/store/device';
+import { teamResource } from '@/store/resources';
+import { scoreboard } from '@/store/scoreboard';
 import { localDay } from '@/store/slate';
 import { leagueDate } from '@league/calendar';
 import type { Game } from '@league/model';
@@ -33,10 +36,15 @@ export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam 
 
   const [month, setMonth] = useState<string>();
   const shown = month ? (byMonth[month] ?? []) : [...live, ...upcoming, ...recent];
-  const staleSince = usePolling(shown) ?? from.staleSince;
+  useSubscription([scoreboard], { polledGames: shown });
+  const { staleSince, refresh } = useFetchStatus([teamResource(teamId), scoreboard], shown);
 
   return (
-    <TeamPage from={{ ...from, staleSince }} subject="the games" skeleton={<GameCardsSkeleton />}>
+    <TeamPage
+      from={{ ...from, staleSince, refresh }}
+      subject="the games"
+      skeleton={<GameCardsSkeleton />}
+    >
       {() => (
         <>
           {games.length > 0 && (

@@ -7,11 +7,9 @@ import { SPACE } from '@/constants/theme';
 import type { Fetched } from '@/hooks/useResource';
 import type { TeamReply } from '@league/replies';
 
-export type FetchedTeam = Fetched<TeamReply | null>;
+export type FetchedTeam = Fetched<TeamReply>;
 
 type Squad = Pick<TeamReply, 'roster' | 'depthChart'>;
-
-const NO_SQUAD: Squad = { roster: [], depthChart: [] };
 
 interface Props {
   from: FetchedTeam;
@@ -28,7 +26,7 @@ export function TeamPage({ from, subject, skeleton, children }: Props): ReactNod
       {(reply) => (
         // A page with no control on it has to take focus itself for a keyboard to scroll it.
         <ScrollView tabIndex={0} {...scrollProps}>
-          {children(reply ?? NO_SQUAD)}
+          {children(reply)}
         </ScrollView>
       )}
     </Loaded>

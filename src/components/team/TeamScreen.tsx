@@ -2,9 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useEntry, useResource } from '@/hooks/useResource';
+import { useResource } from '@/hooks/useResource';
 import { teamResource } from '@/store/resources';
-import { scoreboard } from '@/store/scoreboard';
 import type { Team } from '@league/model';
 import { teamById } from '@league/teams';
 import { DepthChart } from './DepthChart';
@@ -16,9 +15,7 @@ import { TeamPage } from './TeamPage';
 import { TeamUpdates } from './TeamUpdates';
 
 function KnownTeam({ team }: { team: Team }): ReactNode {
-  // Asking again when polls recover takes the "Last updated" banner off scores that are live.
-  const pollsFailing = useEntry(scoreboard, ({ failures }) => failures > 0);
-  const fetched = useResource(teamResource(team.id), pollsFailing);
+  const fetched = useResource(teamResource(team.id));
 
   return (
     <>

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
-import { useAutoRefresh } from '@/hooks/useResource';
+import { useSubscription } from '@/hooks/useSubscription';
 import { useServices } from '@/services/services';
 import { usePremium } from '@/store/entitlement';
 import { playersResource } from '@/store/resources';
@@ -57,7 +57,7 @@ function TrackerList(): ReactNode {
 
 export function TrackerScreen(): ReactNode {
   // Updates traded players' teams, and caches the picker's list for offline use.
-  useAutoRefresh(playersResource);
+  useSubscription([playersResource]);
   return (
     <>
       <Header

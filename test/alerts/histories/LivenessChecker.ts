@@ -1,9 +1,9 @@
 import { ALERT_TYPES, type AlertType } from '@/services/PushGateway';
 import { favouriteIds } from '@/store/favourites';
 import { usePrefs } from '@/store/prefs';
-import { entryOf } from '@/store/replies';
+import { getEntry } from '@/store/replies';
 import { updatesResource } from '@/store/resources';
-import { heldGames } from '@/store/scoreboard';
+import { getCachedGames } from '@/store/scoreboard';
 import { HOUR, MINUTE } from '@league/calendar';
 import { isQuietByWallClock } from '../support/quietHoursOracle';
 import { getAlertTeamIds } from './alertIds';
@@ -28,9 +28,9 @@ function buildEvent(type: AlertType, key: string | number, isoTime: string): Lea
 
 /** The events in the league data that the app has received. */
 function listReceivedEvents() {
-  const { byId, milestones } = heldGames();
+  const { byId, milestones } = getCachedGames();
   const games = Object.values(byId);
-  const injuries = entryOf(updatesResource).data?.updates ?? [];
+  const injuries = getEntry(updatesResource).data?.updates ?? [];
   return [
     ...games
       .filter((game) => game.endedAt)
@@ -47,7 +47,7 @@ function listReceivedEvents() {
 
 /** Throws when an expected alert is not delivered. It reads neither the planner nor the ledger. */
 export class LivenessChecker {
-  private previousGames = heldGames().byId;
+  private previousGames = getCachedGames().byId;
   private previousCheckAt = Date.now();
   private subscribedAt = new Map<Subscription, number>();
   private readonly seenEventIds = new Set<string>();
@@ -73,7 +73,7 @@ export class LivenessChecker {
       ({ type }) => !HELD_TYPES.includes(type) || !this.isQuiet(Date.now()),
     );
     if (overdueEvent) throw new Error(`No delivery for event ${JSON.stringify(overdueEvent)}`);
-    this.previousGames = heldGames().byId;
+    this.previousGames = getCachedGames().byId;
     this.previousCheckAt = Date.now();
   }
 
@@ -88,7 +88,7 @@ export class LivenessChecker {
   }
 
   private recordLiveGames() {
-    for (const { id, status, updatedAt } of Object.values(heldGames().byId)) {
+    for (const { id, status, updatedAt } of Object.values(getCachedGames().byId)) {
       if (status === 'Live' && Date.parse(updatedAt) === Date.now()) {
         this.lastSeenLiveAt.set(`end:${id}`, Date.now());
       }

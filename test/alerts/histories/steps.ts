@@ -92,8 +92,7 @@ function changeInjury(simulation: Simulation, [teamId, shouldClear]: [number, bo
 async function setNetwork({ league, app }: Simulation, state: 'up' | 'down' | 'no stream') {
   league.down = state === 'down';
   league.streaming = state === 'up';
-  // The real app refreshes whenever its stream connects.
-  if (league.streaming && app.isInForeground) await app.refreshLeague();
+  await app.runAction(() => league.stream.reconnect());
 }
 
 const noInput = fc.constant(null);

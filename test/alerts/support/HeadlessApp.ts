@@ -6,17 +6,16 @@ import type { LeagueApi } from '@/services/LeagueApi';
 import type { PushGateway } from '@/services/PushGateway';
 import type { Services } from '@/services/services';
 import { enterBackground, enterForeground, tick, useDevice } from '@/store/device';
-import { flushCache, readCache } from '@/store/deviceCache';
+import { flushCache } from '@/store/deviceCache';
 import { useEntitlement } from '@/store/entitlement';
 import { loadFanData } from '@/store/fanData';
 import { toggleFavourite, useFavourites } from '@/store/favourites';
 import { useLedger } from '@/store/ledger';
 import { savePrefs, usePrefs, type Prefs } from '@/store/prefs';
-import { forgetReplies, useReplies } from '@/store/replies';
-import { updatesResource } from '@/store/resources';
+import { clearLeagueData } from '@/store/query/eviction';
 import { useSaveStatus } from '@/store/savedStore';
-import { scoreboard } from '@/store/scoreboard';
-import { followStream, refreshLeague } from '@/store/sync';
+import { setServerTime } from '@/store/serverClock';
+import { refreshLeague, restoreLeague, startLeagueSync } from '@/store/sync';
 import { useTrackers } from '@/store/trackers';
 import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
 
@@ -42,7 +41,7 @@ export class HeadlessApp {
   isStorageFull = false;
 
   private stopAlerts?: () => void;
-  private stopStream?: () => void;
+  private stopSync?: () => void;
 
   constructor(
     private readonly league: LeagueApi,
@@ -55,7 +54,7 @@ export class HeadlessApp {
   }
 
   get isInForeground() {
-    return this.stopStream !== undefined;
+    return this.isRunning && useDevice.getState().foreground;
   }
 
   /** Replaces the contents of storage with `fan`'s data. */
@@ -65,7 +64,7 @@ export class HeadlessApp {
       if (entries[0]?.[0] !== 'fan:ledger') return writeStorage(entries);
       return this.runSideEffect('writeLedger', () => writeStorage(entries));
     });
-    await forgetReplies();
+    await clearLeagueData();
     await AsyncStorage.clear();
     await writeStorage(storageOf(fan));
     await writeStorage(
@@ -76,39 +75,29 @@ export class HeadlessApp {
   /** A cold start. The first reconcile pass sees only cached data, as on a slow network. */
   async launch() {
     await this.restartProcess();
-    await loadFanData();
+    await Promise.all([loadFanData(), restoreLeague()]);
     enterForeground(this.clock);
     this.stopAlerts = watchAlerts(this.services);
-    await this.moveToForeground();
+    await flushPromises();
+    if (!this.isRunning) return;
+    this.stopSync = startLeagueSync(this.league);
+    await flushPromises();
   }
 
-  async moveToForeground() {
-    await this.runAction(() => enterForeground(this.clock));
-    if (!this.isRunning) return;
-    const closeStream = followStream(this.league);
-    // Stands in for `useLeagueSync`, which refetches after a new generation discards the data.
-    const unsubscribe = useReplies.subscribe(({ superseded }, previous) => {
-      if (superseded && superseded !== previous.superseded) void refreshLeague(this.league);
-    });
-    this.stopStream = () => {
-      closeStream();
-      unsubscribe();
-    };
-    await this.refreshLeague();
+  moveToForeground() {
+    return this.runAction(() => enterForeground(this.clock));
   }
 
   async moveToBackground() {
-    this.stopStream?.();
-    this.stopStream = undefined;
     enterBackground();
     await this.runAction(flushCache);
   }
 
   /** Terminates the process without flushing the cache. */
   kill() {
-    this.stopStream?.();
+    this.stopSync?.();
     this.stopAlerts?.();
-    this.stopStream = undefined;
+    this.stopSync = undefined;
     this.stopAlerts = undefined;
   }
 
@@ -175,16 +164,10 @@ export class HeadlessApp {
   private async restartProcess() {
     this.kill();
     const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    await forgetReplies();
+    await clearLeagueData();
     await writeStorage(storedEntries as [string, string][]);
     for (const store of STORES) store.setState(store.getInitialState() as never, true);
-    // `restore` reads each key once per module instance, so its effect is reproduced here.
-    for (const { key } of [scoreboard, updatesResource]) {
-      const cached = (await readCache(key)) as { generation?: string } | null;
-      if (!cached) continue;
-      const { generation, ...entry } = { attemptedAt: 0, failures: 0, ...cached };
-      useReplies.setState(({ entries }) => ({ entries: { ...entries, [key]: entry }, generation }));
-    }
+    setServerTime(Date.now());
     // `reconcilerOf` is memoized by this object, so a new one gets a new reconciler.
     this.services = { league: this.league, push: this.instrumentGateway() };
   }

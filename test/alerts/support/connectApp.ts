@@ -1,6 +1,6 @@
 import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { Prefs } from '@/store/prefs';
-import { entryOf, useReplies } from '@/store/replies';
+import { getEntry, isStreamLive } from '@/store/replies';
 import { updatesResource } from '@/store/resources';
 import type { LeagueFile } from '@dev/league/feed';
 import { TEAMS } from '@league/teams';
@@ -24,18 +24,15 @@ export async function connectApp({ files = [], prefs = {} }: Options = {}) {
   await app.launch();
   afterTest(() => app.quit());
 
-  // The stream increments `epoch` when it connects. A change sent before that would be missed.
-  await app.moveToBackground();
-  const { epoch } = useReplies.getState();
-  await app.moveToForeground();
-  await waitUntil(() => expect(useReplies.getState().epoch).toBeGreaterThan(epoch));
+  await app.refreshLeague();
+  await waitUntil(() => expect(isStreamLive()).toBe(true));
 
   /** Resolves once the app has received the report and reconciled. */
   async function importInjuryReport(text: string) {
-    const previousReply = entryOf(updatesResource).data;
+    const previousReply = getEntry(updatesResource).data;
     await server.load({ name: 'injuries.csv', text });
     await app.runAction(() =>
-      waitUntil(() => expect(entryOf(updatesResource).data).not.toBe(previousReply)),
+      waitUntil(() => expect(getEntry(updatesResource).data).not.toBe(previousReply)),
     );
   }
 

@@ -1,0 +1,137 @@
+import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
+import max from 'lodash/max';
+import random from 'lodash/random';
+import sortBy from 'lodash/sortBy';
+import type { LeagueApi, LeagueStream, StreamListener } from '@/services/LeagueApi';
+import { SECOND } from '@league/calendar';
+import type { DetailPatch } from '@league/stream/detailPatch';
+import {
+  MAX_WATCHED_GAMES,
+  type LeagueMessage,
+  type StreamTopic,
+  type SyncMessage,
+} from '@league/stream/messages';
+import { gameResource } from '../gameDetail';
+import { findOpenIds, findResources, queryClient } from '../query/client';
+import { invalidateResource } from '../query/invalidation';
+import { adoptGeneration, getEntry, isStreamLive, useReplies } from '../replies';
+import { updatesResource } from '../resources';
+import { scoreboard } from '../scoreboard';
+import { confirmStreamedData } from './confirmation';
+import { handleDetailPatch, handleGamePatch, handleRemoval, handleUpdatesPatch } from './patches';
+import { invalidateTopic, markTopicStale, recordTopicTimes } from './topics';
+
+/** A `league` message names these only for a change that is too large to send. */
+const BULK_TOPICS: StreamTopic[] = ['games', 'updates'];
+/** A CDN may reuse a reply for a second. */
+const MIN_REFETCH_DELAY = SECOND;
+export const MAX_REFETCH_DELAY = 4 * SECOND;
+
+function invalidateAllResources(): void {
+  for (const resource of findResources()) void invalidateResource(resource);
+}
+
+/** Applies the stream's messages to the store, and refetches whatever they cannot bring. */
+export class StreamSync implements StreamListener {
+  private readonly stream: LeagueStream;
+  private readonly unsubscribeFromQueries: () => void;
+  private readonly refetchTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  /** The number of the last `league` message, while connected. */
+  private seq?: number;
+  private watchedIds: number[] = [];
+
+  constructor(api: LeagueApi) {
+    this.stream = api.openStream(this);
+    this.unsubscribeFromQueries = queryClient.getQueryCache().subscribe(({ type }) => {
+      if (type !== 'observerAdded' && type !== 'observerRemoved') return;
+      // One render can replace several subscriptions. This still runs before their requests.
+      void Promise.resolve().then(() => this.updateWatchedGames());
+    });
+  }
+
+  close(): void {
+    this.stream.close();
+    this.unsubscribeFromQueries();
+    for (const timer of this.refetchTimers.values()) clearTimeout(timer);
+    this.onDisconnect();
+  }
+
+  onSync({ generation, seq, topics }: SyncMessage): void {
+    this.seq = seq;
+    this.updateWatchedGames();
+    useReplies.setState({ streamGeneration: generation });
+    if (!adoptGeneration(generation)) return;
+
+    recordTopicTimes(topics).forEach(invalidateTopic);
+    // No topic covers lines and plays.
+    for (const id of findOpenIds('game')) void invalidateResource(gameResource(id));
+    for (const resource of findResources()) {
+      const hasSucceeded = (): boolean => getEntry(resource).failureCount === 0;
+      void invalidateResource(resource, { unless: hasSucceeded, skipBackoff: true });
+    }
+  }
+
+  onLeague(message: LeagueMessage): void {
+    if (this.seq === undefined || message.seq <= this.seq) return;
+    const hasGap = message.seq > this.seq + 1;
+    this.seq = message.seq;
+    if (!isStreamLive()) return;
+    if (hasGap) invalidateAllResources();
+    this.applyChanges(message);
+  }
+
+  onGame(patch: DetailPatch): void {
+    if (!isStreamLive()) return;
+    handleDetailPatch(patch);
+    confirmStreamedData([gameResource(patch.id)], patch.revision);
+  }
+
+  onUnreadable(): void {
+    this.scheduleRefetch('all', invalidateAllResources);
+  }
+
+  onDisconnect(): void {
+    this.seq = undefined;
+    this.watchedIds = [];
+    useReplies.setState({ streamGeneration: undefined });
+  }
+
+  private applyChanges({ games = [], removed, updates, topics = {} }: LeagueMessage): void {
+    games.forEach(handleGamePatch);
+    if (removed) handleRemoval(removed);
+    if (updates) handleUpdatesPatch(updates);
+    for (const topic of recordTopicTimes(topics)) this.handleTopicChange(topic);
+
+    const revisions = games.map(([, revision]) => revision);
+    const gamesChangedAt = removed ? Date.parse(removed.updatedAt) : max(revisions);
+    const gamesTime = gamesChangedAt ? new Date(gamesChangedAt).toJSON() : undefined;
+    recordTopicTimes({ games: gamesTime, updates: updates?.updatedAt });
+    const patched = compact([gamesTime && scoreboard, updates && updatesResource]);
+    confirmStreamedData(patched, gamesChangedAt);
+  }
+
+  private handleTopicChange(topic: StreamTopic): void {
+    if (!BULK_TOPICS.includes(topic)) return invalidateTopic(topic);
+    markTopicStale(topic);
+    this.scheduleRefetch(topic, () => invalidateTopic(topic));
+  }
+
+  /** Every client gets a message at the same moment, so a random delay spreads their requests. */
+  private scheduleRefetch(scope: StreamTopic | 'all', refetch: () => void): void {
+    if (this.refetchTimers.has(scope)) return;
+    const delay = random(MIN_REFETCH_DELAY, MAX_REFETCH_DELAY);
+    const timer = setTimeout(() => {
+      this.refetchTimers.delete(scope);
+      refetch();
+    }, delay);
+    this.refetchTimers.set(scope, timer);
+  }
+
+  private updateWatchedGames(): void {
+    const gameIds = sortBy(findOpenIds('game')).slice(0, MAX_WATCHED_GAMES);
+    if (this.seq === undefined || isEqual(gameIds, this.watchedIds)) return;
+    this.watchedIds = gameIds;
+    this.stream.watch(gameIds);
+  }
+}
