@@ -60,6 +60,7 @@ function recordMessages(page: Page) {
 /** Completes onboarding, waits for a poll, opens every tab, edits settings and sends an alert. */
 async function exerciseApp(page: Page, { teamNames, pushToken, toggledSwitches }: Profile) {
   const clickButton = (name: string | RegExp) => page.getByRole('button', { name }).click();
+  const clickTab = (name: string) => page.getByRole('tab', { name }).click();
   await page.addInitScript((token) => (globalThis.pushSetup = { token }), pushToken);
   await page.goto('/');
   for (const name of teamNames) await page.getByRole('checkbox', { name }).click();
@@ -67,9 +68,10 @@ async function exerciseApp(page: Page, { teamNames, pushToken, toggledSwitches }
   await clickButton('Allow notifications');
   await page.getByTestId('game-card').first().waitFor();
   await Promise.all([page.waitForResponse(/days=1$/), page.clock.fastForward('15')]);
-  for (const name of ['Teams', 'Standings', 'Updates', 'Tracker', 'Scores']) {
-    await page.getByRole('tab', { name }).click();
-  }
+  for (const name of ['Teams', 'Standings', 'Updates']) await clickTab(name);
+  // A tab that is left before it has mounted sends no request.
+  await Promise.all([page.waitForResponse(/\/players$/), clickTab('Tracker')]);
+  await clickTab('Scores');
   await clickButton('Settings');
   for (const name of toggledSwitches) await page.getByRole('switch', { name }).click();
   await clickButton('Send a test alert');
