@@ -11,7 +11,7 @@ import {
 } from '@test/fixtures/model';
 import { asyncStorage as version1Storage } from '@test/store/deviceVersion1.json';
 import { REMINDER_BODY } from './support/alertBodies';
-import { buildInjury } from './support/builders';
+import { buildInjury, buildMilestone } from './support/builders';
 import { startScenario, type Scenario } from './support/scenario';
 import { buildTipFields, formatIso, parseTime } from './support/times';
 
@@ -174,6 +174,13 @@ test.each([buildCancelledGame(), buildSuspendedGame()])(
     expect(getPending()).toEqual([]);
   },
 );
+
+test('a milestone first seen in a suspended game does not alert', async () => {
+  const { advanceClockTo, publishGame, getDelivered } = await startScenario();
+  await advanceClockTo(parseTime('Tue 21:00'));
+  await publishGame(buildSuspendedGame(), { badges: [buildMilestone()] });
+  expect(getDelivered('milestone')).toEqual([]);
+});
 
 describe('a game that may not be needed', () => {
   const options = { games: [aGame({ ifNecessary: true })] };
