@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { teamById } from '@league/teams';
 import { getErrorMessage, UsageError } from './commandErrors';
 import { openDatabase } from './db/open';
@@ -40,12 +41,15 @@ function printRemoval({ deleted, fileNames }: Removal): void {
   if (fileNames.length === 0) return console.log('No file is recorded as its source.');
 
   console.log('It came from these files, newest first:');
-  for (const name of fileNames.slice(0, MAX_PRINTED_FILES)) console.log(`  ${name}`);
+  for (const name of fileNames.slice(0, MAX_PRINTED_FILES)) {
+    console.log(existsSync(name) ? `  ${name}` : `  ${name} (no longer there)`);
+  }
   if (fileNames.length > MAX_PRINTED_FILES) {
     console.log(`  and ${fileNames.length - MAX_PRINTED_FILES} more`);
   }
-  console.log('Importing them brings it back, and a running watcher does that now.');
-  console.log('If one of them is still wrong, delete it and run this command again.');
+  if (!fileNames.some((name) => existsSync(name))) return;
+  console.log('A running watcher now imports the remaining files again, which brings it back.');
+  console.log('If one of them is wrong, delete it and run this command again.');
 }
 
 function parseRemoval(

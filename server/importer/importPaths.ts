@@ -5,7 +5,7 @@ import { listFiles, MissingFile, readLeagueFile } from './files';
 import type { ImportResult } from './importContent';
 import { importFileWithRetry, type ImportListener } from './importFile';
 import { ImportQueue } from './importQueue';
-import { recordRefusal } from './refusedFiles';
+import { clearRefusalsOfDeletedFiles, recordRefusal } from './refusedFiles';
 import { NeedsRoster } from './store/depthCharts';
 
 export type OutcomeCounts = Record<ImportResult['outcome'] | 'refused', number>;
@@ -21,6 +21,7 @@ export async function importPaths(
   paths: readonly string[],
   { force, onResult, onRefused, onProgress }: ImportPathsOptions = {},
 ): Promise<OutcomeCounts> {
+  await clearRefusalsOfDeletedFiles(db, paths);
   const queue = new ImportQueue(db);
   for (const { file } of await listFiles(paths)) queue.add(file);
   const totalCount = queue.size;

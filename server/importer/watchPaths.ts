@@ -6,7 +6,7 @@ import { isJson } from '@server/feed/readFeed';
 import { MissingFile, readLeagueFile } from './files';
 import { importFileWithRetry, type ImportListener } from './importFile';
 import { ImportQueue } from './importQueue';
-import { clearRefusal, recordRefusal } from './refusedFiles';
+import { clearRefusal, clearRefusalsOfDeletedFiles, recordRefusal } from './refusedFiles';
 import { watchRescanRequests } from './rescanRequests';
 import { NeedsRoster } from './store/depthCharts';
 import { watchFiles } from './watchFiles';
@@ -47,6 +47,7 @@ export async function watchPaths(
     resumeQueue();
   }
 
+  await clearRefusalsOfDeletedFiles(db, paths);
   const files = await watchFiles(paths, enqueue, (error) => listener.onError?.(error));
   const stopRescans = await watchRescanRequests(db, () => void files.rescan());
 

@@ -1,4 +1,4 @@
-import { symlink, truncate } from 'node:fs/promises';
+import { rm, symlink, truncate } from 'node:fs/promises';
 import path from 'node:path';
 import { importPaths } from '@server/importer/importPaths';
 import { aScoreboard } from '@test/fixtures/leagueFiles';
@@ -72,6 +72,12 @@ describe('a refused file', () => {
 
   it('is recorded for the status checks', async () => {
     expect(await league.rows('refusedFiles')).toMatchObject([{ name: folder.path('scores.json') }]);
+  });
+
+  it('is cleared once it is deleted', async () => {
+    await rm(folder.path('scores.json'));
+    await importFolder();
+    expect(await league.rows('refusedFiles')).toEqual([]);
   });
 
   it('is cleared when its previous content returns', async () => {

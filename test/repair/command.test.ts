@@ -26,7 +26,7 @@ it('remove game prints what it deleted and its files', async () => {
   expect(output).toContain(
     'Deleted game 0022600501 (BOS 102 at NYK 99, 2027-01-12, Final; lines: 2, plays: 0).',
   );
-  expect(output).toContain('\n  /league/box.json\n');
+  expect(output).toContain('\n  /league/box.json (no longer there)\n');
   expect(status).toBe(0);
 });
 
