@@ -30,6 +30,9 @@ export function winner(game: Game): Side | null {
   return game.status === 'Final' ? leader(game) : null;
 }
 
-export function involvesAny(game: Game, teamIds: readonly number[]): boolean {
+export function involvesAny(
+  game: Pick<Game, 'homeTeamId' | 'awayTeamId'>,
+  teamIds: readonly number[],
+): boolean {
   return teamIds.includes(game.homeTeamId) || teamIds.includes(game.awayTeamId);
 }

@@ -25,6 +25,11 @@ export function gameIdOf(type: GameType, season: number, serial: number): number
   return ((GAME_TYPES.indexOf(type) + 1) * 100 + (season % 100)) * SERIALS + serial;
 }
 
+/** Returns the inclusive range of regular-season ids in `season`, or in all seasons if omitted. */
+export function getRegularSeasonIdRange(season?: number): [first: number, last: number] {
+  return [gameIdOf('Regular', season ?? 0, 0), gameIdOf('Regular', season ?? 99, SERIALS - 1)];
+}
+
 /** The id as the league's files spell it: `0022400740`. */
 export function formatGameId(gameId: number): string {
   return String(gameId).padStart(10, '0');

@@ -2,8 +2,8 @@ import { sql, type SqlBool } from 'kysely';
 import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import { leagueDate } from '@league/calendar';
-import { leader, SIDES } from '@league/game';
-import { gameIdOf, seasonOf } from '@league/gameId';
+import { involvesAny, leader, SIDES } from '@league/game';
+import { getRegularSeasonIdRange, seasonOf } from '@league/gameId';
 import type { Game, Team } from '@league/model';
 import type { Result } from '@league/standings/record';
 import { fullTeamName, teamById, TEAMS } from '@league/teams';
@@ -11,7 +11,6 @@ import type { Snapshot } from '../db/read/snapshot';
 import type { GameReport, TeamRecord } from '../feed/gameReport';
 import type { Problem } from './problem';
 
-const LAST_SERIAL = 99_999;
 // About two weeks of games, in which every team plays.
 const MAX_SCOREBOARD_GAMES = 100;
 
@@ -30,16 +29,12 @@ async function readLatestSeasonIds(snapshot: Snapshot, today: string): Promise<I
   const latest = await snapshot
     .selectFrom('games')
     .select('id')
-    .where((eb) =>
-      eb.between('id', gameIdOf('Regular', 0, 0), gameIdOf('Regular', 99, LAST_SERIAL)),
-    )
+    .where((eb) => eb.between('id', ...getRegularSeasonIdRange()))
     .where('date', '<=', today)
     .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst();
-  if (!latest) return null;
-  const season = seasonOf(latest.id);
-  return [gameIdOf('Regular', season, 0), gameIdOf('Regular', season, LAST_SERIAL)];
+  return latest ? getRegularSeasonIdRange(seasonOf(latest.id)) : null;
 }
 
 async function readRecentReports(
@@ -72,12 +67,8 @@ function readResults(snapshot: Snapshot, seasonIds: IdRange): Promise<StoredResu
     .execute();
 }
 
-function involvesTeam(game: Pick<Game, 'homeTeamId' | 'awayTeamId'>, teamId: number): boolean {
-  return game.homeTeamId === teamId || game.awayTeamId === teamId;
-}
-
 function countRecord(teamId: number, results: StoredResult[]): TeamRecord {
-  const played = results.filter((game) => involvesTeam(game, teamId));
+  const played = results.filter((game) => involvesAny(game, [teamId]));
   const won = played.filter((game) => (leader(game) === 'home') === (game.homeTeamId === teamId));
   return { wins: won.length, losses: played.length - won.length };
 }
@@ -130,7 +121,7 @@ export async function findRecordMismatches(snapshot: Snapshot, now: number): Pro
   const results = await readResults(snapshot, seasonIds);
 
   const comparisons = TEAMS.flatMap((team) => {
-    const teamReports = reports.filter(({ listing }) => involvesTeam(listing, team.id));
+    const teamReports = reports.filter(({ listing }) => involvesAny(listing, [team.id]));
     const latestReport = maxBy(teamReports, ({ listing }) => listing.date);
     if (!latestReport) return [];
     return compareReport(latestReport, results).filter((comparison) => comparison.team === team);

@@ -1,13 +1,11 @@
 import type { DepthEntry, Game, Player, Team } from '@league/model';
 import type { PlayersReply, TeamReply } from '@league/replies';
 import { TEAMS } from '@league/teams';
+import { MAX_TEAM_GAMES } from '@league/teamSchedule';
 import { teamTopic } from '../changes';
 import { toGame } from './rows';
 import type { Snapshot } from './snapshot';
 import { readVersion } from './version';
-
-/** Enough for a whole season, from the preseason to a seventh game of the Finals. */
-const MAX_TEAM_GAMES = 120;
 
 function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
   return snapshot
