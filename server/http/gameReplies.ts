@@ -28,40 +28,44 @@ type StoredGame = (GameDetail | MissingGame) & { readId: string };
 
 export interface GameQuery {
   since?: number;
-  /** The generation that `since` belongs to. A client that names it gets a 204 if it is up to date. */
+  /** The generation of `since`. A client that names it gets a 204 if it is up to date. */
   generation?: string;
-}
-
-interface ReplyPlan {
-  /** Equal for all values of `since` that give the same content. */
-  key: string;
-  /** False for the hundreds of large deltas that start in the middle of the plays. */
-  isCommon: boolean;
-  pack(): Promise<PackedReply>;
 }
 
 function isUnchanged({ whole }: StoredGame, { since, generation }: GameQuery): boolean {
   return whole !== null && whole.generation === generation && whole.game.revision === since;
 }
 
-function planReply(game: StoredGame, { since, generation }: GameQuery): ReplyPlan {
+/** A revision from another generation says nothing about what the client holds. */
+function getValidSince(
+  { whole }: StoredGame,
+  { since, generation }: GameQuery,
+): number | undefined {
+  return generation === undefined || generation === whole?.generation ? since : undefined;
+}
+
+/** Equal for all values of `since` that give the same content. */
+function getReplyKey(game: StoredGame, since: number | undefined): string {
+  if (!game.whole) return `missing/${game.generation}`;
+  const { playsFrom, includesPlayers, isUpToDate } = getGameDelta(game, since);
+  return `${game.readId}/${playsFrom}/${includesPlayers}/${isUpToDate}`;
+}
+
+/** A game has hundreds of these replies, which start in the middle of its plays. */
+function isLargeDelta(game: StoredGame, since: number | undefined): boolean {
+  if (!game.whole) return false;
+  const { playsFrom } = getGameDelta(game, since);
+  return playsFrom > 0 && game.whole.plays.length - playsFrom > MAX_RECENT_PLAYS;
+}
+
+function packGameReply(game: StoredGame, since: number | undefined): Promise<PackedReply> {
   if (!game.whole) {
-    return {
-      key: `missing/${game.generation}`,
-      isCommon: true,
-      pack: () => packNotFound('Stats are not yet available for this game.', game.generation),
-    };
+    return packNotFound('Stats are not yet available for this game.', game.generation);
   }
-  const isOtherGeneration = generation !== undefined && generation !== game.whole.generation;
-  const delta = getGameDelta(game, isOtherGeneration ? undefined : since);
-  const { playsFrom, includesPlayers, isUpToDate } = delta;
+  const delta = getGameDelta(game, since);
   // Clients request this same URL when the game next changes, so a CDN must not reuse the reply.
-  const cacheControl = isUpToDate ? ALWAYS_REVALIDATED : SHARED_BRIEFLY;
-  return {
-    key: `${game.readId}/${playsFrom}/${includesPlayers}/${isUpToDate}`,
-    isCommon: playsFrom === 0 || game.whole.plays.length - playsFrom <= MAX_RECENT_PLAYS,
-    pack: () => packReply(buildGameReply(game.whole, delta), cacheControl),
-  };
+  const cacheControl = delta.isUpToDate ? ALWAYS_REVALIDATED : SHARED_BRIEFLY;
+  return packReply(buildGameReply(game.whole, delta), cacheControl);
 }
 
 /** The replies of `/games/:id`. One read of a game answers every value of `since`. */
@@ -81,7 +85,8 @@ export class GameReplies {
   getCached(gameId: number, query: GameQuery): PackedReply | undefined {
     const game = this.games.getFresh(String(gameId));
     if (!game) return undefined;
-    return isUnchanged(game, query) ? UNCHANGED : this.replies.getFresh(planReply(game, query).key);
+    if (isUnchanged(game, query)) return UNCHANGED;
+    return this.replies.getFresh(getReplyKey(game, getValidSince(game, query)));
   }
 
   async getWholeGame(gameId: number, priority: Priority): Promise<GameReply | null> {
@@ -92,10 +97,11 @@ export class GameReplies {
     const game = await this.loadGame(gameId, gamePriority);
     if (isUnchanged(game, query)) return UNCHANGED;
 
-    const { key, isCommon, pack } = planReply(game, query);
-    const priority = isCommon ? gamePriority : 'background';
+    const since = getValidSince(game, query);
+    const key = getReplyKey(game, since);
+    const priority = isLargeDelta(game, since) ? 'background' : gamePriority;
     return this.replies.getOrLoad({ key, sources: [], priority }, () =>
-      this.packQueues.run(priority, pack),
+      this.packQueues.run(priority, () => packGameReply(game, since)),
     );
   }
 

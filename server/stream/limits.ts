@@ -27,8 +27,9 @@ export function createConnectionLimiter({
   return (request, callback) => {
     const clientKey = getClientKey(request);
     const count = connectionCounts.get(clientKey) ?? 0;
-    if (count >= streamLimit)
+    if (count >= streamLimit) {
       return callback('Too many stream connections from this address.', false);
+    }
 
     connectionCounts.set(clientKey, count + 1);
     request.socket.once('close', () => releaseConnection(clientKey));
@@ -44,7 +45,7 @@ function limitBacklog(connection: Connection, socket: TcpSocket): void {
   });
   connection.on('packetCreate', ({ data = '' }: { data?: string }) => {
     // A graceful close would wait for the client to read the backlog.
-    if (backlogBytes > MAX_BACKLOG_BYTES) socket.resetAndDestroy();
+    if (backlogBytes > MAX_BACKLOG_BYTES) socket.destroy();
     backlogBytes += data.length;
   });
 }
@@ -59,7 +60,7 @@ function limitReceivedBytes(socket: TcpSocket): void {
       receivedBytes = 0;
     }
     receivedBytes += chunk.length;
-    if (receivedBytes > MAX_RECEIVED_BYTES_PER_MINUTE) socket.resetAndDestroy();
+    if (receivedBytes > MAX_RECEIVED_BYTES_PER_MINUTE) socket.destroy();
   });
 }
 
