@@ -7,9 +7,11 @@ const logger = createLogger();
 async function serve(): Promise<void> {
   const settings = readSettings(process.env);
   const server = await startServer(process.env.DATABASE_URL ?? '', settings, logger);
-  await new Promise((resolve) => {
+  const stopRequested = new Promise((resolve) => {
     process.on('SIGTERM', resolve).on('SIGINT', resolve);
   });
+  logger.info(`Rimlight is serving at ${server.url}`);
+  await stopRequested;
   await server.close();
 }
 

@@ -83,7 +83,6 @@ export async function startServer(
       host: settings.host,
       port: settings.port,
       backlog: LISTEN_BACKLOG,
-      listenTextResolver: (address) => `Rimlight is serving at ${address}`,
     });
     return { url, close: () => app.close() };
   } catch (error) {

@@ -7,7 +7,6 @@ import { rawReply } from '@test/support/wire';
 import { afterTest, aServer, createTestLogger } from './harness';
 
 const HEADERS = { 'user-agent': 'private-agent', 'x-forwarded-for': '192.0.2.77' };
-const REQUEST_DATA = /private|192\.0\.2\.77|127\.0\.0\.1|rawPacket/;
 
 /** Its routes fail in the ways that Fastify logs by default. */
 async function startFaultyApp() {
@@ -18,7 +17,6 @@ async function startFaultyApp() {
   app.get('/throws', () => Promise.reject(new Error('a bug')));
   app.get('/sends-twice', (_request, reply) => void reply.send('one').send('two'));
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  logLines.length = 0;
   return { url, logLines };
 }
 
@@ -58,14 +56,13 @@ it("logs a route's error without its request", async () => {
   ]);
 });
 
-it('logs an HTTP parse error without the bytes received', async () => {
+it('logs nothing for a request that is not valid HTTP', async () => {
   const { url, logLines } = await startFaultyApp();
   const socket = connect(Number(new URL(url).port), '127.0.0.1').resume();
 
   await once(socket.end('GET /private HTTP/1.1\r\nprivate header\r\n\r\n'), 'close');
 
-  expect(logLines).toEqual([expect.stringContaining('Parse Error')]);
-  expect(logLines[0]).not.toMatch(REQUEST_DATA);
+  expect(logLines).toEqual([]);
 });
 
 it('logs the cause of a failed read', async () => {
