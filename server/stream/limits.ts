@@ -6,7 +6,7 @@ import type { Settings } from '../settings';
 
 type Connection = Socket['conn'];
 
-const MAX_BACKLOG_BYTES = 2 ** 20;
+const MAX_BACKLOG_BYTES = 128 * 2 ** 10;
 /** A client needs about 20 bytes a minute, for its heartbeats. */
 const MAX_RECEIVED_BYTES_PER_MINUTE = 16 * 2 ** 10;
 
