@@ -1,10 +1,12 @@
 import type { Browser, Page, Request } from '@playwright/test';
 import { TEAMS } from '@league/teams';
-import { NOW } from '@test/fixtures/model';
+import { aTracker } from '@test/fixtures/fan';
+import { aLiveGame, DEN, GAME_ID, LAL, NOW } from '@test/fixtures/model';
 import { putSlate } from '@test/fixtures/slate';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { serveLeague } from '@test/standIns/serveLeague';
 import { prepareFan } from '@test/support/webApp';
+import { buildSavedTrackers, putLiveGame, TEO } from '@test/tracker/fixtures';
 import { expect, test } from './fixtures';
 
 /** An HTTP request, a WebSocket handshake or a WebSocket frame. */
@@ -67,7 +69,7 @@ async function exerciseApp(page: Page, { teamNames, pushToken, toggledSwitches }
   await clickButton(/^Continue/);
   await clickButton('Allow notifications');
   await page.getByTestId('game-card').first().waitFor();
-  await Promise.all([page.waitForResponse(/days=1$/), page.clock.fastForward('15')]);
+  await Promise.all([page.waitForResponse(/days=1&digest=/), page.clock.fastForward('15')]);
   for (const name of ['Teams', 'Standings', 'Updates']) await clickTab(name);
   // A tab that is left before it has mounted sends no request.
   await Promise.all([page.waitForResponse(/\/players$/), clickTab('Tracker')]);
@@ -133,4 +135,47 @@ test('fans with different favourites, prefs, zones and tokens send the server th
 
   expect(getServerMessages(berlinTraffic).size).toBeGreaterThan(4);
   expect(getServerMessages(berlinTraffic)).toEqual(getServerMessages(losAngelesTraffic));
+});
+
+test.describe('the stream frames that the app sends', () => {
+  const CONNECT_FRAME = '40';
+  const createWatchFrame = (...gameIds: number[]) => `42${JSON.stringify(['watch', gameIds])}`;
+  const listFrames = (traffic: OutgoingMessage[]) =>
+    traffic.flatMap(({ method, body }) => (method === 'WS' && body ? body : []));
+
+  function recordFrames(page: Page) {
+    const messages = recordMessages(page);
+    return async () => listFrames(await Promise.all(messages));
+  }
+
+  test('name no game while none is open, even if favourite teams are playing', () => {
+    expect(listFrames(berlinTraffic)).toEqual([CONNECT_FRAME]);
+  });
+
+  test('name an open game only while it is open', async ({ page, league, openApp }) => {
+    const getFrames = recordFrames(page);
+    putLiveGame(league);
+    await openApp();
+    await page.getByTestId('game-card').click();
+    await expect.poll(getFrames).toEqual([CONNECT_FRAME, createWatchFrame(GAME_ID)]);
+
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect
+      .poll(getFrames)
+      .toEqual([CONNECT_FRAME, createWatchFrame(GAME_ID), createWatchFrame()]);
+  });
+
+  test('name only the games of tracked players on the Tracker tab', async ({
+    page,
+    league,
+    openApp,
+  }) => {
+    const getFrames = recordFrames(page);
+    putLiveGame(league).putGame(aLiveGame({ id: GAME_ID + 1, awayTeamId: LAL, homeTeamId: DEN }));
+    await openApp('/tracker', {
+      favourites: [DEN],
+      saved: buildSavedTrackers(aTracker(), aTracker({ id: 'teo', ...TEO })),
+    });
+    await expect.poll(getFrames).toEqual([CONNECT_FRAME, createWatchFrame(GAME_ID)]);
+  });
 });
