@@ -1,13 +1,12 @@
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import once from 'lodash/once';
-import range from 'lodash/range';
 import { z } from 'zod';
-import { addDays } from '@league/calendar';
 import { MAX_DAYS } from '@league/replies';
 import { teamById } from '@league/teams';
 import type { LiveGame } from '../db/read/liveGames';
 import { wholeNumber } from '../wholeNumber';
+import { listDates } from './listDates';
 import { packNotFound, sendPacked, type PackedReply } from './packedReply';
 import { getDateRangePriority, getGamePriority } from './priority';
 import type { Replies } from './replies';
@@ -60,7 +59,7 @@ export function addLeagueRoutes(
 
   function getGames({ date, days, digest }: z.output<typeof gamesQuery>): Promise<PackedReply> {
     const path = `/games?date=${date}${days ? `&days=${days}` : ''}`;
-    const dates = range(days ?? 1).map((offset) => addDays(date, offset));
+    const dates = listDates(date, days ?? 1);
     const priority = getDateRangePriority(dates, getLiveGames(), Date.now());
     return lists.getGames(path, dates, priority, digest);
   }
