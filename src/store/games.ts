@@ -1,7 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
+import sortBy from 'lodash/sortBy';
 import times from 'lodash/times';
+import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
 import { addDays, daysBetween } from '@league/calendar';
 import { involvesAny } from '@league/game';
@@ -78,6 +80,16 @@ export function isRemoved({ byId, removedAt, listedAt }: Games, copy: Game): boo
   const [tombstoneTime, listTime] = [removedAt[copy.id], listedAt[copy.date]];
   if (tombstoneTime && !isNewer(copy, { updatedAt: tombstoneTime })) return true;
   return listTime !== undefined && isNewer({ updatedAt: listTime }, copy);
+}
+
+/** Oldest first. `cached` has the latest versions, and `season` supplies the other games. */
+export function getTeamGames(cached: Games, teamId: number, season: readonly Game[]): Game[] {
+  const games = unionBy(
+    Object.values(cached.byId).filter((game) => involvesAny(game, [teamId])),
+    season.filter((game) => !isRemoved(cached, game)),
+    'id',
+  );
+  return sortBy(games, 'date', 'tipTime');
 }
 
 /** Whether `update` would list `game` if the server still had it as it is. */

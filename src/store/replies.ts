@@ -67,7 +67,6 @@ const EMPTY_ENTRY: Entry<never> = { attemptedAt: 0, failureCount: 0 };
 export const useReplies = create<Replies>(() => ({ entries: {}, topicTimes: {} }));
 
 const pendingReads = new Map<string, Promise<void>>();
-let pendingClear = Promise.resolve();
 
 export function getEntry<T, R>({ key }: Resource<T, R>, state = useReplies.getState()): Entry<T> {
   return (state.entries[key] as Entry<T> | undefined) ?? EMPTY_ENTRY;
@@ -85,7 +84,7 @@ export function updateEntries(keys: string[], change: Partial<Entry<unknown>>): 
   useReplies.setState({ entries });
 }
 
-function persistEntry(key: string, { data, confirmedAt }: Partial<Entry<unknown>>): void {
+export function persistEntry(key: string, { data, confirmedAt }: Partial<Entry<unknown>>): void {
   writeCache(key, { data, confirmedAt, generation: useReplies.getState().generation });
 }
 
@@ -121,9 +120,9 @@ export function evictEntry(key: string): void {
 
 /** Discards every entry, in memory and on the device. */
 export function resetReplies(next: Pick<Replies, 'generation' | 'superseded'>): Promise<void> {
-  pendingClear = clearCache();
+  const cleared = clearCache();
   useReplies.setState({ entries: {}, topicTimes: {}, superseded: undefined, ...next });
-  return pendingClear;
+  return cleared;
 }
 
 /** Discards the data of any other generation. Returns false if `next` itself is superseded. */
@@ -147,7 +146,6 @@ async function readEntry<T, R>(resource: Resource<T, R>): Promise<void> {
     confirmedAt: z.number().optional(),
     generation: z.string().optional(),
   });
-  await pendingClear;
   const stored = schema.safeParse(await readCache(resource.key)).data;
   const current = useReplies.getState().generation;
   if (!stored || (current !== undefined && current !== stored.generation)) {

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import * as localization from 'expo-localization';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
@@ -29,6 +30,12 @@ const appStateListeners = new Set<(state: AppStateStatus) => void>();
 /** Lets fake time pass, and everything that it sets off finish. */
 export const pass = (milliseconds = 0) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
+/** Advances the server's clock and the device's by the same time. */
+export function advanceClocks(league: FixedLeague, milliseconds: number) {
+  league.now += milliseconds;
+  return pass(milliseconds);
+}
+
 export async function setAppState(state: AppStateStatus) {
   AppState.currentState = state;
   act(() => appStateListeners.forEach((listener) => listener(state)));
@@ -53,6 +60,7 @@ export async function renderApp(initialUrl: string, launch: Launch = {}) {
     .mockReturnValue([
       { timeZone: zone, uses24hourClock: uses24Hours, calendar: null, firstWeekday: null },
     ]);
+  onlineManager.setOnline(true);
   AppState.currentState = 'active';
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
     appStateListeners.add(listener);

@@ -2,7 +2,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 import { MINUTE, SECOND } from '@league/calendar';
 import { aTracker } from '@test/fixtures/fan';
-import { aBadge, aFinalGame, aGame, aLine, aLiveGame, GAME_ID, NOW } from '@test/fixtures/model';
+import {
+  aBadge,
+  aFinalGame,
+  aGame,
+  aLine,
+  aLiveGame,
+  aPlayer,
+  DEN,
+  GAME_ID,
+  NOW,
+} from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
 import { enterText, pressButton, pressControl } from '@test/support/userEvents';
@@ -88,6 +98,16 @@ test('trackers in one game share one box score request', async () => {
 
   expect(screen.getByText('16')).toBeOnTheScreen();
   expect(league.requests.filter((url) => url.startsWith('/games/'))).toEqual([`/games/${GAME_ID}`]);
+});
+
+test('the box score of a game that a traded player missed is requested only once', async () => {
+  const league = new FixedLeague();
+  league.players = [aPlayer({ teamId: DEN })];
+  league.putGame(aFinalGame({ homeTeamId: DEN }), { lines: [aLine({ playerId: 7 })] });
+  await renderTracker(league);
+  await pass(MINUTE);
+  await pass(MINUTE);
+  expect(league.requests.filter((url) => url.startsWith('/games/'))).toHaveLength(1);
 });
 
 describe('polling', () => {

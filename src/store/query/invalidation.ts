@@ -21,10 +21,11 @@ export async function invalidateResource(
   if (unless?.()) return;
   const query = findQuery(resource);
   if (query && isFetching(resource)) {
-    const { generation } = useReplies.getState();
+    const { superseded } = useReplies.getState();
     query.invalidate();
     await query.fetch().catch(noop);
-    if (useReplies.getState().generation !== generation || unless?.()) return;
+    // After a new generation, the request has been repeated and a waiting patch is obsolete.
+    if (useReplies.getState().superseded !== superseded || unless?.()) return;
   }
   const isBackingOff = getEntry(resource).failureCount > 0 && !skipBackoff;
   const refetchType = focusManager.isFocused() && !isBackingOff ? 'active' : 'none';

@@ -44,6 +44,13 @@ function expireIfUnused(resource: Resource): void {
   if (getEntry(resource).syncedAt) updateEntries([resource.key], { syncedAt: undefined });
 }
 
+/** Whether a request has just failed, and another subscription is waiting to retry it. */
+function isAwaitingRetry(resource: Resource): boolean {
+  const { failureCount, attemptedAt } = getEntry(resource);
+  const hasJustFailed = failureCount > 0 && Date.now() - attemptedAt < POLL_INTERVAL;
+  return hasJustFailed && findQuery(resource)?.isActive() === true;
+}
+
 /** Fetches `resource` if it is stale, and then polls, retries and refetches it as needed. */
 export function subscribeToResource(
   api: LeagueApi,
@@ -52,10 +59,13 @@ export function subscribeToResource(
 ): Subscription {
   const { enabled = true } = options;
   if (enabled) expireIfUnused(resource);
+  const shouldFetchIfStale = !isAwaitingRetry(resource);
 
   const observer = new QueryObserver(queryClient, {
     ...getQueryOptions(api, resource),
     enabled,
+    refetchOnMount: shouldFetchIfStale,
+    retryOnMount: shouldFetchIfStale,
     staleTime: () => (isStreamLive() ? Infinity : POLL_INTERVAL),
     refetchInterval: () => getRefetchInterval(resource, options),
   });

@@ -28,6 +28,8 @@ const BULK_TOPICS: StreamTopic[] = ['games', 'updates'];
 const MIN_REFETCH_DELAY = SECOND;
 export const MAX_REFETCH_DELAY = 4 * SECOND;
 
+type RefetchScope = StreamTopic | 'all';
+
 function invalidateAllResources(): void {
   for (const resource of findResources()) void invalidateResource(resource);
 }
@@ -36,7 +38,8 @@ function invalidateAllResources(): void {
 export class StreamSync implements StreamListener {
   private readonly stream: LeagueStream;
   private readonly unsubscribeFromQueries: () => void;
-  private readonly refetchTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  private readonly scheduledRefetches = new Map<RefetchScope, () => void>();
+  private refetchTimer?: ReturnType<typeof setTimeout>;
   /** The number of the last `league` message, while connected. */
   private seq?: number;
   private watchedIds: number[] = [];
@@ -53,7 +56,7 @@ export class StreamSync implements StreamListener {
   close(): void {
     this.stream.close();
     this.unsubscribeFromQueries();
-    for (const timer of this.refetchTimers.values()) clearTimeout(timer);
+    clearTimeout(this.refetchTimer);
     this.onDisconnect();
   }
 
@@ -73,11 +76,11 @@ export class StreamSync implements StreamListener {
   }
 
   onLeague(message: LeagueMessage): void {
-    if (this.seq === undefined || message.seq <= this.seq) return;
-    const hasGap = message.seq > this.seq + 1;
+    // With no `sync` of the store's generation, the message's revisions cannot be compared.
+    if (this.seq === undefined || !isStreamLive()) return this.onUnreadable();
+    if (message.seq <= this.seq) return;
+    if (message.seq > this.seq + 1) invalidateAllResources();
     this.seq = message.seq;
-    if (!isStreamLive()) return;
-    if (hasGap) invalidateAllResources();
     this.applyChanges(message);
   }
 
@@ -101,7 +104,7 @@ export class StreamSync implements StreamListener {
     games.forEach(handleGamePatch);
     if (removed) handleRemoval(removed);
     if (updates) handleUpdatesPatch(updates);
-    for (const topic of recordTopicTimes(topics)) this.handleTopicChange(topic);
+    for (const change of recordTopicTimes(topics)) this.handleTopicChange(change);
 
     const revisions = games.map(([, revision]) => revision);
     const gamesChangedAt = removed ? Date.parse(removed.updatedAt) : max(revisions);
@@ -111,21 +114,23 @@ export class StreamSync implements StreamListener {
     confirmStreamedData(patched, gamesChangedAt);
   }
 
-  private handleTopicChange(topic: StreamTopic): void {
-    if (!BULK_TOPICS.includes(topic)) return invalidateTopic(topic);
-    markTopicStale(topic);
-    this.scheduleRefetch(topic, () => invalidateTopic(topic));
+  private handleTopicChange(change: TopicChange): void {
+    if (!BULK_TOPICS.includes(change.topic)) return invalidateTopic(change);
+    markTopicStale(change);
+    this.scheduleRefetch(change.topic, () => invalidateTopic(change));
   }
 
   /** Every client gets a message at the same moment, so a random delay spreads their requests. */
-  private scheduleRefetch(scope: StreamTopic | 'all', refetch: () => void): void {
-    if (this.refetchTimers.has(scope)) return;
+  private scheduleRefetch(scope: RefetchScope, refetch: () => void): void {
+    this.scheduledRefetches.set(scope, refetch);
     const delay = random(MIN_REFETCH_DELAY, MAX_REFETCH_DELAY);
-    const timer = setTimeout(() => {
-      this.refetchTimers.delete(scope);
-      refetch();
-    }, delay);
-    this.refetchTimers.set(scope, timer);
+    this.refetchTimer ??= setTimeout(() => this.runScheduledRefetches(), delay);
+  }
+
+  private runScheduledRefetches(): void {
+    this.refetchTimer = undefined;
+    for (const refetch of this.scheduledRefetches.values()) refetch();
+    this.scheduledRefetches.clear();
   }
 
   private updateWatchedGames(): void {

@@ -1,6 +1,6 @@
 import type { Query } from '@tanstack/react-query';
 import { findResources } from '../query/client';
-import { saveEntry, updateEntries, type Resource } from '../replies';
+import { getEntry, persistEntry, updateEntries, type Resource } from '../replies';
 import { getServerTime } from '../serverClock';
 
 function isKeptCurrentByStream(query: Query): boolean {
@@ -17,6 +17,6 @@ export function confirmStreamedData(patched: Resource[], changedAt = 0): void {
   const keys = findResources({ predicate: isKeptCurrentByStream }).map(({ key }) => key);
   updateEntries(keys, { confirmedAt: Math.max(getServerTime(), changedAt), syncedAt: Date.now() });
   for (const resource of patched) {
-    if (keys.includes(resource.key)) saveEntry(resource, {});
+    if (keys.includes(resource.key)) persistEntry(resource.key, getEntry(resource));
   }
 }

@@ -7,6 +7,11 @@ import { getEntry, useReplies, type Resource } from '../replies';
 import { playersResource, standingsResource, teamResource, updatesResource } from '../resources';
 import { getCachedGames, scoreboard } from '../scoreboard';
 
+export interface TopicChange {
+  topic: StreamTopic;
+  time: string;
+}
+
 interface TopicMember {
   resource: Resource;
   /** The time up to which the cached data includes every change. */
@@ -28,33 +33,31 @@ function getMembers(topic: StreamTopic): TopicMember[] {
   }[topic];
 }
 
-function isLater(time: string | undefined, other: string | undefined): boolean {
-  if (time === undefined) return false;
+function isLater(time: string, other: string | undefined): boolean {
   return other === undefined || isNewer({ updatedAt: time }, { updatedAt: other });
 }
 
-function isCurrent(topic: StreamTopic, member: TopicMember): boolean {
-  return !isLater(useReplies.getState().topicTimes[topic], member.getUpdatedAt());
-}
-
-/** Returns the topics whose time in `times` had not been announced before. */
-export function recordTopicTimes(times: TopicTimes): StreamTopic[] {
+/** Returns the changes in `times` that had not been announced before. */
+export function recordTopicTimes(times: TopicTimes): TopicChange[] {
   const topicTimes = { ...useReplies.getState().topicTimes };
-  const changedTopics = STREAM_TOPICS.filter((topic) => isLater(times[topic], topicTimes[topic]));
-  for (const topic of changedTopics) topicTimes[topic] = times[topic];
-  if (changedTopics.length > 0) useReplies.setState({ topicTimes });
-  return changedTopics;
+  const changes = STREAM_TOPICS.flatMap((topic) => {
+    const time = times[topic];
+    return time && isLater(time, topicTimes[topic]) ? [{ topic, time }] : [];
+  });
+  for (const { topic, time } of changes) topicTimes[topic] = time;
+  if (changes.length > 0) useReplies.setState({ topicTimes });
+  return changes;
 }
 
-/** Marks the data that is older than the topic's time as stale, and requests nothing. */
-export function markTopicStale(topic: StreamTopic): void {
-  for (const member of getMembers(topic)) {
-    if (!isCurrent(topic, member)) findQuery(member.resource)?.invalidate();
+/** Marks the topic's data as stale if it is older than `time`, and requests nothing. */
+export function markTopicStale({ topic, time }: TopicChange): void {
+  for (const { resource, getUpdatedAt } of getMembers(topic)) {
+    if (isLater(time, getUpdatedAt())) findQuery(resource)?.invalidate();
   }
 }
 
-export function invalidateTopic(topic: StreamTopic): void {
-  for (const member of getMembers(topic)) {
-    void invalidateResource(member.resource, { unless: () => isCurrent(topic, member) });
+export function invalidateTopic({ topic, time }: TopicChange): void {
+  for (const { resource, getUpdatedAt } of getMembers(topic)) {
+    void invalidateResource(resource, { unless: () => !isLater(time, getUpdatedAt()) });
   }
 }
