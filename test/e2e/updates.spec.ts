@@ -52,7 +52,7 @@ test('on a small phone the sheet scrolls to its last team, and Escape closes it'
 test('a search from far down a long feed shows its first result', async ({ page, league }) => {
   const [first, , , quell] = UPDATES;
   league.putUpdates([
-    quell,
+    { ...quell, publishedAt: '2027-01-13T02:00:01.000Z' },
     ...Array.from({ length: 300 }, (_, index) => ({ ...first, id: String(index) })),
   ]);
   await page.getByText('Marlon Quill').nth(3).hover();
