@@ -97,10 +97,12 @@ function updateResource<T, R>(resource: Resource<T, R>, change: Partial<Entry<T>
 /** Changes memory and the device cache. */
 export function saveEntry<T, R>(resource: Resource<T, R>, change: Partial<Entry<T>>): void {
   updateResource(resource, change);
-  persistEntry(resource.key, getEntry(resource));
+  const entry = getEntry(resource);
+  // Otherwise it has only merged fragments, which must not replace a copy that failed to load.
+  if (entry.confirmedAt !== undefined) persistEntry(resource.key, entry);
 }
 
-/** Call `restoreResource` first, or `reply` replaces the copy on the device. */
+/** Merges a reply that `resource` did not request. Call `restoreResource` first. */
 export function mergeReply<T, R>(resource: Resource<T, R>, reply: R): void {
   const cached = getEntry(resource).data;
   const data = resource.merge(cached, reply);

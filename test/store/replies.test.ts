@@ -1,3 +1,4 @@
+import { readCache } from '@/store/deviceCache';
 import { gameResource, mergeGameDetail } from '@/store/gameDetail';
 import { clearLeagueData } from '@/store/query/eviction';
 import { refreshResource } from '@/store/query/requests';
@@ -19,7 +20,7 @@ test('a 404 is an answer, not a failure', async () => {
   expect(getEntry(gameResource(GAME_ID))).toMatchObject({ data: null, failureCount: 0 });
 });
 
-test('a game is asked for since the revision held', async () => {
+test('a game is requested since its cached revision', async () => {
   const league = new FixedLeague().putGame(aLiveGame(), { plays: [aPlay()] });
   await refreshResource(league, gameResource(GAME_ID));
   await refreshResource(league, gameResource(GAME_ID));
@@ -29,10 +30,17 @@ test('a game is asked for since the revision held', async () => {
   ]);
 });
 
+test("a game's reply is not saved as the scoreboard if the scoreboard has not loaded", async () => {
+  const league = new FixedLeague().putGame(aLiveGame(), { plays: [aPlay()] });
+  await refreshResource(league, gameResource(GAME_ID));
+  expect(getEntry(scoreboard).data.byId).toHaveProperty(String(GAME_ID));
+  expect(await readCache(scoreboard.key)).toBeNull();
+});
+
 describe('a partial game reply', () => {
   const plays = [1, 2, 3].map((seq) => aPlay({ seq }));
   const lines = [aLine(), aLine({ playerId: 102 })];
-  const held = {
+  const cached = {
     updatedAt: NOW,
     game: aLiveGame(),
     players: [aPlayer()],
@@ -42,7 +50,7 @@ describe('a partial game reply', () => {
   };
   const edited = aPlay({ seq: 2, text: 'M. Quill step-back three' });
   const reply = {
-    ...held,
+    ...cached,
     updatedAt: '2027-01-13T02:01:00.000Z',
     players: undefined,
     lines: [aLine({ pts: 3 }), aLine({ playerId: 102 })],
@@ -51,9 +59,9 @@ describe('a partial game reply', () => {
   };
 
   test('brings edits and deletions, and keeps the players and unchanged lines', () => {
-    const merged = mergeGameDetail(held, reply);
+    const merged = mergeGameDetail(cached, reply);
     expect(merged.plays).toEqual([plays[0], edited]);
-    expect(merged.players).toBe(held.players);
+    expect(merged.players).toBe(cached.players);
     expect(merged.lines[0].pts).toBe(3);
     expect(merged.lines[1]).toBe(lines[1]);
   });

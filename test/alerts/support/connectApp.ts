@@ -1,5 +1,6 @@
 import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { Prefs } from '@/store/prefs';
+import { clearLeagueData } from '@/store/query/eviction';
 import { getEntry, isStreamLive } from '@/store/replies';
 import { updatesResource } from '@/store/resources';
 import type { LeagueFile } from '@dev/league/feed';
@@ -22,7 +23,7 @@ export async function connectApp({ files = [], prefs = {} }: Options = {}) {
   const app = new HeadlessApp(httpLeagueApi(server.url), gateway);
   await app.install({ favourites: TEAMS.map(({ id }) => id), saved: { prefs } });
   await app.launch();
-  afterTest(() => app.quit());
+  afterTest(() => app.quit().then(clearLeagueData));
 
   await app.refreshLeague();
   await waitUntil(() => expect(isStreamLive()).toBe(true));
