@@ -93,7 +93,7 @@ export function gameResource(id: number): Resource<GameDetail | null, GameReply 
     merge: (cached, reply) =>
       reply && !isRemoved(getCachedGames(), reply.game) ? mergeGameDetail(cached, reply) : null,
     onData: mergeIntoScoreboard,
-    getGames: (detail) => (detail ? [detail.game] : []),
+    usesGame: (game) => game.id === id,
     selectPollInterval: (state) => selectPollInterval(id, state),
     selectIsOutdated: (state) => selectIsOutdated(id, state),
   };

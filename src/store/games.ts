@@ -171,9 +171,9 @@ export function mergeGames(cached: Games, update: GamesUpdate): Games {
   });
 }
 
-/** Drops the games outside the loaded dates, except `keptIds`. Returns `cached` if there are none. */
-export function discardDistantGames(cached: Games, keptIds: ReadonlySet<number>): Games {
-  const byId = pickBy(cached.byId, ({ id, date }) => keptIds.has(id) || hasLoaded(cached, date));
+/** Drops the unused games outside the loaded dates. Returns `cached` if there are none. */
+export function discardDistantGames(cached: Games, isUsed: (game: Game) => boolean): Games {
+  const byId = pickBy(cached.byId, (game) => hasLoaded(cached, game.date) || isUsed(game));
   const milestones = cached.milestones.filter(({ gameId }) => gameId in byId);
   return unlessSame(cached, { ...cached, byId, milestones });
 }

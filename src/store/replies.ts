@@ -27,8 +27,8 @@ export interface Resource<T = unknown, R = T> {
   merge(cached: T | undefined, reply: R): T;
   /** Called with data from the device cache and from the network alike. */
   onData?(data: T, previous: T | undefined): void;
-  /** The games that `onData` adds to the scoreboard. */
-  getGames?(data: T): Game[];
+  /** Whether the scoreboard must keep `game` while this resource is in memory. */
+  usesGame?(game: Game): boolean;
   /** The time between requests while a visible screen uses it. */
   selectPollInterval?(state: Replies): number | undefined;
   /** Whether other data shows that this data is old. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { TeamDetail } from '@/services/LeagueApi';
+import { involvesAny } from '@league/game';
 import {
   isNewer,
   playersReplySchema,
@@ -67,7 +68,7 @@ export function teamResource(id: number): Resource<TeamDetail> {
     fetch: (api, { signal }) => api.getTeam(id, { signal }),
     merge: pickNewer,
     onData: (team) => mergeReply(scoreboard, { ...team, teamId: id }),
-    getGames: ({ games }) => games,
+    usesGame: (game) => involvesAny(game, [id]),
     selectPollInterval: (state) => (isStreamLive(state) ? undefined : FALLBACK_INTERVAL),
   };
 }

@@ -1,24 +1,15 @@
 import { discardDistantGames } from '../games';
-import {
-  evictEntry,
-  getEntry,
-  resetReplies,
-  saveEntry,
-  useReplies,
-  type Resource,
-} from '../replies';
+import { evictEntry, resetReplies, saveEntry, useReplies, type Resource } from '../replies';
 import { getCachedGames, scoreboard } from '../scoreboard';
 import { findResources, queryClient } from './client';
-
-function getGameIds(resource: Resource): number[] {
-  const { data } = getEntry(resource);
-  return data && resource.getGames ? resource.getGames(data).map(({ id }) => id) : [];
-}
 
 function evictResource({ key }: Resource): void {
   evictEntry(key);
   const cached = getCachedGames();
-  const data = discardDistantGames(cached, new Set(findResources().flatMap(getGameIds)));
+  const resources = findResources();
+  const data = discardDistantGames(cached, (game) =>
+    resources.some((each) => each.usesGame?.(game)),
+  );
   if (data !== cached) saveEntry(scoreboard, { data });
 }
 

@@ -3,10 +3,11 @@ import { gameResource } from '@/store/gameDetail';
 import { queryClient } from '@/store/query/client';
 import { EVICTION_DELAY } from '@/store/query/requests';
 import { getEntry, useReplies } from '@/store/replies';
+import { teamResource } from '@/store/resources';
 import { getCachedGames } from '@/store/scoreboard';
 import { MINUTE } from '@league/calendar';
 import { GAME_STATS } from '@test/fixtures/gameStats';
-import { aFinalGame } from '@test/fixtures/model';
+import { aFinalGame, BOS } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { advanceTimers, openScreen, startSync } from './harness';
 
@@ -49,6 +50,14 @@ test('a game stays in memory while its screen is covered by another', async () =
   await visitOldGame(2);
   await advanceTimers(MINUTE);
   expect(getEntry(gameResource(1)).data).toBeDefined();
+  expect(Object.keys(getCachedGames().byId)).toEqual(['1']);
+});
+
+test("evicting a game keeps an open team's streamed game outside the loaded dates", async () => {
+  openScreen(league, teamResource(BOS));
+  await advanceTimers();
+  await visitOldGame(1);
+  await advanceTimers(EVICTION_DELAY);
   expect(Object.keys(getCachedGames().byId)).toEqual(['1']);
 });
 

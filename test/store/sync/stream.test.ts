@@ -144,6 +144,15 @@ describe('a league message', () => {
     expect(getCachedGame().awayScore).toBe(73);
   });
 
+  test('that is unreadable during the first request is followed by a refetch', async () => {
+    Object.assign(league, { streaming: false, latency: 5 * SECOND });
+    await launchApp();
+    league.putGame(aLiveGame({ awayScore: 73 }));
+    getListener().onUnreadable();
+    await advanceTimers(10 * SECOND);
+    expect(getCachedGame().awayScore).toBe(73);
+  });
+
   test('that is unreadable causes one refetch for several', async () => {
     await launchApp();
     times(3, () => getListener().onUnreadable());
