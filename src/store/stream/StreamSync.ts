@@ -20,7 +20,7 @@ import { updatesResource } from '../resources';
 import { scoreboard } from '../scoreboard';
 import { confirmStreamedData } from './confirmation';
 import { handleDetailPatch, handleGamePatch, handleRemoval, handleUpdatesPatch } from './patches';
-import { invalidateTopic, markTopicStale, recordTopicTimes } from './topics';
+import { invalidateTopic, markTopicStale, recordTopicTimes, type TopicChange } from './topics';
 
 /** A `league` message names these only for a change that is too large to send. */
 const BULK_TOPICS: StreamTopic[] = ['games', 'updates'];
