@@ -1,4 +1,4 @@
-import dayjs from 'dayjs';
+import times from 'lodash/times';
 
 export const SECOND = 1000;
 export const MINUTE = 60 * SECOND;
@@ -6,6 +6,9 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 export const LEAGUE_ZONE = 'America/New_York';
+
+/** `toISOString` writes later years in another format. */
+const MAX_DATE = '9999-12-31';
 
 export interface WallTime {
   /** `YYYY-MM-DD` */
@@ -47,7 +50,12 @@ export function leagueDate(instant: number): string {
 }
 
 export function addDays(date: string, days: number): string {
-  return dayjs(date).add(days, 'day').format('YYYY-MM-DD');
+  return new Date(Date.parse(date) + days * DAY).toISOString().slice(0, 'YYYY-MM-DD'.length);
+}
+
+export function listDates(firstDate: string, dayCount: number): string[] {
+  const count = Math.min(dayCount, daysBetween(firstDate, MAX_DATE) + 1);
+  return times(count, (offset) => addDays(firstDate, offset));
 }
 
 export function daysBetween(from: string, to: string): number {

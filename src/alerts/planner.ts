@@ -56,7 +56,12 @@ function decide(cue: Cue, facts: Facts, ledger: Ledger): number | 'drop' | 'skip
   return cue.happensAt > now ? 'skip' : 'drop';
 }
 
-function alertOf({ cue, at }: Timed, sound: boolean, facts: Facts, ledger: Ledger): PendingAlert {
+function createAlert(
+  { cue, at }: Timed,
+  sound: boolean,
+  facts: Facts,
+  ledger: Ledger,
+): PendingAlert {
   const { now, favourites } = facts;
   const { id, type, title, link, teamIds, reminder, game, update } = cue;
   const teamId = teamIds.find((each) => favourites.includes(each)) ?? teamIds[0];
@@ -84,7 +89,7 @@ export function plan(given: Facts, before: Ledger): Ledger {
 
   const [dueNow, ahead] = partition(sortBy(timed, 'at'), ({ at }) => at === facts.now);
   const alerts = [...dueNow, ...ahead.slice(0, MOST_PENDING)].map((each, index, all) =>
-    alertOf(each, each.at !== all[index - 1]?.at, facts, ledger),
+    createAlert(each, each.at !== all[index - 1]?.at, facts, ledger),
   );
   const rescheduledIds = alerts.map(({ id }) => id).filter((id) => id in dropped);
   if (rescheduledIds.length > 0) dropped = omit(dropped, rescheduledIds);

@@ -2,10 +2,9 @@ import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
-import times from 'lodash/times';
 import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
-import { addDays, daysBetween } from '@league/calendar';
+import { daysBetween, listDates } from '@league/calendar';
 import { involvesAny } from '@league/game';
 import { badgeSchema, gameSchema, instantSchema, type Badge, type Game } from '@league/model';
 import { isNewer, MAX_DAYS, type Reply } from '@league/replies';
@@ -62,14 +61,10 @@ export function hasLoaded({ loadedFrom }: Games, date: string): boolean {
   return loadedFrom !== undefined && isInSpan({ from: loadedFrom, days: MAX_DAYS }, date);
 }
 
-function listDates({ from, days }: DateSpan): string[] {
-  return times(days, (offset) => addDays(from, offset));
-}
-
 /** The time up to which every loaded date has been listed in full. */
 export function getListedAt({ loadedFrom, listedAt }: Games): string | undefined {
   if (!loadedFrom) return undefined;
-  const dates = listDates({ from: loadedFrom, days: MAX_DAYS });
+  const dates = listDates(loadedFrom, MAX_DAYS);
   const listTimes = dates.flatMap((date) => listedAt[date] ?? []);
   return listTimes.length === dates.length ? minBy(listTimes, Date.parse) : undefined;
 }
@@ -122,7 +117,7 @@ function updateListedAt({ listedAt }: Games, update: GamesUpdate): Games['listed
   const { span, partial } = update;
   if (!span || partial) return listedAt;
   const updated = { ...listedAt };
-  for (const date of listDates(span)) {
+  for (const date of listDates(span.from, span.days)) {
     const updatedAt = listedAt[date];
     if (!updatedAt || isNewer(update, { updatedAt })) updated[date] = update.updatedAt;
   }
