@@ -1,10 +1,11 @@
 import type { FastifyInstance } from 'fastify';
+import chunk from 'lodash/chunk';
 import { Server } from 'socket.io';
 import { MINUTE } from '@league/calendar';
-import type { ClientEvents, ServerEvents } from '@league/stream/messages';
+import type { ClientEvents, LeagueMessage, ServerEvents } from '@league/stream/messages';
 import type { ChangeBatch } from '../db/read/changeBatch';
 import type { Settings } from '../settings';
-import { LeagueEncoder, type StreamBaseline } from './LeagueEncoder';
+import { LeagueEncoder, type LeagueChanges, type StreamBaseline } from './LeagueEncoder';
 import { closeOnUpgrade, createConnectionLimiter, limitBuffering } from './limits';
 import { handleWatchEvents, WatchedGames, type LoadGame } from './watchedGames';
 
@@ -12,11 +13,27 @@ import { handleWatchEvents, WatchedGames, type LoadGame } from './watchedGames';
 const MAX_CLIENT_MESSAGE_BYTES = 1024;
 /** An empty message lets a client detect that it missed the last change. */
 const HEARTBEAT_INTERVAL_MS = MINUTE;
+const BROADCAST_CHUNK_SIZE = 250;
 
 interface StreamOptions {
   settings: Settings;
   baseline: StreamBaseline;
   loadGame: LoadGame;
+}
+
+/**
+ * Like `io.emit`, but lets each chunk's write callbacks run before the next chunk. Otherwise every
+ * client's write state lives until the last write, and is promoted to V8's old generation.
+ */
+async function broadcastMessage(
+  io: Server<ClientEvents, ServerEvents>,
+  message: LeagueMessage,
+): Promise<void> {
+  for (const socketIds of chunk([...io.of('/').sockets.keys()], BROADCAST_CHUNK_SIZE)) {
+    io.to(socketIds).emit('league', message);
+    // No I/O or timer runs between ticks, so no later message can overtake this one.
+    await new Promise((resolve) => process.nextTick(resolve));
+  }
 }
 
 /** Returns a function that broadcasts a batch. */
@@ -40,7 +57,7 @@ export function attachStream(
   });
 
   const heartbeatTimer = setInterval(
-    () => io.emit('league', encoder.createHeartbeat()),
+    () => broadcastMessage(io, encoder.createHeartbeat()),
     HEARTBEAT_INTERVAL_MS,
   );
   app.addHook('preClose', async () => {
@@ -49,15 +66,19 @@ export function attachStream(
     io.engine.close();
   });
 
+  async function broadcastChanges(changes: LeagueChanges): Promise<void> {
+    const message = encoder.encodeChanges(changes);
+    if (message) await broadcastMessage(io, message);
+    for (const game of changes.games.games) void watchedGames.sendChanges(game);
+  }
+
   return (batch) => {
     if (batch.kind === 'newGeneration') {
       encoder = new LeagueEncoder(batch.baseline);
       watchedGames.clear();
       io.emit('sync', encoder.createSyncMessage());
     } else if (batch.kind === 'changed') {
-      const message = encoder.encodeChanges(batch);
-      if (message) io.emit('league', message);
-      for (const game of batch.games.games) void watchedGames.sendChanges(game);
+      void broadcastChanges(batch);
     }
   };
 }
