@@ -4,7 +4,7 @@ import { resync } from '@server/repair/resync';
 import { BOS } from '@test/fixtures/model';
 import { waitUntil } from '@test/support/waitUntil';
 import { aLeague, aServer, connectStreamClient } from './harness';
-import { boxFile, GAME, GAME_ID, idOf, OTHER_GAME, TONIGHT, TRADE } from './night';
+import { boxFile, GAME, GAME_ID, idOf, OTHER_GAME, TONIGHT } from './night';
 
 async function readGeneration(db) {
   return (await db.selectFrom('importClock').selectAll().executeTakeFirstOrThrow()).generation;
