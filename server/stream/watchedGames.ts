@@ -38,17 +38,19 @@ export class WatchedGames {
   async sendChanges({ id, revision }: Game): Promise<void> {
     if (!this.isWatched(id)) return;
     const watchers = this.io.to(String(id));
-    try {
-      const game = await this.loadGame(id);
-      const previous = this.lastSent.get(id);
-      // Loads can finish out of order.
-      const isSent = game && previous && previous.game.revision >= game.game.revision;
-      if (!game || isSent || !this.isWatched(id)) return;
-      this.lastSent.set(id, game);
-      watchers.emit('game', createDetailPatch(previous, game));
-    } catch {
+    const game = await this.loadGame(id).catch(() => undefined);
+    if (game === null || !this.isWatched(id)) return;
+    // A failed read rejects or gives the last good copy. Clients then request the game themselves.
+    if (!game || game.game.revision < revision) {
       watchers.emit('game', { id, revision });
+      return;
     }
+
+    const previous = this.lastSent.get(id);
+    // Loads can finish out of order.
+    if (previous && previous.game.revision >= game.game.revision) return;
+    this.lastSent.set(id, game);
+    watchers.emit('game', createDetailPatch(previous, game));
   }
 
   /** Call this at a new generation, whose revisions are not comparable with the previous one's. */

@@ -49,6 +49,15 @@ it('sends only the revision after a large change', async () => {
   expect(await waitForNextPatch()).toEqual({ id: GAME_ID, revision: expect.any(Number) });
 });
 
+it('sends only the revision if the game cannot be read', async () => {
+  const { server, cached, waitForNextPatch } = await watchGame();
+  server.proxy.stallQueries(/play_lists/);
+  await server.load(createPlayFile(103));
+  const patch = await waitForNextPatch();
+  expect(Object.keys(patch)).toEqual(['id', 'revision']);
+  expect(patch.revision).toBeGreaterThan(cached.game.revision);
+});
+
 it('bases no patch on a copy from an earlier generation', async () => {
   const { server, client, waitForNextPatch } = await watchGame();
   await resync(server.db);
