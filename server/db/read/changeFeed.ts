@@ -25,19 +25,20 @@ export async function startChangeFeed(
   publishBatch: (batch: ChangeBatch) => void,
 ): Promise<ChangeFeed> {
   let watermark = startVersion;
-  let liveGames = await readSnapshot((snapshot) => readLiveGames(snapshot, Date.now()));
+  let liveGames = await loadLiveGames();
   let isCheckDue = false;
   let isRunning = false;
   let isStopped = false;
 
+  function loadLiveGames(): Promise<LiveGame[]> {
+    return readSnapshot((snapshot) => readLiveGames(snapshot, Date.now()));
+  }
+
   async function publishNextBatch(): Promise<void> {
-    const next = await readSnapshot(async (snapshot) => ({
-      batch: await readChangeBatch(snapshot, watermark),
-      liveGames: await readLiveGames(snapshot, Date.now()),
-    }));
-    watermark = next.batch.version;
-    liveGames = next.liveGames;
-    publishBatch(next.batch);
+    const batch = await readSnapshot((snapshot) => readChangeBatch(snapshot, watermark));
+    watermark = batch.version;
+    publishBatch(batch);
+    liveGames = await loadLiveGames();
   }
 
   async function publishWhileDue(): Promise<void> {
