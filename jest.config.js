@@ -40,5 +40,10 @@ const phone = (platform) => ({
   ],
 });
 
-// With a cold transform cache, the first render of the app can take over a minute.
-module.exports = { testTimeout: 180_000, projects: [node, phone('ios'), phone('android')] };
+module.exports = {
+  // With a cold transform cache, the first render of the app can take over a minute.
+  testTimeout: 180_000,
+  // The default leaves one core idle, which doubles the time on two.
+  maxWorkers: '100%',
+  projects: [node, phone('ios'), phone('android')],
+};
