@@ -36,7 +36,7 @@ const PATH_WITH_DIGEST = /^(\/games\?.+)&digest=(\w{1,32})$/;
 
 const packUnknownTeam = once(() => packNotFound('No team has this id.'));
 
-function findCachedReply({ games, lists }: Replies, path: string): PackedReply | undefined {
+export function findCachedReply({ games, lists }: Replies, path: string): PackedReply | undefined {
   const gameMatch = VALID_GAME_PATH.exec(path);
   if (gameMatch) {
     const [, id, since = 0, generation] = gameMatch;
@@ -47,7 +47,8 @@ function findCachedReply({ games, lists }: Replies, path: string): PackedReply |
 }
 
 async function sendWhenPacked(reply: FastifyReply, packed: Promise<PackedReply>): Promise<void> {
-  sendPacked(reply, await packed);
+  const packedReply = await packed;
+  sendPacked(reply.hijack().raw, packedReply);
 }
 
 export function addLeagueRoutes(
@@ -72,13 +73,6 @@ export function addLeagueRoutes(
     const team = teamById(id);
     return team ? lists.getTeam(team) : packUnknownTeam();
   }
-
-  // A cached path needs no validation, so nearly every request ends here.
-  app.addHook('preParsing', ({ method, url }, reply, _payload, next) => {
-    const cached = method === 'GET' && findCachedReply(replies, url);
-    if (cached) sendPacked(reply, cached);
-    else next();
-  });
 
   app
     .setValidatorCompiler(validatorCompiler)

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { OutgoingHttpHeaders } from 'node:http';
-import type { FastifyReply } from 'fastify';
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { compressBody, selectEncoding, type Encoding } from './encodings';
 
 /** A phone or browser asks again every time. A CDN may answer for the server for one second. */
@@ -70,15 +69,14 @@ export const UNCHANGED: PackedReply = {
   notModified: NO_CONTENT,
 };
 
-function selectVariant({ request }: FastifyReply, packed: PackedReply): Variant {
+function selectVariant(request: IncomingMessage, packed: PackedReply): Variant {
   const { 'if-none-match': ifNoneMatch, 'accept-encoding': acceptEncoding } = request.headers;
   if (ifNoneMatch?.includes(packed.etag) && packed.identity.status === 200)
     return packed.notModified;
   return packed[selectEncoding(acceptEncoding)];
 }
 
-/** Nothing is left for Fastify to add, so the bytes go straight to Node. */
-export function sendPacked(reply: FastifyReply, packed: PackedReply): void {
-  const { status, headers, body } = selectVariant(reply, packed);
-  reply.hijack().raw.writeHead(status, headers).end(body);
+export function sendPacked(response: ServerResponse, packed: PackedReply): void {
+  const { status, headers, body } = selectVariant(response.req, packed);
+  response.writeHead(status, headers).end(body);
 }

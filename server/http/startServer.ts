@@ -9,7 +9,7 @@ import { createLogger } from '../logger';
 import { DEFAULT_SETTINGS, type Settings } from '../settings';
 import { attachStream } from '../stream/attachStream';
 import { createApp } from './app';
-import { addLeagueRoutes } from './leagueRoutes';
+import { addLeagueRoutes, findCachedReply } from './leagueRoutes';
 import { addHealthRoute, addStatusRoute } from './monitoringRoutes';
 import { getGamePriority } from './priority';
 import { Replies } from './replies';
@@ -28,7 +28,7 @@ async function serveLeague(
   databaseUrl: string,
   settings: Settings,
   logger: Logger,
-): Promise<void> {
+): Promise<Replies> {
   const db = await openDatabase(databaseUrl);
   app.addHook('onClose', () => db.destroy());
 
@@ -67,6 +67,7 @@ async function serveLeague(
   addLeagueRoutes(app, replies, feed.getLiveGames);
   addHealthRoute(app, readSnapshot, listener);
   addStatusRoute(app, readSnapshot, listener, feed);
+  return replies;
 }
 
 /** Migrates the database, then serves the routes and the stream. Port 0 takes any free port. */
@@ -76,9 +77,11 @@ export async function startServer(
   logger: Logger = createLogger('silent'),
 ): Promise<RunningServer> {
   const settings = { ...DEFAULT_SETTINGS, ...options };
-  const app = await createApp(settings, logger);
+  // Assigned before the server listens.
+  let replies: Replies;
+  const app = createApp(settings, logger, (path) => findCachedReply(replies, path));
   try {
-    await serveLeague(app, databaseUrl, settings, logger);
+    replies = await serveLeague(app, databaseUrl, settings, logger);
     const url = await app.listen({
       host: settings.host,
       port: settings.port,

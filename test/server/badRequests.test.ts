@@ -100,6 +100,13 @@ describe('the rate limit', () => {
     expect(JSON.parse(body.toString())).toEqual({ message: expect.stringMatching(/rate limit/i) });
   });
 
+  it('counts each cached reply once', async () => {
+    const server = await aServer([], { rateLimit: 3 });
+    const statuses = [];
+    while (statuses.length < 4) statuses.push(await server.statusOf('/players'));
+    expect(statuses).toEqual([200, 200, 200, 429]);
+  });
+
   it('ignores forwarded addresses unless a proxy is trusted', async () => {
     const { url } = await aServer([], { rateLimit: 1 });
     expect(await statusesFor(url, '192.0.2.1', '192.0.2.2')).toEqual([200, 429]);
@@ -113,7 +120,7 @@ describe('the rate limit', () => {
 
   it('starts again each minute', async () => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
-    const app = await createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 }, createLogger('silent'));
+    const app = createApp({ ...DEFAULT_SETTINGS, rateLimit: 1 }, createLogger('silent'));
     afterTest(() => app.close().finally(jest.useRealTimers));
     await app.inject('/');
 

@@ -11,7 +11,7 @@ const HEADERS = { 'user-agent': 'private-agent', 'x-forwarded-for': '192.0.2.77'
 /** Its routes fail in the ways that Fastify logs by default. */
 async function startFaultyApp() {
   const { logger, logLines } = createTestLogger();
-  const app = await createApp({ ...DEFAULT_SETTINGS, trustProxy: true, rateLimit: 1 }, logger);
+  const app = createApp({ ...DEFAULT_SETTINGS, trustProxy: true, rateLimit: 1 }, logger);
   afterTest(() => app.close());
   app.get('/succeeds', async () => ({}));
   app.get('/throws', () => Promise.reject(new Error('a bug')));
