@@ -5,6 +5,10 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 // expo-router's test kit forces Reanimated's own mock, which lacks what sheets and rings use.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
 jest.mock('expo-secure-store', () => jest.requireActual('@test/standIns/keychain'));

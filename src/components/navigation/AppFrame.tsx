@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SIZE, THEMES } from '@/constants/theme';
 import { ThemeContext } from '@/hooks/useTheme';
 
@@ -19,7 +20,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
         <StatusBar style="auto" />
         <GestureHandlerRootView style={[styles.window, { backgroundColor: background }]}>
           <View role="main" style={styles.column}>
-            {children}
+            <KeyboardProvider>{children}</KeyboardProvider>
           </View>
         </GestureHandlerRootView>
       </ThemeProvider>
