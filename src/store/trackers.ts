@@ -50,8 +50,13 @@ export function hasFreePlace(id?: string): boolean {
   return free.filter((tracker) => tracker.id !== id).length < FREE_TRACKERS;
 }
 
-export function needsPremium(tracker: Tracker): boolean {
-  return isPremiumLine(tracker) || !hasFreePlace(tracker.id);
+export type FreeTierLimit = 'target' | 'premiumStat' | 'trackerCount';
+
+/** The free tier's limit that saving `tracker` would exceed, if any. */
+export function findExceededLimit({ id, stat, isProp }: Tracker): FreeTierLimit | undefined {
+  if (isProp) return 'target';
+  if (isPremiumStat(stat)) return 'premiumStat';
+  return hasFreePlace(id) ? undefined : 'trackerCount';
 }
 
 /** Adds the tracker, or replaces the one with its id. */

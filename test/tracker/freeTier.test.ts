@@ -1,4 +1,4 @@
-import { activeTrackers, needsPremium, trackedPlayerIds, useTrackers } from '@/store/trackers';
+import { activeTrackers, findExceededLimit, trackedPlayerIds, useTrackers } from '@/store/trackers';
 import { STATS } from '@league/tracker/stats';
 import { aTracker } from '@test/fixtures/fan';
 
@@ -10,26 +10,30 @@ const PROP = aTracker({ id: 'prop', playerId: 9, target: 25 });
 beforeEach(() => useTrackers.setState({ trackers: [] }));
 
 test('STL, BLK and 3PM are the only stats that need premium', () => {
-  expect(STATS.filter((stat) => needsPremium(aTracker({ stat })))).toEqual(['STL', 'BLK', '3PM']);
+  expect(STATS.filter((stat) => findExceededLimit(aTracker({ stat })))).toEqual([
+    'STL',
+    'BLK',
+    '3PM',
+  ]);
 });
 
 test('a target needs premium', () => {
-  expect(needsPremium(PROP)).toBe(true);
+  expect(findExceededLimit(PROP)).toBe('target');
 });
 
 test('a fourth tracker needs premium', () => {
   useTrackers.setState({ trackers: [FIRST, SECOND, THIRD] });
-  expect(needsPremium(FOURTH)).toBe(true);
+  expect(findExceededLimit(FOURTH)).toBe('trackerCount');
 });
 
 test('editing one of three free trackers does not need premium', () => {
   useTrackers.setState({ trackers: [FIRST, SECOND, THIRD] });
-  expect(needsPremium({ ...THIRD, stat: 'REB' })).toBe(false);
+  expect(findExceededLimit({ ...THIRD, stat: 'REB' })).toBeUndefined();
 });
 
 test('a locked tracker does not count towards the limit', () => {
   useTrackers.setState({ trackers: [PROP, FIRST, SECOND] });
-  expect(needsPremium(THIRD)).toBe(false);
+  expect(findExceededLimit(THIRD)).toBeUndefined();
 });
 
 test('the first three free trackers stay active without premium', () => {

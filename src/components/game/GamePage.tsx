@@ -48,7 +48,7 @@ export function GamePage({ game, detail }: Props): ReactNode {
   const { contentContainerStyle, refreshControl } = useScrollProps({ onRefresh: detail.refresh });
 
   function open(choice: Segment): void {
-    if (choice === 'Insights') withPremium(() => setSegment(choice));
+    if (choice === 'Insights') withPremium('insights', () => setSegment(choice));
     else setSegment(choice);
   }
 

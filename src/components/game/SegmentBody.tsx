@@ -69,7 +69,7 @@ export function SegmentBody({ selectedSegment, game, detail, playFilters }: Prop
         return <GameFlow game={game} plays={stats.plays} />;
       case 'Insights':
         return (
-          <PremiumOnly subject="runs, pace and shooting efficiency">
+          <PremiumOnly reason="insights" subject="runs, pace and shooting efficiency">
             <Insights detail={stats} />
           </PremiumOnly>
         );

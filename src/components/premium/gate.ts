@@ -1,22 +1,23 @@
 import { router } from 'expo-router';
 import { Keyboard } from 'react-native';
 import { hasPremium, noteTime } from '@/store/entitlement';
+import type { PaywallReason } from './paywallReasons';
 
 let waiting: (() => void) | undefined;
 
-/** The one gate. Call it from a tap: it runs the action now, or after the paywall has unlocked. */
-export function withPremium(action?: () => void): void {
+/** Call it from a press handler. It runs `action` now, or after the paywall has unlocked. */
+export function withPremium(reason: PaywallReason, action?: () => void): void {
   noteTime();
   if (hasPremium()) return action?.();
   waiting = action;
   // An open keyboard would cover the paywall's buttons.
   Keyboard.dismiss();
-  router.navigate('/paywall');
+  router.navigate({ pathname: '/paywall', params: { reason } });
 }
 
-/** For a control that is free in some cases. */
-export function withPremiumIf(needed: boolean, action: () => void): void {
-  if (needed) withPremium(action);
+/** For a control that is free in some cases: with no `reason`, `action` runs at once. */
+export function withPremiumIf(reason: PaywallReason | undefined, action: () => void): void {
+  if (reason) withPremium(reason, action);
   else action();
 }
 

@@ -59,7 +59,7 @@ function OptionRow({ pref, label, caption, choices, describe }: Option): ReactNo
         caption={premium ? caption : 'Needs Premium'}
         value={describe(current)}
         trailing={premium ? undefined : <Icon name="lock-closed-outline" size={20} tone="idle" />}
-        onPress={() => withPremium(() => setChoosing(true))}
+        onPress={() => withPremium('alertOption', () => setChoosing(true))}
       />
       {choosing && (
         <Dialog title={label} onClose={close}>

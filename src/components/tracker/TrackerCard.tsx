@@ -80,7 +80,7 @@ export function LockedTracker({ tracker, menu }: Props): ReactNode {
       <Notice
         icon="lock-closed-outline"
         message="This tracker needs Premium"
-        action={{ label: 'Unlock', onPress: () => withPremium() }}
+        action={{ label: 'Unlock', onPress: () => withPremium('lockedTracker') }}
       />
     </>
   );

@@ -73,7 +73,11 @@ export function TrackerForm({ draft, onChange, onChangePlayer, onSave }: Props):
               leading={
                 locked && <Icon name="lock-closed" size={14} tone={selected ? 'page' : 'idle'} />
               }
-              onPress={() => withPremiumIf(isPremiumStat(stat), () => onChange({ ...draft, stat }))}
+              onPress={() =>
+                withPremiumIf(isPremiumStat(stat) ? 'premiumStat' : undefined, () =>
+                  onChange({ ...draft, stat }),
+                )
+              }
             />
           );
         })}
@@ -84,7 +88,9 @@ export function TrackerForm({ draft, onChange, onChangePlayer, onSave }: Props):
           label="Set a target"
           caption={premium ? 'See live progress, then Hit or Missed' : 'Needs Premium'}
           on={draft.isProp}
-          onChange={(isProp) => withPremiumIf(isProp, () => onChange({ ...draft, isProp }))}
+          onChange={(isProp) =>
+            withPremiumIf(isProp ? 'target' : undefined, () => onChange({ ...draft, isProp }))
+          }
         />
         {draft.isProp && (
           <TargetField

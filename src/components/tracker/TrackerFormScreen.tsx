@@ -14,7 +14,7 @@ import {
   type Draft,
   type TrackedPlayer,
 } from '@/store/trackerDraft';
-import { needsPremium, saveTracker, useTrackers, type Tracker } from '@/store/trackers';
+import { findExceededLimit, saveTracker, useTrackers, type Tracker } from '@/store/trackers';
 import { DiscardGuard } from './DiscardGuard';
 import { PlayerPicker } from './PlayerPicker';
 import { TrackerForm } from './TrackerForm';
@@ -50,7 +50,7 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
   function save(finished: Draft): void {
     if (!changed) return setDone(true);
     const tracker = trackerFrom(id, finished);
-    withPremiumIf(needsPremium(tracker), () => {
+    withPremiumIf(findExceededLimit(tracker), () => {
       saveTracker(tracker);
       setDone(true);
     });

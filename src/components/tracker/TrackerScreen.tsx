@@ -18,7 +18,7 @@ import { TrackerFeed } from './TrackerFeed';
 import { TrackerRow } from './TrackerRow';
 
 function addTracker(): void {
-  withPremiumIf(!hasFreePlace(), () => router.navigate('/track'));
+  withPremiumIf(hasFreePlace() ? undefined : 'trackerCount', () => router.navigate('/track'));
 }
 
 function TrackerList(): ReactNode {
