@@ -1,9 +1,10 @@
-import uniq from 'lodash/uniq';
 import { wallTime } from '@league/calendar';
 import type { Update } from '@league/model';
 import { teamById } from '@league/teams';
 import type { UpdateFilter } from '@league/updateFilter';
 import { formatDay, formatWallTime, type LocalClock } from './time';
+
+export { ailmentOf } from '@league/updates';
 
 const MOST_TEAMS_NAMED = 3;
 
@@ -11,14 +12,6 @@ const MOST_TEAMS_NAMED = 3;
 export function updateLink({ id, type, playerName }: Update): `/update/${string}` {
   const query = type === 'Injury' && playerName ? `?player=${encodeURIComponent(playerName)}` : '';
   return `/update/${encodeURIComponent(id)}${query}`;
-}
-
-/** An injury's reason, without the category, blanks and repeats of the official form. */
-export function ailmentOf({ body }: Update): string {
-  const parts = body.split(/;| - /).map((part) => part.trim());
-  return uniq(parts)
-    .filter((part) => !/^(Injury\/Illness|N\/A|[.-]*)$/i.test(part))
-    .join('; ');
 }
 
 /** The time of an item from today, or else its date. */

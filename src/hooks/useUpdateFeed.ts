@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { updatesResource } from '@/store/resources';
 import type { Update } from '@league/model';
-import { updateSearchOf } from '@league/search';
+import { createUpdateSearch } from '@league/search';
 import { applyFilter, type UpdateFilter } from '@league/updateFilter';
 import { useResource, type Fetched } from './useResource';
 
@@ -15,7 +15,7 @@ export function useUpdateFeed(query: string, filter: UpdateFilter): UpdateFeed {
   const feed = useResource(updatesResource);
   const all = feed.data?.updates;
   // Left to itself, the compiler would build the index again for each query.
-  const search = useMemo(() => updateSearchOf(all ?? []), [all]);
+  const search = useMemo(() => createUpdateSearch(all ?? []), [all]);
   const { items, fuzzy } = search(query);
   const updates = applyFilter(items, filter);
   return { ...feed, data: all && updates, fuzzy: fuzzy && updates.length > 0 };

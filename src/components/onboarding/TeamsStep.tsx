@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { NearMatchNotice } from '@/components/ui/NearMatchNotice';
 import { SearchField } from '@/components/ui/SearchField';
 import { useFavouriteIds } from '@/store/favourites';
 import { searchTeams } from '@league/search';
@@ -15,7 +16,7 @@ function continueLabel(count: number): string {
 
 export function TeamsStep({ onDone }: { onDone(): void }): ReactNode {
   const [query, setQuery] = useState('');
-  const teams = searchTeams(query).items;
+  const { items: teams, fuzzy } = searchTeams(query);
   const count = useFavouriteIds().length;
   return (
     <Step
@@ -25,6 +26,7 @@ export function TeamsStep({ onDone }: { onDone(): void }): ReactNode {
       actions={<Button label={continueLabel(count)} onPress={onDone} />}
     >
       <SearchField label="Search teams" value={query} onChange={setQuery} />
+      {fuzzy && <NearMatchNotice />}
       <View role="group" aria-label="Teams" style={styles.grid}>
         {teams.map((team) => (
           <TeamTile key={team.id} team={team} />

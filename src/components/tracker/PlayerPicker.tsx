@@ -14,16 +14,12 @@ import { playersResource } from '@/store/resources';
 import type { TrackedPlayer } from '@/store/trackerDraft';
 import type { Player } from '@league/model';
 import { fullName } from '@league/names';
-import { searchOf } from '@league/search';
+import { createPlayerSearch } from '@league/search';
 import { teamById } from '@league/teams';
 import { PlayerLabel } from './PlayerLabel';
 
 interface Props {
   onPick(player: TrackedPlayer): void;
-}
-
-function nameAndTeam(player: Player): string {
-  return `${fullName(player)} ${teamById(player.teamId)?.name ?? ''}`;
 }
 
 function PlayerOption({ player, onPick }: Props & { player: Player }): ReactNode {
@@ -48,7 +44,7 @@ function PlayerList({
   const scrollProps = useScrollProps({ gutter: SPACE.form });
   const list = useRef<FlatList<Player>>(null);
   // The compiler would rebuild the index with each keystroke.
-  const search = useMemo(() => searchOf(players, nameAndTeam), [players]);
+  const search = useMemo(() => createPlayerSearch(players), [players]);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

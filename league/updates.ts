@@ -1,0 +1,30 @@
+import uniq from 'lodash/uniq';
+import type { Update } from './model';
+
+/** Reasons on the injury report that are not injuries. The first match applies. */
+const ABSENCE_CATEGORIES = [
+  { pattern: /\bsuspen(sion|ded)\b/i, category: 'Suspension' },
+  { pattern: /^(rest|load management)\b/i, category: 'Rest' },
+  { pattern: /^personal\b/i, category: 'Personal reasons' },
+  { pattern: /^not with team\b/i, category: 'Not with team' },
+  { pattern: /^trade pending\b/i, category: 'Trade pending' },
+  { pattern: /^coach.?s decision\b/i, category: "Coach's decision" },
+  { pattern: /^ineligible\b/i, category: 'Ineligible' },
+  { pattern: /^(return to competition|reconditioning)\b/i, category: 'Reconditioning' },
+  { pattern: /^health (and|&) safety\b/i, category: 'Health protocols' },
+  { pattern: /(^|[;-] ?)illness$/i, category: 'Illness' },
+];
+
+/** An injury's reason, without the category, blanks and repeats of the official form. */
+export function ailmentOf({ body }: Update): string {
+  const parts = body.split(/;| - /).map((part) => part.trim());
+  return uniq(parts)
+    .filter((part) => !/^(Injury\/Illness|N\/A|[.-]*)$/i.test(part))
+    .join('; ');
+}
+
+/** Returns `type` or, for an absence that is not an injury, a category such as `Suspension`. */
+export function getUpdateCategory({ type, body }: Update): string {
+  if (type !== 'Injury') return type;
+  return ABSENCE_CATEGORIES.find(({ pattern }) => pattern.test(body))?.category ?? type;
+}
