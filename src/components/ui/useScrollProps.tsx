@@ -4,31 +4,29 @@ import { SPACE } from '@/constants/theme';
 import { usePending } from '@/hooks/usePending';
 import { useTheme } from '@/hooks/useTheme';
 
-interface Options {
+export interface ScrollOptions {
   gutter?: number;
-  /** Between children. FlashList ignores it. */
+  /** Between children. */
   gap?: number;
   /** Turns on pull to refresh. */
   onRefresh?(): Promise<unknown>;
 }
 
-type ScrollProps = Pick<
-  ScrollViewProps,
-  'refreshControl' | 'keyboardShouldPersistTaps' | 'automaticallyAdjustKeyboardInsets'
-> & { contentContainerStyle: ViewStyle };
+type ScrollProps = Pick<ScrollViewProps, 'refreshControl' | 'keyboardShouldPersistTaps'> & {
+  contentContainerStyle: ViewStyle;
+};
 
-/** Props for a screen's list or scroll view, which keep it clear of the tab bar and keyboard. */
+/** The props that `List` and `ScreenScrollView` share. Screens use those components. */
 export function useScrollProps({
   gutter = SPACE.gutter,
   gap,
   onRefresh,
-}: Options = {}): ScrollProps {
+}: ScrollOptions = {}): ScrollProps {
   const { colours } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [refreshing, refresh] = usePending(() => onRefresh?.());
   return {
     keyboardShouldPersistTaps: 'handled',
-    automaticallyAdjustKeyboardInsets: true,
     contentContainerStyle: {
       gap,
       paddingTop: SPACE.gutter,
