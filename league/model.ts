@@ -135,6 +135,8 @@ export const updateSchema = z.object({
   id: z.string(),
   type: z.enum(UPDATE_TYPES),
   teamId: id,
+  /** Only for a trade: the teams in it besides `teamId`. */
+  otherTeamIds: z.array(id).optional(),
   playerId: id.optional(),
   playerName: z.string().optional(),
   severity: z.enum(SEVERITIES).optional(),

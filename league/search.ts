@@ -3,7 +3,7 @@ import { fullName } from './names';
 import { getTeamAliases } from './teamAliases';
 import { fullTeamName, teamById, TEAMS } from './teams';
 import { createSearch, type Search } from './textSearch';
-import { ailmentOf, getUpdateCategory } from './updates';
+import { ailmentOf, getUpdateCategory, getUpdateTeamIds } from './updates';
 
 const TYPE_KEYWORDS: Record<UpdateType, string> = {
   Injury: 'injury injuries',
@@ -21,7 +21,7 @@ function getUpdateText(update: Update): string {
   const { type, playerName = '', headline } = update;
   return [
     playerName,
-    getTeamText(update.teamId),
+    ...getUpdateTeamIds(update).map(getTeamText),
     headline,
     TYPE_KEYWORDS[type],
     getUpdateCategory(update),

@@ -1,5 +1,6 @@
 import xor from 'lodash/xor';
 import type { Severity, Update, UpdateType } from './model';
+import { getUpdateTeamIds } from './updates';
 
 /** An update passes if it meets each part that is set, and any one entry of a list. */
 export interface UpdateFilter {
@@ -16,10 +17,10 @@ function allows<T>(chosen: readonly T[], value: T): boolean {
 
 export function applyFilter(updates: readonly Update[], filter: UpdateFilter): Update[] {
   return updates.filter(
-    ({ type, severity, teamId }) =>
-      type === (filter.type ?? type) &&
-      allows(filter.severities, severity) &&
-      allows(filter.teamIds, teamId),
+    (update) =>
+      update.type === (filter.type ?? update.type) &&
+      allows(filter.severities, update.severity) &&
+      getUpdateTeamIds(update).some((teamId) => allows(filter.teamIds, teamId)),
   );
 }
 

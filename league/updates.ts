@@ -28,3 +28,8 @@ export function getUpdateCategory({ type, body }: Update): string {
   if (type !== 'Injury') return type;
   return ABSENCE_CATEGORIES.find(({ pattern }) => pattern.test(body))?.category ?? type;
 }
+
+/** Returns every team that the update belongs to, `teamId` first. */
+export function getUpdateTeamIds({ teamId, otherTeamIds = [] }: Update): number[] {
+  return [teamId, ...otherTeamIds];
+}

@@ -73,11 +73,31 @@ export interface RosterEntriesTable extends Player, CareerHighs {
   importedAt: string;
 }
 
-/** News, and current injuries only: a cleared or replaced injury is deleted. */
+/** News, and the current injuries as derived from `injuryEntries`. */
 export interface UpdatesTable extends Omit<Update, 'playerId' | 'playerName' | 'severity'> {
+  otherTeamIds: number[];
   playerId: number | null;
   playerName: string | null;
   severity: Severity | null;
+}
+
+/** A player's latest injury, as the reports of `teamId` listed it. `id` is that of its update. */
+export interface InjuryEntriesTable {
+  id: string;
+  teamId: number;
+  playerName: string;
+  severity: Severity;
+  reason: string;
+  /** The time of the first report that listed it. */
+  publishedAt: string;
+  /** The time of the last report that listed it. */
+  listedAt: string;
+  /** The time of the first report of `teamId` after `listedAt`. */
+  omittedAt: string | null;
+  /** The player's team, if a roster or a box score after `listedAt` has him on another one. */
+  newTeamId: number | null;
+  /** When he was first seen on another team. */
+  movedAt: string | null;
 }
 
 /** The dates that a schedule covers. It removes the unstarted games that it omits there. */
@@ -114,6 +134,7 @@ export interface Tables {
   itemSources: { item: Item; fileName: string; fileTime: string };
   scheduleSpans: ScheduleSpansTable;
   rosterEntries: RosterEntriesTable;
+  injuryEntries: InjuryEntriesTable;
   /** Each team's latest submitted report. */
   injuryReports: { teamId: number; gameDate: string; fileTime: string };
 }

@@ -8,8 +8,10 @@ import { teamTopic } from '@server/db/changes';
 import type { Database, PlayersTable, RosterEntriesTable } from '@server/db/schema';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
-import { leagueInstant } from '@server/feed/dates';
-import { linkUpdatesToPlayers, unlinkUpdatesFromPlayers } from './updates';
+import { refreshInjuries } from './injuries';
+import { estimateTipTime } from './teamHistory';
+import { refreshTrades } from './trades';
+import { linkNewsToPlayers, unlinkUpdatesFromPlayers } from './updates';
 
 const SERVED_FIELDS = [
   'firstName',
@@ -20,7 +22,6 @@ const SERVED_FIELDS = [
   'onRoster',
 ] as const;
 const TEAM_IDS = TEAMS.map(({ id }) => id);
-const USUAL_TIP_TIME = '19:00';
 
 /** A player as a roster or a box score had him at `seenAt`. */
 interface Appearance extends Player {
@@ -43,7 +44,7 @@ async function loadLatestLines(db: Database, playerIds: number[]): Promise<Appea
     .execute();
   return lines.map(({ date, tipTime, ...player }) => ({
     ...player,
-    seenAt: tipTime ? Date.parse(tipTime) : leagueInstant(date, USUAL_TIP_TIME),
+    seenAt: estimateTipTime({ date, tipTime }),
   }));
 }
 
@@ -76,8 +77,7 @@ function derivePlayer(
 }
 
 /** Derives these players again from their roster entries and lines. One with neither is deleted. */
-export async function refreshPlayers(write: Write, playerIds: number[]): Promise<void> {
-  if (playerIds.length === 0) return;
+async function refreshPlayerRows(write: Write, playerIds: number[]): Promise<void> {
   const { db, changedTopics } = write;
   const ids = uniq(playerIds);
   const playerQuery = db.selectFrom('players').selectAll().where('id', '=', anyOf(ids));
@@ -108,7 +108,7 @@ export async function refreshPlayers(write: Write, playerIds: number[]): Promise
     ['id'],
     changes.flatMap(({ next }) => next ?? []),
   );
-  await linkUpdatesToPlayers(write);
+  await linkNewsToPlayers(write);
 
   for (const { stored, next } of changes) {
     if (SERVED_FIELDS.every((field) => stored?.[field] === next?.[field])) continue;
@@ -116,4 +116,12 @@ export async function refreshPlayers(write: Write, playerIds: number[]): Promise
     if (stored) changedTopics.add(teamTopic(stored.teamId));
     if (next) changedTopics.add(teamTopic(next.teamId));
   }
+}
+
+/** Derives again everything that depends on these players' roster entries and lines. */
+export async function refreshPlayers(write: Write, playerIds: number[]): Promise<void> {
+  if (playerIds.length === 0) return;
+  await refreshPlayerRows(write, playerIds);
+  await refreshTrades(write, playerIds);
+  await refreshInjuries(write);
 }

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
-import type { Severity } from '@league/model';
 import { fullName } from '@league/names';
 import type { UpdatesTable } from '@server/db/schema';
 import { anyOf, upsert } from '@server/db/write/statements';
@@ -22,10 +21,6 @@ export function resolveSubject(findPlayer: PlayerFinder, name: string, teamId: n
   return { teamId, playerId: player.id, playerName: fullName(player) };
 }
 
-export function formatInjuryHeadline({ playerName }: Subject, severity: Severity): string {
-  return `${playerName} is ${severity.toLowerCase()}`;
-}
-
 export async function saveUpdates(
   { db, changedTopics }: Write,
   updates: UpdatesTable[],
@@ -37,23 +32,22 @@ export async function saveUpdates(
   if (changed.length) changedTopics.add('updates');
 }
 
-/** Finds the players of updates that were imported before their roster or box score. */
-export async function linkUpdatesToPlayers(write: Write): Promise<void> {
+/** Finds the players of news items that were imported before their roster or box score. */
+export async function linkNewsToPlayers(write: Write): Promise<void> {
   const unlinked = await write.db
     .selectFrom('updates')
     .selectAll()
+    .where('type', '!=', 'Injury')
     .where('playerId', 'is', null)
     .where('playerName', 'is not', null)
     .execute();
   if (unlinked.length === 0) return;
 
   const findPlayer = await loadPlayerFinder(write.db);
-  const linked = unlinked.map((update) => {
-    const subject = resolveSubject(findPlayer, update.playerName ?? '', update.teamId);
-    const { severity } = update;
-    const headline = severity ? formatInjuryHeadline(subject, severity) : update.headline;
-    return { ...update, ...subject, headline };
-  });
+  const linked = unlinked.map((update) => ({
+    ...update,
+    ...resolveSubject(findPlayer, update.playerName ?? '', update.teamId),
+  }));
   await saveUpdates(write, linked, unlinked);
 }
 

@@ -108,6 +108,7 @@ export function removeUpdate(database: Database, updateId: string): Promise<Remo
       .returningAll()
       .execute();
     if (updates.length === 0) throw new Error(`No update ${updateId} is stored.`);
+    await db.deleteFrom('injuryEntries').where('id', '=', updateId).execute();
     changedTopics.add('updates');
     return updates.map(describeUpdate);
   });
@@ -121,10 +122,14 @@ export function removeInjuries(database: Database, team: Team): Promise<Removal>
       .returning('gameDate')
       .executeTakeFirst();
     if (!report) throw new Error(`No injury report of ${team.abbreviation} is stored.`);
+    const entries = await db
+      .deleteFrom('injuryEntries')
+      .where((eb) => eb.or({ teamId: team.id, newTeamId: team.id }))
+      .returning('id')
+      .execute();
     const injuries = await db
       .deleteFrom('updates')
-      .where('type', '=', 'Injury')
-      .where('teamId', '=', team.id)
+      .where('id', '=', anyOf(map(entries, 'id')))
       .returningAll()
       .execute();
     changedTopics.add('updates');

@@ -18,6 +18,10 @@ const CLOCK_COLUMNS = [
   ['rosterEntries', 'fileTime'],
   ['rosterEntries', 'importedAt'],
   ['injuryReports', 'fileTime'],
+  ['injuryEntries', 'publishedAt'],
+  ['injuryEntries', 'listedAt'],
+  ['injuryEntries', 'omittedAt'],
+  ['injuryEntries', 'movedAt'],
 ] as const;
 
 async function capTimestamps(db: Database, now: string): Promise<void> {

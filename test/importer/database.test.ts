@@ -5,8 +5,8 @@ import { openDatabase } from '@server/db/open';
 import type { Database } from '@server/db/schema';
 import { startServer } from '@server/http/startServer';
 import { importContent } from '@server/importer/importContent';
-import { aBoxScore } from '@test/fixtures/leagueFiles';
-import { aFinalGame, aGame, aLiveGame, GAME_ID } from '@test/fixtures/model';
+import { aBoxScore, aRosterFile } from '@test/fixtures/leagueFiles';
+import { aFinalGame, aGame, aLiveGame, DEN, GAME_ID } from '@test/fixtures/model';
 import { createTestDatabase, type TestDatabase } from '@test/support/database';
 import { dumpServedData } from '@test/support/leagueTables';
 import { setNow } from './harness';
@@ -113,6 +113,14 @@ describe('a database saved by the first version', () => {
     const db = await open();
     await importContent(db, 'pre-game', aBoxScore(aGame({ id: 22600503 })));
     expect((await readGame(db, 22600503)).status).toBe('Postponed');
+  });
+
+  it('moves a stored injury with its player, under the same id', async () => {
+    const db = await open();
+    const injury = db.selectFrom('updates').selectAll().where('playerId', '=', 102);
+    const saved = await injury.executeTakeFirstOrThrow();
+    await importContent(db, 'trade', aRosterFile(['DEN', 102, 'Eli', 'Marsh Jr.', '0', 'F-C']));
+    expect(await injury.execute()).toEqual([{ ...saved, teamId: DEN }]);
   });
 
   it('reads its files again without changing the data', async () => {

@@ -73,6 +73,11 @@ test('"Tautm" finds an update about Tatum', () => {
   });
 });
 
+test('a trade is found by a team that only `otherTeamIds` has', () => {
+  const trade = anUpdate({ type: 'Trade', otherTeamIds: [teamId('PHI')] });
+  expect(createUpdateSearch([...UPDATES, trade])('sixers').items).toEqual([trade]);
+});
+
 test('"illness" does not match the official prefix of every injury', () => {
   const illness = anUpdate({ body: 'Injury/Illness - N/A; Illness' });
   expect(createUpdateSearch([...UPDATES, illness])('illness').items).toEqual([illness]);

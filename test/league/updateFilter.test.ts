@@ -7,7 +7,7 @@ import {
   toggleTeam,
   type UpdateFilter,
 } from '@league/updateFilter';
-import { BOS, DEN, NYK } from '@test/fixtures/model';
+import { anUpdate, BOS, DEN, NYK } from '@test/fixtures/model';
 import { UPDATES } from '@test/fixtures/updates';
 
 const left = (filter: UpdateFilter) => applyFilter(UPDATES, filter).map(({ id }) => id);
@@ -42,4 +42,13 @@ test('choosing Injury keeps the severities, and any other type drops them', () =
 test('choosing a team again takes it out of the filter', () => {
   const boston = toggleTeam(NO_FILTER, BOS);
   expect([boston, toggleTeam(boston, BOS)].map(isFiltering)).toEqual([true, false]);
+});
+
+test.each([
+  [BOS, 1],
+  [DEN, 1],
+  [NYK, 0],
+])('team %i has a trade between Boston and Denver %i times', (teamId, expectedCount) => {
+  const trade = anUpdate({ type: 'Trade', teamId: BOS, otherTeamIds: [DEN] });
+  expect(applyFilter([trade], toggleTeam(NO_FILTER, teamId))).toHaveLength(expectedCount);
 });

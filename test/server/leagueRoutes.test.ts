@@ -118,6 +118,11 @@ describe('GET /updates', () => {
     ]);
   });
 
+  it("gives a trade's other teams", async () => {
+    const server = await aServer([newsRows('Trade,BOS,,Picks go to the Knicks,,2025-01-05')]);
+    expect((await server.updates()).updates).toMatchObject([{ teamId: BOS, otherTeamIds: [NYK] }]);
+  });
+
   it('counts a cleared injury as a change', async () => {
     const server = await aServer([injuryReportFile(START, [injury('Quill')])]);
     const before = await server.updates();

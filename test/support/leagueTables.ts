@@ -20,6 +20,7 @@ const IMPORTER_TABLES = [
   'gameEvidence',
   'scheduleSpans',
   'rosterEntries',
+  'injuryEntries',
   'injuryReports',
 ] as const;
 const ALL_TABLES = [...SERVED_TABLES, ...IMPORTER_TABLES];

@@ -43,6 +43,7 @@ export function toBadges(row: LineRow): Badge[] {
 export function toUpdate(row: UpdatesTable): Update {
   return {
     ...row,
+    otherTeamIds: row.otherTeamIds.length > 0 ? row.otherTeamIds : undefined,
     playerId: row.playerId ?? undefined,
     playerName: row.playerName ?? undefined,
     severity: row.severity ?? undefined,

@@ -1,19 +1,19 @@
-import differenceBy from 'lodash/differenceBy';
 import sortBy from 'lodash/sortBy';
-import { SECOND } from '@league/calendar';
+import { DAY, SECOND } from '@league/calendar';
 import type { Severity } from '@league/model';
-import type { Tables, UpdatesTable } from '@server/db/schema';
-import { anyOf, upsert } from '@server/db/write/statements';
+import type { InjuryEntriesTable } from '@server/db/schema';
+import { upsert } from '@server/db/write/statements';
 import { squash } from '@server/feed/cells';
-import { leagueInstant } from '@server/feed/dates';
 import { isGLeagueAssignment, isSubmitted, type InjuryRow } from '@server/feed/injuryReport';
 import { createStoreResult, type FileImport, type StoreResult } from '../fileImport';
 import { getLastPlausibleDate, rejectFutureRows } from '../futureDates';
+import { getReportTime, NO_MOVE, saveInjuries, type TeamReport } from '../injuries';
 import { recordSources } from '../itemSources';
 import { loadPlayerFinder, type PlayerFinder } from '../playerFinder';
-import { createUpdateId, formatInjuryHeadline, resolveSubject, saveUpdates } from '../updates';
+import { createUpdateId, resolveSubject } from '../updates';
 
-type TeamReport = Tables['injuryReports'];
+/** The longest that a traded player's injury may be on neither team's report and keep its id. */
+const MAX_TRADE_GAP = 7 * DAY;
 
 /** Reports are ordered by game date, then by file time. */
 function isLaterReport(a: TeamReport | undefined, b: TeamReport | undefined): boolean {
@@ -48,65 +48,85 @@ async function updateLatestReports(
   return reports;
 }
 
-function createInjury(
-  { team, player, reason, game_date: date }: InjuryRow,
+function createEntry(
+  { team, player, reason }: InjuryRow,
   severity: Severity,
   findPlayer: PlayerFinder,
-  fileTime: number,
-): UpdatesTable {
-  const subject = resolveSubject(findPlayer, player, team);
-  const endOfDate = leagueInstant(date, '23:59:59.999');
-  const publishedAt = Math.min(fileTime, endOfDate);
+  listedAt: string,
+): InjuryEntriesTable {
   return {
     // Whole seconds, because an archive such as tar drops the fraction of a file's time.
-    id: createUpdateId(team, player, severity, reason, Math.floor(publishedAt / SECOND)),
-    type: 'Injury',
-    ...subject,
+    id: createUpdateId(team, player, severity, reason, Math.floor(Date.parse(listedAt) / SECOND)),
+    teamId: team,
+    playerName: resolveSubject(findPlayer, player, team).playerName ?? player,
     severity,
-    headline: formatInjuryHeadline(subject, severity),
-    body: reason,
-    publishedAt: new Date(publishedAt).toISOString(),
+    reason,
+    publishedAt: listedAt,
+    listedAt,
+    omittedAt: null,
+    ...NO_MOVE,
   };
 }
 
-/** An injury is new only if its severity or reason changed; otherwise it keeps its id and time. */
-function mergeInjury(stored: UpdatesTable | undefined, injury: UpdatesTable): UpdatesTable {
-  if (stored?.severity !== injury.severity || squash(stored.body) !== squash(injury.body))
-    return injury;
-  return { ...injury, id: stored.id, body: stored.body, publishedAt: stored.publishedAt };
+function isSameInjury(stored: InjuryEntriesTable, entry: InjuryEntriesTable): boolean {
+  if (stored.severity !== entry.severity) return false;
+  if (squash(stored.reason) !== squash(entry.reason)) return false;
+  if (stored.omittedAt === null) return true;
+  const gap = Date.parse(entry.listedAt) - Date.parse(stored.omittedAt);
+  return stored.teamId !== entry.teamId && gap <= MAX_TRADE_GAP;
 }
 
-/** Replaces the injuries of the teams in `rows`, and returns those teams' injuries. */
+/** An injury that is listed again keeps its id and time, so it raises no second alert. */
+function mergeEntry(
+  stored: InjuryEntriesTable | undefined,
+  entry: InjuryEntriesTable,
+): InjuryEntriesTable {
+  if (!stored || !isSameInjury(stored, entry)) return entry;
+  return { ...entry, id: stored.id, reason: stored.reason, publishedAt: stored.publishedAt };
+}
+
+/** Replaces the injuries of the teams in `rows`, and returns the entries that those teams list. */
 async function replaceInjuries(
   write: FileImport,
   rows: InjuryRow[],
   reports: Map<number, TeamReport>,
-): Promise<UpdatesTable[]> {
-  const { db, file } = write;
+): Promise<InjuryEntriesTable[]> {
+  const { db } = write;
   const teamIds = new Set(rows.map(({ team }) => team));
+  const reportTimes = new Map([...teamIds].map((id) => [id, getReportTime(reports.get(id)!)]));
   const findPlayer = await loadPlayerFinder(db);
-  const getPlayerKey = ({ playerId, playerName, teamId }: UpdatesTable): number | string =>
-    playerId ?? findPlayer(playerName ?? '', teamId)?.id ?? squash(playerName ?? '');
-  const stored = await db.selectFrom('updates').selectAll().where('type', '=', 'Injury').execute();
-  const before = new Map(stored.map((injury) => [getPlayerKey(injury), injury]));
-  const after = new Map([...before].filter(([, { teamId }]) => !teamIds.has(teamId)));
+  const getPlayerKey = (name: string, teamId: number): number | string =>
+    findPlayer(name, teamId)?.id ?? squash(name);
 
-  for (const row of sortBy(rows, 'game_date')) {
-    if (!row.status || row.status === 'Available' || isGLeagueAssignment(row)) continue;
-    const injury = createInjury(row, row.status, findPlayer, file.time);
-    const playerKey = getPlayerKey(injury);
-    // After a trade two teams may list him, and the later report counts.
-    const elsewhere = after.get(playerKey);
-    if (elsewhere && isLaterReport(reports.get(elsewhere.teamId), reports.get(row.team))) continue;
-    after.set(playerKey, mergeInjury(before.get(playerKey), injury));
+  // Of two entries whose names now resolve to one player, the map keeps the later.
+  const stored = await db.selectFrom('injuryEntries').selectAll().orderBy('listedAt').execute();
+  const before = new Map(
+    stored.map((entry) => [getPlayerKey(entry.playerName, entry.teamId), entry]),
+  );
+  // Every entry of a reporting team counts as omitted, until a row lists it again.
+  const after = new Map(before);
+  for (const [playerKey, entry] of before) {
+    const omittedAt = entry.omittedAt ?? reportTimes.get(entry.teamId) ?? null;
+    after.set(playerKey, { ...entry, omittedAt });
   }
 
-  const current = [...after.values()];
-  const clearedIds = differenceBy(stored, current, 'id').map(({ id }) => id);
-  await db.deleteFrom('updates').where('id', '=', anyOf(clearedIds)).execute();
-  if (clearedIds.length) write.changedTopics.add('updates');
-  await saveUpdates(write, current, stored);
-  return current.filter(({ teamId }) => teamIds.has(teamId));
+  for (const row of sortBy(rows, 'game_date')) {
+    const playerKey = getPlayerKey(row.player, row.team);
+    const existing = after.get(playerKey);
+    if (!row.status || row.status === 'Available' || isGLeagueAssignment(row)) {
+      if (existing?.teamId === row.team) after.delete(playerKey);
+      continue;
+    }
+    // After a trade two teams may list him, and the later report counts.
+    const isListed = existing?.omittedAt === null;
+    if (isListed && isLaterReport(reports.get(existing.teamId), reports.get(row.team))) continue;
+    const entry = createEntry(row, row.status, findPlayer, reportTimes.get(row.team)!);
+    after.set(playerKey, mergeEntry(before.get(playerKey), entry));
+  }
+
+  const entries = [...after.values()];
+  await saveInjuries(write, entries, stored);
+  return entries.filter(({ teamId, omittedAt }) => teamIds.has(teamId) && omittedAt === null);
 }
 
 /** Replaces the injuries of each team whose latest submitted report is in this file. */

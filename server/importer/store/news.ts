@@ -5,6 +5,7 @@ import { createStoreResult, type FileImport, type StoreResult } from '../fileImp
 import { rejectFutureRows } from '../futureDates';
 import { selectCurrentRows } from '../itemSources';
 import { loadPlayerFinder } from '../playerFinder';
+import { addOtherTeamIds } from '../trades';
 import { createUpdateId, resolveSubject, saveUpdates } from '../updates';
 
 export async function storeNews(write: FileImport, rows: NewsRow[]): Promise<StoreResult> {
@@ -23,6 +24,6 @@ export async function storeNews(write: FileImport, rows: NewsRow[]): Promise<Sto
   const currentNews = await selectCurrentRows(write, news, ({ id }) => `update:${id}`);
   const ids = anyOf(currentNews.map(({ id }) => id));
   const stored = await write.db.selectFrom('updates').selectAll().where('id', '=', ids).execute();
-  await saveUpdates(write, currentNews, stored);
+  await saveUpdates(write, await addOtherTeamIds(write.db, currentNews), stored);
   return createStoreResult(rows.length, currentNews.length);
 }

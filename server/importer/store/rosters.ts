@@ -1,5 +1,7 @@
+import groupBy from 'lodash/groupBy';
 import keyBy from 'lodash/keyBy';
-import type { RosterEntriesTable } from '@server/db/schema';
+import partition from 'lodash/partition';
+import type { Database, RosterEntriesTable } from '@server/db/schema';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { RosterRow } from '@server/feed/rosters';
 import { reviewCareerHighs } from '../careerHighs';
@@ -8,6 +10,24 @@ import { selectCurrentRows } from '../itemSources';
 import { refreshPlayers } from '../players';
 
 const NO_HIGHS = { highPts: null, highReb: null, highAst: null };
+
+/** Returns the entries of an outdated roster that would remain had it been imported in time order. */
+async function selectFormerPlayers(
+  db: Database,
+  entries: RosterEntriesTable[],
+): Promise<RosterEntriesTable[]> {
+  const playerIds = entries.map(({ id }) => id);
+  const stored = await db
+    .selectFrom('rosterEntries')
+    .selectAll()
+    .where('id', '=', anyOf(playerIds))
+    .execute();
+  const storedByPlayer = groupBy(stored, 'id');
+  return entries.filter(
+    ({ id, teamId, fileTime }) =>
+      !storedByPlayer[id]?.some((other) => other.teamId === teamId && other.fileTime >= fileTime),
+  );
+}
 
 /** Replaces the roster of each team that the file names, unless a newer file gave it. */
 export async function storeRosters(write: FileImport, allRows: RosterRow[]): Promise<StoreResult> {
@@ -18,7 +38,7 @@ export async function storeRosters(write: FileImport, allRows: RosterRow[]): Pro
   const players = await db.selectFrom('players').selectAll().execute();
   const playersById = keyBy(players, 'id');
 
-  const entries = rows.map((row): RosterEntriesTable => {
+  const allEntries = allRows.map((row): RosterEntriesTable => {
     // A file without a column of highs keeps those already imported.
     const stored = playersById[row.player_id] ?? NO_HIGHS;
     const { high_pts = stored.highPts, high_reb = stored.highReb, high_ast = stored.highAst } = row;
@@ -36,6 +56,11 @@ export async function storeRosters(write: FileImport, allRows: RosterRow[]): Pro
       importedAt,
     };
   });
+
+  const [currentEntries, outdatedEntries] = partition(allEntries, ({ teamId }) =>
+    teamIds.includes(teamId),
+  );
+  const entries = [...currentEntries, ...(await selectFormerPlayers(db, outdatedEntries))];
 
   // Earlier entries stay, as the record of former players. Later ones are being overruled.
   const deletedEntries = await db

@@ -4,6 +4,7 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { NoUpdates, UpdateList } from '@/components/updates/UpdateList';
 import { useResource } from '@/hooks/useResource';
 import { updatesResource } from '@/store/resources';
+import { getUpdateTeamIds } from '@league/updates';
 
 export function TeamUpdates({ teamId }: { teamId: number }): ReactNode {
   const feed = useResource(updatesResource);
@@ -11,7 +12,7 @@ export function TeamUpdates({ teamId }: { teamId: number }): ReactNode {
     <Loaded from={feed} subject="updates" skeleton={<RowsSkeleton />}>
       {({ updates }) => (
         <UpdateList
-          updates={updates.filter((update) => update.teamId === teamId)}
+          updates={updates.filter((update) => getUpdateTeamIds(update).includes(teamId))}
           empty={<NoUpdates />}
           onRefresh={feed.refresh}
         />
