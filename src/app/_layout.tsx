@@ -2,8 +2,9 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { AlertHost } from '@/components/alerts/AlertHost';
 import { AppFrame } from '@/components/navigation/AppFrame';
-import { layOutScreen } from '@/components/navigation/layOutScreen';
+import { BackHeader } from '@/components/navigation/Header';
 import { StorageWarning } from '@/components/navigation/StorageWarning';
+import { PaywallHeader } from '@/components/premium/PaywallScreen';
 import { useBillingSync } from '@/hooks/useBillingSync';
 import { useDeviceWatch } from '@/hooks/useDeviceWatch';
 import { useLaunch } from '@/hooks/useLaunch';
@@ -21,13 +22,23 @@ export default function RootLayout(): ReactNode {
 
   return (
     <AppFrame>
-      <Stack screenLayout={layOutScreen} screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={{ header: () => <BackHeader /> }}>
         <Stack.Protected guard={!needsOnboarding}>
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen name="settings" />
-          <Stack.Screen name="alerts" />
+          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+          <Stack.Screen
+            name="settings"
+            options={{ header: () => <BackHeader title="Settings" /> }}
+          />
+          <Stack.Screen name="alerts" options={{ header: () => <BackHeader title="Alerts" /> }} />
           <Stack.Screen name="track" />
-          <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+          <Stack.Screen
+            name="paywall"
+            options={{
+              presentation: 'modal',
+              animation: 'slide_from_bottom',
+              header: () => <PaywallHeader />,
+            }}
+          />
         </Stack.Protected>
         <Stack.Protected guard={needsOnboarding}>
           <Stack.Screen name="onboarding" />

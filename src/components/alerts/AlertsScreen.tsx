@@ -4,7 +4,6 @@ import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BackButton, Header } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
@@ -86,19 +85,16 @@ export function AlertsScreen(): ReactNode {
   }
 
   return (
-    <>
-      <Header title="Alerts" left={<BackButton />} />
-      <FlashList
-        {...scrollProps}
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={DeliveryNotice}
-        ListEmptyComponent={NoAlerts}
-        renderItem={renderItem}
-      />
-    </>
+    <FlashList
+      {...scrollProps}
+      data={items}
+      keyExtractor={({ key }) => key}
+      getItemType={({ kind }) => kind}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={DeliveryNotice}
+      ListEmptyComponent={NoAlerts}
+      renderItem={renderItem}
+    />
   );
 }
 

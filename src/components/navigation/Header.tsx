@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
@@ -30,13 +30,20 @@ interface Props {
   title?: string;
   left?: ReactNode;
   right?: ReactNode;
+  /** For `presentation: 'modal'`, which iOS shows as a sheet below the status bar. */
+  modal?: boolean;
 }
 
-/** It has no fill, so a screen can draw team colours behind it. */
-export function Header({ title, left, right }: Props): ReactNode {
+/**
+ * Rendered by a stack's `header` option. The buttons are props because the native stack would also
+ * mount `headerLeft` and `headerRight` in its hidden bar. It has no fill, so that team colours can
+ * be drawn behind it.
+ */
+export function Header({ title, left, right, modal }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
+  const marginTop = modal && Platform.OS === 'ios' ? 0 : top;
   return (
-    <View style={[styles.header, { marginTop: top }]}>
+    <View testID="header" style={[styles.header, { marginTop }]}>
       <View style={styles.side}>{left}</View>
       {title && (
         <Text
@@ -52,6 +59,11 @@ export function Header({ title, left, right }: Props): ReactNode {
       <View style={[styles.side, styles.right]}>{right}</View>
     </View>
   );
+}
+
+/** The plain header of a pushed screen. */
+export function BackHeader({ title }: { title?: string }): ReactNode {
+  return <Header title={title} left={<BackButton />} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,12 +1,12 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { BackButton, Header } from './Header';
+import { BackHeader } from './Header';
 
 export function NotFoundScreen(): ReactNode {
   return (
     <>
-      <Header title="Not Found" left={<BackButton />} />
+      <Stack.Screen options={{ header: () => <BackHeader title="Not Found" /> }} />
       <EmptyState
         icon="help-circle-outline"
         title="Out of bounds"

@@ -16,17 +16,15 @@ export const TABS = [
   { name: '(tracker)', label: 'Tracker', icon: 'speedometer' },
 ] as const;
 
+type TabRoute = BottomTabBarProps['state']['routes'][number];
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const current = state.routes[state.index];
 
-  function open(name: string): void {
-    // The tab's own stack answers this event by going back to its first screen.
-    if (name === current?.name) {
-      navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true });
-    } else {
-      navigation.navigate(name);
-    }
+  // On `tabPress`, the focused tab's stack pops to its first screen, or that screen scrolls to the top.
+  function pressTab(route: TabRoute, focused: boolean): void {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params);
   }
 
   return (
@@ -34,14 +32,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       <Frost />
       <View role="tablist" style={[styles.row, { paddingBottom: Math.max(insets.bottom, 10) }]}>
         {TABS.map(({ name, label, icon }) => {
-          const active = name === current?.name;
+          const route = state.routes.find((candidate) => candidate.name === name);
+          if (!route) return null;
+          const active = route === state.routes[state.index];
           const tone = active ? 'ink' : 'idle';
           return (
             <Touchable
               key={name}
               role="tab"
               aria-selected={active}
-              onPress={() => open(name)}
+              onPress={() => pressTab(route, active)}
               style={styles.tab}
             >
               <Icon name={active ? icon : `${icon}-outline`} tone={tone} />

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,17 +23,22 @@ export function Step({ number, title, message, onBack, actions, children }: Prop
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const scrollProps = useScrollProps();
+
+  const header = (): ReactNode => (
+    <Header
+      title="Rimlight"
+      left={onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
+      right={
+        <Text tone="secondary" maxFontSizeMultiplier={1.4} style={styles.count}>
+          {number} of 2
+        </Text>
+      }
+    />
+  );
+
   return (
     <>
-      <Header
-        title="Rimlight"
-        left={onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
-        right={
-          <Text tone="secondary" maxFontSizeMultiplier={1.4} style={styles.count}>
-            {number} of 2
-          </Text>
-        }
-      />
+      <Stack.Screen options={{ header }} />
       <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
         <View style={styles.intro}>
           <Text role="heading" aria-level={2} size={28} weight={700} align="center">

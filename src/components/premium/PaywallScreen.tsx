@@ -57,6 +57,16 @@ function useReturnOnUnlock(unlocked: boolean): void {
   useEffect(() => () => void takeWaitingAction(), []);
 }
 
+export function PaywallHeader(): ReactNode {
+  return (
+    <Header
+      modal
+      title="Rimlight Premium"
+      left={<IconButton icon="close" label="Close" onPress={goBack} />}
+    />
+  );
+}
+
 export function PaywallScreen(): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -66,10 +76,6 @@ export function PaywallScreen(): ReactNode {
 
   return (
     <>
-      <Header
-        title="Rimlight Premium"
-        left={<IconButton icon="close" label="Close" onPress={goBack} />}
-      />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.heading}>
           {showIcon && <Image aria-hidden alt="" source={APP_ICON} style={styles.icon} />}

@@ -1,7 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { BackButton, Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
 import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
@@ -15,18 +14,15 @@ export function SettingsScreen(): ReactNode {
   const { SettingsPanel } = useServices();
   const scrollProps = useScrollProps({ gutter: SPACE.form, gap: SPACE.section });
   return (
-    <>
-      <Header title="Settings" left={<BackButton />} />
-      <ScrollView {...scrollProps}>
-        <AlertSettings />
-        <PremiumAlertOptions />
-        <PremiumSettings />
-        <DataSettings />
-        {SettingsPanel && <SettingsPanel />}
-        <Text size={12} tone="secondary" align="center">
-          Rimlight {Constants.expoConfig?.version}
-        </Text>
-      </ScrollView>
-    </>
+    <ScrollView {...scrollProps}>
+      <AlertSettings />
+      <PremiumAlertOptions />
+      <PremiumSettings />
+      <DataSettings />
+      {SettingsPanel && <SettingsPanel />}
+      <Text size={12} tone="secondary" align="center">
+        Rimlight {Constants.expoConfig?.version}
+      </Text>
+    </ScrollView>
   );
 }

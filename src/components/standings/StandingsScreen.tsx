@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { SectionList } from 'react-native';
-import { Header, SettingsButton } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
@@ -17,7 +16,6 @@ export function StandingsScreen(): ReactNode {
 
   return (
     <>
-      <Header title="Standings" right={<SettingsButton />} />
       <SegmentedTabs<Grouping> options={GROUPINGS} selected={grouping} onSelect={setGrouping} />
       <Loaded from={fetched} subject="the standings" skeleton={<RowsSkeleton />}>
         {({ standings, season }) => (

@@ -1,3 +1,4 @@
+import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
@@ -19,19 +20,23 @@ export function TeamsScreen(): ReactNode {
   const teams = useIncrementalItems(searchTeams(query ?? '').items);
   const scrollProps = useScrollProps({ gap: SPACE.gutter });
 
+  const header = (): ReactNode => (
+    <Header
+      title="Teams"
+      left={
+        <IconButton
+          icon={searching ? 'close' : 'search-outline'}
+          label={searching ? 'Close search' : 'Search'}
+          onPress={() => setQuery(searching ? null : '')}
+        />
+      }
+      right={<SettingsButton />}
+    />
+  );
+
   return (
     <>
-      <Header
-        title="Teams"
-        left={
-          <IconButton
-            icon={searching ? 'close' : 'search-outline'}
-            label={searching ? 'Close search' : 'Search'}
-            onPress={() => setQuery(searching ? null : '')}
-          />
-        }
-        right={<SettingsButton />}
-      />
+      <Stack.Screen options={{ header }} />
       {searching && (
         <View style={styles.search}>
           <SearchField autoFocus label="Search teams" value={query} onChange={setQuery} />

@@ -1,11 +1,11 @@
 import { getRandomBytes } from 'expo-crypto';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { v4 as uuid } from 'uuid';
-import { BackButton, Header } from '@/components/navigation/Header';
+import { BackHeader } from '@/components/navigation/Header';
 import { withPremiumIf } from '@/components/premium/gate';
 import {
   draftOf,
@@ -23,7 +23,13 @@ import { TrackerForm } from './TrackerForm';
 export function TrackerFormScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id?: string }>();
   const original = useTrackers(({ trackers }) => trackers.find((tracker) => tracker.id === id));
-  return <TrackerEditor key={original?.id} original={original} />;
+  const title = original ? 'Edit Tracker' : 'New Tracker';
+  return (
+    <>
+      <Stack.Screen options={{ header: () => <BackHeader title={title} /> }} />
+      <TrackerEditor key={original?.id} original={original} />
+    </>
+  );
 }
 
 function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNode {
@@ -63,7 +69,6 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
       enabled={Platform.OS === 'android'}
       style={styles.screen}
     >
-      <Header title={original ? 'Edit Tracker' : 'New Tracker'} left={<BackButton />} />
       {draft && !changingPlayer ? (
         <TrackerForm
           draft={draft}

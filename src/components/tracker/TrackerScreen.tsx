@@ -55,17 +55,18 @@ function TrackerList(): ReactNode {
   );
 }
 
+export function TrackerHeader(): ReactNode {
+  return (
+    <Header
+      title="Tracker"
+      left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
+      right={<SettingsButton />}
+    />
+  );
+}
+
 export function TrackerScreen(): ReactNode {
   // Updates traded players' teams, and caches the picker's list for offline use.
   useSubscription([playersResource]);
-  return (
-    <>
-      <Header
-        title="Tracker"
-        left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
-        right={<SettingsButton />}
-      />
-      <TrackerList />
-    </>
-  );
+  return <TrackerList />;
 }

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { BackButton, Header } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
@@ -40,18 +39,15 @@ export function UpdateScreen(): ReactNode {
   });
 
   return (
-    <>
-      <Header title="Update" left={<BackButton />} />
-      <Loaded from={fetched} subject="this update" skeleton={<UpdateStorySkeleton />}>
-        {(update) => (
-          <ScrollView {...scrollProps}>
-            {update && update.id !== id && (
-              <Notice icon="time-outline" message="That report has been replaced by this one." />
-            )}
-            {update ? <UpdateStory update={update} /> : <Gone player={player} />}
-          </ScrollView>
-        )}
-      </Loaded>
-    </>
+    <Loaded from={fetched} subject="this update" skeleton={<UpdateStorySkeleton />}>
+      {(update) => (
+        <ScrollView {...scrollProps}>
+          {update && update.id !== id && (
+            <Notice icon="time-outline" message="That report has been replaced by this one." />
+          )}
+          {update ? <UpdateStory update={update} /> : <Gone player={player} />}
+        </ScrollView>
+      )}
+    </Loaded>
   );
 }

@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
+import { Stack, useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
@@ -48,19 +48,23 @@ export function UpdatesScreen(): ReactNode {
     />
   );
 
+  const header = (): ReactNode => (
+    <Header
+      title="Updates"
+      left={
+        <IconButton
+          icon={filtering ? 'funnel' : 'funnel-outline'}
+          label="Filters"
+          onPress={openSheet}
+        />
+      }
+      right={<SettingsButton />}
+    />
+  );
+
   return (
     <>
-      <Header
-        title="Updates"
-        left={
-          <IconButton
-            icon={filtering ? 'funnel' : 'funnel-outline'}
-            label="Filters"
-            onPress={openSheet}
-          />
-        }
-        right={<SettingsButton />}
-      />
+      <Stack.Screen options={{ header }} />
       <View style={styles.controls}>
         <SearchField label="Search player, team or headline" value={query} onChange={setQuery} />
         {filtering && (

@@ -1,6 +1,8 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { layOutScreen } from '@/components/navigation/layOutScreen';
+import { BackHeader, Header, SettingsButton } from '@/components/navigation/Header';
+import { ScoresHeader } from '@/components/scores/ScoresHeader';
+import { TrackerHeader } from '@/components/tracker/TrackerScreen';
 
 // Every tab has its own stack of games, teams and updates, with its list at the bottom.
 export const unstable_settings = {
@@ -11,6 +13,15 @@ export const unstable_settings = {
   updates: { anchor: 'updates' },
 };
 
+// Keyed by route name, because `Stack.Screen` warns about a route that belongs to another tab.
+// A screen whose header depends on its state sets the `header` option itself.
+const HEADERS: Record<string, ReactNode> = {
+  index: <ScoresHeader />,
+  standings: <Header title="Standings" right={<SettingsButton />} />,
+  tracker: <TrackerHeader />,
+  'update/[id]': <BackHeader title="Update" />,
+};
+
 export default function TabStack(): ReactNode {
-  return <Stack screenLayout={layOutScreen} screenOptions={{ headerShown: false }} />;
+  return <Stack screenOptions={{ header: ({ route }) => HEADERS[route.name] }} />;
 }

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Header, SettingsButton } from '@/components/navigation/Header';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/services/services';
+
+export function ScoresHeader(): ReactNode {
+  const { gamesLabel } = useServices();
+  return (
+    <Header
+      title="Scores"
+      left={
+        gamesLabel && (
+          <Text
+            size={12}
+            weight={500}
+            tone="orange"
+            maxFontSizeMultiplier={1.2}
+            style={styles.label}
+          >
+            {gamesLabel}
+          </Text>
+        )
+      }
+      right={<SettingsButton />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ label: { marginLeft: 10 } });
