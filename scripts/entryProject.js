@@ -4,9 +4,10 @@ const ROOT = path.dirname(require.resolve('../package.json'));
 
 // Expo reads its entry point only from package.json, so each extra entry is a small project.
 
-exports.appConfigFor = (folder) => {
-  const assets = `${path.relative(folder, ROOT).replaceAll(path.sep, '/')}/assets/`;
-  return JSON.parse(JSON.stringify(require('../app.json')).replaceAll('./assets/', assets));
+/** Returns app.json with its asset and plugin paths made relative to `projectRoot`. */
+exports.appConfigFor = (projectRoot) => {
+  const pathToRoot = path.relative(projectRoot, ROOT).replaceAll(path.sep, '/');
+  return JSON.parse(JSON.stringify(require('../app.json')).replaceAll('"./', `"${pathToRoot}/`));
 };
 
 exports.metroConfigFor = (folder) => {
