@@ -1,3 +1,4 @@
+import noop from 'lodash/noop';
 import once from 'lodash/once';
 import { SECOND } from '@league/calendar';
 import { openDatabase } from '@server/db/open';
@@ -6,11 +7,12 @@ import { createLogger } from '@server/logger';
 import { readSettings } from '@server/settings';
 import { controlServer } from './control/server';
 import { recreateDatabase } from './database';
-import { startExpo, type Expo } from './launch/expo';
+import { fetchWebBundle, startExpo, type Expo } from './launch/expo';
+import { getExpoUsername } from './launch/expoAccount';
 import { readOptions } from './launch/options';
 import { choosePorts } from './launch/ports';
 import { stopRequest } from './launch/stopRequest';
-import { EVERY_NETWORK, welcome } from './launch/welcome';
+import { EVERY_NETWORK, formatWelcome } from './launch/welcome';
 import { openingNight } from './league/openingNight';
 import { keepPublishing, publish } from './league/publish';
 import { readRecordedNight } from './league/recordings';
@@ -35,21 +37,24 @@ async function run(): Promise<void> {
   const address = await recreateDatabase('rimlight_dev');
   const db = await openDatabase(address);
   console.log('Starting the league and building the app. The first build takes a minute.');
-  expo = startExpo(host, ports, night ? 'replayed' : 'simulated');
+  const expoUsername = await getExpoUsername();
+  expo = startExpo({ host, ports, games: night ? 'replayed' : 'simulated', expoUsername });
   process.on('exit', expo.stop);
   void expo.ended.then(() => stop('Expo has stopped: its last lines above say why.'));
+  // Expo reports a failed build itself, and builds again after the next edit.
+  const bundled = expo.ready.then(() => fetchWebBundle(ports.expo)).catch(noop);
 
   // A replay waits for the app, so that its first tip can be watched.
-  if (night) await expo.bundled;
+  if (night) await bundled;
   const league = night ? replayNight(night, Date.now(), speed) : openingNight(Date.now());
   await publish(db, league, Date.now());
   await startServer(address, settings, createLogger('warn', { write: printLogLine }));
   await controlServer(league).listen({ host, port: ports.control });
   void keepPublishing(db, league);
 
-  await expo.bundled;
+  await bundled;
   const replayed = `${night?.length} replayed games, which begin in ${REPLAY_LEAD / SECOND} seconds`;
-  console.log(welcome(host, ports, night ? replayed : 'simulated games'));
+  console.log(formatWelcome(host, ports, night ? replayed : 'simulated games', expoUsername));
 }
 
 const stop = once(async (failure?: string): Promise<void> => {

@@ -2,37 +2,49 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import noop from 'lodash/noop';
+import { EXPO_CLI } from '@scripts/expo';
 import type { Ports } from './ports';
 import { isLoopback } from './welcome';
 
+interface ExpoOptions {
+  host: string;
+  ports: Ports;
+  games: 'simulated' | 'replayed';
+  /** The result of `getExpoUsername`. If undefined, the CLI runs in offline mode. */
+  expoUsername: string | undefined;
+}
+
 export interface Expo {
+  /** Resolves when the dev server answers requests. */
+  ready: Promise<unknown>;
   /** Settles when its process has ended. */
   ended: Promise<unknown>;
-  /** Settles after the first web bundle, so that the address works as soon as it is printed. */
-  bundled: Promise<void>;
   stop(): void;
 }
 
-async function fetchOnceUp(url: string): Promise<Response> {
-  return fetch(url).catch(() => sleep(250).then(() => fetchOnceUp(url)));
+async function fetchWithRetry(url: string): Promise<Response> {
+  return fetch(url).catch(() => sleep(250).then(() => fetchWithRetry(url)));
 }
 
-async function fetchWebBundle(port: number): Promise<void> {
-  const page = await fetchOnceUp(`http://localhost:${port}`);
+/** Builds the first web bundle, so that the browser address works as soon as it is printed. */
+export async function fetchWebBundle(port: number): Promise<void> {
+  const page = await fetch(`http://localhost:${port}`);
   const [, script = ''] = /<script src="([^"]+)"/.exec(await page.text()) ?? [];
   await (await fetch(new URL(script, page.url))).arrayBuffer();
 }
 
-export function startExpo(host: string, ports: Ports, games: 'simulated' | 'replayed'): Expo {
-  const reach = isLoopback(host) ? '--localhost' : '--lan';
-  const args = [require.resolve('expo/bin/cli'), 'start', reach, '--port', String(ports.expo)];
+export function startExpo({ host, ports, games, expoUsername }: ExpoOptions): Expo {
+  const hostFlag = isLoopback(host) ? '--localhost' : '--lan';
+  const args = [EXPO_CLI, 'start', hostFlag, '--port', String(ports.expo)];
   const child = spawn(process.execPath, args, {
     cwd: path.join(__dirname, '..'),
     stdio: ['ignore', 'pipe', 'inherit'],
     env: {
       ...process.env,
-      EXPO_OFFLINE: '1',
+      // Offline, the manifest omits the username that an iPhone requires. Online, the manifest
+      // request fails if the CLI has credentials that Expo's API does not confirm.
+      EXPO_OFFLINE: expoUsername ? '0' : '1',
+      // Skips the dependency check, Bonjour and the download of the standalone debugger.
       EXPO_UNSTABLE_HEADLESS: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_PUBLIC_DEV_API_PORT: String(ports.api),
@@ -40,13 +52,14 @@ export function startExpo(host: string, ports: Ports, games: 'simulated' | 'repl
       EXPO_PUBLIC_DEV_GAMES: games,
     },
   });
-  // Through a pipe, Expo leaves the terminal and its Ctrl-C alone.
+  // With stdout piped, the CLI never prompts and does not capture Ctrl-C.
   child.stdout.pipe(process.stdout);
 
+  // The first manifest request caches the account in the CLI, so later ones need no network.
+  const readyPath = expoUsername ? '/?platform=ios' : '/status';
   return {
+    ready: fetchWithRetry(`http://localhost:${ports.expo}${readyPath}`),
     ended: once(child, 'exit'),
-    // Expo reports a failed build itself, and builds again after the next edit.
-    bundled: fetchWebBundle(ports.expo).catch(noop),
     stop: () => void child.kill(),
   };
 }

@@ -3,10 +3,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import random from 'lodash/random';
 import { readOptions } from '@dev/launch/options';
-import { welcome } from '@dev/launch/welcome';
-import { waitUntil } from '@test/support/waitUntil';
+import { formatWelcome } from '@dev/launch/welcome';
+import { findFreePort } from '@test/support/findFreePort';
 
 describe('the flags of npm run dev', () => {
   it('name a folder, a date and a speed', () => {
@@ -35,17 +34,35 @@ describe('the flags of npm run dev', () => {
 
 describe('the welcome', () => {
   const ports = { api: 4000, control: 4001, expo: 8081 };
+  beforeEach(() => {
+    jest.replaceProperty(process, 'env', { REACT_NATIVE_PACKAGER_HOSTNAME: 'laptop.local' });
+  });
   afterEach(() => jest.restoreAllMocks());
 
   it('gives the browser address and a QR code for the phone', () => {
-    jest.replaceProperty(process, 'env', { REACT_NATIVE_PACKAGER_HOSTNAME: 'laptop.local' });
-    expect(welcome('0.0.0.0', ports, 'simulated games')).toMatch(
+    expect(formatWelcome('0.0.0.0', ports, 'simulated games')).toMatch(
       /http:\/\/localhost:8081.*exp:\/\/laptop.local:8081.*█/s,
     );
   });
 
+  it("links to Expo Go for the project's SDK on each platform", () => {
+    expect(formatWelcome('0.0.0.0', ports, 'simulated games')).toMatch(
+      /SDK 57.*Android +https:\/\/expo.dev\/go\?sdkVersion=57&.*iPhone +https:\/\/sign.expo.dev/s,
+    );
+  });
+
+  it('names the account that an iPhone must use', () => {
+    expect(formatWelcome('0.0.0.0', ports, 'simulated games', 'courtside')).toContain(
+      'sign in to Expo Go as courtside',
+    );
+  });
+
+  it('gives the login command when the CLI has no account', () => {
+    expect(formatWelcome('0.0.0.0', ports, 'simulated games')).toContain('npx expo login');
+  });
+
   it('gives no QR code when phones cannot connect', () => {
-    expect(welcome('127.0.0.1', ports, 'simulated games')).not.toContain('exp://');
+    expect(formatWelcome('127.0.0.1', ports, 'simulated games')).not.toContain('exp://');
   });
 });
 
@@ -54,17 +71,6 @@ describe('npm run dev', () => {
     const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
     await once(server, 'listening');
     return { port: String(server.address().port), release: () => once(server.close(), 'close') };
-  }
-
-  /** Searches below the ephemeral range, where other tests' sockets cannot take a port. */
-  function findFreePort() {
-    return waitUntil(async () => {
-      const port = random(20_000, 30_000);
-      const server = createServer().listen(port, '127.0.0.1');
-      await once(server, 'listening');
-      await once(server.close(), 'close');
-      return String(port);
-    });
   }
 
   let held;
@@ -79,8 +85,8 @@ describe('npm run dev', () => {
       ...process.env,
       DATABASE_URL: `postgres://nobody@127.0.0.1:${held.port}`,
       HOST: '127.0.0.1',
-      PORT: await findFreePort(),
-      RCT_METRO_PORT: await findFreePort(),
+      PORT: String(await findFreePort()),
+      RCT_METRO_PORT: String(await findFreePort()),
       ...settings,
     };
     return promisify(execFile)(process.execPath, ['--import', 'tsx', 'dev/run.ts'], { env }).catch(
