@@ -55,6 +55,57 @@ describe('days', () => {
   });
 });
 
+describe('Today in Berlin, for a Final that tipped the evening before,', () => {
+  const toInstant = (time: string) => `2027-01-${time}:00+01:00`;
+
+  test.each([
+    ['has it if it ended after midnight', '12T22:00', '13T00:10', '13T00:10', true],
+    ['lacks it if it ended before midnight', '12T21:45', '12T23:55', '13T00:10', false],
+    [
+      'has it if it has no end time and became Final after midnight',
+      '12T21:30',
+      null,
+      '13T00:05',
+      true,
+    ],
+    [
+      'lacks it if it has no end time and became Final before midnight',
+      '12T21:50',
+      null,
+      '12T23:58',
+      false,
+    ],
+    [
+      'has a late game with no end time that was corrected the next morning',
+      '12T23:00',
+      null,
+      '13T09:00',
+      true,
+    ],
+    [
+      'lacks an early game with no end time that was imported the next morning',
+      '12T20:00',
+      null,
+      '13T09:00',
+      false,
+    ],
+  ])('%s', (_, tip, end, lastChange, expected) => {
+    const game = aFinalGame({
+      tipTime: toInstant(tip),
+      endedAt: end && toInstant(end),
+      updatedAt: toInstant(lastChange),
+    });
+    const today = '2027-01-13';
+    const slate = slateOf(holding(game), {
+      day: today,
+      today,
+      zone: 'Europe/Berlin',
+      favourites: [],
+    });
+    expect(slate.includes(game)).toBe(expected);
+  });
+});
+
 test.each([
   ['7:30 PM', aGame()],
   ['Time TBD', aGame({ tipTime: null })],

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import {
+  aFinalGame,
   aGame,
   aLiveGame,
   aStanding,
@@ -139,6 +140,13 @@ describe('a game that tips at 23:00 in Berlin', () => {
     league.requests.length = 0;
     await pass(15 * SECOND);
     expect(league.requests).toEqual([expect.stringContaining('/games?date=2027-01-12&days=1&')]);
+  });
+
+  test.each([NOW, null])('stays on today when it ends with endedAt %s', async (endedAt) => {
+    const league = await launch('2027-01-12T23:05:00Z');
+    league.putGame(aFinalGame({ tipTime: '2027-01-12T22:00:00.000Z', endedAt }));
+    await pass();
+    expect(cards()).toEqual(['Celtics 102 at Knicks 99, Final']);
   });
 
   test('keeps its day selected past midnight, until the app next comes to the front', async () => {
