@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import { leagueDate } from './calendar';
 import type { Update } from './model';
 
 /** Reasons on the injury report that are not injuries. The first match applies. */
@@ -12,7 +13,7 @@ const ABSENCE_CATEGORIES = [
   { pattern: /^ineligible\b/i, category: 'Ineligible' },
   { pattern: /^(return to competition|reconditioning)\b/i, category: 'Reconditioning' },
   { pattern: /^health (and|&) safety\b/i, category: 'Health protocols' },
-  { pattern: /(^|[;-] ?)illness$/i, category: 'Illness' },
+  { pattern: /\billness\b/i, category: 'Illness' },
 ];
 
 /** An injury's reason, without the category, blanks and repeats of the official form. */
@@ -24,12 +25,19 @@ export function ailmentOf({ body }: Update): string {
 }
 
 /** Returns `type` or, for an absence that is not an injury, a category such as `Suspension`. */
-export function getUpdateCategory({ type, body }: Update): string {
-  if (type !== 'Injury') return type;
-  return ABSENCE_CATEGORIES.find(({ pattern }) => pattern.test(body))?.category ?? type;
+export function getUpdateCategory(update: Update): string {
+  if (update.type !== 'Injury') return update.type;
+  const reason = ailmentOf(update);
+  return ABSENCE_CATEGORIES.find(({ pattern }) => pattern.test(reason))?.category ?? update.type;
 }
 
 /** Returns every team that the update belongs to, `teamId` first. */
 export function getUpdateTeamIds({ teamId, otherTeamIds = [] }: Update): number[] {
   return [teamId, ...otherTeamIds];
+}
+
+/** The importer dates an item that has no time at the first or last millisecond of its league date. */
+export function hasPublishedTime({ publishedAt }: Update): boolean {
+  const instant = Date.parse(publishedAt);
+  return leagueDate(instant - 1) === leagueDate(instant + 1);
 }

@@ -1,10 +1,12 @@
-import { wallTime } from '@league/calendar';
+import { leagueDate, wallTime } from '@league/calendar';
 import type { Update } from '@league/model';
+import { foldName } from '@league/names';
 import { teamById } from '@league/teams';
 import type { UpdateFilter } from '@league/updateFilter';
-import { formatDay, formatWallTime, type LocalClock } from './time';
+import { ailmentOf, getUpdateCategory, hasPublishedTime } from '@league/updates';
+import { formatDay, formatMoment, formatWallTime, type LocalClock } from './time';
 
-export { ailmentOf } from '@league/updates';
+export { ailmentOf };
 
 const MOST_TEAMS_NAMED = 3;
 
@@ -14,10 +16,27 @@ export function updateLink({ id, type, playerName }: Update): `/update/${string}
   return `/update/${encodeURIComponent(id)}${query}`;
 }
 
-/** The time of an item from today, or else its date. */
-export function formatPublished({ publishedAt }: Update, clock: LocalClock, today: string): string {
-  const { date, time } = wallTime(Date.parse(publishedAt), clock.zone);
+/** The time of an item from today, or else its date. With no time, it is the same in every zone. */
+export function formatPublished(update: Update, clock: LocalClock, today: string): string {
+  const instant = Date.parse(update.publishedAt);
+  if (!hasPublishedTime(update)) return formatDay(leagueDate(instant), today, 'MMM D');
+  const { date, time } = wallTime(instant, clock.zone);
   return date === today ? formatWallTime(time, clock) : formatDay(date, today, 'MMM D');
+}
+
+/** As in `Published at 12:05 PM on Sun, Jan 10`. */
+export function describePublished(update: Update, clock: LocalClock, today: string): string {
+  const instant = Date.parse(update.publishedAt);
+  return hasPublishedTime(update)
+    ? `Published at ${formatMoment(instant, clock, today)}`
+    : `Published on ${formatDay(leagueDate(instant), today)}`;
+}
+
+/** Why a player is on the injury report. Empty for news, and if it would only repeat the category. */
+export function formatAbsenceReason(update: Update): string {
+  if (update.type !== 'Injury') return '';
+  const reason = ailmentOf(update);
+  return foldName(reason) === foldName(getUpdateCategory(update)) ? '' : reason;
 }
 
 export function countUpdates({ length }: readonly Update[]): string {

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { updateLink } from '@/format/updates';
 import { SECOND } from '@league/calendar';
+import { anUpdate, DEN } from '@test/fixtures/model';
 import { UPDATES } from '@test/fixtures/updates';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
@@ -37,6 +38,20 @@ test('lists injuries, trades and lineup changes, and opens one', async () => {
   await pressControl('button', /add a centre/);
   expect(screen.getByText('Denver receives two second-round picks.')).toBeOnTheScreen();
   expect(screen.getByText('Published at 12:05 PM on Sun, Jan 10')).toBeOnTheScreen();
+});
+
+test('a suspension is not headed "Injury"', async () => {
+  const suspension = anUpdate({ body: 'League Suspension' });
+  await renderApp(updateLink(suspension), { league: new FixedLeague().putUpdates([suspension]) });
+  expect(screen.getByText('Suspension · Out')).toBeOnTheScreen();
+  expect(screen.queryByText(/Injury/)).toBeNull();
+});
+
+test('a trade links to each of its teams', async () => {
+  const trade = anUpdate({ type: 'Trade', otherTeamIds: [DEN] });
+  await renderApp(updateLink(trade), { league: new FixedLeague().putUpdates([trade]) });
+  expect(screen.getByLabelText('Boston Celtics')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Denver Nuggets')).toBeOnTheScreen();
 });
 
 test("filters in a sheet that the system's back button closes", async () => {

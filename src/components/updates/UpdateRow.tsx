@@ -6,24 +6,26 @@ import { Portrait } from '@/components/ui/Portrait';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
-import { ailmentOf, formatPublished, updateLink } from '@/format/updates';
+import { formatAbsenceReason, formatPublished, updateLink } from '@/format/updates';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice, useLocalClock } from '@/store/device';
 import type { Update } from '@league/model';
 import { teamById } from '@league/teams';
+import { getUpdateCategory, getUpdateTeamIds } from '@league/updates';
 
 export function UpdateRow({ update }: { update: Update }): ReactNode {
   const styles = useStyles();
   const today = useDevice((device) => device.today);
   const published = formatPublished(update, useLocalClock(), today);
-  const { type, severity, teamId, playerName, headline } = update;
-  const source = [teamById(teamId)?.name, type].filter(Boolean);
-  const ailment = type === 'Injury' ? ailmentOf(update) : '';
+  const { severity, teamId, playerName, headline } = update;
+  const teamNames = getUpdateTeamIds(update).flatMap((id) => teamById(id)?.name ?? []);
+  const source = [...teamNames, getUpdateCategory(update)];
+  const reason = formatAbsenceReason(update);
 
   return (
     <Touchable
       testID="update-row"
-      aria-label={[headline, ailment, ...source, published].filter(Boolean).join(', ')}
+      aria-label={[headline, reason, ...source, published].filter(Boolean).join(', ')}
       onPress={() => router.navigate(updateLink(update))}
       style={styles.row}
     >
@@ -37,9 +39,9 @@ export function UpdateRow({ update }: { update: Update }): ReactNode {
         <Text size={15} weight={500} numberOfLines={3}>
           {(severity && playerName) || headline}
         </Text>
-        {ailment !== '' && (
+        {reason !== '' && (
           <Text size={12} tone="red" numberOfLines={2}>
-            {ailment}
+            {reason}
           </Text>
         )}
         <Text size={12} tone="secondary">

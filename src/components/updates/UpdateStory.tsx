@@ -4,39 +4,40 @@ import { TeamRow } from '@/components/teams/TeamRow';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { formatMoment } from '@/format/time';
-import { ailmentOf } from '@/format/updates';
+import { describePublished, formatAbsenceReason } from '@/format/updates';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice } from '@/store/device';
 import type { Update } from '@league/model';
 import { teamById } from '@league/teams';
+import { getUpdateCategory, getUpdateTeamIds } from '@league/updates';
 
 export function UpdateStory({ update }: { update: Update }): ReactNode {
   const styles = useStyles();
-  const { type, severity, headline, publishedAt } = update;
-  const moment = useDevice(({ clock, today }) =>
-    formatMoment(Date.parse(publishedAt), clock, today),
-  );
-  const team = teamById(update.teamId);
-  const body = type === 'Injury' ? ailmentOf(update) : update.body;
+  const { type, severity, headline } = update;
+  const published = useDevice(({ clock, today }) => describePublished(update, clock, today));
+  const category = getUpdateCategory(update);
+  const teams = getUpdateTeamIds(update).flatMap((id) => teamById(id) ?? []);
+  const body = type === 'Injury' ? formatAbsenceReason(update) : update.body;
 
   return (
     <>
       <View style={styles.heading}>
         <Text size={16} weight={500} tone={type === 'Injury' ? 'red' : 'orange'}>
-          {severity ? `${type} · ${severity}` : type}
+          {severity ? `${category} · ${severity}` : category}
         </Text>
         <Text role="heading" aria-level={2} size={28} weight={600} maxFontSizeMultiplier={1.4}>
           {headline}
         </Text>
-        <Text tone="secondary">Published at {moment}</Text>
+        <Text tone="secondary">{published}</Text>
       </View>
       {body !== '' && (
         <Text selectable size={18} style={styles.body}>
           {body}
         </Text>
       )}
-      {team && <TeamRow team={team} />}
+      {teams.map((team) => (
+        <TeamRow key={team.id} team={team} />
+      ))}
     </>
   );
 }
