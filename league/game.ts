@@ -1,6 +1,12 @@
+import { HOUR, leagueDate } from './calendar';
 import type { Game, Score, Side } from './model';
 
 export const SIDES: readonly Side[] = ['away', 'home'];
+
+/** How long after its tip time a `Scheduled` game may still start. */
+export const MAX_START_DELAY = 3 * HOUR;
+
+export type TeamResult = 'won' | 'lost';
 
 export function isInPlay({ status }: Pick<Game, 'status'>): boolean {
   return status === 'Live' || status === 'Halftime';
@@ -8,6 +14,12 @@ export function isInPlay({ status }: Pick<Game, 'status'>): boolean {
 
 export function hasTippedOff(game: Pick<Game, 'status'>): boolean {
   return isInPlay(game) || game.status === 'Final';
+}
+
+/** Whether `game` is still `Scheduled` at `now`, although it should have been played. */
+export function isOverdue({ status, tipTime, date }: Game, now: number): boolean {
+  if (status !== 'Scheduled') return false;
+  return tipTime ? now - Date.parse(tipTime) > MAX_START_DELAY : date < leagueDate(now);
 }
 
 /** A suspended game keeps its score, unlike any other postponed game. */
@@ -28,6 +40,13 @@ export function leader(score: Score): Side | null {
 
 export function winner(game: Game): Side | null {
   return game.status === 'Final' ? leader(game) : null;
+}
+
+/** Returns the result for `teamId`, one of the game's two teams, once the game is Final. */
+export function getTeamResult(game: Game, teamId: number): TeamResult | undefined {
+  const side = winner(game);
+  if (!side) return undefined;
+  return game[`${side}TeamId`] === teamId ? 'won' : 'lost';
 }
 
 export function involvesAny(

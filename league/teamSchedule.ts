@@ -1,12 +1,11 @@
-import { addDays } from './calendar';
-import { hasTippedOff, isInPlay } from './game';
+import max from 'lodash/max';
+import { addDays, leagueDate } from './calendar';
+import { isInPlay, isOverdue } from './game';
+import { seasonOf } from './gameId';
 import type { Game } from './model';
 
-/** `/teams/:id` lists this many of a team's latest games: enough for a whole season. */
-export const MAX_TEAM_GAMES = 120;
-
-const MOST_UPCOMING = 3;
-const MOST_RECENT = 5;
+const MAX_UPCOMING_GAMES = 3;
+const MAX_RECENT_GAMES = 5;
 
 interface TeamSchedule {
   live: Game[];
@@ -16,19 +15,33 @@ interface TeamSchedule {
   recent: Game[];
 }
 
+/** Returns the games of the latest season and, until that season has a Final, of the one before. */
+export function selectCurrentSeasonGames(games: readonly Game[]): Game[] {
+  const latestSeason = max(games.map(({ id }) => seasonOf(id)));
+  if (latestSeason === undefined) return [];
+  const hasFinal = games.some(
+    ({ id, status }) => seasonOf(id) === latestSeason && status === 'Final',
+  );
+  const firstSeason = hasFinal ? latestSeason : latestSeason - 1;
+  return games.filter(({ id }) => seasonOf(id) >= firstSeason);
+}
+
 /**
- * A team's games around a league date. An older game whose result never came is left out,
- * but yesterday's is kept because a late one runs past midnight.
+ * Returns a team's games around `now`. An older game whose result never came is left out, but
+ * yesterday's is kept because a late one runs past midnight.
  */
-export function scheduleAround(oldestFirst: readonly Game[], today: string): TeamSchedule {
+export function getScheduleAround(oldestFirst: readonly Game[], now: number): TeamSchedule {
+  const today = leagueDate(now);
   const yesterday = addDays(today, -1);
-  const current = oldestFirst.filter(({ date }) => date >= yesterday);
-  const finals = oldestFirst.filter(({ status }) => status === 'Final');
-  const isAhead = (game: Game): boolean =>
-    game.status === 'Postponed' ? game.date >= today : !hasTippedOff(game);
+  const isUpcoming = (game: Game): boolean =>
+    game.status === 'Postponed'
+      ? game.date >= today
+      : game.status === 'Scheduled' && !isOverdue(game, now);
+  const isRecent = (game: Game): boolean =>
+    game.status === 'Final' || (game.date >= yesterday && isOverdue(game, now));
   return {
-    live: current.filter(isInPlay),
-    upcoming: current.filter(isAhead).slice(0, MOST_UPCOMING),
-    recent: finals.slice(-MOST_RECENT).reverse(),
+    live: oldestFirst.filter((game) => game.date >= yesterday && isInPlay(game)),
+    upcoming: oldestFirst.filter(isUpcoming).slice(0, MAX_UPCOMING_GAMES),
+    recent: oldestFirst.filter(isRecent).slice(-MAX_RECENT_GAMES).reverse(),
   };
 }

@@ -88,14 +88,22 @@ function findStanding({ standings }: StandingsReply, teamId: number): Standing |
   return standings.find((standing) => standing.teamId === teamId);
 }
 
-/** As in `27-11 · 2nd in the East in 2026-27`. */
-export function formatTeamStanding(reply: StandingsReply, team: Team): string | undefined {
+/** As in `27-11 · 2nd in the East in 2026-27`. `currentSeason` may be later than that of `reply`. */
+export function formatTeamStanding(
+  reply: StandingsReply,
+  team: Team,
+  currentSeason?: string,
+): string | undefined {
   const standing = findStanding(reply, team.id);
   if (!standing) return undefined;
+  const { season } = reply;
+  if (season && currentSeason && currentSeason > season) return `0-0 in ${currentSeason}`;
+
   const { wins, losses, confRank } = standing;
   const suffix = ['st', 'nd', 'rd'][confRank - 1] ?? 'th';
-  const summary = `${wins}-${losses} · ${confRank}${suffix} in the ${team.conference}`;
-  return reply.season ? `${summary} in ${reply.season}` : summary;
+  const rank = `${confRank}${suffix} in the ${team.conference}`;
+  const summary = wins + losses === 0 ? '0-0' : `${wins}-${losses} · ${rank}`;
+  return season ? `${summary} in ${season}` : summary;
 }
 
 /** A team's record in the season of `gameId`, as in `27-11`, if `reply` determines it. */

@@ -10,10 +10,11 @@ export interface Status {
   gameClock?: string;
 }
 
-export function statusOf(game: Game, localClock: LocalClock): Status {
+export function statusOf(game: Game, localClock: LocalClock, isOverdue = false): Status {
   const { status, period, clock, tipTime } = game;
   switch (status) {
     case 'Scheduled':
+      if (isOverdue) return { label: 'No result' };
       return { label: tipTime ? formatTime(Date.parse(tipTime), localClock) : 'Time TBD' };
     case 'Live':
       if (period === 0) return { label: 'Live' };
@@ -28,9 +29,9 @@ export function statusOf(game: Game, localClock: LocalClock): Status {
 }
 
 /** A game in one sentence, for screen readers. */
-export function describeGame(game: Game, localClock: LocalClock): string {
+export function describeGame(game: Game, localClock: LocalClock, isOverdue = false): string {
   const [away, home] = [clubOf(game, 'away').name, clubOf(game, 'home').name];
-  const { label, gameClock = '' } = statusOf(game, localClock);
+  const { label, gameClock = '' } = statusOf(game, localClock, isOverdue);
   const matchup = hasScore(game)
     ? `${away} ${game.awayScore} at ${home} ${game.homeScore}`
     : `${away} at ${home}`;

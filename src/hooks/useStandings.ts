@@ -1,5 +1,8 @@
-import { formatRecord } from '@/format/standings';
+import { formatRecord, formatTeamStanding } from '@/format/standings';
+import { getCurrentSeason } from '@/store/games';
 import { standingsResource } from '@/store/resources';
+import { useGames } from '@/store/scoreboard';
+import type { Team } from '@league/model';
 import type { StandingsReply } from '@league/replies';
 import { useEntry, useResource, type Fetched } from './useResource';
 
@@ -11,4 +14,11 @@ export function useStandings(): Fetched<StandingsReply> {
 /** A team's record in the season of `gameId`, as in `27-11`. */
 export function useRecord(teamId: number, gameId: number): string | undefined {
   return useEntry(standingsResource, ({ data }) => data && formatRecord(data, teamId, gameId));
+}
+
+/** A team's record and rank in the current season. It also calls `useStandings`. */
+export function useTeamStanding(team: Team): string | undefined {
+  const { data } = useStandings();
+  const currentSeason = useGames(getCurrentSeason);
+  return data && formatTeamStanding(data, team, currentSeason);
 }

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import pickBy from 'lodash/pickBy';
 import sortBy from 'lodash/sortBy';
@@ -6,9 +7,9 @@ import unionBy from 'lodash/unionBy';
 import { z } from 'zod';
 import { daysBetween, listDates } from '@league/calendar';
 import { involvesAny } from '@league/game';
+import { formatSeason, seasonOf } from '@league/gameId';
 import { badgeSchema, gameSchema, instantSchema, type Badge, type Game } from '@league/model';
 import { isNewer, MAX_DAYS, type Reply } from '@league/replies';
-import { MAX_TEAM_GAMES } from '@league/teamSchedule';
 import { unlessSame } from './unlessSame';
 
 export const gamesSchema = z.object({
@@ -39,7 +40,7 @@ export interface GamesUpdate extends Reply {
   span?: DateSpan;
   /** Set when some of the reply's games could not be read. */
   partial?: boolean;
-  /** Set when these are one team's latest games, oldest first. */
+  /** Set when these are all the games of one team's latest seasons, oldest first. */
   teamId?: number;
   removedGameIds?: number[];
 }
@@ -59,6 +60,12 @@ export function isInSpan({ from, days }: DateSpan, date: string): boolean {
 
 export function hasLoaded({ loadedFrom }: Games, date: string): boolean {
   return loadedFrom !== undefined && isInSpan({ from: loadedFrom, days: MAX_DAYS }, date);
+}
+
+/** Returns the latest season with a game on the loaded dates, as `2026-27`. */
+export function getCurrentSeason(games: Games): string | undefined {
+  const loadedGames = Object.values(games.byId).filter(({ date }) => hasLoaded(games, date));
+  return max(loadedGames.map(({ id }) => formatSeason(seasonOf(id))));
 }
 
 /** The time up to which every loaded date has been listed in full. */
@@ -92,7 +99,8 @@ function isInScope({ span, partial, teamId, games }: GamesUpdate, game: Game): b
   if (partial) return false;
   if (span) return isInSpan(span, game.date);
   if (teamId === undefined || !involvesAny(game, [teamId])) return false;
-  return games.length < MAX_TEAM_GAMES || game.date > games[0]!.date;
+  const [oldest] = games;
+  return !oldest || seasonOf(game.id) >= seasonOf(oldest.id);
 }
 
 function findTombstones(

@@ -1,13 +1,12 @@
 import min from 'lodash/min';
-import { DAY, HOUR, MINUTE, SECOND } from '@league/calendar';
-import { isInPlay } from '@league/game';
+import { DAY, MINUTE, SECOND } from '@league/calendar';
+import { isInPlay, MAX_START_DELAY } from '@league/game';
 import type { Game } from '@league/model';
 
 export const POLL_INTERVAL = 15 * SECOND;
 /** For a list that the stream is not keeping current. With a slow reply, it is still under a minute. */
 export const FALLBACK_INTERVAL = 50 * SECOND;
 const MAX_RETRY_DELAY = MINUTE;
-const MAX_START_DELAY = 3 * HOUR;
 /** Timers overflow after 24 days, and each new day brings a refresh anyway. */
 const MAX_INTERVAL = 2 * DAY;
 

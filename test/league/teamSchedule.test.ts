@@ -1,37 +1,61 @@
 import range from 'lodash/range';
-import { addDays } from '@league/calendar';
+import { addDays, HOUR } from '@league/calendar';
 import type { Game, GameStatus } from '@league/model';
-import { scheduleAround } from '@league/teamSchedule';
-import { aGame } from '@test/fixtures/model';
+import { getScheduleAround } from '@league/teamSchedule';
+import { aGame, NOW } from '@test/fixtures/model';
 
 const TODAY = '2027-01-12';
 
-/** Its id is its distance from today. */
-const gameOn = (day: number, status: GameStatus) =>
-  aGame({ id: day, date: addDays(TODAY, day), status });
+/** The game's id is `dayOffset`, its distance from today. */
+const createGame = (dayOffset: number, status: GameStatus) =>
+  aGame({ id: dayOffset, date: addDays(TODAY, dayOffset), tipTime: null, status });
 
-function days(games: Game[]) {
-  const { live, upcoming, recent } = scheduleAround(games, TODAY);
-  return [live, upcoming, recent].map((list) => list.map(({ id }) => id));
+function getSectionIds(games: Game[]) {
+  const { live, upcoming, recent } = getScheduleAround(games, Date.parse(NOW));
+  return [live, upcoming, recent].map((section) => section.map(({ id }) => id));
 }
 
 test('takes the game in play, the next three and the last five, nearest first', () => {
   const season = [
-    ...range(-8, 0).map((day) => gameOn(day, 'Final')),
-    gameOn(0, 'Halftime'),
-    ...range(1, 8).map((day) => gameOn(day, 'Scheduled')),
+    ...range(-8, 0).map((day) => createGame(day, 'Final')),
+    createGame(0, 'Halftime'),
+    ...range(1, 8).map((day) => createGame(day, 'Scheduled')),
   ];
-  expect(days(season)).toEqual([[0], [1, 2, 3], [-1, -2, -3, -4, -5]]);
+  expect(getSectionIds(season)).toEqual([[0], [1, 2, 3], [-1, -2, -3, -4, -5]]);
 });
 
 test('a game that runs past midnight stays live', () => {
-  expect(days([gameOn(-1, 'Live')])).toEqual([[-1], [], []]);
+  expect(getSectionIds([createGame(-1, 'Live')])).toEqual([[-1], [], []]);
 });
 
-test('an old game whose result never came is neither live nor upcoming', () => {
-  expect(days([gameOn(-30, 'Scheduled'), gameOn(-9, 'Live')])).toEqual([[], [], []]);
+test('an old game whose result never came is in no section', () => {
+  expect(getSectionIds([createGame(-30, 'Scheduled'), createGame(-9, 'Live')])).toEqual([
+    [],
+    [],
+    [],
+  ]);
+});
+
+test('a game with no tip time is upcoming until its date has passed', () => {
+  expect(getSectionIds([createGame(-1, 'Scheduled'), createGame(0, 'Scheduled')])).toEqual([
+    [],
+    [0],
+    [-1],
+  ]);
+});
+
+test.each([
+  [3, 'upcoming', [[], [0], []]],
+  [4, 'recent', [[], [], [0]]],
+])('an unplayed game %i hours past its tip is %s', (hours, _, expected) => {
+  const tipTime = new Date(Date.parse(NOW) - hours * HOUR).toISOString();
+  expect(getSectionIds([{ ...createGame(0, 'Scheduled'), tipTime }])).toEqual(expected);
 });
 
 test('a postponed game shows until its date has passed', () => {
-  expect(days([gameOn(-1, 'Postponed'), gameOn(0, 'Postponed')])).toEqual([[], [0], []]);
+  expect(getSectionIds([createGame(-1, 'Postponed'), createGame(0, 'Postponed')])).toEqual([
+    [],
+    [0],
+    [],
+  ]);
 });

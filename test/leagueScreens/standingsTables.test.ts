@@ -70,6 +70,15 @@ test.each(['1st', '2nd', '3rd', '4th', '11th', '12th', '13th'])('a place reads %
   );
 });
 
+test('a team that has not played has no rank', () => {
+  const reply = {
+    updatedAt: NOW,
+    season: '2026-27',
+    standings: [aStanding({ wins: 0, losses: 0 })],
+  };
+  expect(formatTeamStanding(reply, teamById(BOS)!)).toBe('0-0 in 2026-27');
+});
+
 describe('with the standings of 2025-26', () => {
   const reply = {
     updatedAt: NOW,

@@ -5,10 +5,12 @@ import {
   aFinalGame,
   aGame,
   aLiveGame,
+  anUpdate,
   aPlayer,
   aStanding,
   BOS,
   DEN,
+  GAME_ID,
   LAL,
   NYK,
 } from '@test/fixtures/model';
@@ -82,17 +84,47 @@ describe('a team', () => {
     expect(labelsOf('game-card')).toEqual([
       'Celtics 71 at Knicks 68, Live Q3 4:12',
       'Celtics at Nuggets, Time TBD',
-      'Celtics 102 at Lakers 99, Final',
+      'Celtics 102 at Lakers 99, Final, won',
     ]);
 
     await pressControl('tab', 'Dec');
-    expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final']);
+    expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final, won']);
   });
 
   test('shows the year of a game in another year', async () => {
     await renderApp(`/team/${BOS}`, { league: aLeague() });
     expect(screen.getByText('Dec 25, 2026')).toBeOnTheScreen();
     expect(screen.getByText('Sat, Feb 20')).toBeOnTheScreen();
+  });
+
+  test.each([
+    [BOS, /WFinal/],
+    [LAL, /LFinal/],
+  ])("marks a finished game with team %i's result", async (teamId, expected) => {
+    const league = new FixedLeague().putGame(aFinalGame({ homeTeamId: LAL }));
+    await renderApp(`/team/${teamId}`, { league });
+    expect(screen.getByTestId('game-card')).toHaveTextContent(expected);
+  });
+
+  test('shows the date of a postponed game', async () => {
+    const league = new FixedLeague().putGame(aGame({ status: 'Postponed' }));
+    await renderApp(`/team/${BOS}`, { league });
+    expect(screen.getByTestId('game-card')).toHaveTextContent(/PostponedTue, Jan 12/);
+  });
+
+  test("does not list yesterday's unplayed game as upcoming", async () => {
+    const game = aGame({ date: '2027-01-11', tipTime: '2027-01-12T00:30:00.000Z' });
+    await renderApp(`/team/${BOS}`, { league: new FixedLeague().putGame(game) });
+    expect(screen.queryByText('Upcoming')).toBeNull();
+    expect(labelsOf('game-card')).toEqual(['Celtics at Knicks, No result']);
+  });
+
+  test('lists a trade in which it is the other team', async () => {
+    const trade = anUpdate({ type: 'Trade', headline: 'Quill arrives', otherTeamIds: [DEN] });
+    await renderApp(`/team/${DEN}`, { league: new FixedLeague().putUpdates([trade]) });
+    fireEvent.press(screen.getAllByRole('tab', { name: 'Updates' })[0]);
+    await pass();
+    expect(labelsOf('update-row')).toEqual(['Quill arrives, Celtics, Nuggets, Trade, 9:00 PM']);
   });
 
   test('keeps a game live from the stream, and by polling without it', async () => {
@@ -105,7 +137,7 @@ describe('a team', () => {
     league.putGame(aFinalGame());
     await pass(15 * SECOND);
     expect(screen.queryByText('Live')).toBeNull();
-    expect(labelsOf('game-card')[1]).toBe('Celtics 102 at Knicks 99, Final');
+    expect(labelsOf('game-card')[1]).toBe('Celtics 102 at Knicks 99, Final, won');
   });
 
   test('marks its scores as old while polls fail, and no longer', async () => {
@@ -182,6 +214,29 @@ test('standings show by conference or division, and a row opens its team', async
 test('each standings table names its season', async () => {
   await renderApp('/standings', { league: aLeague() });
   expect(screen.getAllByText('2026-27')).toHaveLength(2);
+});
+
+describe('on opening night, with the standings of last season,', () => {
+  function createOpeningNight() {
+    const league = new FixedLeague().putGame(aGame());
+    league.season = '2025-26';
+    league.standings = [aStanding({ wins: 64, losses: 18 })];
+    return league;
+  }
+
+  test.each([
+    [`/team/${BOS}`, '0-0 in 2026-27'],
+    [`/game/${GAME_ID}`, '0-0'],
+  ])("%s shows this season's record", async (url, expected) => {
+    await renderApp(url, { league: createOpeningNight() });
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+    expect(screen.queryByText(/64-18|1st in the East/)).toBeNull();
+  });
+
+  test('the table names last season', async () => {
+    await renderApp('/standings', { league: createOpeningNight() });
+    expect(screen.getByText('2025-26')).toBeOnTheScreen();
+  });
 });
 
 describe.each([

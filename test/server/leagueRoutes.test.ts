@@ -1,9 +1,11 @@
 import range from 'lodash/range';
 import { injuryReportFile, type InjuryRow } from '@dev/league/files/csv';
 import { addDays, HOUR } from '@league/calendar';
+import { gameIdOf } from '@league/gameId';
 import { isNewer, type StandingsReply } from '@league/replies';
 import { teamById } from '@league/teams';
-import { BOS, NYK } from '@test/fixtures/model';
+import { aSchedule } from '@test/fixtures/leagueFiles';
+import { aGame, BOS, NYK } from '@test/fixtures/model';
 import { waitUntil } from '@test/support/waitUntil';
 import { aServer } from './harness';
 import { boxFile, depthRows, GAME, newsRows, resultRows, rosterRows } from './night';
@@ -94,10 +96,29 @@ describe('GET /teams/:id and /players', () => {
     });
   });
 
-  it("keep to a team's latest 120 games", async () => {
-    const rows = range(125).map((n) => `00${22400001 + n},${addDays('2024-10-22', n)},BOS,NYK,9,8`);
-    const { games } = await (await aServer([resultRows(...rows)])).team(BOS);
-    expect(games.map(({ id }) => id)).toEqual(range(22400006, 22400126));
+  describe('with ten seasons of 100 games stored', () => {
+    const listIds = (season: number) =>
+      range(1, 101).map((serial) => gameIdOf('Regular', season, serial));
+    const results = resultRows(
+      ...range(2015, 2025).flatMap((season) =>
+        listIds(season).map(
+          (id, index) => `${id},${addDays(`${season}-10-22`, index)},BOS,NYK,9,8`,
+        ),
+      ),
+    );
+
+    it("give the whole of a team's latest season only", async () => {
+      const { games } = await (await aServer([results])).team(BOS);
+      expect(games.map(({ id }) => id)).toEqual(listIds(2024));
+    });
+
+    it('also give the whole previous season while the latest has no result', async () => {
+      const openerId = gameIdOf('Regular', 2025, 1);
+      const opener = aGame({ id: openerId, date: '2025-10-22', tipTime: '2025-10-22T23:30:00Z' });
+      const server = await aServer([results, { name: 'schedule.json', text: aSchedule(opener) }]);
+      const { games } = await server.team(BOS);
+      expect(games.map(({ id }) => id)).toEqual([...listIds(2024), openerId]);
+    });
   });
 });
 

@@ -1,4 +1,3 @@
-import times from 'lodash/times';
 import { flushCache, readCache } from '@/store/deviceCache';
 import { gameResource } from '@/store/gameDetail';
 import { clearLeagueData } from '@/store/query/eviction';
@@ -7,7 +6,7 @@ import { getEntry, mergeReply } from '@/store/replies';
 import { teamResource } from '@/store/resources';
 import { getCachedGames, scoreboard } from '@/store/scoreboard';
 import { StreamSync } from '@/store/stream/StreamSync';
-import { MAX_TEAM_GAMES } from '@league/teamSchedule';
+import { gameIdOf } from '@league/gameId';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import { aFinalGame, aGame, aLiveGame, BOS, GAME_ID, NOW, NYK } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
@@ -120,9 +119,9 @@ describe("a team's newer list", () => {
     expect(Object.keys(getCachedGames().byId)).toEqual([String(GAME_ID)]);
   });
 
-  test('removes no game from before its first date if it is at its length limit', async () => {
-    const games = times(MAX_TEAM_GAMES, (index) => ({ ...DISTANT_GAME, id: index + 1 }));
-    await deliverTeamGames({ games });
+  test('removes no game of a season before those that it lists', async () => {
+    const nextSeasonGame = aGame({ id: gameIdOf('Regular', 2027, 1), date: '2027-10-20' });
+    await deliverTeamGames({ games: [nextSeasonGame] });
     expect(getCachedGames().byId[GAME_ID]).toBeDefined();
   });
 

@@ -1,11 +1,14 @@
 import type { DepthEntry, Game, Player, Team } from '@league/model';
 import type { PlayersReply, TeamReply } from '@league/replies';
 import { TEAMS } from '@league/teams';
-import { MAX_TEAM_GAMES } from '@league/teamSchedule';
+import { selectCurrentSeasonGames } from '@league/teamSchedule';
 import { teamTopic } from '../changes';
 import { toGame } from './rows';
 import type { Snapshot } from './snapshot';
 import { readVersion } from './version';
+
+/** Covers two whole seasons, with their preseasons and playoffs. */
+const MAX_TEAM_GAMES = 250;
 
 function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
   return snapshot
@@ -41,7 +44,7 @@ async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]>
     .orderBy('id', 'desc')
     .limit(MAX_TEAM_GAMES)
     .execute();
-  return latestFirst.reverse().map(toGame);
+  return selectCurrentSeasonGames(latestFirst.reverse().map(toGame));
 }
 
 export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamReply> {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import compact from 'lodash/compact';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
@@ -8,11 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { describeGame } from '@/format/status';
+import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useRecord } from '@/hooks/useStandings';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
 import { favouriteIds, useFavourites, useIsFavourite } from '@/store/favourites';
-import { hasScore, involvesAny, winner } from '@league/game';
+import { getTeamResult, hasScore, involvesAny, winner, type TeamResult } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
 import { StatusChip } from './StatusChip';
@@ -52,19 +54,36 @@ function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
   );
 }
 
-export const GameCard = memo(function GameCard({ game }: { game: Game }): ReactNode {
+function ResultLetter({ result }: { result: TeamResult }): ReactNode {
+  const won = result === 'won';
+  return (
+    <Text size={18} weight={700} tone={won ? 'green' : 'red'} maxFontSizeMultiplier={1.2}>
+      {won ? 'W' : 'L'}
+    </Text>
+  );
+}
+
+interface Props {
+  game: Game;
+  /** The team whose win or loss a finished game is marked with. */
+  teamId?: number;
+}
+
+export const GameCard = memo(function GameCard({ game, teamId }: Props): ReactNode {
   const styles = useStyles();
-  const summary = describeGame(game, useLocalClock());
+  const summary = describeGame(game, useLocalClock(), useIsOverdue(game));
+  const result = teamId === undefined ? undefined : getTeamResult(game, teamId);
   const followed = useFavourites((state) => involvesAny(game, favouriteIds(state)));
   return (
     <Touchable
       testID="game-card"
-      aria-label={followed ? `${summary}, favourite` : summary}
+      aria-label={compact([summary, result, followed && 'favourite']).join(', ')}
       onPress={() => router.navigate(`/game/${game.id}`)}
       style={styles.card}
     >
       <CardSide game={game} side="away" />
       <View style={styles.centre}>
+        {result && <ResultLetter result={result} />}
         <StatusChip game={game} />
       </View>
       <CardSide game={game} side="home" />

@@ -4,9 +4,11 @@ import { Text } from '@/components/ui/Text';
 import type { ColourRole } from '@/constants/theme';
 import { statusOf } from '@/format/status';
 import { formatDay } from '@/format/time';
+import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useDevice, useLocalClock } from '@/store/device';
 import { localDay } from '@/store/slate';
 import { periodName } from '@league/clock';
+import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
 
 const CAPTION = {
@@ -24,10 +26,9 @@ interface Props {
 export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
   const localClock = useLocalClock();
   const today = useDevice((device) => device.today);
-  const { label, gameClock } = statusOf(game, localClock);
+  const { label, gameClock } = statusOf(game, localClock, useIsOverdue(game));
   const settled = game.status === 'Final' || game.status === 'Postponed';
   const isSuspended = game.statusNote === 'Suspended';
-  const dated = game.status === 'Final' || game.status === 'Scheduled';
 
   return (
     <View>
@@ -43,13 +44,15 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
           <Text weight={500} tone={clockTone} maxFontSizeMultiplier={1.2}>{`\n${gameClock}`}</Text>
         )}
       </Text>
-      {dated && <Text {...CAPTION}>{formatDay(localDay(game, localClock.zone), today)}</Text>}
+      {isSuspended && game.period > 0 && <Text {...CAPTION}>in {periodName(game.period)}</Text>}
+      {!isInPlay(game) && (
+        <Text {...CAPTION}>{formatDay(localDay(game, localClock.zone), today)}</Text>
+      )}
       {game.ifNecessary && (
         <Text {...CAPTION} weight={500} tone="ink">
           If necessary
         </Text>
       )}
-      {isSuspended && game.period > 0 && <Text {...CAPTION}>in {periodName(game.period)}</Text>}
     </View>
   );
 }

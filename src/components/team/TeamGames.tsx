@@ -9,19 +9,25 @@ import { useTeamGames } from '@/hooks/useTeamGames';
 import { useDevice, useLocalClock } from '@/store/device';
 import { teamResource } from '@/store/resources';
 import { scoreboard } from '@/store/scoreboard';
+import { getServerTime } from '@/store/serverClock';
 import { localDay } from '@/store/slate';
-import { leagueDate } from '@league/calendar';
 import type { Game } from '@league/model';
-import { scheduleAround } from '@league/teamSchedule';
+import { getScheduleAround } from '@league/teamSchedule';
 import { MonthStrip } from './MonthStrip';
 import { TeamPage, type FetchedTeam } from './TeamPage';
 
-function Cards({ title, games }: { title?: string; games: readonly Game[] }): ReactNode {
+interface CardsProps {
+  title?: string;
+  games: readonly Game[];
+  teamId: number;
+}
+
+function Cards({ title, games, teamId }: CardsProps): ReactNode {
   return (
     <>
       {title && games.length > 0 && <SectionHeading title={title} />}
       {games.map((game) => (
-        <GameCard key={game.id} game={game} />
+        <GameCard key={game.id} game={game} teamId={teamId} />
       ))}
     </>
   );
@@ -29,10 +35,10 @@ function Cards({ title, games }: { title?: string; games: readonly Game[] }): Re
 
 export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam }): ReactNode {
   const { zone } = useLocalClock();
-  const today = useDevice(({ now }) => leagueDate(now));
+  const serverTime = useDevice(({ now }) => getServerTime(now));
   const games = useTeamGames(teamId, from.data?.games);
   const byMonth = groupBy(games, (game) => localDay(game, zone).slice(0, 'YYYY-MM'.length));
-  const { live, upcoming, recent } = scheduleAround(games, today);
+  const { live, upcoming, recent } = getScheduleAround(games, serverTime);
 
   const [month, setMonth] = useState<string>();
   const shown = month ? (byMonth[month] ?? []) : [...live, ...upcoming, ...recent];
@@ -51,12 +57,12 @@ export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam 
             <MonthStrip months={Object.keys(byMonth)} selected={month} onSelect={setMonth} />
           )}
           {month ? (
-            <Cards games={shown} />
+            <Cards games={shown} teamId={teamId} />
           ) : (
             <>
-              <Cards title="Live" games={live} />
-              <Cards title="Upcoming" games={upcoming} />
-              <Cards title="Recent" games={recent} />
+              <Cards title="Live" games={live} teamId={teamId} />
+              <Cards title="Upcoming" games={upcoming} teamId={teamId} />
+              <Cards title="Recent" games={recent} teamId={teamId} />
             </>
           )}
           {shown.length === 0 && (

@@ -7,15 +7,13 @@ import { FollowButton } from '@/components/teams/FollowButton';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { teamColours } from '@/constants/teamColours';
-import { formatTeamStanding } from '@/format/standings';
-import { useStandings } from '@/hooks/useStandings';
+import { useTeamStanding } from '@/hooks/useStandings';
 import type { Team } from '@league/model';
 import { fullTeamName } from '@league/teams';
 
 export function TeamHeader({ team }: { team: Team }): ReactNode {
   const focused = useIsFocused();
-  const standings = useStandings().data;
-  const standing = standings && formatTeamStanding(standings, team);
+  const standing = useTeamStanding(team);
 
   return (
     <View style={[styles.band, { backgroundColor: teamColours(team.id).primary }]}>
