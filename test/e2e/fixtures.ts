@@ -17,6 +17,24 @@ interface Fixtures {
   openApp(path?: string, visit?: Visit): Promise<void>;
 }
 
+/**
+ * Runs in the page. Playwright's consecutive clicks can be close enough to count as a double tap,
+ * so each gets a timestamp one second after the last. The two clicks of `dblclick` share one.
+ */
+function spaceClickTimestamps() {
+  let timestamp = 0;
+  for (const type of ['mousedown', 'touchstart']) {
+    addEventListener(
+      type,
+      (event: UIEvent) => {
+        if (event.detail < 2) timestamp += 1000;
+        Object.defineProperty(event, 'timeStamp', { value: timestamp, configurable: true });
+      },
+      { capture: true },
+    );
+  }
+}
+
 export const test = base.extend<Fixtures, { appUrl: string }>({
   appUrl: [
     async ({ browserName: _ }, provide) => {
@@ -42,7 +60,10 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
     });
 
     await provide(async (path = '/', { time = NOW, leagueUrl = served.url, ...fan } = {}) => {
-      if (time !== 'real') await page.clock.install({ time });
+      if (time !== 'real') {
+        await page.clock.install({ time });
+        await page.addInitScript(spaceClickTimestamps);
+      }
       await prepareFan(page, leagueUrl, fan);
       await page.goto(path);
     });

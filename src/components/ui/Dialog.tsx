@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { Button } from './Button';
+import { DismissArea } from './DismissArea';
 import { Frost } from './Frost';
 import { Text } from './Text';
 
@@ -18,6 +19,10 @@ interface Props {
 export function Dialog({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+
+  // An open keyboard would cover the buttons.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Modal
       transparent
@@ -27,13 +32,8 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
       onRequestClose={onClose}
     >
       <View style={[styles.scrim, { paddingTop: top + 16, paddingBottom: bottom + 16 }]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={styles.card}>
+        <DismissArea onDismiss={onClose} />
+        <View onAccessibilityEscape={onClose} style={styles.card}>
           <Frost />
           <ScrollView bounces={false} contentContainerStyle={styles.content}>
             <Text role="heading" size={28} weight={700} align="center">
