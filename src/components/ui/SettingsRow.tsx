@@ -2,13 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface SettingsRowProps extends Omit<TouchableProps, 'style' | 'children'> {
   label: string;
   caption?: string;
+  /** Before the label. */
+  icon?: IconName;
   value?: string;
   destructive?: boolean;
   /** In place of the chevron. */
@@ -18,6 +20,7 @@ export interface SettingsRowProps extends Omit<TouchableProps, 'style' | 'childr
 export function SettingsRow({
   label,
   caption,
+  icon,
   value,
   destructive,
   trailing,
@@ -26,6 +29,7 @@ export function SettingsRow({
   const styles = useStyles();
   return (
     <Touchable {...rest} style={styles.row}>
+      {icon && <Icon name={icon} />}
       <View style={styles.words}>
         <Text size={18} weight={destructive ? 500 : 400} tone={destructive ? 'red' : 'ink'}>
           {label}

@@ -1,26 +1,23 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
-import { DURATION } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '@/hooks/useTheme';
 import { lightTap } from '@/services/haptics';
+import type { IconName } from './Icon';
 import { SettingsRow } from './SettingsRow';
+import { getSwitchProps } from './switchProps';
 
 interface Props {
   label: string;
   caption?: string;
+  icon?: IconName;
   on: boolean;
+  disabled?: boolean;
   onChange(on: boolean): void;
 }
 
-/** The whole row is the switch, so the track is only a picture of its state. */
-export function ToggleRow({ label, caption, on, onChange }: Props): ReactNode {
-  const styles = useStyles();
-  const slide = {
-    transform: [{ translateX: on ? 20 : 0 }],
-    transitionProperty: 'transform',
-    transitionDuration: useReducedMotion() ? 0 : DURATION.underline,
-  } as const;
+/** The whole row is the control, so the `Switch` is hidden from touches and screen readers. */
+export function ToggleRow({ label, caption, icon, on, disabled, onChange }: Props): ReactNode {
+  const { colours } = useTheme();
 
   function toggle(): void {
     lightTap();
@@ -35,18 +32,23 @@ export function ToggleRow({ label, caption, on, onChange }: Props): ReactNode {
       aria-checked={on}
       label={label}
       caption={caption}
+      icon={icon}
+      disabled={disabled}
       onPress={toggle}
       trailing={
-        <View style={[styles.track, on && styles.on]}>
-          <Animated.View style={[styles.thumb, slide]} />
+        <View aria-hidden style={styles.indicator}>
+          <Switch
+            value={on}
+            disabled={disabled}
+            onValueChange={toggle}
+            trackColor={{ false: colours.outline, true: colours.green }}
+            ios_backgroundColor={colours.outline}
+            {...getSwitchProps(colours.onColour)}
+          />
         </View>
       }
     />
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  track: { width: 50, padding: 3, borderRadius: 15, backgroundColor: colours.outline },
-  on: { backgroundColor: colours.green },
-  thumb: { width: 24, height: 24, borderRadius: 12, backgroundColor: colours.onColour },
-}));
+const styles = StyleSheet.create({ indicator: { pointerEvents: 'none' } });
