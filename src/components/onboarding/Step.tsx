@@ -1,11 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '@/components/navigation/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -22,7 +22,6 @@ interface Props {
 export function Step({ number, title, message, onBack, actions, children }: Props): ReactNode {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const scrollProps = useScrollProps();
 
   const header = (): ReactNode => (
     <Header
@@ -37,9 +36,15 @@ export function Step({ number, title, message, onBack, actions, children }: Prop
   );
 
   return (
-    <>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      // The keyboard covers the bottom inset, which the actions already keep clear of.
+      keyboardVerticalOffset={-bottom}
+      style={styles.step}
+    >
       <Stack.Screen options={{ header }} />
-      <ScrollView {...scrollProps} contentContainerStyle={styles.content}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <View style={styles.intro}>
           <Text role="heading" aria-level={2} size={28} weight={700} align="center">
             {title}
@@ -51,11 +56,12 @@ export function Step({ number, title, message, onBack, actions, children }: Prop
         {children}
       </ScrollView>
       <View style={[styles.actions, { marginBottom: bottom }]}>{actions}</View>
-    </>
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
+  step: { flex: 1 },
   count: { marginRight: 14 },
   content: {
     flexGrow: 1,
