@@ -71,6 +71,24 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colours from the theme.',
         },
+        {
+          selector: 'JSXAttribute[name.name="role"] Literal[value=/^tab(list)?$/]',
+          message: 'These roles have no iOS trait. Use Tab and TabList.',
+        },
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'iOS has no live regions. Use LiveText or useAnnouncement.',
+        },
+        {
+          selector:
+            'JSXOpeningElement[name.name="Text"] > [name.name="role"][value.value="status"]',
+          message: 'A phone does not announce this role. Use LiveText.',
+        },
+        {
+          selector:
+            'JSXOpeningElement:has(> [name.name="aria-busy"]):not(:has(> [name.name="aria-label"]))',
+          message: 'Add aria-label, or Android keeps "busy" as the content description.',
+        },
       ],
     },
   },

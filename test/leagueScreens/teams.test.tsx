@@ -17,7 +17,7 @@ import {
 import { UPDATES } from '@test/fixtures/updates';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
-import { pressControl } from '@test/support/userEvents';
+import { getAllTabs, pressControl } from '@test/support/userEvents';
 import { labelsOf, slowDown } from './steps';
 
 function aLeague() {
@@ -167,7 +167,7 @@ describe('a team', () => {
     expect(guards).toHaveTextContent('Point GuardStarterMarlon Quill#72ndWes Newcomb3rd–');
     expect(centres).toHaveTextContent('CentreStarterIvo Lokić#152nd–3rd–');
 
-    fireEvent.press(screen.getAllByRole('tab', { name: 'Updates' })[0]);
+    fireEvent.press(getAllTabs('Updates')[0]);
     await pass();
     expect(labelsOf('update-row')).toEqual(Array(4).fill(expect.stringContaining(', Celtics, ')));
   });

@@ -6,7 +6,7 @@ import { HOUR, MINUTE } from '@league/calendar';
 import { aTracker } from '@test/fixtures/fan';
 import { GAME_ID } from '@test/fixtures/model';
 import { pass, renderApp } from '@test/support/renderApp';
-import { pressButton, pressControl } from '@test/support/userEvents';
+import { getTab, pressButton, pressControl } from '@test/support/userEvents';
 import { buildSavedTrackers, putLiveGame, TEO, THREE_FREE_TRACKERS } from '@test/tracker/fixtures';
 import { renderAfterTrial, UNLOCK_LABEL } from './renderAfterTrial';
 
@@ -65,7 +65,7 @@ describe('a deep link', () => {
 
   test('to a game cannot select Insights', async () => {
     await renderAfterTrial(`/game/${GAME_ID}?segment=Insights`);
-    expect(screen.getByRole('tab', { name: 'Box score' })).toBeSelected();
+    expect(getTab('Box score')).toBeSelected();
     expect(screen.queryByTestId('insights', { includeHiddenElements: true })).toBeNull();
   });
 

@@ -13,6 +13,7 @@ import {
 } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
+import { getTab } from '@test/support/userEvents';
 
 const afterTip = (offset: number) => new Date(Date.parse(TIP) + offset).toISOString();
 
@@ -88,7 +89,7 @@ test.each([/Jan 14/, 'Standings'])(
   'polling stops when the live game is left for %s',
   async (name) => {
     const { polls } = await watch(aLiveGame());
-    fireEvent.press(screen.getByRole('tab', { name }));
+    fireEvent.press(getTab(name));
     await wait(45);
     expect(polls).toEqual([]);
   },
@@ -109,7 +110,7 @@ test.each([
   'on another tab with the stream down, %s is polled accordingly',
   async (_, favourite, expected) => {
     const { polls } = await watch(aLiveGame(), { favourites: [favourite] });
-    fireEvent.press(screen.getByRole('tab', { name: 'Standings' }));
+    fireEvent.press(getTab('Standings'));
     await wait(30);
     expect(polls).toEqual(expected);
   },

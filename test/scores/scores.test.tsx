@@ -14,11 +14,12 @@ import {
 import { putSlate } from '@test/fixtures/slate';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
+import { getAllTabs } from '@test/support/userEvents';
 
 const cards = () =>
   screen.queryAllByTestId('game-card').map(({ props }) => props.accessibilityLabel);
 const selectedDay = () =>
-  screen.getByRole('tab', { name: /Jan/, selected: true }).props.accessibilityLabel;
+  getAllTabs(/Jan/).find(({ props }) => props.accessibilityState.selected).props.accessibilityLabel;
 
 test('lists favourites, then live, scheduled, final and postponed games, each with its chip', async () => {
   await renderApp('/', { league: putSlate(new FixedLeague()), favourites: [DEN] });
@@ -35,7 +36,7 @@ test('lists favourites, then live, scheduled, final and postponed games, each wi
   ]);
   expect(screen.getByText('Live Q3 4:12')).toBeOnTheScreen();
   expect(screen.getByText('29-11')).toBeOnTheScreen();
-  expect(screen.getAllByRole('tab', { name: /Jan/ })).toHaveLength(15);
+  expect(getAllTabs(/Jan/)).toHaveLength(15);
   expect(screen.queryByText('Follow teams')).toBeNull();
 });
 

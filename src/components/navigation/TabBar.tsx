@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Frost } from '@/components/ui/Frost';
 import { Icon } from '@/components/ui/Icon';
+import { Tab, TabList } from '@/components/ui/Tab';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { SIZE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
@@ -30,17 +30,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   return (
     <View style={styles.bar}>
       <Frost />
-      <View role="tablist" style={[styles.row, { paddingBottom: Math.max(insets.bottom, 10) }]}>
+      <TabList style={[styles.row, { paddingBottom: Math.max(insets.bottom, 10) }]}>
         {TABS.map(({ name, label, icon }) => {
           const route = state.routes.find((candidate) => candidate.name === name);
           if (!route) return null;
           const active = route === state.routes[state.index];
           const tone = active ? 'ink' : 'idle';
           return (
-            <Touchable
+            <Tab
               key={name}
-              role="tab"
-              aria-selected={active}
+              selected={active}
               onPress={() => pressTab(route, active)}
               style={styles.tab}
             >
@@ -48,10 +47,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <Text size={12} tone={tone} maxFontSizeMultiplier={1.3}>
                 {label}
               </Text>
-            </Touchable>
+            </Tab>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 }

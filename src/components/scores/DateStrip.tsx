@@ -3,8 +3,8 @@ import range from 'lodash/range';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { Tab, TabList } from '@/components/ui/Tab';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { formatDay } from '@/format/time';
 import { useScrolledTo } from '@/hooks/useScrolledTo';
@@ -37,17 +37,16 @@ export function DateStrip({ today, selected, onSelect }: Props): ReactNode {
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
-        <View role="tablist" aria-label="Days" style={styles.days}>
+        <TabList aria-label="Days" style={styles.days}>
           {range(-REACH, REACH + 1).map((offset) => {
             const day = addDays(today, offset);
             const label = formatDay(day, today);
             const active = day === selected;
             return (
-              <Touchable
+              <Tab
                 key={day}
-                role="tab"
                 aria-label={offset === 0 ? `Today, ${label}` : label}
-                aria-selected={active}
+                selected={active}
                 onPress={() => onSelect(day)}
                 style={[styles.day, active && styles.active]}
               >
@@ -68,10 +67,10 @@ export function DateStrip({ today, selected, onSelect }: Props): ReactNode {
                   {dayjs(day).date()}
                 </Text>
                 <View style={[styles.dot, gameDays.has(day) && styles.gameDay]} />
-              </Touchable>
+              </Tab>
             );
           })}
-        </View>
+        </TabList>
       </ScrollView>
     </View>
   );

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
+import { LiveText } from '@/components/ui/LiveText';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { describeQuietHours, type QuietTimes } from '@/format/quietHours';
@@ -47,9 +48,9 @@ export function QuietHoursDialog({ onClose }: { onClose(): void }): ReactNode {
           </View>
         ))}
       </View>
-      <Text aria-live="polite" size={16} tone={fault ? 'red' : 'ink'} align="center">
+      <LiveText size={16} tone={fault ? 'red' : 'ink'} align="center">
         {fault ?? describeQuietHours(times, clock)}
-      </Text>
+      </LiveText>
       <Button label="Cancel" variant="secondary" onPress={onClose} />
       <Button label="Save" disabled={fault !== undefined} onPress={save} />
     </Dialog>

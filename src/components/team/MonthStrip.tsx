@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Tab, TabList } from '@/components/ui/Tab';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 
 interface Props {
@@ -22,25 +22,19 @@ export function MonthStrip({ months, selected, onSelect }: Props): ReactNode {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
     >
-      <View role="tablist" aria-label="Months" style={styles.months}>
+      <TabList aria-label="Months" style={styles.months}>
         {[undefined, ...months].map((month) => {
           const label = month ? dayjs(month).format(namesRepeat ? 'MMM YYYY' : 'MMM') : 'Now';
           const active = month === selected;
           return (
-            <Touchable
-              key={label}
-              role="tab"
-              aria-selected={active}
-              onPress={() => onSelect(month)}
-              style={styles.month}
-            >
+            <Tab key={label} selected={active} onPress={() => onSelect(month)} style={styles.month}>
               <Text size={20} weight={active ? 700 : 300} tone={active ? 'ink' : 'idle'}>
                 {label}
               </Text>
-            </Touchable>
+            </Tab>
           );
         })}
-      </View>
+      </TabList>
     </ScrollView>
   );
 }

@@ -28,6 +28,8 @@ export function Button({ label, onPress, variant = 'primary', disabled }: Props)
     <Touchable
       onPress={run}
       disabled={disabled || pending}
+      // Without a label, Android keeps "busy" as the content description after the state ends.
+      aria-label={label}
       aria-busy={pending}
       style={[styles.button, { backgroundColor: colours[fill] }]}
     >

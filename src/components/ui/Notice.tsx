@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePending } from '@/hooks/usePending';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -48,9 +49,7 @@ export function Notice({ icon, message, action }: Props): ReactNode {
 
 /** A `Notice` that screen readers announce when it appears, which `role` alone does not on a phone. */
 export function ResultNotice({ icon, message }: Omit<Props, 'action'>): ReactNode {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
   return <Notice icon={icon} message={message} />;
 }
 

@@ -4,8 +4,8 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { DURATION } from '@/constants/theme';
 import { useScrolledTo } from '@/hooks/useScrolledTo';
 import { themedStyles } from '@/hooks/useTheme';
+import { Tab, TabList } from './Tab';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 /** How much of the previous word stays in view when the row has to scroll. */
 const PEEK = 72;
@@ -38,12 +38,11 @@ export function SegmentedTabs<T extends string>({
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
       >
-        <View role="tablist" style={styles.row}>
+        <TabList style={styles.row}>
           {options.map((option) => (
-            <Touchable
+            <Tab
               key={option}
-              role="tab"
-              aria-selected={option === selected}
+              selected={option === selected}
               onPress={() => onSelect(option)}
               onLayout={({ nativeEvent: { layout } }) =>
                 setFrames((all) => ({ ...all, [option]: layout }))
@@ -61,9 +60,9 @@ export function SegmentedTabs<T extends string>({
               >
                 {option}
               </Text>
-            </Touchable>
+            </Tab>
           ))}
-        </View>
+        </TabList>
         {frame && wordWidth !== undefined && (
           <Animated.View
             style={[

@@ -1,15 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { Stack, useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
+import { LiveText } from '@/components/ui/LiveText';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { countUpdates, describeFilter } from '@/format/updates';
 import { useUpdateFeed } from '@/hooks/useUpdateFeed';
@@ -28,11 +28,6 @@ export function UpdatesScreen(): ReactNode {
 
   const list = useRef<FlashListRef<Update>>(null);
   useEffect(() => list.current?.scrollToTop({ animated: false }), [query, filter]);
-
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setChoosing(true);
-  }
 
   function showAll(): void {
     setQuery('');
@@ -55,7 +50,7 @@ export function UpdatesScreen(): ReactNode {
         <IconButton
           icon={filtering ? 'funnel' : 'funnel-outline'}
           label="Filters"
-          onPress={openSheet}
+          onPress={() => setChoosing(true)}
         />
       }
       right={<SettingsButton />}
@@ -74,11 +69,7 @@ export function UpdatesScreen(): ReactNode {
             action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
           />
         )}
-        {feed.fuzzy && (
-          <Text role="status" tone="secondary">
-            No exact match. These are the closest.
-          </Text>
-        )}
+        {feed.fuzzy && <LiveText tone="secondary">No exact match. These are the closest.</LiveText>}
       </View>
       <Loaded from={feed} subject="updates" skeleton={<RowsSkeleton />}>
         {(updates) => (
