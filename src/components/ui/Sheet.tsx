@@ -1,21 +1,22 @@
 import BottomSheet, {
-  BottomSheetBackdrop,
   BottomSheetScrollView,
-  useBottomSheet,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { AccessibilityInfo, Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useResumeCount } from '@/hooks/useResumeCount';
 import { themedStyles } from '@/hooks/useTheme';
+import { DismissArea } from './DismissArea';
 import { Frost } from './Frost';
+import { LiveText } from './LiveText';
+import { SHEET_SNAP_POINTS } from './sheetSnapPoints';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const STOPS = ['60%', '92%'];
 
 interface Action {
   label: string;
@@ -25,23 +26,19 @@ interface Action {
 interface Props {
   title: string;
   /** Under the title, and read out when it changes. */
-  caption: string;
+  caption?: string;
   /** Opposite Done. */
-  action: Action;
+  action?: Action;
   onClose(): void;
   children: ReactNode;
 }
 
-function Backdrop(props: BottomSheetBackdropProps): ReactNode {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Close"
-      accessibilityHint="Keeps your choices"
-    />
-  );
+/** Only dims the screen. The library's backdrop would take taps without the double-tap guard. */
+function Backdrop({ animatedIndex }: BottomSheetBackdropProps): ReactNode {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+  return <Animated.View style={[StyleSheet.absoluteFill, useStyles().backdrop, fadeStyle]} />;
 }
 
 function Surface({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -71,11 +68,6 @@ function HeaderAction({ label, onPress }: Action): ReactNode {
   );
 }
 
-function Done(): ReactNode {
-  const { close } = useBottomSheet();
-  return <HeaderAction label="Done" onPress={() => close()} />;
-}
-
 /**
  * A sheet that is up for as long as it is mounted. The system's modal holds it, so that focus
  * stays inside and Android's back button or Escape closes it.
@@ -83,13 +75,31 @@ function Done(): ReactNode {
 export function Sheet({ title, caption, action, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const resumeCount = useResumeCount();
+
+  // An open keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const closeSheet = (): void => sheetRef.current?.close();
+
+  // A screen reader cannot drag the sheet up to where its content scrolls.
+  async function expandForScreenReader(snapIndex: number): Promise<void> {
+    if (snapIndex !== 0) return;
+    if (await AccessibilityInfo.isScreenReaderEnabled()) sheetRef.current?.expand();
+  }
+
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView>
+      <GestureHandlerRootView onAccessibilityEscape={onClose}>
+        <DismissArea onDismiss={closeSheet} />
         <BottomSheet
-          snapPoints={STOPS}
-          // The content scrolls only at the highest stop, and a mouse wheel cannot raise it.
-          index={STOPS.length - 1}
+          // Reanimated 4.5.1 can restore the initial, off-screen position on resume, so remount.
+          // https://github.com/software-mansion/react-native-reanimated/issues/9574
+          key={resumeCount}
+          ref={sheetRef}
+          snapPoints={SHEET_SNAP_POINTS}
+          onChange={expandForScreenReader}
           topInset={top}
           enableDynamicSizing={false}
           enablePanDownToClose
@@ -104,16 +114,26 @@ export function Sheet({ title, caption, action, onClose, children }: Props): Rea
           style={styles.sheet}
         >
           <View style={styles.header}>
-            <HeaderAction {...action} />
+            <View style={styles.side}>{action && <HeaderAction {...action} />}</View>
             <View style={styles.titles}>
-              <Text role="heading" size={20} weight={600} maxFontSizeMultiplier={1.4}>
+              <Text
+                role="heading"
+                size={20}
+                weight={600}
+                align="center"
+                maxFontSizeMultiplier={1.4}
+              >
                 {title}
               </Text>
-              <Text aria-live="polite" size={12} maxFontSizeMultiplier={1.4}>
-                {caption}
-              </Text>
+              {caption && (
+                <LiveText align="center" size={12} maxFontSizeMultiplier={1.4}>
+                  {caption}
+                </LiveText>
+              )}
             </View>
-            <Done />
+            <View style={[styles.side, styles.trailingSide]}>
+              <HeaderAction label="Done" onPress={closeSheet} />
+            </View>
           </View>
           <BottomSheetScrollView>
             <View style={[styles.content, { paddingBottom: SPACE.form + bottom }]}>{children}</View>
@@ -125,6 +145,7 @@ export function Sheet({ title, caption, action, onClose, children }: Props): Rea
 }
 
 const useStyles = themedStyles(({ colours }) => ({
+  backdrop: { pointerEvents: 'none', backgroundColor: colours.scrim },
   sheet: { maxWidth: SIZE.column, marginHorizontal: 'auto' },
   surface: {
     borderWidth: 1,
@@ -142,7 +163,9 @@ const useStyles = themedStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderColor: colours.rule,
   },
-  titles: { flex: 1, alignItems: 'center' },
+  side: { minWidth: 88 },
+  trailingSide: { alignItems: 'flex-end' },
+  titles: { flex: 1, justifyContent: 'center' },
   action: { justifyContent: 'center', paddingHorizontal: SPACE.form },
   content: { gap: SPACE.section, padding: SPACE.form },
 }));
