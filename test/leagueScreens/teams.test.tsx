@@ -122,7 +122,7 @@ describe('a team', () => {
   test('lists a trade in which it is the other team', async () => {
     const trade = anUpdate({ type: 'Trade', headline: 'Quill arrives', otherTeamIds: [DEN] });
     await renderApp(`/team/${DEN}`, { league: new FixedLeague().putUpdates([trade]) });
-    fireEvent.press(screen.getAllByRole('tab', { name: 'Updates' })[0]);
+    fireEvent.press(getAllTabs('Updates')[0]);
     await pass();
     expect(labelsOf('update-row')).toEqual(['Quill arrives, Celtics, Nuggets, Trade, 9:00 PM']);
   });
