@@ -83,6 +83,20 @@ test('acceptance 11: offline, a cached final opens under "Last updated", also af
   await expectCachedGame();
 });
 
+test('offline on a small phone, Retry is above the tab bar', async ({ page, league, openApp }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  league.putGame(aLiveGame(), GAME_STATS);
+  await openApp();
+  await page.getByTestId('game-card').waitFor();
+  await page.context().setOffline(true);
+  await page.getByText(/^Last updated/).waitFor();
+  await page.getByTestId('game-card').click();
+
+  const retry = await page.getByRole('button', { name: 'Retry' }).boundingBox();
+  const tabBar = await page.getByRole('tablist').last().boundingBox();
+  expect(retry.y + retry.height).toBeLessThan(tabBar.y);
+});
+
 test('league files reach the card, the box and the plays, with their corrections', async ({
   page,
   openApp,

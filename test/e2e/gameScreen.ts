@@ -2,12 +2,6 @@ import type { Page } from '@playwright/test';
 
 export const openSegment = (page: Page, name: string) => page.getByRole('tab', { name }).click();
 
-/** The labels of the drawn plays from top to bottom, which recycled rows are not in the document. */
+/** The labels of the mounted plays, from top to bottom. */
 export const playsOnScreen = (page: Page) =>
-  page
-    .getByTestId('play')
-    .evaluateAll((rows) =>
-      rows
-        .sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y)
-        .map((row) => row.ariaLabel),
-    );
+  page.getByTestId('play').evaluateAll((rows) => rows.map((row) => row.ariaLabel));

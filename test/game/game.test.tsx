@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { FlatList } from 'react-native';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import {
+  aBadge,
   aFinalGame,
   aGame,
   aLine,
@@ -12,8 +14,9 @@ import {
   buildSuspendedGame,
   GAME_ID,
 } from '@test/fixtures/model';
-import { playsOf } from '@test/fixtures/plays';
+import { playsOf, playsScoring } from '@test/fixtures/plays';
 import { FixedLeague } from '@test/standIns/FixedLeague';
+import { createLayoutEvent, getListCells, scrollList } from '@test/support/listLayout';
 import { pass, renderApp } from '@test/support/renderApp';
 import { pressControl } from '@test/support/userEvents';
 
@@ -144,6 +147,13 @@ describe('foul trouble', () => {
     expect(getFoulMarks()).toEqual(['5 fouls', 'Fouled out']);
   });
 
+  test('makes a row taller when it sits beside three badges', async () => {
+    const milestones = (['PTS', 'REB'] as const).map((stat) => aBadge({ kind: 'Milestone', stat }));
+    await openGame(aLiveGame(), { ...GAME_STATS, lines, badges: [aBadge(), ...milestones] });
+    expect(screen.getByLabelText(/^Marlon Quill/)).toHaveStyle({ height: 84 });
+    expect(screen.getByLabelText(/^Odell Marsh/)).toHaveStyle({ height: 56 });
+  });
+
   test('is not marked after the game', async () => {
     await openGame(aFinalGame(), { ...GAME_STATS, lines });
     expect(screen.getByText('M. Quill')).toBeOnTheScreen();
@@ -218,6 +228,77 @@ describe('the segments', () => {
       /^Pace: 37\.4/,
     );
     expect(screen.getByTestId('run')).toHaveTextContent(/Celtics 8–0.*Q1 11:10 to Q2 8:00/);
+  });
+});
+
+describe('a long play-by-play', () => {
+  const PLAYS = playsScoring(Array(201).fill(2));
+  const SUMMARY_HEIGHT = 180;
+  const DEEP_OFFSET = 6000;
+
+  async function openPlays() {
+    const { league } = await openGame(aLiveGame(), { ...GAME_STATS, plays: PLAYS.slice(0, -1) });
+    fireEvent(screen.getByTestId('game-summary'), 'layout', createLayoutEvent(SUMMARY_HEIGHT));
+    await pressControl('tab', 'Play-by-play');
+    return league;
+  }
+
+  async function addPlayWhileScrolled() {
+    const league = await openPlays();
+    await scrollList('game-page', DEEP_OFFSET);
+    await act(async () => league.putGame(aLiveGame(), { plays: PLAYS }));
+    await pass();
+  }
+
+  test('fills the screen without waiting for a frame', async () => {
+    await openGame(aLiveGame(), { plays: PLAYS });
+    fireEvent.press(screen.getByText('Play-by-play'));
+    expect(plays()).toHaveLength(10);
+  });
+
+  test("has the segment bar as the scroll view's sticky header", async () => {
+    await openPlays();
+    const scrollView = screen.getByTestId('game-page');
+    const [stickyIndex] = scrollView.props.stickyHeaderIndices;
+    const stickyCell = getListCells(scrollView)[stickyIndex];
+    expect(within(stickyCell).getByText('Top performers')).toBeOnTheScreen();
+  });
+
+  test('keeps the same segment bar mounted while it scrolls', async () => {
+    await openPlays();
+    const label = screen.getByText('Top performers');
+    await scrollList('game-page', DEEP_OFFSET);
+    expect(screen.getByText(/^Play 100\./)).toBeOnTheScreen();
+    expect(screen.getByText('Top performers') === label).toBe(true);
+  });
+
+  test("moves the score to the navigator's header", async () => {
+    await openPlays();
+    const getBanner = () => screen.getByRole('heading', { name: /^Celtics 71/ });
+    expect(getBanner()).toHaveTextContent('BOS@NYK');
+    await scrollList('game-page', DEEP_OFFSET);
+    expect(getBanner()).toHaveTextContent(/71.*4:12.*68/);
+  });
+
+  test('withholds a new play while it is scrolled', async () => {
+    await addPlayWhileScrolled();
+    expect(screen.getByText('1 new play')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Play 201\./)).toBeNull();
+  });
+
+  test('shows a withheld play back at the top', async () => {
+    await addPlayWhileScrolled();
+    await scrollList('game-page', SUMMARY_HEIGHT);
+    expect(screen.getByText(/^Play 201\./)).toBeOnTheScreen();
+  });
+
+  test('starts the next segment below the summary', async () => {
+    await openPlays();
+    await scrollList('game-page', DEEP_OFFSET);
+    const list = screen.UNSAFE_getByType(FlatList).instance;
+    const scrollToOffset = jest.spyOn(list, 'scrollToOffset');
+    await pressControl('tab', 'Flow');
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: SUMMARY_HEIGHT, animated: false });
   });
 });
 

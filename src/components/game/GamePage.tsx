@@ -1,11 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
+import { Stack } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { withPremium } from '@/components/premium/gate';
 import { LastUpdated } from '@/components/ui/LastUpdated';
-import { PauseWhenCovered } from '@/components/ui/PauseWhenCovered';
-import { useScrollProps } from '@/components/ui/useScrollProps';
-import { useIncrementalItems } from '@/hooks/useIncrementalItems';
+import { List } from '@/components/ui/List';
 import type { Fetched } from '@/hooks/useResource';
 import type { GameDetail } from '@/store/gameDetail';
 import type { Game } from '@league/model';
@@ -21,10 +19,16 @@ import { SegmentBody } from './SegmentBody';
 import { usePageScroll } from './usePageScroll';
 import { useSize } from './useSize';
 
-/** The list's first row is the chosen segment. Only the play-by-play has more. */
-const BODY = { kind: 'body', key: 'body' } as const;
+/** Every segment has these rows. Only the play-by-play has more. */
+const PAGE_ROWS = [
+  { kind: 'summary', key: 'summary' },
+  { kind: 'segmentBar', key: 'segmentBar' },
+  { kind: 'body', key: 'body' },
+] as const;
 
-type Row = typeof BODY | LogEntry;
+const STICKY_ROW_INDICES = [PAGE_ROWS.findIndex(({ kind }) => kind === 'segmentBar')];
+
+type Row = (typeof PAGE_ROWS)[number] | LogEntry;
 
 interface Props {
   game: Game;
@@ -38,14 +42,12 @@ export function GamePage({ game, detail }: Props): ReactNode {
   const [page, measurePage] = useSize();
   const [summary, measureSummary] = useSize();
   const [bar, measureBar] = useSize();
-  const { listProps, scoreHidden, pinned, atTop, scrollToTop } = usePageScroll<Row>(
+  const { listRef, onScroll, scoreHidden, atTop, scrollToSegment } = usePageScroll<Row>(
     summary.height,
     segment,
   );
   const { log, waiting } = usePlayLog(detail.data?.plays ?? [], filter, atTop);
   const showsPlays = segment === 'Play-by-play';
-  const playRows = useIncrementalItems(showsPlays ? log : []);
-  const { contentContainerStyle, refreshControl } = useScrollProps({ onRefresh: detail.refresh });
 
   function open(choice: Segment): void {
     if (choice === 'Insights') withPremium('insights', () => setSegment(choice));
@@ -53,54 +55,60 @@ export function GamePage({ game, detail }: Props): ReactNode {
   }
 
   function renderRow({ item }: { item: Row }): ReactElement {
-    if (item.kind !== 'body') return <PlayLogRow entry={item} game={game} />;
-    const filters = <PlayFilters selected={filter} onSelect={setFilter} empty={log.length === 0} />;
-    return (
-      <SegmentBody selectedSegment={segment} game={game} detail={detail} playFilters={filters} />
-    );
+    switch (item.kind) {
+      case 'summary':
+        return <GameSummary game={game} onLayout={measureSummary} />;
+      case 'segmentBar':
+        return <SegmentBar selected={segment} onSelect={open} onLayout={measureBar} />;
+      case 'body':
+        return (
+          <SegmentBody
+            segment={segment}
+            game={game}
+            detail={detail}
+            playFilters={
+              <PlayFilters selected={filter} onSelect={setFilter} empty={log.length === 0} />
+            }
+          />
+        );
+      default:
+        return <PlayLogRow entry={item} game={game} />;
+    }
   }
 
-  const segmentBar = <SegmentBar selected={segment} onSelect={open} onLayout={measureBar} />;
   return (
     <>
-      <TeamBanner game={game} showsScore={scoreHidden} />
+      <Stack.Screen
+        options={{ header: () => <TeamBanner game={game} showsScore={scoreHidden} /> }}
+      />
       {detail.staleSince !== undefined && (
         <LastUpdated at={detail.staleSince} onRetry={detail.refresh} />
       )}
       <View style={styles.page} onLayout={measurePage}>
-        {pinned && <View style={styles.pinned}>{segmentBar}</View>}
         {showsPlays && waiting > 0 && (
-          <NewPlaysButton count={waiting} top={bar.height} onPress={scrollToTop} />
+          <NewPlaysButton count={waiting} top={bar.height} onPress={scrollToSegment} />
         )}
-        <PauseWhenCovered>
-          <FlashList
-            {...listProps}
-            testID="game-page"
-            data={[BODY, ...playRows]}
-            keyExtractor={({ key }) => key}
-            getItemType={({ kind }) => kind}
-            renderItem={renderRow}
-            ListHeaderComponent={
-              <>
-                <GameSummary game={game} onLayout={measureSummary} />
-                {pinned ? <View style={{ height: bar.height }} /> : segmentBar}
-              </>
-            }
-            scrollEventThrottle={16}
-            refreshControl={refreshControl}
-            contentContainerStyle={{
-              paddingBottom: contentContainerStyle.paddingBottom,
-              // A short segment must not pull the summary back down.
-              minHeight: detail.data ? page.height + summary.height : undefined,
-            }}
-          />
-        </PauseWhenCovered>
+        <List<Row>
+          ref={listRef}
+          testID="game-page"
+          data={showsPlays ? [...PAGE_ROWS, ...log] : PAGE_ROWS}
+          keyExtractor={({ key }) => key}
+          renderItem={renderRow}
+          stickyHeaderIndices={STICKY_ROW_INDICES}
+          // A correction can add or remove a play above the visible ones.
+          maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+          onScroll={onScroll}
+          onRefresh={detail.refresh}
+          gutter={0}
+          contentContainerStyle={{
+            paddingTop: 0,
+            // A short segment must not pull the summary back down.
+            minHeight: detail.data ? page.height + summary.height : undefined,
+          }}
+        />
       </View>
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  page: { flex: 1 },
-  pinned: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-});
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -1,6 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BackButton, goBack, Header } from '@/components/navigation/Header';
+import { BackHeader, goBack } from '@/components/navigation/Header';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
@@ -13,6 +13,8 @@ import { StatsPending } from './StatsPending';
 /** With or without the league's two leading zeros. */
 const GAME_ID = /^(00)?\d{1,8}$/;
 
+const PLAIN_HEADER_OPTIONS = { header: () => <BackHeader title="Game" /> };
+
 export function GameScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return GAME_ID.test(id) ? <FollowedGame key={id} id={Number(id)} /> : <NotFoundScreen />;
@@ -21,7 +23,7 @@ export function GameScreen(): ReactNode {
 function RemovedGame(): ReactNode {
   return (
     <>
-      <Header title="Game" left={<BackButton />} />
+      <Stack.Screen options={PLAIN_HEADER_OPTIONS} />
       <EmptyState
         icon="calendar-clear-outline"
         title="Game no longer listed"
@@ -40,7 +42,7 @@ function FollowedGame({ id }: { id: number }): ReactNode {
   if (game) return <GamePage game={game} detail={detail} />;
   return (
     <>
-      <Header title="Game" left={<BackButton />} />
+      <Stack.Screen options={PLAIN_HEADER_OPTIONS} />
       <Loaded from={detail} subject="this game" skeleton={<GameSkeleton />}>
         {() => <StatsPending />}
       </Loaded>

@@ -1,7 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PremiumOnly } from '@/components/premium/PremiumOnly';
-import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Loaded } from '@/components/ui/Loaded';
 import { Notice } from '@/components/ui/Notice';
 import { SPACE } from '@/constants/theme';
@@ -20,7 +19,7 @@ import type { Segment } from './SegmentBar';
 import { StatsPending } from './StatsPending';
 
 interface Props {
-  selectedSegment: Segment;
+  segment: Segment;
   game: Game;
   detail: Fetched<GameDetail | null>;
   /** Heads the play-by-play, whose plays are rows of the page's own list. */
@@ -41,24 +40,13 @@ function TrailingNotice({ game, stats }: { game: Game; stats: GameDetail }): Rea
   return time && <Notice icon="time-outline" message={formatStatsAsOf(time)} />;
 }
 
-export function SegmentBody({ selectedSegment, game, detail, playFilters }: Props): ReactNode {
-  // The segment bar responds to a tap at once, and the content follows in an interruptible render.
-  const deferredSegment = useDeferredValue(selectedSegment);
-  // Plays are not deferred: their rows would queue below the old content, then all mount at once.
-  const segment = selectedSegment === 'Play-by-play' ? selectedSegment : deferredSegment;
+export function SegmentBody({ segment, game, detail, playFilters }: Props): ReactNode {
   const pending = <StatsPending game={game} />;
 
   function content(stats: GameDetail): ReactNode {
     switch (segment) {
       case 'Box score':
-        return (
-          <>
-            <BoxPanel game={game} side="away" stats={stats} />
-            <DeferredMount>
-              <BoxPanel game={game} side="home" stats={stats} />
-            </DeferredMount>
-          </>
-        );
+        return SIDES.map((side) => <BoxPanel key={side} game={game} side={side} stats={stats} />);
       case 'Play-by-play':
         return playFilters;
       case 'Top performers':
@@ -76,37 +64,32 @@ export function SegmentBody({ selectedSegment, game, detail, playFilters }: Prop
     }
   }
 
+  const showsError = detail.data === undefined && detail.failed;
   return (
-    <Loaded
-      // The page shows the age of the data where it cannot scroll away.
-      from={{ ...detail, staleSince: undefined }}
-      subject="the stats"
-      skeleton={
-        hasScore(game) ? (
-          <DeferredMount>
-            <StatsSkeleton />
-          </DeferredMount>
-        ) : (
-          pending
-        )
-      }
-    >
-      {(stats) =>
-        stats && canShow(segment, stats) ? (
-          <DeferredMount>
+    <View style={showsError && styles.error}>
+      <Loaded
+        // The page shows the age of the data where it cannot scroll away.
+        from={{ ...detail, staleSince: undefined }}
+        subject="the stats"
+        skeleton={hasScore(game) ? <StatsSkeleton /> : pending}
+      >
+        {(stats) =>
+          stats && canShow(segment, stats) ? (
             <View style={segment !== 'Play-by-play' && styles.sections}>
               {usesBoxScore(segment) && <TrailingNotice game={game} stats={stats} />}
               {content(stats)}
             </View>
-          </DeferredMount>
-        ) : (
-          pending
-        )
-      }
-    </Loaded>
+          ) : (
+            pending
+          )
+        }
+      </Loaded>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Removes most of the error's top padding, so that Retry clears a small phone's tab bar.
+  error: { marginTop: -36 },
   sections: { gap: 24, paddingTop: 16, paddingHorizontal: SPACE.gutter },
 });

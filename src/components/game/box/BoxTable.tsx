@@ -10,6 +10,7 @@ import { COLUMNS } from './columns';
 
 const LARGEST_TEXT = 1.4;
 const ROW_HEIGHT = 40;
+const MARK_LINE_HEIGHT = 20;
 const FIGURES_WIDTH = sumBy(COLUMNS, 'width');
 
 const LOOKS = {
@@ -27,7 +28,15 @@ interface RowProps {
   height: number;
 }
 
-/** Wraps below the name as one unit, because a row has room for only two lines. */
+/** `ROW_HEIGHT` fits the name and one line of marks on the narrowest phone. */
+function getRowHeight({ foulStatus, badges }: BoxRow, textScale: number): number {
+  const markCount = badges.length + (foulStatus ? 1 : 0);
+  const marksPerLine = foulStatus ? 2 : 3;
+  const extraLineCount = Math.max(0, Math.ceil(markCount / marksPerLine) - 1);
+  return Math.round((ROW_HEIGHT + extraLineCount * MARK_LINE_HEIGHT) * textScale);
+}
+
+/** Wraps below the name as one unit. */
 function Marks({ row }: { row: BoxRow }): ReactNode {
   return (
     <View style={useStyles().marks}>
@@ -85,18 +94,17 @@ const Figures = memo(function Figures({ row, height }: RowProps): ReactNode {
 export function BoxTable({ label, rows }: { label: string; rows: BoxRow[] }): ReactNode {
   const styles = useStyles();
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
-  const height = Math.round(ROW_HEIGHT * textScale);
   return (
     <View style={styles.table}>
       <View style={styles.titles}>
         {rows.map((row) => (
-          <Title key={row.key} row={row} height={height} />
+          <Title key={row.key} row={row} height={getRowHeight(row, textScale)} />
         ))}
       </View>
       <ScrollView horizontal bounces={false} tabIndex={0}>
         <View role="table" aria-label={label} style={{ width: FIGURES_WIDTH * textScale }}>
           {rows.map((row) => (
-            <Figures key={row.key} row={row} height={height} />
+            <Figures key={row.key} row={row} height={getRowHeight(row, textScale)} />
           ))}
         </View>
       </ScrollView>
@@ -113,7 +121,7 @@ const useStyles = themedStyles(({ colours }) => ({
     borderTopWidth: 1,
     borderColor: colours.rowRule,
   },
-  marks: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  marks: { flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%', alignItems: 'center', gap: 3 },
   banded: { backgroundColor: colours.card },
   title: {
     flexWrap: 'wrap',
