@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import sortBy from 'lodash/sortBy';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '@/services/services';
@@ -6,6 +5,7 @@ import { subscribeToResource } from '@/store/query/subscriptions';
 import type { Resource } from '@/store/replies';
 import { getCachedGames } from '@/store/scoreboard';
 import type { Game } from '@league/model';
+import { useIsVisible } from './useIsVisible';
 
 interface Options {
   /** If false, the data is only kept in memory. */
@@ -17,7 +17,7 @@ interface Options {
 /** Keeps `resources` in memory while the screen is mounted, and current while it is visible. */
 export function useSubscription(resources: readonly Resource[], options: Options = {}): void {
   const { league } = useServices();
-  const enabled = useIsFocused() && options.enabled !== false;
+  const enabled = useIsVisible() && options.enabled !== false;
   const gameIds = sortBy(options.polledGames?.map(({ id }) => id));
 
   const subscribe = useEffectEvent(() =>

@@ -1,4 +1,5 @@
-import { aLiveGame, aPlayer, BOS } from '@test/fixtures/model';
+import range from 'lodash/range';
+import { aFinalGame, aLiveGame, aPlayer, BOS } from '@test/fixtures/model';
 import { UPDATES } from '@test/fixtures/updates';
 import { expect, test } from './fixtures';
 
@@ -34,4 +35,24 @@ test("a team's pages turn with a swipe, and keep their place under another scree
   await trade.click();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(trade).toBeInViewport({ ratio: 1 });
+});
+
+test("a team's page keeps its scroll position after a visit to another page", async ({
+  page,
+  league,
+  openApp,
+}) => {
+  league.putGames(
+    range(10, 25).map((day) => aFinalGame({ id: day, date: `2026-12-${day}`, tipTime: null })),
+  );
+  await openApp(`/team/${BOS}`);
+  await page.getByRole('tab', { name: 'Dec' }).click();
+  const card = page.getByTestId('game-card').nth(12);
+  await card.scrollIntoViewIfNeeded();
+  const expectedBox = await card.boundingBox();
+
+  await page.getByRole('tab', { name: 'Updates' }).first().click();
+  await expect(page.getByText('No updates')).toBeInViewport();
+  await page.getByRole('tab', { name: 'Games' }).click();
+  await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
 });

@@ -1,6 +1,6 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BackButton, Header } from '@/components/navigation/Header';
+import { BackHeader } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useResource } from '@/hooks/useResource';
 import { teamResource } from '@/store/resources';
@@ -19,7 +19,7 @@ function KnownTeam({ team }: { team: Team }): ReactNode {
 
   return (
     <>
-      <TeamHeader team={team} />
+      <Stack.Screen options={{ header: () => <TeamHeader team={team} /> }} />
       <SwipePages
         pages={{
           Games: <TeamGames teamId={team.id} from={fetched} />,
@@ -47,7 +47,7 @@ export function TeamScreen(): ReactNode {
 
   return (
     <>
-      <Header title="Team" left={<BackButton />} />
+      <Stack.Screen options={{ header: () => <BackHeader title="Team" /> }} />
       <EmptyState
         icon="help-circle-outline"
         title="Team not found"
