@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
-import { useScrollProps } from '@/components/ui/useScrollProps';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACE } from '@/constants/theme';
 import { useSelectedDay, useSlate } from '@/hooks/useSlate';
 import { useStandings } from '@/hooks/useStandings';
@@ -16,17 +15,18 @@ export function ScoresScreen(): ReactNode {
   const [day, selectDay] = useSelectedDay();
   const slate = useSlate(day);
   const standings = useStandings();
-  const scrollProps = useScrollProps({
-    gap: SPACE.gutter,
-    onRefresh: () => Promise.all([slate.refresh(), standings.refresh()]),
-  });
 
   return (
     <>
       <DateStrip today={today} selected={day} onSelect={selectDay} />
       <Loaded from={slate} subject="scores" skeleton={<GameCardsSkeleton />}>
         {(games) => (
-          <ScrollView key={day} testID="slate" {...scrollProps}>
+          <ScreenScrollView
+            key={day}
+            testID="slate"
+            gap={SPACE.gutter}
+            onRefresh={() => Promise.all([slate.refresh(), standings.refresh()])}
+          >
             <FollowInvitation />
             {games.map((game) => (
               <GameCard key={game.id} game={game} />
@@ -38,7 +38,7 @@ export function ScoresScreen(): ReactNode {
                 message="Days with games are marked with a dot."
               />
             )}
-          </ScrollView>
+          </ScreenScrollView>
         )}
       </Loaded>
     </>

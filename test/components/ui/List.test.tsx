@@ -1,11 +1,19 @@
 import { act, renderRouter, screen } from 'expo-router/testing-library';
 import range from 'lodash/range';
 import { createRef, type ReactNode } from 'react';
-import { FlatList, Text } from 'react-native';
+import { FlatList, ScrollView, Text } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { create } from 'zustand';
 import { List, type ListRef } from '@/components/ui/List';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
+import { SECOND } from '@league/calendar';
+import { aTracker } from '@test/fixtures/fan';
+import { putSlate } from '@test/fixtures/slate';
+import { UPDATES } from '@test/fixtures/updates';
+import { FixedLeague } from '@test/standIns/FixedLeague';
+import { pass, renderApp } from '@test/support/renderApp';
+import { pressControl } from '@test/support/userEvents';
+import { buildSavedTrackers } from '@test/tracker/fixtures';
 
 const renderScreen = (index: () => ReactNode) => renderRouter({ index });
 const renderRow = ({ item }: { item: number }) => <Text>Row {item}</Text>;
@@ -42,4 +50,27 @@ it.each([
   expect(props.bottomOffset).toBeGreaterThan(0);
   // iOS would add the keyboard's height a second time.
   expect(props.automaticallyAdjustKeyboardInsets).toBeUndefined();
+});
+
+describe('a press on a tab', () => {
+  /** Resolves to the vertical scrolls that the press causes. */
+  async function recordTabPressScrolls(name: string, initialUrl: string) {
+    const league = putSlate(new FixedLeague()).putUpdates(UPDATES);
+    await renderApp(initialUrl, { league, saved: buildSavedTrackers(aTracker()) });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await pressControl('tab', name);
+    await pass(SECOND);
+    return scrollTo.mock.calls.map(([options]) => options).filter((options) => 'y' in options);
+  }
+
+  it.each([
+    ['Scores', '/'],
+    ['Standings', '/standings'],
+  ])('scrolls %s to the top if it is already selected', async (name, url) => {
+    expect(await recordTabPressScrolls(name, url)).toEqual([{ y: 0, animated: true }]);
+  });
+
+  it('scrolls nothing if another tab is selected', async () => {
+    expect(await recordTabPressScrolls('Standings', '/')).toEqual([]);
+  });
 });
