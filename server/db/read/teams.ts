@@ -8,7 +8,9 @@ import type { Snapshot } from './snapshot';
 import { readVersion } from './version';
 
 /** Covers two whole seasons, with their preseasons and playoffs. */
-const MAX_TEAM_GAMES = 250;
+const GAME_QUERY_LIMIT = 250;
+/** A longer list is trimmed by whole seasons, so that no month is cut in any time zone. */
+const MAX_UNTRIMMED_GAMES = 120;
 
 function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
   return snapshot
@@ -42,9 +44,10 @@ async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]>
     .where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId }))
     .orderBy('date', 'desc')
     .orderBy('id', 'desc')
-    .limit(MAX_TEAM_GAMES)
+    .limit(GAME_QUERY_LIMIT)
     .execute();
-  return selectCurrentSeasonGames(latestFirst.reverse().map(toGame));
+  const games = latestFirst.reverse().map(toGame);
+  return games.length > MAX_UNTRIMMED_GAMES ? selectCurrentSeasonGames(games) : games;
 }
 
 export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamReply> {
