@@ -29,6 +29,14 @@ async function open() {
   return db;
 }
 
+const readSample = (name: string) => readFile(path.join(__dirname, name), 'utf8');
+
+async function runSql(statements: string) {
+  const client = new Client(database.url);
+  await client.connect();
+  await client.query(statements).finally(() => client.end());
+}
+
 it('migrates once when several processes start together', async () => {
   const [db] = await Promise.all([open(), open(), open(), open()]);
   expect(await db.selectFrom('importClock').selectAll().execute()).toHaveLength(1);
@@ -42,15 +50,8 @@ it('says in one sentence what to set when the database is not there', async () =
 });
 
 describe('a database saved by the first version', () => {
-  const readSample = (name: string) => readFile(path.join(__dirname, name), 'utf8');
   const readGame = (db: Database, id = GAME_ID) =>
     db.selectFrom('games').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
-
-  async function runSql(statements: string) {
-    const client = new Client(database.url);
-    await client.connect();
-    await client.query(statements).finally(() => client.end());
-  }
 
   beforeEach(async () => {
     setNow('2027-01-14T00:00:00Z');
@@ -114,6 +115,14 @@ describe('a database saved by the first version', () => {
     await importContent(db, 'pre-game', aBoxScore(aGame({ id: 22600503 })));
     expect((await readGame(db, 22600503)).status).toBe('Postponed');
   });
+});
+
+describe.each(['firstVersion.sql', 'secondVersion.sql'])('the database of %s', (sampleName) => {
+  beforeEach(async () => {
+    setNow('2027-01-14T00:00:00Z');
+    await runSql(await readSample(sampleName));
+  });
+  afterEach(() => jest.restoreAllMocks());
 
   it('moves a stored injury with its player, under the same id', async () => {
     const db = await open();

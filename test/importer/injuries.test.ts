@@ -60,6 +60,11 @@ describe('the injury of a player who changes team', () => {
     expect(await importFiles(createRoster(15, 'DEN'))).toEqual([]);
   });
 
+  it("is not restored when the old team's report is read again", async () => {
+    await importFiles(...BOSTON_FILES, DENVER_ROSTER, createEmptyReport(14, 'DEN'));
+    expect(await importFiles(createRoster(15, 'DEN'), ...BOSTON_FILES)).toEqual([]);
+  });
+
   it('is not cleared by a newer roster after the old team has omitted it', async () => {
     await importFiles(...BOSTON_FILES, DENVER_ROSTER, createEmptyReport(14, 'BOS'));
     expect(await importFiles(createRoster(15, 'DEN'))).toMatchObject([{ teamId: DEN }]);

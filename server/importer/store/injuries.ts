@@ -82,6 +82,9 @@ function mergeEntry(
   entry: InjuryEntriesTable,
 ): InjuryEntriesTable {
   if (!stored || !isSameInjury(stored, entry)) return entry;
+  // A report that is read again must not reset `movedAt`.
+  const isSameReport = stored.teamId === entry.teamId && stored.listedAt === entry.listedAt;
+  if (isSameReport) return stored;
   return { ...entry, id: stored.id, reason: stored.reason, publishedAt: stored.publishedAt };
 }
 
