@@ -16,7 +16,6 @@ const [, INJURY] = UPDATES;
 const CLEARED = 'Stevan Đurović is no longer on the injury report';
 
 const aLeague = () => new FixedLeague().putUpdates(UPDATES);
-// Rows are recycled, so their order in the tree means nothing once the list has changed.
 const headlines = () =>
   labelsOf('update-row')
     .map((label) => label.split(', ')[0])
@@ -89,6 +88,60 @@ test('a search takes in items from the stream', async () => {
   await act(async () => league.putUpdates(UPDATES));
   expect(headlines()).toEqual(['Marlon Quill is out', 'Stevan Đurović is out']);
 });
+
+describe('when a new update arrives', () => {
+  test('the native list anchors its rows, except at the top', async () => {
+    await renderApp('/updates', { league: aLeague() });
+    expect(screen.getByTestId('update-list')).toHaveProp('maintainVisibleContentPosition', {
+      minIndexForVisible: 0,
+      autoscrollToTopThreshold: expect.any(Number),
+    });
+  });
+
+  test('each row keeps its native view, which is the anchor', async () => {
+    const league = aLeague();
+    await renderApp('/updates', { league });
+    const [firstRow] = screen.getAllByTestId('update-row');
+    const newUpdate = anUpdate({ id: 'new', publishedAt: '2027-01-13T02:00:01.000Z' });
+    await act(async () => league.putUpdates([newUpdate, ...UPDATES]));
+    expect(screen.getAllByTestId('update-row').indexOf(firstRow)).toBe(1);
+  });
+});
+
+describe.each(['Updates', 'Scores'])(
+  '"See the latest updates", in the stack of the %s tab,',
+  (tab) => {
+    async function seeLatestAfterSearch() {
+      const app = await renderApp('/updates', { league: aLeague() });
+      await search('lokic');
+      await pressControl('button', /add a centre/);
+      if (tab !== 'Updates') await pressControl('tab', tab);
+      await act(async () => router.push('/update/removed'));
+      await pass(SECOND);
+      await pressControl('button', 'See the latest updates');
+      return app;
+    }
+
+    test("returns to the fan's own list", async () => {
+      const app = await seeLatestAfterSearch();
+      expect(app.getPathname()).toBe('/updates');
+      expect(headlines()).toEqual(['Celtics add a centre from the Nuggets']);
+    });
+
+    test('closes the missing update', async () => {
+      await seeLatestAfterSearch();
+      expect(screen.queryByText('Update not found', { includeHiddenElements: true })).toBeNull();
+    });
+
+    test('leaves the Updates tab able to keep an open update', async () => {
+      const app = await seeLatestAfterSearch();
+      await pressControl('button', /add a centre/);
+      await pressControl('tab', 'Scores');
+      await pressControl('tab', 'Updates');
+      expect(app.getPathname()).toBe('/update/trade');
+    });
+  },
+);
 
 describe('a link to an injury', () => {
   test('shows it, and then that it has been cleared', async () => {

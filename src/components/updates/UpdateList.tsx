@@ -1,43 +1,34 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ListRenderItem } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { PauseWhenCovered } from '@/components/ui/PauseWhenCovered';
-import { useScrollProps } from '@/components/ui/useScrollProps';
-import { useIncrementalItems } from '@/hooks/useIncrementalItems';
+import { List, type ListRef } from '@/components/ui/List';
 import type { Update } from '@league/model';
 import { UpdateRow } from './UpdateRow';
 
-/** Holding a row in place would hide the new items and search results that land above it. */
-const UNANCHORED = { disabled: true };
-
-/** Short, because a keystroke can change every row that is drawn. */
-const DRAW_DISTANCE = 100;
+/** Keeps the visible rows still when one is added above them. Near the top, it scrolls to the new row. */
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 10 };
 
 const renderUpdate: ListRenderItem<Update> = ({ item }) => <UpdateRow update={item} />;
 
 interface Props {
-  ref?: Ref<FlashListRef<Update>>;
+  ref?: Ref<ListRef<Update>>;
   updates: readonly Update[];
   empty: ReactElement;
   onRefresh(): Promise<unknown>;
 }
 
-/** Rows are keyed by place, so new results fill them in the order that a screen reader follows. */
 export function UpdateList({ ref, updates, empty, onRefresh }: Props): ReactNode {
-  const rows = useIncrementalItems(updates);
-  const scrollProps = useScrollProps({ onRefresh });
   return (
-    <PauseWhenCovered>
-      <FlashList
-        ref={ref}
-        data={rows}
-        drawDistance={DRAW_DISTANCE}
-        renderItem={renderUpdate}
-        ListEmptyComponent={empty}
-        maintainVisibleContentPosition={UNANCHORED}
-        {...scrollProps}
-      />
-    </PauseWhenCovered>
+    <List
+      ref={ref}
+      testID="update-list"
+      data={updates}
+      keyExtractor={({ id }) => id}
+      renderItem={renderUpdate}
+      ListEmptyComponent={empty}
+      maintainVisibleContentPosition={SCROLL_ANCHOR}
+      onRefresh={onRefresh}
+    />
   );
 }
 

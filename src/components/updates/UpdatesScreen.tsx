@@ -1,12 +1,12 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { Stack, useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { LiveText } from '@/components/ui/LiveText';
+import type { ListRef } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
+import { NearMatchNotice } from '@/components/ui/NearMatchNotice';
 import { Notice } from '@/components/ui/Notice';
 import { SearchField } from '@/components/ui/SearchField';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
@@ -26,8 +26,10 @@ export function UpdatesScreen(): ReactNode {
   const feed = useUpdateFeed(query, filter);
   const filtering = isFiltering(filter);
 
-  const list = useRef<FlashListRef<Update>>(null);
-  useEffect(() => list.current?.scrollToTop({ animated: false }), [query, filter]);
+  const list = useRef<ListRef<Update>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, filter]);
 
   function showAll(): void {
     setQuery('');
@@ -38,7 +40,7 @@ export function UpdatesScreen(): ReactNode {
     <EmptyState
       icon="search-outline"
       title="No matching updates"
-      message={filtering ? 'Try fewer filters.' : 'Try a surname, a team or a word of a headline.'}
+      message={filtering ? 'Try fewer filters.' : 'Try a surname, a team or an injury.'}
       action={{ label: 'Show all updates', onPress: showAll }}
     />
   );
@@ -69,7 +71,7 @@ export function UpdatesScreen(): ReactNode {
             action={{ label: 'Clear filters', onPress: () => setFilter(NO_FILTER) }}
           />
         )}
-        {feed.fuzzy && <LiveText tone="secondary">No exact match. These are the closest.</LiveText>}
+        {feed.fuzzy && <NearMatchNotice />}
       </View>
       <Loaded from={feed} subject="updates" skeleton={<RowsSkeleton />}>
         {(updates) => (
