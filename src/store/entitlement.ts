@@ -4,7 +4,15 @@ import type { Receipt } from '@/services/Billing';
 import { useDevice } from './device';
 import { clearCache } from './deviceCache';
 import { secureRecord } from './secureRecord';
-import { advance, daysLeft, isCheckpointDue, trialFrom, trialSchema, type Trial } from './trial';
+import { subscribeToClockSamples } from './serverClock';
+import {
+  advanceTrial,
+  getDaysLeft,
+  isCheckpointDue,
+  trialFrom,
+  trialSchema,
+  type Trial,
+} from './trial';
 
 const unlockSchema = z.object({ unlocked: z.boolean(), transactionId: z.string().optional() });
 
@@ -21,6 +29,8 @@ interface Entitlement {
   requestedTrial?: Trial;
   /** The last checkpoint, unless its write failed. */
   savedTrial?: Trial;
+  /** The time of the last reply since launch, unless the trial has started since. */
+  serverTime?: number;
 }
 
 export const useEntitlement = create<Entitlement>(() => ({ unlocked: false }));
@@ -31,8 +41,12 @@ async function saveTrial(trial: Trial): Promise<void> {
   if (result === 'failed') useEntitlement.setState({ savedTrial: undefined });
 }
 
-async function advanceTrial(trial: Trial): Promise<void> {
-  const current = advance(trial, Date.now());
+function advanceToNow(trial: Trial): Trial {
+  return advanceTrial(trial, Date.now(), useEntitlement.getState().serverTime);
+}
+
+async function updateTrial(trial: Trial): Promise<void> {
+  const current = advanceToNow(trial);
   useEntitlement.setState({ trial: current });
   const { savedTrial } = useEntitlement.getState();
   if (!savedTrial || isCheckpointDue(savedTrial, current)) await saveTrial(current);
@@ -42,7 +56,7 @@ async function loadTrial(): Promise<void> {
   const stored = await trialRecord.read();
   const { trial: loadedTrial, requestedTrial = null } = useEntitlement.getState();
   const trial = loadedTrial ?? (stored === null ? requestedTrial : stored);
-  const current = trial && advance(trial, Date.now());
+  const current = trial && advanceToNow(trial);
   useEntitlement.setState({ trial: current });
   if (!current) return;
   // Saving `stored` again writes nothing, unless a copy needs repair or migration.
@@ -64,7 +78,9 @@ export async function loadEntitlement(): Promise<void> {
 
 /** Starts the trial, unless this device has had one. */
 export function startTrial(): Promise<void> {
-  useEntitlement.setState({ requestedTrial: trialFrom(Date.now()) });
+  // Otherwise the server's clock would shorten a trial that starts on a slow device clock.
+  const startTime = Math.max(Date.now(), useEntitlement.getState().serverTime ?? 0);
+  useEntitlement.setState({ requestedTrial: trialFrom(startTime), serverTime: undefined });
   return loadTrial();
 }
 
@@ -79,19 +95,23 @@ export async function unlock({ transactionId }: Receipt): Promise<void> {
   await unlockRecord.write(state, { force: true });
 }
 
-/** Advances a running trial to the device's clock. */
+/** Advances a running trial to the device's and the server's clock. */
 export function noteTime(): void {
   const { trial, unlocked } = useEntitlement.getState();
-  if (trial && daysLeft(trial) > 0 && !unlocked) void advanceTrial(trial);
+  if (trial && getDaysLeft(trial) > 0 && !unlocked) void updateTrial(trial);
 }
 
 useDevice.subscribe(noteTime);
+subscribeToClockSamples(({ serverTime }) => {
+  useEntitlement.setState({ serverTime });
+  noteTime();
+});
 
-export function hasPremium(clock = Date.now()): boolean {
+export function hasPremium(): boolean {
   const { trial, unlocked } = useEntitlement.getState();
-  return unlocked || daysLeft(trial && advance(trial, clock)) > 0;
+  return unlocked || getDaysLeft(trial && advanceToNow(trial)) > 0;
 }
 
 export function usePremium(): boolean {
-  return useEntitlement(({ trial, unlocked }) => unlocked || daysLeft(trial) > 0);
+  return useEntitlement(({ trial, unlocked }) => unlocked || getDaysLeft(trial) > 0);
 }

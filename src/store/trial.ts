@@ -3,44 +3,45 @@ import { DAY, HOUR, MINUTE } from '@league/calendar';
 
 export const TRIAL_LENGTH = 72 * HOUR;
 
-/** A clock this close to the latest time seen is assumed to be correct. */
-const CLOCK_TOLERANCE = 5 * MINUTE;
-
 /** The most trial time that is held only in memory, and so can be lost to a clock rollback. */
 const CHECKPOINT_INTERVAL = 5 * MINUTE;
 
 export const trialSchema = z.object({
   trialStart: z.number(),
-  /** The maximum time seen, on which the trial runs. */
+  /** The latest time that the device's or the server's clock has shown. */
   latestSeen: z.number(),
-  /** The device's clock at the last `advance`. It trails `latestSeen` after being set back. */
-  lastClock: z.number(),
+  /** The first and the latest server time since the trial started. */
+  serverSpan: z.object({ start: z.number(), end: z.number() }).optional(),
 });
 
 export type Trial = z.infer<typeof trialSchema>;
 
-export function trialFrom(clock: number): Trial {
-  return { trialStart: clock, latestSeen: clock, lastClock: clock };
+export function trialFrom(startTime: number): Trial {
+  return { trialStart: startTime, latestSeen: startTime };
 }
 
-/** A clock that was set back still runs, so the time that passes on it is counted too. */
-export function advance(trial: Trial, clock: number): Trial {
-  const isRolledBack = clock < trial.latestSeen - CLOCK_TOLERANCE;
-  const now = isRolledBack ? trial.latestSeen + (clock - trial.lastClock) : clock;
-  return { ...trial, latestSeen: Math.max(trial.latestSeen, now), lastClock: clock };
+/** `serverTime` must be a reply's own time: an estimate would follow changes to the device clock. */
+export function advanceTrial(trial: Trial, deviceTime: number, serverTime?: number): Trial {
+  const latestSeen = Math.max(trial.latestSeen, deviceTime, serverTime ?? 0);
+  if (serverTime === undefined) return { ...trial, latestSeen };
+  const { start, end } = trial.serverSpan ?? { start: serverTime, end: serverTime };
+  return { ...trial, latestSeen, serverSpan: { start, end: Math.max(end, serverTime) } };
 }
 
-export function daysLeft(trial: Trial | null | undefined): number {
+function getElapsedTime({ trialStart, latestSeen, serverSpan }: Trial): number {
+  // If the device clock was ahead at `trialStart` and is then set back, only `serverSpan` grows.
+  return Math.max(latestSeen - trialStart, serverSpan ? serverSpan.end - serverSpan.start : 0);
+}
+
+export function getDaysLeft(trial: Trial | null | undefined): number {
   if (!trial) return 0;
-  return Math.max(0, Math.ceil((trial.trialStart + TRIAL_LENGTH - trial.latestSeen) / DAY));
+  return Math.max(0, Math.ceil((TRIAL_LENGTH - getElapsedTime(trial)) / DAY));
 }
 
 /** Whether `current` differs enough from `saved` to be written. An expired trial is final. */
 export function isCheckpointDue(saved: Trial, current: Trial): boolean {
-  if (daysLeft(saved) !== daysLeft(current)) return true;
-  if (daysLeft(current) === 0) return false;
-  return (
-    current.latestSeen - saved.latestSeen >= CHECKPOINT_INTERVAL ||
-    Math.abs(current.lastClock - saved.lastClock) >= CHECKPOINT_INTERVAL
-  );
+  if (getDaysLeft(saved) !== getDaysLeft(current)) return true;
+  if (getDaysLeft(current) === 0) return false;
+  if (current.serverSpan && !saved.serverSpan) return true;
+  return getElapsedTime(current) - getElapsedTime(saved) >= CHECKPOINT_INTERVAL;
 }

@@ -1,13 +1,13 @@
 import { tick } from '@/store/device';
 import { loadEntitlement, useEntitlement } from '@/store/entitlement';
-import { daysLeft } from '@/store/trial';
+import { getDaysLeft } from '@/store/trial';
 import { NOW } from '@test/fixtures/model';
 import { keychain } from '@test/standIns/keychain';
 
 export const INSTALL_TIME = Date.parse(NOW);
 export const RECEIPT = { transactionId: 'order-1' };
 
-export const getTrialDaysLeft = () => daysLeft(useEntitlement.getState().trial);
+export const getTrialDaysLeft = () => getDaysLeft(useEntitlement.getState().trial);
 
 /** Sets the device clock to `INSTALL_TIME + offsetMs` while the app is running. */
 export async function setClock(offsetMs: number) {

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/ui/Notice';
 import { loadEntitlement, useEntitlement } from '@/store/entitlement';
-import { daysLeft } from '@/store/trial';
+import { getDaysLeft } from '@/store/trial';
 
 export function PremiumStatus(): ReactNode {
   const unlocked = useEntitlement((state) => state.unlocked);
   const unreadable = useEntitlement(({ trial }) => trial === undefined);
-  const days = useEntitlement(({ trial }) => daysLeft(trial));
+  const days = useEntitlement(({ trial }) => getDaysLeft(trial));
 
   if (unlocked) {
     return <Notice icon="checkmark-circle-outline" message="Premium is unlocked for life" />;
