@@ -4,9 +4,19 @@ import { PremiumStatus } from '@/components/premium/PremiumStatus';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { OUTCOMES, usePretendStore } from '@dev/billing/localBilling';
+import { APPROVAL_DELAY, OUTCOMES, useLocalBilling } from '@dev/billing/localBilling';
 import { forgetUnlock, moveTrialToDay, undoPurchase } from '@dev/billing/scenarios';
+import { SECOND } from '@league/calendar';
+
+const CAPTIONS: Record<(typeof OUTCOMES)[number], string> = {
+  Grant: 'A purchase succeeds.',
+  Cancel: 'A purchase is cancelled.',
+  Pending: `A purchase completes after ${APPROVAL_DELAY / SECOND} seconds, even with the app closed.`,
+  Offline: 'The price, a purchase and Restore fail.',
+  Hang: 'Every call waits until you choose another answer.',
+};
 
 const SCENARIOS = [
   { label: 'Jump to day 4', caption: 'Ends the trial', onPress: () => moveTrialToDay(4) },
@@ -20,7 +30,7 @@ const SCENARIOS = [
 ];
 
 export function BillingPanel(): ReactNode {
-  const chosen = usePretendStore(({ outcome }) => outcome);
+  const chosen = useLocalBilling(({ outcome }) => outcome);
   return (
     <View>
       <View style={styles.controls}>
@@ -32,10 +42,11 @@ export function BillingPanel(): ReactNode {
               role="radio"
               label={outcome}
               selected={outcome === chosen}
-              onPress={() => usePretendStore.setState({ outcome })}
+              onPress={() => useLocalBilling.setState({ outcome })}
             />
           ))}
         </ChipGroup>
+        <Text tone="secondary">{CAPTIONS[chosen]}</Text>
         <PremiumStatus />
       </View>
       {SCENARIOS.map((scenario) => (

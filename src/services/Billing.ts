@@ -10,8 +10,11 @@ export interface Receipt {
 /** An app store, which sells the lifetime unlock. A call rejects if the store is out of reach. */
 export interface Billing {
   getProduct(): Promise<Product>;
-  /** Null if the fan cancels. */
-  purchase(): Promise<Receipt | null>;
+  /**
+   * Null if the fan cancels, and `pending` if it awaits approval or payment. `entitlement` must
+   * return the receipt of a pending purchase once it completes.
+   */
+  purchase(): Promise<Receipt | 'pending' | null>;
   /** Asks the fan's store account, which may prompt for a sign-in. Null if it owns nothing. */
   restore(): Promise<Receipt | null>;
   /** What the store already knows on this device. It must never prompt. */

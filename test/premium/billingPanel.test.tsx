@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
-import { localBilling, usePretendStore } from '@dev/billing/localBilling';
+import { localBilling, useLocalBilling } from '@dev/billing/localBilling';
 import { BillingPanel } from '@dev/panel/BillingPanel';
 import { SECOND } from '@league/calendar';
 import { pass, renderApp } from '@test/support/renderApp';
 import { pressButton, pressControl } from '@test/support/userEvents';
 
 beforeEach(async () => {
-  usePretendStore.setState(usePretendStore.getInitialState());
+  useLocalBilling.setState(useLocalBilling.getInitialState());
   await renderApp('/settings', { billing: localBilling(), SettingsPanel: BillingPanel });
 });
 

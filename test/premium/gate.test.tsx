@@ -33,6 +33,44 @@ test('a premium alert option opens only after the unlock', async () => {
   expect(usePrefs.getState().closeMargin).toBe(8);
 });
 
+describe('the paywall names the limit', () => {
+  const getHeading = (name) => screen.getByRole('heading', { name });
+
+  test('for a fourth tracker', async () => {
+    await renderAfterTrial('/tracker', { saved: buildSavedTrackers(...THREE_FREE_TRACKERS) });
+    await pressButton('Add a tracker');
+    expect(getHeading('More than 3 trackers need Premium')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['a target', 'switch', /Set a target/, 'Targets need Premium'],
+    ['a premium stat', 'radio', /^BLK/, 'STL, BLK and 3PM need Premium'],
+  ])('for %s', async (_limit, role, name, expected) => {
+    await renderAfterTrial('/track');
+    await pressButton(/Marlon Quill/);
+    await pressControl(role, name);
+    expect(getHeading(expected)).toBeOnTheScreen();
+  });
+
+  test('for a locked tracker', async () => {
+    await renderAfterTrial('/tracker', { saved: buildSavedTrackers(PROP) });
+    await pressButton('Unlock');
+    expect(getHeading('This tracker needs Premium')).toBeOnTheScreen();
+  });
+
+  test('for Insights', async () => {
+    await renderAfterTrial(`/game/${GAME_ID}`);
+    await pressControl('tab', 'Insights');
+    expect(getHeading('Insights need Premium')).toBeOnTheScreen();
+  });
+
+  test('for an alert option', async () => {
+    await renderAfterTrial('/settings');
+    await pressButton(/Close-game margin/);
+    expect(getHeading('This alert option needs Premium')).toBeOnTheScreen();
+  });
+});
+
 describe('a deep link', () => {
   async function submitFourthTracker() {
     const saved = buildSavedTrackers(...THREE_FREE_TRACKERS);
@@ -73,6 +111,11 @@ describe('a deep link', () => {
     await renderAfterTrial('/paywall?unlocked=true&transactionId=1');
     expect(screen.getByText(UNLOCK_LABEL)).toBeOnTheScreen();
     expect(hasPremium()).toBe(false);
+  });
+
+  test('to the paywall with an unknown reason shows the general heading', async () => {
+    await renderAfterTrial('/paywall?reason=constructor');
+    expect(screen.getByRole('heading', { name: 'Yours for life' })).toBeOnTheScreen();
   });
 
   test('to onboarding cannot start another trial', async () => {

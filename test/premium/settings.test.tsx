@@ -6,6 +6,7 @@ import { useTrackers } from '@/store/trackers';
 import { DAY, MINUTE } from '@league/calendar';
 import { FixedBilling } from '@test/standIns/FixedBilling';
 import { getItemAsync, runWithFailure } from '@test/standIns/keychain';
+import { relaunchApp } from '@test/support/relaunchApp';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
 import { pressButton, pressControl } from '@test/support/userEvents';
 import { buildSavedTrackers, THREE_FREE_TRACKERS } from '@test/tracker/fixtures';
@@ -61,6 +62,41 @@ test.each([
   await pressButton('Restore purchase');
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText(UNLOCKED_MESSAGE)).toBeOnTheScreen();
+});
+
+describe('Restore on empty storage', () => {
+  async function restoreAfterReinstall(billing) {
+    await renderApp('/', { billing, storage: { asyncStorage: [], keychain: [] } });
+    await pressButton(/^Continue/);
+    await pressButton('See the scores');
+    await pressButton('Settings');
+    await pressButton('Restore purchase');
+  }
+
+  test('unlocks for an account that has paid', async () => {
+    await restoreAfterReinstall(new FixedBilling({ owned: true }));
+    expect(screen.getByText(UNLOCKED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('stores the unlock for an offline launch', async () => {
+    await restoreAfterReinstall(new FixedBilling({ owned: true }));
+    await relaunchApp('/settings', { billing: new FixedBilling({ outcome: 'offline' }) });
+    expect(screen.getByText(UNLOCKED_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('leaves the trial running for an account that has not paid', async () => {
+    await restoreAfterReinstall(new FixedBilling());
+    expect(screen.getByText(/No purchase was found/)).toBeOnTheScreen();
+    expect(screen.getByText('3 trial days left')).toBeOnTheScreen();
+  });
+});
+
+test('a pending purchase is shown after the paywall closes', async () => {
+  await renderAfterTrial('/settings', { billing: new FixedBilling({ outcome: 'pending' }) });
+  await pressButton(/Unlock Premium/);
+  await pressButton(UNLOCK_LABEL);
+  await pressButton('Close');
+  expect(screen.getByText(/waiting for approval or payment/)).toBeOnTheScreen();
 });
 
 test('the result of Restore is announced to screen readers', async () => {

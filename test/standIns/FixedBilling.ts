@@ -4,7 +4,8 @@ const RECEIPT = { transactionId: 'sandbox-1' };
 
 /** An app store that answers as a test tells it to. */
 export class FixedBilling implements Billing {
-  outcome: 'success' | 'cancel' | 'offline' = 'success';
+  /** With `hang`, no call settles. */
+  outcome: 'success' | 'cancel' | 'pending' | 'offline' | 'hang' = 'success';
   /** Whether the store account has bought the unlock. */
   owned = false;
   /** Whether the store knows so on this device, without a Restore. */
@@ -15,28 +16,36 @@ export class FixedBilling implements Billing {
   }
 
   async getProduct() {
-    this.reach();
+    await this.connect();
     return { price: '£3.49' };
   }
 
   async purchase() {
-    this.reach();
+    await this.connect();
     if (this.outcome === 'cancel') return null;
-    this.owned = this.knownOnDevice = true;
+    if (this.outcome === 'pending') return 'pending' as const;
+    this.completePurchase();
     return RECEIPT;
   }
 
   async restore() {
-    this.reach();
+    await this.connect();
     return this.owned ? RECEIPT : null;
   }
 
   async entitlement() {
-    this.reach();
+    await this.connect();
     return this.knownOnDevice ? RECEIPT : null;
   }
 
-  private reach() {
-    if (this.outcome === 'offline') throw new Error('The store is out of reach.');
+  /** Records the payment, as the store does when a pending purchase is approved. */
+  completePurchase() {
+    this.owned = true;
+    this.knownOnDevice = true;
+  }
+
+  private async connect() {
+    if (this.outcome === 'offline') throw new Error('The store is offline.');
+    if (this.outcome === 'hang') await new Promise(() => {});
   }
 }

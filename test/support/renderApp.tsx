@@ -4,11 +4,12 @@ import * as localization from 'expo-localization';
 import { act, renderRouter } from 'expo-router/testing-library';
 import { AppState, type AppStateStatus } from 'react-native';
 import { ServicesContext, type Services } from '@/services/services';
+import { useBillingStatus } from '@/store/billing';
 import { useDevice } from '@/store/device';
 import { useEntitlement } from '@/store/entitlement';
 import { clearLeagueData } from '@/store/query/eviction';
 import { useSaveStatus } from '@/store/savedStore';
-import { setServerTime } from '@/store/serverClock';
+import { useServerClock } from '@/store/serverClock';
 import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
 import { NOW } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
@@ -23,6 +24,8 @@ interface Launch extends Fan, Partial<Services> {
   time?: string;
   zone?: string;
   uses24Hours?: boolean;
+  /** Raw entries, which replace those built from the `Fan` options. */
+  storage?: Record<'asyncStorage' | 'keychain', [string, string][]>;
 }
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
@@ -49,10 +52,12 @@ export async function renderApp(initialUrl: string, launch: Launch = {}) {
 
   await clearLeagueData();
   await AsyncStorage.clear();
-  await AsyncStorage.multiSet(storageOf(launch));
-  fillKeychain(secureStorageOf(launch, Date.parse(time)));
+  await AsyncStorage.multiSet(launch.storage?.asyncStorage ?? storageOf(launch));
+  fillKeychain(launch.storage?.keychain ?? secureStorageOf(launch, Date.parse(time)));
   useSaveStatus.setState({}, true);
   useEntitlement.setState(useEntitlement.getInitialState(), true);
+  useBillingStatus.setState(useBillingStatus.getInitialState(), true);
+  useServerClock.setState({}, true);
   useDevice.setState(useDevice.getInitialState());
 
   jest
@@ -68,7 +73,6 @@ export async function renderApp(initialUrl: string, launch: Launch = {}) {
   });
 
   jest.useFakeTimers({ now: Date.parse(time) });
-  setServerTime(Date.now());
   const app = renderRouter('src/app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { useEntitlement } from '@/store/entitlement';
 import { Checkout } from './Checkout';
 import { takeWaitingAction } from './gate';
+import { getPaywallHeading } from './paywallReasons';
 import { PremiumStatus } from './PremiumStatus';
 
 const APP_ICON = require('../../../assets/icon.png');
@@ -72,6 +73,7 @@ export function PaywallScreen(): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const showIcon = useWindowDimensions().height - top - bottom >= MIN_HEIGHT_FOR_ICON;
   const unlocked = useEntitlement((state) => state.unlocked);
+  const { title, subtitle } = getPaywallHeading(useLocalSearchParams().reason);
   useReturnOnUnlock(unlocked);
 
   return (
@@ -87,10 +89,10 @@ export function PaywallScreen(): ReactNode {
             align="center"
             maxFontSizeMultiplier={1.5}
           >
-            Yours for life
+            {title}
           </Text>
           <Text size={16} tone="secondary" align="center">
-            One purchase, and no subscription.
+            {subtitle}
           </Text>
         </View>
         <PremiumStatus />

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { FREE_TRACKERS } from '@/store/trackers';
 
-export const paywallReasonSchema = z.enum([
+const reasonSchema = z.enum([
   'trackerCount',
   'target',
   'premiumStat',
@@ -11,9 +11,19 @@ export const paywallReasonSchema = z.enum([
 ]);
 
 /** The free tier's limit that opened the paywall. */
-export type PaywallReason = z.infer<typeof paywallReasonSchema>;
+export type PaywallReason = z.infer<typeof reasonSchema>;
 
-export const PAYWALL_HEADINGS: Record<PaywallReason, string> = {
+interface PaywallHeading {
+  title: string;
+  subtitle: string;
+}
+
+const DEFAULT_HEADING: PaywallHeading = {
+  title: 'Yours for life',
+  subtitle: 'One purchase, and no subscription.',
+};
+
+const TITLES: Record<PaywallReason, string> = {
   trackerCount: `More than ${FREE_TRACKERS} trackers need Premium`,
   target: 'Targets need Premium',
   premiumStat: 'STL, BLK and 3PM need Premium',
@@ -21,3 +31,10 @@ export const PAYWALL_HEADINGS: Record<PaywallReason, string> = {
   insights: 'Insights need Premium',
   alertOption: 'This alert option needs Premium',
 };
+
+/** `reasonParam` comes from the route, so it may be missing or unknown. */
+export function getPaywallHeading(reasonParam: unknown): PaywallHeading {
+  const reason = reasonSchema.safeParse(reasonParam).data;
+  if (!reason) return DEFAULT_HEADING;
+  return { title: TITLES[reason], subtitle: 'One purchase for life, and no subscription.' };
+}

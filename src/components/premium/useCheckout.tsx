@@ -1,8 +1,15 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { ResultNotice } from '@/components/ui/Notice';
+import type { Billing } from '@/services/Billing';
 import { useServices } from '@/services/services';
+import { useBillingStatus } from '@/store/billing';
 import { unlock } from '@/store/entitlement';
+import { SECOND } from '@league/calendar';
+import { isSettledInTime } from './isSettledInTime';
+
+/** Time under the store's own sheet does not count, because the fan may need minutes there. */
+const CHECKOUT_TIMEOUT = 20 * SECOND;
 
 const NOTICES = {
   unavailable: {
@@ -12,6 +19,10 @@ const NOTICES = {
   failed: {
     icon: 'cloud-offline-outline',
     message: "Couldn't reach the store. Check your connection and try again.",
+  },
+  timedOut: {
+    icon: 'time-outline',
+    message: "The store isn't responding. If you have paid, Premium unlocks when it does.",
   },
   notOwned: {
     icon: 'information-circle-outline',
@@ -23,35 +34,66 @@ const NOTICES = {
 type CheckoutResult = keyof typeof NOTICES;
 type BillingMethod = 'purchase' | 'restore';
 
+interface Attempt {
+  method: BillingMethod;
+  status: CheckoutResult | 'waiting';
+}
+
 interface Checkout {
   busy: boolean;
-  /** The result of the last request. A cancelled or successful purchase has none. */
+  /** The result of the last request. A cancelled, pending or successful purchase has none. */
   notice: ReactNode;
+  /** Resolves when the store responds or the request times out. */
   requestUnlock(method: BillingMethod): Promise<void>;
+}
+
+async function callBilling(
+  billing: Billing,
+  method: BillingMethod,
+): Promise<CheckoutResult | undefined> {
+  try {
+    const response = await billing[method]();
+    if (response === 'pending') useBillingStatus.setState({ openPurchase: 'pending' });
+    else if (response) await unlock(response);
+    if (method === 'restore') return response ? 'restored' : 'notOwned';
+  } catch {
+    return 'failed';
+  }
 }
 
 /** Purchases or restores the unlock. No response from `Billing` revokes it. */
 export function useCheckout(): Checkout {
   const { billing } = useServices();
-  const [busy, setBusy] = useState(false);
-  const [lastResult, setLastResult] = useState<CheckoutResult>();
-  const result = billing ? lastResult : 'unavailable';
+  const [attempt, setAttempt] = useState<Attempt>();
+  const latestRequest = useRef<Promise<unknown>>(undefined);
 
   // Cleared on blur, because a purchase on another screen would make it stale.
-  useFocusEffect(useCallback(() => () => setLastResult(undefined), []));
-
-  async function callBilling(method: BillingMethod): Promise<CheckoutResult | undefined> {
-    const receipt = await billing?.[method]();
-    if (receipt) await unlock(receipt);
-    if (method === 'restore') return receipt ? 'restored' : 'notOwned';
-  }
+  useFocusEffect(useCallback(() => () => setAttempt(undefined), []));
 
   async function requestUnlock(method: BillingMethod): Promise<void> {
-    setBusy(true);
-    setLastResult(undefined);
-    setLastResult(await callBilling(method).catch(() => 'failed' as const));
-    setBusy(false);
+    if (!billing) return;
+    const request = callBilling(billing, method);
+    latestRequest.current = request;
+    setAttempt({ method, status: 'waiting' });
+
+    function showResult(status: CheckoutResult | undefined): void {
+      if (latestRequest.current === request) setAttempt(status && { method, status });
+    }
+
+    // A timeout does not cancel `request`: its result still applies, and replaces the notice.
+    void request.then(showResult);
+    if (await isSettledInTime(request, CHECKOUT_TIMEOUT)) return;
+    showResult('timedOut');
+    if (method === 'purchase') useBillingStatus.setState({ openPurchase: 'timedOut' });
   }
 
-  return { busy, notice: result && <ResultNotice {...NOTICES[result]} />, requestUnlock };
+  function renderNotice(): ReactNode {
+    if (!billing) return <ResultNotice {...NOTICES.unavailable} />;
+    if (!attempt || attempt.status === 'waiting') return undefined;
+    const canRetry = attempt.status === 'failed' || attempt.status === 'timedOut';
+    const retry = { label: 'Retry', onPress: () => requestUnlock(attempt.method) };
+    return <ResultNotice {...NOTICES[attempt.status]} action={canRetry ? retry : undefined} />;
+  }
+
+  return { busy: attempt?.status === 'waiting', notice: renderNotice(), requestUnlock };
 }

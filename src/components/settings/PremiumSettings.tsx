@@ -8,12 +8,14 @@ import { SettingsRow } from '@/components/ui/SettingsRow';
 import { SPACE } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import { useServices } from '@/services/services';
+import { useBillingStatus } from '@/store/billing';
 import { useEntitlement } from '@/store/entitlement';
 
 export function PremiumSettings(): ReactNode {
   const { billing } = useServices();
   const { colours } = useTheme();
   const unlocked = useEntitlement((state) => state.unlocked);
+  const isPending = useBillingStatus(({ openPurchase }) => openPurchase === 'pending');
   const { busy, notice, requestUnlock } = useCheckout();
 
   return (
@@ -25,7 +27,11 @@ export function PremiumSettings(): ReactNode {
       {!unlocked && (
         <SettingsRow
           label="Unlock Premium"
-          caption="One purchase for life, with no subscription"
+          caption={
+            isPending
+              ? 'Your purchase is waiting for approval or payment'
+              : 'One purchase for life, with no subscription'
+          }
           onPress={() => router.navigate('/paywall')}
         />
       )}

@@ -48,9 +48,9 @@ export function Notice({ icon, message, action }: Props): ReactNode {
 }
 
 /** A `Notice` that screen readers announce when it appears, which `role` alone does not on a phone. */
-export function ResultNotice({ icon, message }: Omit<Props, 'action'>): ReactNode {
+export function ResultNotice({ icon, message, action }: Props): ReactNode {
   useAnnouncement(message);
-  return <Notice icon={icon} message={message} />;
+  return <Notice icon={icon} message={message} action={action} />;
 }
 
 const useStyles = themedStyles(({ colours }) => ({
