@@ -3,6 +3,7 @@ import { addNetworkStateListener } from 'expo-network';
 import { useEffect } from 'react';
 import { useServices } from '@/services/services';
 import { startLeagueSync } from '@/store/sync';
+import { usePlayerPrefetch } from './usePlayerPrefetch';
 
 function subscribeToNetwork(setOnline: (isOnline: boolean) => void): () => void {
   const subscription = addNetworkStateListener(({ isConnected }) => {
@@ -17,4 +18,5 @@ export function useLeagueSync(): void {
     onlineManager.setEventListener(subscribeToNetwork);
     return startLeagueSync(league);
   }, [league]);
+  usePlayerPrefetch();
 }

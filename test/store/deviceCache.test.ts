@@ -49,6 +49,13 @@ describe('a full cache', () => {
     expect(await listCachedKeys()).toEqual(['game/1', 'games']);
   });
 
+  test('evicts a newer list before the players', async () => {
+    await cache.writeAndFlush('players', buildValue(100_000));
+    await cache.writeAndFlush('updates', buildValue(1_500_000));
+    await cache.writeAndFlush('games', buildValue(1_500_000));
+    expect(await listCachedKeys()).toEqual(['games', 'players']);
+  });
+
   test('accepts a new game when its recency order is corrupt', async () => {
     await storage.setItem('cache:recency', '["game/');
     await launchCache().writeAndFlush('game/4', GAME);
