@@ -2,6 +2,7 @@ import min from 'lodash/min';
 import { DAY, MINUTE, SECOND } from '@league/calendar';
 import { isInPlay, MAX_START_DELAY } from '@league/game';
 import type { Game } from '@league/model';
+import { getServerTime } from './serverClock';
 
 export const POLL_INTERVAL = 15 * SECOND;
 /** For a list that the stream is not keeping current. With a slow reply, it is still under a minute. */
@@ -19,7 +20,7 @@ export function isOn(game: Game, at: number): boolean {
 
 /** The time until `games` next need a poll, if they ever do. */
 export function getPollInterval(games: readonly Game[]): number | undefined {
-  const now = Date.now();
+  const now = getServerTime();
   return min(
     games.flatMap((game) => {
       const tip = game.status === 'Scheduled' && game.tipTime ? Date.parse(game.tipTime) : 0;

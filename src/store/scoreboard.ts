@@ -15,6 +15,7 @@ import {
 } from './games';
 import { isOn } from './polling';
 import { getEntry, markNotFound, useReplies, type FetchContext, type Resource } from './replies';
+import { getServerTime } from './serverClock';
 
 /** Counted from the league's date, so the request says nothing of the fan's zone. */
 export function getScoreboardSpan(): DateSpan {
@@ -25,7 +26,7 @@ export function getScoreboardSpan(): DateSpan {
 function getPollSpan({ byId, loadedFrom }: Games): DateSpan {
   const fullSpan = getScoreboardSpan();
   const dates = Object.values(byId)
-    .filter((game) => isOn(game, Date.now()) && isInSpan(fullSpan, game.date))
+    .filter((game) => isOn(game, getServerTime()) && isInSpan(fullSpan, game.date))
     .map(({ date }) => date)
     .sort();
   const [from, to] = [dates[0], dates.at(-1)];

@@ -18,8 +18,10 @@ import { getTab } from '@test/support/userEvents';
 const afterTip = (offset: number) => new Date(Date.parse(TIP) + offset).toISOString();
 
 /** Opens Scores with the stream down, and logs the second of each poll from then on. */
-async function watch(game: Game, launch = {}) {
-  const league = new FixedLeague().putGame(game);
+async function watch(game: Game, launch: Parameters<typeof renderApp>[1] = {}) {
+  const league = new FixedLeague();
+  if (launch.time) league.now = Date.parse(launch.time);
+  league.putGame(game);
   league.streaming = false;
   await renderApp('/', { league, ...launch });
 
