@@ -9,6 +9,11 @@ export function formatLine({ stat, target }: Tracker): string {
   return target === undefined ? stat : `${stat} ${target}`;
 }
 
+/** `Marlon Quill PTS+REB 30`. */
+export function formatTrackerName(tracker: Tracker): string {
+  return `${tracker.playerName} ${formatLine(tracker)}`;
+}
+
 /** `at NYK · Tue, Jan 12 · Live`, with the tip time for a game still to come. */
 export function formatMatchup(matchup: Matchup, clock: LocalClock, today: string): string {
   const { atHome, opponent, date, tipTime, status } = matchup;

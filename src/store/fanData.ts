@@ -3,6 +3,7 @@ import { useFavourites } from './favourites';
 import { useLedger } from './ledger';
 import { useOnboarding } from './onboarding';
 import { usePrefs } from './prefs';
+import { confirmCreationTimes } from './trackerCreationTime';
 import { useTrackers } from './trackers';
 
 const SAVED_STORES = [useOnboarding, useFavourites, usePrefs, useTrackers, useLedger];
@@ -10,6 +11,8 @@ const SAVED_STORES = [useOnboarding, useFavourites, usePrefs, useTrackers, useLe
 /** Safe to repeat: it retries only what could not be read or written before. */
 export async function loadFanData(): Promise<void> {
   await Promise.all([loadEntitlement(), ...SAVED_STORES.map((store) => store.load())]);
+  // A reply may have arrived before the trackers were read.
+  confirmCreationTimes();
 }
 
 /** Gives up on what still cannot be read, and keeps the rest. */

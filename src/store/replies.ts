@@ -6,6 +6,7 @@ import { MINUTE } from '@league/calendar';
 import type { Game } from '@league/model';
 import type { TopicTimes } from '@league/stream/messages';
 import { clearCache, readCache, writeCache } from './deviceCache';
+import { clockSampleSchema, getClockSample, restoreClockSample } from './serverClock';
 
 export interface FetchContext<T> {
   cached: T | undefined;
@@ -85,7 +86,8 @@ export function updateEntries(keys: string[], change: Partial<Entry<unknown>>): 
 }
 
 export function persistEntry(key: string, { data, confirmedAt }: Partial<Entry<unknown>>): void {
-  writeCache(key, { data, confirmedAt, generation: useReplies.getState().generation });
+  const { generation } = useReplies.getState();
+  writeCache(key, { data, confirmedAt, generation, clockSample: getClockSample() });
 }
 
 function updateResource<T, R>(resource: Resource<T, R>, change: Partial<Entry<T>>): void {
@@ -147,6 +149,7 @@ async function readEntry<T, R>(resource: Resource<T, R>): Promise<void> {
     data: resource.schema,
     confirmedAt: z.number().optional(),
     generation: z.string().optional(),
+    clockSample: clockSampleSchema.optional(),
   });
   const stored = schema.safeParse(await readCache(resource.key)).data;
   const current = useReplies.getState().generation;
@@ -154,7 +157,8 @@ async function readEntry<T, R>(resource: Resource<T, R>): Promise<void> {
     // An empty entry records that the device has been read.
     return updateEntries([resource.key], {});
   }
-  const { generation, ...entry } = stored;
+  const { generation, clockSample, ...entry } = stored;
+  if (clockSample) restoreClockSample(clockSample);
   useReplies.setState({ generation });
   updateResource(resource, entry);
 }

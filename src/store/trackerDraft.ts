@@ -1,10 +1,7 @@
-import { involvesAny } from '@league/game';
-import { endOf } from '@league/tracker/followedGame';
 import type { Stat } from '@league/tracker/stats';
 import { targetSchema } from '@league/tracker/target';
-import { getCachedGames } from './scoreboard';
-import { getServerTime } from './serverClock';
-import type { Tracker } from './trackers';
+import { estimateCreationTime } from './trackerCreationTime';
+import { isSameLine, type Tracker, type TrackerLine } from './trackers';
 
 export type TrackedPlayer = Pick<Tracker, 'playerId' | 'playerName' | 'teamId'>;
 
@@ -28,13 +25,33 @@ export function targetProblem({ isProp, targetText }: Draft): string | undefined
   return isProp ? targetSchema.safeParse(targetText).error?.issues[0]?.message : undefined;
 }
 
-/** Makes a new line from a draft that has no problem. No known final counts against it. */
-export function trackerFrom(id: string, { player, stat, isProp, targetText }: Draft): Tracker {
-  const finals = Object.values(getCachedGames().byId).filter(
-    (game) => game.status === 'Final' && involvesAny(game, [player.teamId]),
-  );
-  // Games end on the server's clock, so `createdAt` uses it too.
-  const createdAt = new Date(Math.max(getServerTime(), ...finals.map(endOf))).toISOString();
+function parseLine({ player, stat, isProp, targetText }: Draft): TrackerLine {
   const target = isProp ? targetSchema.parse(targetText) : undefined;
-  return { id, ...player, stat, isProp, target, createdAt };
+  return { playerId: player.playerId, stat, target };
+}
+
+/** The tracker that saving `draft` would duplicate. `original` is the one being edited, if any. */
+export function findDuplicate(
+  draft: Draft,
+  trackers: Tracker[],
+  original?: Tracker,
+): Tracker | undefined {
+  if (targetProblem(draft)) return undefined;
+  const line = parseLine(draft);
+  if (original && isSameLine(original, line)) return undefined;
+  return trackers.find((tracker) => isSameLine(tracker, line));
+}
+
+/** Builds a tracker that starts now. Throws if `draft` has an invalid target. */
+export function createTracker(id: string, draft: Draft): Tracker {
+  const { player, isProp } = draft;
+  return { id, ...player, ...parseLine(draft), isProp, ...estimateCreationTime(player.teamId) };
+}
+
+/** Restarts `original` only if `draft` changes its player or stat, or sets a different target. */
+export function applyDraft(original: Tracker, draft: Draft): Tracker {
+  const line = parseLine(draft);
+  if (isSameLine(original, line)) return original;
+  const withoutTarget = { ...original, isProp: false, target: undefined };
+  return isSameLine(withoutTarget, line) ? withoutTarget : createTracker(original.id, draft);
 }

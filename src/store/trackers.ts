@@ -12,10 +12,18 @@ const trackerSchema = z.object({
   stat: z.enum(STATS),
   target: z.number().positive().optional(),
   isProp: z.boolean(),
+  /** When it was added or last restarted, on the server's clock. */
   createdAt: instantSchema,
+  /** The inputs of `createdAt`, kept until the next reply confirms or corrects it. */
+  clockEstimate: z
+    .object({ deviceTime: z.number(), offset: z.number(), lowerBound: z.number() })
+    .optional(),
 });
 
 export type Tracker = z.infer<typeof trackerSchema>;
+
+/** What a tracker follows. */
+export type TrackerLine = Pick<Tracker, 'playerId' | 'stat' | 'target'>;
 
 export const useTrackers = savedStore<{ trackers: Tracker[] }>({
   name: 'trackers',
@@ -44,8 +52,8 @@ export function trackedPlayerIds(premium: boolean): number[] {
   return activeTrackers(useTrackers.getState().trackers, premium).map(({ playerId }) => playerId);
 }
 
-/** Whether a free place is open, to a new tracker or to the one with this id. */
-export function hasFreePlace(id?: string): boolean {
+/** Whether the free tier has a slot for a new tracker, or for the one with `id`. */
+export function hasFreeSlot(id?: string): boolean {
   const free = activeTrackers(useTrackers.getState().trackers, false);
   return free.filter((tracker) => tracker.id !== id).length < FREE_TRACKERS;
 }
@@ -56,7 +64,11 @@ export type FreeTierLimit = 'target' | 'premiumStat' | 'trackerCount';
 export function findExceededLimit({ id, stat, isProp }: Tracker): FreeTierLimit | undefined {
   if (isProp) return 'target';
   if (isPremiumStat(stat)) return 'premiumStat';
-  return hasFreePlace(id) ? undefined : 'trackerCount';
+  return hasFreeSlot(id) ? undefined : 'trackerCount';
+}
+
+export function isSameLine(a: TrackerLine, b: TrackerLine): boolean {
+  return a.playerId === b.playerId && a.stat === b.stat && a.target === b.target;
 }
 
 /** Adds the tracker, or replaces the one with its id. */
@@ -69,7 +81,21 @@ export function saveTracker(tracker: Tracker): void {
   });
 }
 
-export function deleteTracker(id: string): void {
+export interface DeletedTracker {
+  tracker: Tracker;
+  index: number;
+}
+
+/** Returns what `restoreTracker` needs, or undefined if no tracker has `id`. */
+export function deleteTracker(id: string): DeletedTracker | undefined {
   const { trackers } = useTrackers.getState();
-  void useTrackers.save({ trackers: trackers.filter((tracker) => tracker.id !== id) });
+  const tracker = trackers.find((each) => each.id === id);
+  if (!tracker) return undefined;
+  void useTrackers.save({ trackers: trackers.filter((each) => each !== tracker) });
+  return { tracker, index: trackers.indexOf(tracker) };
+}
+
+export function restoreTracker({ tracker, index }: DeletedTracker): void {
+  const others = useTrackers.getState().trackers.filter(({ id }) => id !== tracker.id);
+  void useTrackers.save({ trackers: [...others.slice(0, index), tracker, ...others.slice(index)] });
 }

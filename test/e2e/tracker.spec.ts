@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import { aTracker } from '@test/fixtures/fan';
 import { buildSavedTrackers, putLiveGame, TEO } from '@test/tracker/fixtures';
 import { expect, test } from './fixtures';
@@ -35,6 +36,24 @@ test('acceptance 10: a PTS+REB+AST 30 prop follows the box score and is Hit at 3
   await expect(row).toContainText(/30\/30.*Hit100%/);
 });
 
+test('a tracker added while the list is scrolled down is in view', async ({
+  page,
+  league,
+  openApp,
+}) => {
+  putLiveGame(league);
+  const trackers = range(1, 13).map((target) => aTracker({ id: `${target}`, target }));
+  await openApp('/tracker', { saved: buildSavedTrackers(...trackers) });
+  const rows = page.getByTestId('tracker');
+  await rows.nth(11).scrollIntoViewIfNeeded();
+  await expect(rows.first()).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Add a tracker' }).click();
+  await page.getByRole('button', { name: /^Teo/ }).click();
+  await page.getByRole('button', { name: 'Save tracker' }).click();
+  await expect(rows.filter({ hasText: TEO.playerName })).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('after a left swipe on a row', () => {
   let row;
 
@@ -64,5 +83,11 @@ test.describe('after a left swipe on a row', () => {
   test('Delete removes only that tracker', async ({ page }) => {
     await row.getByText('Delete').click();
     await expect(page.getByTestId('tracker')).toHaveText([/Teo Đurković/]);
+  });
+
+  test('Undo after Delete brings the row back closed', async ({ page }) => {
+    await row.getByText('Delete').click();
+    await page.getByRole('button', { name: 'Undo' }).click();
+    await expect(row.getByText('14/25')).toBeInViewport();
   });
 });

@@ -5,7 +5,7 @@ import { mergeReply, useReplies } from '@/store/replies';
 import { playersResource } from '@/store/resources';
 import { scoreboard } from '@/store/scoreboard';
 import { refreshTrackedGames } from '@/store/trackedGames';
-import { draftOf, trackerFrom } from '@/store/trackerDraft';
+import { createTracker, draftOf } from '@/store/trackerDraft';
 import { readingOf } from '@/store/trackerReading';
 import { addDays, DAY, HOUR, MINUTE } from '@league/calendar';
 import { aTracker } from '@test/fixtures/fan';
@@ -43,9 +43,9 @@ async function fetchReading(tracker = PTS_25) {
   return readingOf(tracker, useReplies.getState());
 }
 
-async function createTracker() {
+async function addTracker() {
   await refreshResource(league, scoreboard);
-  return trackerFrom('new', draftOf(PTS_25));
+  return createTracker('new', draftOf(PTS_25));
 }
 
 beforeEach(async () => {
@@ -113,7 +113,7 @@ describe.each([0, -DAY, DAY])('with a device clock skew of %d ms', (skewMs) => {
     'a new tracker skips an existing final with endedAt %s',
     async (endedAt) => {
       league.putGame(aFinalGame({ endedAt }), buildStats(10)).putGame(aGame(THURSDAY));
-      expect(await fetchReading(await createTracker())).toMatchObject({
+      expect(await fetchReading(await addTracker())).toMatchObject({
         matchup: THURSDAY,
         progress: { value: 0, outcome: undefined },
       });
@@ -122,7 +122,7 @@ describe.each([0, -DAY, DAY])('with a device clock skew of %d ms', (skewMs) => {
 
   test("a tracker created during a game gets that game's outcome", async () => {
     league.putGame(aLiveGame(), buildStats(10));
-    const tracker = await createTracker();
+    const tracker = await addTracker();
     league.putGame(aFinalGame({ endedAt: addTime(NOW, HOUR) }));
     expect((await fetchReading(tracker)).progress).toMatchObject({ value: 10, outcome: 'Missed' });
   });

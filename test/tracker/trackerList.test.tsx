@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
-import { MINUTE, SECOND } from '@league/calendar';
+import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
+import { SIZE } from '@/constants/theme';
+import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { aTracker } from '@test/fixtures/fan';
 import {
   aBadge,
@@ -110,6 +112,111 @@ test('the box score of a game that a traded player missed is requested only once
   expect(league.requests.filter((url) => url.startsWith('/games/'))).toHaveLength(1);
 });
 
+describe('on the return from the form', () => {
+  let scrollToOffset;
+
+  /** The picker's list scrolls too, so calls are filtered by their list. */
+  const listScrollOffsets = () =>
+    scrollToOffset.mock.calls
+      .filter((_, index) => scrollToOffset.mock.contexts[index].props.testID === 'trackers')
+      .map(([{ offset }]) => offset);
+
+  beforeEach(async () => {
+    await renderTracker(putLiveGame());
+    scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  });
+  afterEach(() => scrollToOffset.mockRestore());
+
+  test('the list scrolls to an added tracker', async () => {
+    await pressButton('Add a tracker');
+    await pressButton(/Teo Đurković/);
+    await pressButton('Save tracker');
+    expect(screen.getAllByTestId('tracker')[0]).toHaveTextContent(/Teo Đurković/);
+    expect(listScrollOffsets()).toEqual([0]);
+  });
+
+  test('the list does not scroll after an edit', async () => {
+    await pressButton('Edit or delete Marlon Quill PTS 25');
+    await pressButton('Edit');
+    enterText('Target', '30');
+    await pressButton('Save tracker');
+    expect(listScrollOffsets()).toEqual([]);
+  });
+});
+
+describe('after a tracker is deleted', () => {
+  const TRACKERS = [
+    aTracker({ id: 'teo', ...TEO }),
+    PTS_25,
+    aTracker({ id: 'rebounds', stat: 'REB' }),
+  ];
+
+  async function deleteTracker(name = 'Marlon Quill PTS 25') {
+    await pressButton(`Edit or delete ${name}`);
+    await pressButton('Delete');
+  }
+
+  beforeEach(async () => {
+    // React Native's mock resolves to false. Android's default is the timeout that it is given.
+    jest
+      .mocked(AccessibilityInfo.getRecommendedTimeoutMillis)
+      .mockImplementation(async (timeoutMs) => timeoutMs);
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false);
+    await renderApp('/tracker', { league: putLiveGame(), saved: buildSavedTrackers(...TRACKERS) });
+  });
+
+  test('Undo restores every field at the same index', async () => {
+    await deleteTracker();
+    await pressButton('Undo');
+    expect(await readStoredTrackers()).toEqual(TRACKERS);
+  });
+
+  test('Undo restores only the last of two deletions', async () => {
+    await deleteTracker('Marlon Quill REB');
+    await deleteTracker();
+    await pressButton('Undo');
+    expect(await readStoredTrackers()).toEqual(TRACKERS.slice(0, 2));
+  });
+
+  test('Undo is announced to screen readers', async () => {
+    await deleteTracker();
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Deleted Marlon Quill PTS 25. Undo is available.',
+    );
+  });
+
+  test('the snackbar is above the tab bar', async () => {
+    await deleteTracker();
+    const { bottom } = StyleSheet.flatten(screen.getByTestId('snackbar').props.style);
+    expect(bottom).toBeGreaterThan(SIZE.tabBar);
+  });
+
+  test.each([
+    [8, false],
+    [30, true],
+  ])('the snackbar lasts %d s if isScreenReaderEnabled is %s', async (seconds, isEnabled) => {
+    jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(isEnabled);
+    await deleteTracker();
+    await pass((seconds - 1) * SECOND);
+    expect(screen.getByTestId('snackbar')).toBeOnTheScreen();
+    await pass(SECOND);
+    expect(screen.queryByTestId('snackbar')).toBeNull();
+  });
+
+  test.each(['Undo', 'Dismiss'])('%s closes the snackbar', async (label) => {
+    await deleteTracker();
+    await pressButton(label);
+    expect(screen.queryByTestId('snackbar')).toBeNull();
+  });
+
+  test('leaving the screen closes the snackbar', async () => {
+    await deleteTracker();
+    await pressButton('Settings');
+    await pressButton('Back');
+    expect(screen.queryByTestId('snackbar')).toBeNull();
+  });
+});
+
 describe('polling', () => {
   test("moves a tracker from last night's final to tonight's game without the stream", async () => {
     const league = new FixedLeague();
@@ -119,6 +226,17 @@ describe('polling', () => {
     league.putGame(aGame({ tipTime: NOW }));
     await renderTracker(league);
     expect(screen.getByText('31/25')).toBeOnTheScreen();
+
+    putLiveGame(league, { pts: 4 });
+    await pass(POLL_INTERVAL);
+    expect(screen.getByText('4/25')).toBeOnTheScreen();
+  });
+
+  test('detects the tip without the stream on a device clock an hour behind', async () => {
+    const league = new FixedLeague().putGame(aGame({ tipTime: NOW }));
+    league.streaming = false;
+    const time = new Date(league.now - HOUR).toISOString();
+    await renderApp('/tracker', { league, time, saved: buildSavedTrackers(PTS_25) });
 
     putLiveGame(league, { pts: 4 });
     await pass(POLL_INTERVAL);

@@ -1,12 +1,13 @@
 import compact from 'lodash/compact';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List, type ListRef } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
+import { NearMatchNotice } from '@/components/ui/NearMatchNotice';
 import { SearchField } from '@/components/ui/SearchField';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
-import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
 import { useResource } from '@/hooks/useResource';
 import { themedStyles } from '@/hooks/useTheme';
@@ -41,24 +42,23 @@ function PlayerList({
   query,
   onPick,
 }: Props & { players: Player[]; query: string }): ReactNode {
-  const scrollProps = useScrollProps({ gutter: SPACE.form });
-  const list = useRef<FlatList<Player>>(null);
+  const list = useRef<ListRef<Player>>(null);
   // The compiler would rebuild the index with each keystroke.
   const search = useMemo(() => createPlayerSearch(players), [players]);
+  const { items, fuzzy } = search(query);
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
   return (
-    // Not FlashList, which throws if a row reports its layout after a keystroke has removed it.
-    <FlatList
-      {...scrollProps}
+    <List
       ref={list}
-      windowSize={5}
-      data={search(query).items}
+      gutter={SPACE.form}
+      data={items}
       keyExtractor={({ id }) => String(id)}
       renderItem={({ item }) => <PlayerOption player={item} onPick={onPick} />}
+      ListHeaderComponent={fuzzy ? <NearMatchNotice /> : null}
       ListEmptyComponent={
         <EmptyState
           icon="search-outline"

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { withPremiumIf } from '@/components/premium/gate';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -7,41 +7,58 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { Touchable } from '@/components/ui/Touchable';
-import { useScrollProps } from '@/components/ui/useScrollProps';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { formatTrackerName } from '@/format/tracker';
 import { themedStyles } from '@/hooks/useTheme';
 import { usePremium } from '@/store/entitlement';
-import { targetProblem, type Draft } from '@/store/trackerDraft';
-import { isPremiumStat } from '@/store/trackers';
+import { findDuplicate, targetProblem, type Draft } from '@/store/trackerDraft';
+import { isPremiumStat, useTrackers, type Tracker } from '@/store/trackers';
 import { teamById } from '@league/teams';
 import { STATS } from '@league/tracker/stats';
+import { FormLayout } from './FormLayout';
 import { PlayerLabel } from './PlayerLabel';
 import { TargetField } from './TargetField';
 
 interface Props {
   draft: Draft;
+  /** The tracker being edited, if any. */
+  original: Tracker | undefined;
   onChange(draft: Draft): void;
   onChangePlayer(): void;
-  /** Called only when the draft has no problem. */
+  /** Called only when `draft` is valid and is not a duplicate. */
   onSave(draft: Draft): void;
 }
 
-export function TrackerForm({ draft, onChange, onChangePlayer, onSave }: Props): ReactNode {
+export function TrackerForm(props: Props): ReactNode {
+  const { draft, original, onChange, onChangePlayer, onSave } = props;
   const styles = useStyles();
   const premium = usePremium();
-  const scrollProps = useScrollProps({ gutter: SPACE.form, gap: SPACE.section });
-  const [submitted, setSubmitted] = useState(false);
+  const [showErrors, setShowErrors] = useState(false);
   const { playerName, teamId } = draft.player;
-  const problem = targetProblem(draft);
+  const targetError = targetProblem(draft);
+  const duplicate = useTrackers(({ trackers }) => findDuplicate(draft, trackers, original));
+  const duplicateError = duplicate && `You already track ${formatTrackerName(duplicate)}.`;
 
   function submit(): void {
-    setSubmitted(true);
-    if (problem) AccessibilityInfo.announceForAccessibility(problem);
+    const error = targetError ?? duplicateError;
+    setShowErrors(error !== undefined);
+    if (error) AccessibilityInfo.announceForAccessibility(error);
     else onSave(draft);
   }
 
+  const footer = (
+    <>
+      {showErrors && duplicateError && (
+        <Text role="alert" tone="red">
+          {duplicateError}
+        </Text>
+      )}
+      <Button label="Save tracker" onPress={submit} />
+    </>
+  );
+
   return (
-    <ScrollView {...scrollProps}>
+    <FormLayout footer={footer}>
       <Touchable
         aria-label={`${playerName}, change player`}
         onPress={onChangePlayer}
@@ -95,15 +112,13 @@ export function TrackerForm({ draft, onChange, onChangePlayer, onSave }: Props):
         {draft.isProp && (
           <TargetField
             text={draft.targetText}
-            problem={submitted ? problem : undefined}
+            problem={showErrors ? targetError : undefined}
             onChange={(targetText) => onChange({ ...draft, targetText })}
             onSubmit={submit}
           />
         )}
       </View>
-
-      <Button label="Save tracker" onPress={submit} />
-    </ScrollView>
+    </FormLayout>
   );
 }
 

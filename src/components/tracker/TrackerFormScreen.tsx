@@ -3,14 +3,14 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import isEqual from 'lodash/isEqual';
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { v4 as uuid } from 'uuid';
 import { BackHeader } from '@/components/navigation/Header';
 import { withPremiumIf } from '@/components/premium/gate';
 import {
+  applyDraft,
+  createTracker,
   draftOf,
   newDraft,
-  trackerFrom,
   type Draft,
   type TrackedPlayer,
 } from '@/store/trackerDraft';
@@ -54,8 +54,8 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
   }
 
   function save(finished: Draft): void {
-    if (!changed) return setDone(true);
-    const tracker = trackerFrom(id, finished);
+    const tracker = original ? applyDraft(original, finished) : createTracker(id, finished);
+    if (tracker === original) return setDone(true);
     withPremiumIf(findExceededLimit(tracker), () => {
       saveTracker(tracker);
       setDone(true);
@@ -63,15 +63,11 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
   }
 
   return (
-    // On iOS, `automaticallyAdjustKeyboardInsets` on the scroll view does this.
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={Platform.OS === 'android'}
-      style={styles.screen}
-    >
+    <>
       {draft && !changingPlayer ? (
         <TrackerForm
           draft={draft}
+          original={original}
           onChange={setDraft}
           onChangePlayer={() => setChangingPlayer(true)}
           onSave={save}
@@ -80,8 +76,6 @@ function TrackerEditor({ original }: { original: Tracker | undefined }): ReactNo
         <PlayerPicker onPick={pick} />
       )}
       <DiscardGuard unsaved={changed && !done && !changingPlayer} />
-    </KeyboardAvoidingView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -6,23 +6,25 @@ import { Dialog } from '@/components/ui/Dialog';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { formatLine } from '@/format/tracker';
+import { formatLine, formatTrackerName } from '@/format/tracker';
 import { themedStyles } from '@/hooks/useTheme';
-import { deleteTracker, type Tracker } from '@/store/trackers';
+import type { Tracker } from '@/store/trackers';
 import { SwipeActions } from './SwipeActions';
 import { LiveTracker, LockedTracker } from './TrackerCard';
 
 interface Props {
   tracker: Tracker;
   locked: boolean;
+  onDelete(id: string): void;
 }
 
 /** A tracker with its actions: behind a swipe, and in a menu for a mouse or a screen reader. */
-export const TrackerRow = memo(function TrackerRow({ tracker, locked }: Props): ReactNode {
+export const TrackerRow = memo(function TrackerRow(props: Props): ReactNode {
+  const { tracker, locked, onDelete } = props;
   const styles = useStyles();
   const [menuOpen, setMenuOpen] = useState(false);
   const closeMenu = (): void => setMenuOpen(false);
-  const remove = (): void => deleteTracker(tracker.id);
+  const remove = (): void => onDelete(tracker.id);
   const Content = locked ? LockedTracker : LiveTracker;
 
   function edit(): void {
@@ -40,7 +42,7 @@ export const TrackerRow = memo(function TrackerRow({ tracker, locked }: Props): 
               <IconButton
                 icon="ellipsis-horizontal"
                 tone="idle"
-                label={`Edit or delete ${tracker.playerName} ${formatLine(tracker)}`}
+                label={`Edit or delete ${formatTrackerName(tracker)}`}
                 onPress={() => setMenuOpen(true)}
               />
             }

@@ -10,6 +10,8 @@ const CARET_OFFSET = 72;
 
 interface Props extends ScrollViewProps {
   ref?: Ref<KeyboardAwareScrollViewRef>;
+  /** The space to keep between the caret and the keyboard. */
+  bottomOffset?: number;
 }
 
 /** A scroll view that keeps its focused field and its end above the keyboard. */
