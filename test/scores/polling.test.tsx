@@ -24,6 +24,8 @@ async function watch(game: Game, launch: Parameters<typeof renderApp>[1] = {}) {
   league.putGame(game);
   league.streaming = false;
   await renderApp('/', { league, ...launch });
+  // Tip times are compared with the server's clock, so it must run too.
+  setInterval(() => (league.now = Date.now()), SECOND);
 
   const start = Date.now();
   const polls: number[] = [];
