@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { Billing, Product } from '@/services/Billing';
+import type { Billing } from '@/services/Billing';
 import { SECOND } from '@league/calendar';
 import { unlock } from './entitlement';
 
@@ -17,16 +17,13 @@ export const useBillingStatus = create<BillingStatus>(() => ({ hasCheckFailed: f
 
 let latestCheckId = 0;
 
-function rejectOnTimeout<T>(request: Promise<T>): Promise<T> {
+/** Does not cancel `request`, so the handlers already chained to it still run. */
+export function rejectOnTimeout<T>(request: Promise<T>): Promise<T> {
   return new Promise((resolve, reject) => {
     const error = new Error(`Billing did not respond within ${QUERY_TIMEOUT} ms.`);
     const timer = setTimeout(() => reject(error), QUERY_TIMEOUT);
     void request.then(resolve, reject).finally(() => clearTimeout(timer));
   });
-}
-
-export function fetchProduct(billing: Billing): Promise<Product> {
-  return rejectOnTimeout(billing.getProduct());
 }
 
 /** Unlocks if the store has a receipt, even one that arrives after the timeout. Never rejects. */

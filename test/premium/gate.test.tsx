@@ -39,7 +39,7 @@ describe('the paywall names the limit', () => {
   test('for a fourth tracker', async () => {
     await renderAfterTrial('/tracker', { saved: buildSavedTrackers(...THREE_FREE_TRACKERS) });
     await pressButton('Add a tracker');
-    expect(getHeading('More than 3 trackers need Premium')).toBeOnTheScreen();
+    expect(getHeading('The free limit is 3 trackers')).toBeOnTheScreen();
   });
 
   test.each([

@@ -215,6 +215,16 @@ test('Retry loads the price after getProduct() times out', async () => {
   expect(screen.getByText(UNLOCK_LABEL)).toBeOnTheScreen();
 });
 
+test('a price that arrives after the timeout replaces the error', async () => {
+  const billing = new FixedBilling();
+  billing.getProduct = () =>
+    new Promise((resolve) => setTimeout(resolve, MINUTE, { price: '£3.49' }));
+  await renderAfterTrial('/paywall', { billing });
+  await pass(MINUTE);
+  expect(screen.getByText(UNLOCK_LABEL)).toBeOnTheScreen();
+  expect(screen.queryByText("Couldn't load the price.")).toBeNull();
+});
+
 describe('when entitlement() times out', () => {
   let entitlement;
 

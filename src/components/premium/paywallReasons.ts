@@ -24,7 +24,7 @@ const DEFAULT_HEADING: PaywallHeading = {
 };
 
 const TITLES: Record<PaywallReason, string> = {
-  trackerCount: `More than ${FREE_TRACKERS} trackers need Premium`,
+  trackerCount: `The free limit is ${FREE_TRACKERS} trackers`,
   target: 'Targets need Premium',
   premiumStat: 'STL, BLK and 3PM need Premium',
   lockedTracker: 'This tracker needs Premium',

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Billing } from '@/services/Billing';
-import { fetchProduct } from '@/store/billing';
+import { rejectOnTimeout } from '@/store/billing';
 
 interface Price {
   price: string | undefined;
@@ -10,15 +10,13 @@ interface Price {
 
 export function usePrice(billing: Billing | undefined): Price {
   const [price, setPrice] = useState<string>();
-  const [hasPriceFailed, setHasPriceFailed] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   useEffect(() => {
-    if (!billing || hasPriceFailed) return;
-    fetchProduct(billing).then(
-      (product) => setPrice(product.price),
-      () => setHasPriceFailed(true),
-    );
-  }, [billing, hasPriceFailed]);
+    if (!billing || hasFailed) return;
+    const request = billing.getProduct().then((product) => setPrice(product.price));
+    rejectOnTimeout(request).catch(() => setHasFailed(true));
+  }, [billing, hasFailed]);
 
-  return { price, hasPriceFailed, retryPrice: () => setHasPriceFailed(false) };
+  return { price, hasPriceFailed: hasFailed && !price, retryPrice: () => setHasFailed(false) };
 }
