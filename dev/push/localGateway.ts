@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
 import once from 'lodash/once';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { ALERT_TYPE_NAMES } from '@/constants/alertTypes';
 import {
   ALERT_TYPES,
@@ -13,10 +13,13 @@ import { SECOND } from '@league/calendar';
 
 /** A date nearer than this may be past when the system reads it, and is then dropped or refused. */
 const NEAREST_DATE = 2 * SECOND;
+/** From this version, exact alarms need a permission. */
+const ANDROID_12_API_LEVEL = 31;
 
+/** Creating a channel can reject in Expo Go. Its notifications then use the default channel. */
 async function createChannels(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  await Promise.all(
+  await Promise.allSettled(
     ALERT_TYPES.map((type) =>
       Notifications.setNotificationChannelAsync(type, {
         name: ALERT_TYPE_NAMES[type],
@@ -65,6 +68,12 @@ function onTap(listener: (link: AlertLink) => void): () => void {
   return () => subscription.remove();
 }
 
+function openExactAlarmSettings(): Promise<void> {
+  return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+    Linking.openSettings(),
+  );
+}
+
 /** Delivers alerts as the phone's own local notifications. */
 export function localGateway(): PushGateway {
   // Android shows no prompt until the app has a channel.
@@ -81,6 +90,7 @@ export function localGateway(): PushGateway {
     }),
   });
 
+  const restrictsAlarms = Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
   return {
     permissionStatus,
     async requestPermission() {
@@ -99,10 +109,12 @@ export function localGateway(): PushGateway {
       });
     },
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+    dismiss: (id) => Notifications.dismissNotificationAsync(id),
     async pendingIds() {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(({ identifier }) => identifier);
     },
     onTap,
+    openExactAlarmSettings: restrictsAlarms ? openExactAlarmSettings : undefined,
   };
 }

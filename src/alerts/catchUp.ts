@@ -6,13 +6,15 @@ import { loadFanData } from '@/store/fanData';
 import { getEntry } from '@/store/replies';
 import { scoreboard } from '@/store/scoreboard';
 import { refreshLeague } from '@/store/sync';
-import { reconcilerOf } from './reconciler';
+import { getReconciler } from './reconciler';
+import { fetchTargetGames } from './targets';
 
 /** One wake-up with no screen: fetches, reconciles, and tells whether the server answered. */
 export async function catchUp(services: Services, clock: LocalClock): Promise<boolean> {
   tick(clock);
   await Promise.all([loadFanData(), refreshLeague(services.league)]);
-  await reconcilerOf(services).wake();
+  await fetchTargetGames(services.league);
+  await getReconciler(services).resync();
   await flushCache();
   return getEntry(scoreboard).failureCount === 0;
 }

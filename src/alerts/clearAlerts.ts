@@ -1,7 +1,7 @@
 import type { Services } from '@/services/services';
-import { reconcilerOf } from './reconciler';
+import { getReconciler } from './reconciler';
 
 /** Cancels every pending alert and forgets the past ones. */
 export function clearAlerts(services: Services): Promise<void> {
-  return reconcilerOf(services).clear();
+  return getReconciler(services).clear();
 }

@@ -1,97 +1,126 @@
 import keyBy from 'lodash/keyBy';
-import omit from 'lodash/omit';
-import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import type { Ledger, PendingAlert } from '@/store/ledger';
 import { HOUR } from '@league/calendar';
-import type { Facts } from './facts';
-import { getCopyGeneration, withLedgerGames } from './ledgerCopies';
+import { getSentAlert, toPastAlert, updateHistory } from './history';
+import { collectCopies, mergeCopies } from './ledgerCopies';
+import type { PlannerInput } from './plannerInput';
 import { afterQuiet, isQuiet } from './quietHours';
+import type { AlertCandidate, Rule } from './rules/candidate';
 import { closeRule } from './rules/close';
-import type { Cue, Rule } from './rules/cue';
-import { correctsReminder, endRule, markPremature } from './rules/end';
+import {
+  annotateWrongReminders,
+  resultCorrectionRule,
+  tipCorrectionRule,
+} from './rules/corrections';
+import { endRule } from './rules/end';
 import { injuryRule } from './rules/injury';
 import { milestoneRule } from './rules/milestone';
 import { startRule } from './rules/start';
-import { updateTopics, wantedSince } from './topics';
+import { targetRule } from './rules/target';
+import { getSubscriptionStart, updateSubscriptions } from './subscriptions';
 
-/** Of several alerts at one instant, the earliest rule's makes the sound. */
-const RULES: Rule[] = [closeRule, endRule, startRule, milestoneRule, injuryRule];
+/** In order of priority among the alerts of one instant. */
+const RULES: Rule[] = [
+  closeRule,
+  resultCorrectionRule,
+  endRule,
+  tipCorrectionRule,
+  startRule,
+  targetRule,
+  milestoneRule,
+  injuryRule,
+];
 
-/** iOS keeps 64. */
-const MOST_PENDING = 60;
-const OLD_NEWS = 12 * HOUR;
+/** An alert that is not already scheduled expires this long after it was due. */
+const MAX_ALERT_AGE = 12 * HOUR;
 
-interface Timed {
-  cue: Cue;
-  at: number;
+/** A delivery time. `drop` is recorded; `skip` is evaluated again on the next pass. */
+type Decision = number | 'drop' | 'skip';
+
+/** A pending reminder is not the same alert as the result that shares its id. */
+function isAlreadyPlanned(candidate: AlertCandidate, { pending }: Ledger): boolean {
+  const alert = pending[candidate.id];
+  if (!alert) return false;
+  return alert.event.kind !== 'reminder' || candidate.getEvent(alert.at).kind === 'reminder';
 }
 
-const dueAt = ({ happensAt, lead = 0 }: Cue): number => happensAt - lead;
-
-function isSpent(cue: Cue, ledger: Ledger, now: number): boolean {
-  // Only past events are dropped, so a future `happensAt` means that the tip has moved.
-  const dropped = cue.id in ledger.dropped && cue.happensAt <= now;
-  return dropped || (cue.id in ledger.sent && !correctsReminder(cue, ledger));
+function isExpired(candidate: AlertCandidate, { pending }: Ledger, now: number): boolean {
+  const { id, occursAt, dueAt = occursAt, expiresAt = Infinity } = candidate;
+  const isScheduled = (pending[id]?.at ?? 0) > now;
+  return !isScheduled && now > Math.min(expiresAt, dueAt + MAX_ALERT_AGE);
 }
 
-/** When to deliver. A cue that is dropped is spent; one that is skipped may yet have its turn. */
-function decide(cue: Cue, facts: Facts, ledger: Ledger): number | 'drop' | 'skip' {
-  const { now, prefs, clock } = facts;
-  const { lapsesAt = Infinity, keepsUntil = 0 } = cue;
-  const due = dueAt(cue);
-  const scheduled = ledger.pending[cue.id];
-  const lapsed = !scheduled && now > Math.min(lapsesAt, due + OLD_NEWS);
-  if (lapsed || isSpent(cue, ledger, now)) return 'skip';
+function decideDelivery(candidate: AlertCandidate, input: PlannerInput, ledger: Ledger): Decision {
+  const { id, type, game, occursAt, dueAt = occursAt, holdUntil = 0 } = candidate;
+  const { now, prefs, clock } = input;
+  // Only past events are dropped: a future one can still move, and so can the fan's choices.
+  const hasOccurred = occursAt <= now;
+  const refusal = hasOccurred ? 'drop' : 'skip';
 
-  const since = wantedSince(cue, ledger.since);
-  if (since === Infinity) return 'skip';
-  const promised = scheduled && !scheduled.reminder === !cue.reminder;
-  if (cue.happensAt <= since && !promised) return cue.ongoing ? 'skip' : 'drop';
+  if (hasOccurred && id in ledger.dropped) return 'skip';
+  if (getSentAlert(ledger, id) && !candidate.replacesSentAlert) return 'skip';
+  if (isExpired(candidate, ledger, now)) return 'skip';
 
-  const soonest = Math.max(due, now);
-  const at = afterQuiet(soonest, prefs, clock.zone);
-  const metQuiet = at > soonest || isQuiet(due, prefs, clock.zone);
-  if (!metQuiet || at < keepsUntil) return at;
-  return cue.happensAt > now ? 'skip' : 'drop';
+  const subscribedAt = getSubscriptionStart(candidate.subscriptionKeys, ledger);
+  if (subscribedAt === undefined) return 'skip';
+  const isBacklog = occursAt <= subscribedAt && !isAlreadyPlanned(candidate, ledger);
+  const isMuted = game !== undefined && prefs.mutedGameIds.includes(game.id);
+  // A game that stays close alerts at its next update.
+  if (isBacklog || isMuted) return type === 'close' ? 'skip' : refusal;
+
+  const earliestTime = Math.max(dueAt, now);
+  const deliveryTime = afterQuiet(earliestTime, prefs, clock.zone);
+  const isDeferred = deliveryTime > earliestTime || isQuiet(dueAt, prefs, clock.zone);
+  return isDeferred && deliveryTime >= holdUntil ? refusal : deliveryTime;
 }
 
-function createAlert(
-  { cue, at }: Timed,
-  sound: boolean,
-  facts: Facts,
-  ledger: Ledger,
-): PendingAlert {
-  const { now, favourites } = facts;
-  const { id, type, title, link, teamIds, reminder, game, update } = cue;
-  const teamId = teamIds.find((each) => favourites.includes(each)) ?? teamIds[0];
-  const held = dueAt(cue) <= now && at > now;
-  const body = cue.body(at);
-  const copies = { game, update, generation: getCopyGeneration(cue, facts, ledger) };
-  return { id, type, title, body, link, sound, at, teamId, reminder, held, ...copies };
+function createAlert(candidate: AlertCandidate, at: number, input: PlannerInput): PendingAlert {
+  const { id, type, teamIds, occursAt, dueAt = occursAt } = candidate;
+  const teamId = teamIds.find((each) => input.favouriteIds.includes(each)) ?? teamIds[0];
+  const isHeld = dueAt <= input.now && at > input.now;
+  return { id, type, event: candidate.getEvent(at), at, teamId, isHeld };
+}
+
+/** Start alerts and reminders are predictions, so only those that were listed as held count. */
+function findMissedAlerts(before: Ledger, after: Ledger, now: number): PendingAlert[] {
+  return Object.values(before.pending)
+    .filter(({ id, at }) => at <= now && !(id in after.pending))
+    .filter(({ isHeld, event }) => isHeld || (event.kind !== 'start' && event.kind !== 'reminder'));
 }
 
 /**
- * The ledger as it should be. Its `pending` holds every alert that should exist, soonest first,
- * and those for this very instant have `at` equal to `now`.
+ * Returns the ledger with every alert that should exist in `pending`, soonest first. Those to be
+ * sent at once have `at` equal to `now`. A pending alert in `previous` whose time has passed was not
+ * delivered: it is planned again, or else recorded as missed.
  */
-export function plan(given: Facts, before: Ledger): Ledger {
-  const facts = withLedgerGames(given, before);
-  const ledger = { ...markPremature(before, facts), since: updateTopics(before.since, facts) };
+export function planAlerts(storeInput: PlannerInput, previous: Ledger): Ledger {
+  const input = mergeCopies(storeInput, previous);
+  const ledger = annotateWrongReminders(updateSubscriptions(previous, input), input);
 
-  const timed: Timed[] = [];
-  let { dropped } = ledger;
-  for (const cue of RULES.flatMap((rule) => rule(facts, ledger))) {
-    const verdict = decide(cue, facts, ledger);
-    if (verdict === 'drop') dropped = { ...dropped, [cue.id]: facts.now };
-    else if (verdict !== 'skip') timed.push({ cue, at: verdict });
+  const plannedCandidates: AlertCandidate[] = [];
+  const alerts: PendingAlert[] = [];
+  const dropped = { ...ledger.dropped };
+  for (const candidate of RULES.flatMap((rule) => rule(input, ledger))) {
+    const decision = decideDelivery(candidate, input, ledger);
+    if (decision === 'drop') {
+      dropped[candidate.id] = input.now;
+    } else if (decision !== 'skip') {
+      delete dropped[candidate.id];
+      plannedCandidates.push(candidate);
+      alerts.push(createAlert(candidate, decision, input));
+    }
   }
 
-  const [dueNow, ahead] = partition(sortBy(timed, 'at'), ({ at }) => at === facts.now);
-  const alerts = [...dueNow, ...ahead.slice(0, MOST_PENDING)].map((each, index, all) =>
-    createAlert(each, each.at !== all[index - 1]?.at, facts, ledger),
+  const planned = {
+    ...ledger,
+    pending: keyBy(sortBy(alerts, 'at'), 'id'),
+    dropped,
+    copies: collectCopies(plannedCandidates, ledger.copies, input.generation),
+  };
+  const missedAlerts = findMissedAlerts(ledger, planned, input.now);
+  return updateHistory(
+    planned,
+    missedAlerts.map((alert) => toPastAlert(alert, 'missed')),
   );
-  const rescheduledIds = alerts.map(({ id }) => id).filter((id) => id in dropped);
-  if (rescheduledIds.length > 0) dropped = omit(dropped, rescheduledIds);
-  return { ...ledger, dropped, pending: keyBy(alerts, 'id') };
 }

@@ -5,6 +5,8 @@ import { minuteOfDay, QUARTER_HOUR, roundDown, zoneOffset } from './wallClock';
 export type QuietHours = Pick<Prefs, 'quietOn' | 'quietStart' | 'quietEnd'>;
 
 const MINUTES_A_DAY = DAY / MINUTE;
+/** 19:00 and 20:30 US Eastern in winter, between which most games tip. */
+const LEAGUE_EVENING_UTC = ['00:00', '01:30'];
 
 function minutesOf(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -26,6 +28,17 @@ export function isQuiet(instant: number, hours: QuietHours, zone: string): boole
   return quietMinutesLeft(instant, hours, zone) > 0;
 }
 
+/** Whether quiet hours start at most `minutes` after `instant`. */
+export function isShortlyBeforeQuiet(
+  instant: number,
+  minutes: number,
+  hours: QuietHours,
+  zone: string,
+): boolean {
+  const minutesToStart = minutesBetween(minuteOfDay(instant, zone), minutesOf(hours.quietStart));
+  return hours.quietOn && minutesToStart <= minutes;
+}
+
 /** The first instant from this one on that is not quiet. */
 export function afterQuiet(instant: number, hours: QuietHours, zone: string): number {
   const left = quietMinutesLeft(instant, hours, zone);
@@ -34,4 +47,17 @@ export function afterQuiet(instant: number, hours: QuietHours, zone: string): nu
   if (zoneOffset(end, zone) === zoneOffset(instant, zone)) return end;
   // The clocks change on the way, and may skip or repeat the hour in which the quiet ends.
   return afterQuiet(roundDown(instant, QUARTER_HOUR) + QUARTER_HOUR, hours, zone);
+}
+
+/** Whether `hours`, if switched on, would cover the league's evening games in `zone`. */
+export function coversLeagueEvening(hours: QuietHours, zone: string, now: number): boolean {
+  const midseasonDate = `${new Date(now).getUTCFullYear()}-01-15`;
+  return LEAGUE_EVENING_UTC.some((time) =>
+    isQuiet(Date.parse(`${midseasonDate}T${time}Z`), { ...hours, quietOn: true }, zone),
+  );
+}
+
+export function spansNight({ quietStart, quietEnd }: QuietHours): boolean {
+  const start = minutesOf(quietStart);
+  return minutesBetween(start, minutesOf('03:00')) < minutesBetween(start, minutesOf(quietEnd));
 }

@@ -2,142 +2,153 @@ import memoize from 'lodash/memoize';
 import type { PushGateway } from '@/services/PushGateway';
 import type { Services } from '@/services/services';
 import { useDevice } from '@/store/device';
-import { useLedger, type Ledger, type LedgerEntry } from '@/store/ledger';
-import { dismissBanners, queueBanners } from './banners';
-import { audit, dueBy, forgetOld, isSameLedger, markSent, missingFrom } from './bookkeeping';
-import type { Facts } from './facts';
-import { Outbox } from './outbox';
+import { useLedger, type Ledger, type PendingAlert } from '@/store/ledger';
+import { dismissAllBanners, queueBanners } from './banners';
+import { findDepartedNotifications, recordDeliveries, recordOutcome } from './deliveries';
+import { cancelOutdated, rescheduleAll, scheduleMissing } from './gatewaySync';
+import { deleteExpiredAlerts } from './history';
+import { planNotifications } from './notifications';
 import { usePermission } from './permission';
-import { plan } from './planner';
+import { planAlerts } from './planner';
+import { isRecent, type PlannerInput } from './plannerInput';
 import { isQuiet } from './quietHours';
-import { hasJustTriedServer, isFanDataLoaded, readFacts } from './readFacts';
+import { hasTriedServerRecently, isFanDataLoaded, readPlannerInput } from './readPlannerInput';
+import { saveLedger } from './saveLedger';
 
-/** What did not reach storage did not happen, or a restart would send it again. */
-async function record(ledger: Ledger): Promise<boolean> {
-  const before = useLedger.getState();
-  if (isSameLedger(before, ledger) || (await useLedger.save(ledger))) return true;
-  useLedger.setState(before);
-  return false;
+function listDueAlerts({ pending }: Ledger, now: number): PendingAlert[] {
+  return Object.values(pending).filter(({ at }) => at <= now);
 }
 
-/** When false, a pass would mark alerts as sent that neither gateway nor banner has shown. */
-function canDeliverAlerts(): boolean {
-  return usePermission.getState().status === 'granted' || useDevice.getState().foreground;
+/** Excludes alerts whose timer ran late, as it does when a computer sleeps with the page open. */
+function listJustDueAlerts(ledger: Ledger, { now, prefs, clock }: PlannerInput): PendingAlert[] {
+  if (isQuiet(now, prefs, clock.zone)) return [];
+  return listDueAlerts(ledger, now).filter(({ at }) => isRecent(at, now));
+}
+
+/** The outcome becomes `arrived` when the banner is shown. */
+function recordQueuedBanners(ledger: Ledger, alerts: PendingAlert[]): Ledger {
+  const alertIds = alerts.map(({ id }) => id);
+  return recordOutcome(ledger, alertIds, 'unconfirmed');
 }
 
 /**
- * Makes the gateway match the plan, one pass at a time. A pass cancels, then writes the ledger,
- * then schedules, so being killed between any two steps can lose an alert but never repeat one.
+ * A future notification that the gateway no longer has was either lost, or delivered before the
+ * device's clock was set back. Only the server's clock can tell which.
  */
+function isAwaitingServerTime(ledger: Ledger, pendingIds: string[], now: number): boolean {
+  const departed = findDepartedNotifications(ledger, pendingIds);
+  return departed.some(({ at }) => at > now) && !hasTriedServerRecently(now);
+}
+
+/** Makes the gateway, the ledger and the banner queue match the plan, one pass at a time. */
 export class Reconciler {
-  private readonly outbox: Outbox;
   private queue = Promise.resolve();
   private nextPass?: Promise<void>;
-  /** Whether the gateway may have changed without the app seeing it. */
-  private wasAway = true;
-  /** The alerts that the in-app banner has shown. */
-  private readonly shown = new Set<string>();
+  /** Whether the permission or the gateway's alarms may have changed unobserved. */
+  private needsResync = true;
 
-  constructor(private readonly gateway: PushGateway | undefined) {
-    this.outbox = new Outbox(gateway);
-  }
+  constructor(private readonly gateway: PushGateway | undefined) {}
 
-  /** Calls made before a pass begins share it. Like all here, it never rejects. */
+  /** Calls made before a pass begins share it. No method of this class rejects. */
   reconcile(): Promise<void> {
     this.nextPass ??= this.enqueue(() => {
       this.nextPass = undefined;
-      return this.wasAway ? this.catchUp() : this.keepUp();
+      return this.runPass();
     });
     return this.nextPass;
   }
 
-  /** A pass that first asks the gateway for the permission and for what it still holds. */
-  wake(): Promise<void> {
-    this.wasAway = true;
+  /** A pass that also reads the permission and schedules every notification again. */
+  resync(): Promise<void> {
+    this.needsResync = true;
     return this.reconcile();
   }
 
-  /** Sends an alert that no rule raised. */
-  post(alert: LedgerEntry): Promise<void> {
+  /** Edits the ledger between passes. */
+  updateLedger(update: (ledger: Ledger) => Ledger): Promise<void> {
     return this.enqueue(async () => {
-      const ledger = useLedger.getState();
-      if (!(await record({ ...ledger, sent: { ...ledger.sent, [alert.id]: alert } }))) return;
-      this.show([alert]);
-      if (usePermission.getState().status === 'granted') await this.outbox.schedule([alert]);
+      if (useLedger.isLoaded()) await saveLedger(update(useLedger.getState()));
     });
   }
 
   clear(): Promise<void> {
     return this.enqueue(async () => {
-      dismissBanners();
+      dismissAllBanners();
       await useLedger.reset();
-      await this.outbox.survey();
-      await this.outbox.cancel(() => true);
+      await this.cancelUnrecorded(await this.queryGateway());
     });
   }
 
-  private enqueue(work: () => Promise<void>): Promise<void> {
-    this.queue = this.queue.then(work).catch((error: unknown) => {
-      this.wasAway = true;
-      console.warn('Alerts could not be brought up to date.', error);
+  private enqueue(task: () => Promise<void>): Promise<void> {
+    this.queue = this.queue.then(task).catch((error: unknown) => {
+      this.needsResync = true;
+      console.warn('Reconciling alerts failed.', error);
     });
     return this.queue;
   }
 
-  private readFacts(): Facts | undefined {
-    return isFanDataLoaded() && canDeliverAlerts() ? readFacts() : undefined;
-  }
-
-  private async keepUp(): Promise<void> {
-    const facts = this.readFacts();
-    if (!facts) return;
-    const ledger = useLedger.getState();
-    const arrived = dueBy(ledger, facts.now);
-    // A computer that slept with the page open can wake in quiet hours.
-    const quiet = isQuiet(facts.now, facts.prefs, facts.clock.zone);
-    await this.apply(facts, markSent(ledger, arrived), quiet ? [] : arrived);
-  }
-
-  private async catchUp(): Promise<void> {
-    this.wasAway = false;
+  /** Updates `usePermission`, and returns the ids of the gateway's pending notifications. */
+  private async queryGateway(): Promise<string[]> {
     usePermission.setState({ status: await this.gateway?.permissionStatus() });
-    const ids = await this.outbox.survey();
-    // An alarm that is running late would repeat what the banner has already said.
-    await this.outbox.cancel((id) => this.wasShown(id));
-    const waiting = new Set(ids.filter((id) => !this.wasShown(id)));
+    return (await this.gateway?.pendingIds()) ?? [];
+  }
 
-    const facts = this.readFacts();
+  /** A late alarm whose alert is already in the history would repeat it. */
+  private async cancelUnrecorded(pendingIds: string[]): Promise<void> {
+    const { notifications } = useLedger.getState();
+    const unrecordedIds = pendingIds.filter((id) => !(id in notifications));
+    await Promise.all(unrecordedIds.map((id) => this.gateway?.cancel(id)));
+  }
+
+  private async runPass(): Promise<void> {
+    const isResync = this.needsResync;
+    this.needsResync = false;
+    const startedAt = Date.now();
+    // Only while the app stays in the foreground is the permission known to be unchanged.
+    const hasStayedInForeground = !isResync && useDevice.getState().foreground;
+    if (hasStayedInForeground && listDueAlerts(useLedger.getState(), startedAt).length === 0) {
+      if (isFanDataLoaded())
+        await this.applyPlan(useLedger.getState(), readPlannerInput(startedAt));
+      return;
+    }
+
+    const pendingIds = await this.queryGateway();
+    const input = readPlannerInput(Date.now());
     const ledger = useLedger.getState();
-    // Only the server's clock tells an alert that was lost from one that came before a clock change.
-    const needsServer = facts && missingFrom(waiting, ledger, facts.now).length > 0;
-    if (!facts || (needsServer && !hasJustTriedServer(facts.now))) this.wasAway = true;
-    else await this.apply(facts, audit(ledger, waiting, facts), []);
+    if (!isFanDataLoaded() || (isResync && isAwaitingServerTime(ledger, pendingIds, input.now))) {
+      this.needsResync = true;
+      return;
+    }
+    await this.cancelUnrecorded(pendingIds);
+
+    const bannerAlerts = hasStayedInForeground ? listJustDueAlerts(ledger, input) : [];
+    const settled = recordQueuedBanners(recordDeliveries(ledger, pendingIds, input), bannerAlerts);
+    await saveLedger(settled);
+    queueBanners(bannerAlerts);
+    await this.applyPlan(settled, input, isResync);
   }
 
-  private async apply(facts: Facts, settled: Ledger, arrived: LedgerEntry[]): Promise<void> {
-    const planned = plan(facts, forgetOld(settled, facts));
-    const dueNow = dueBy(planned, facts.now);
-    const expected = facts.permitted ? planned.pending : {};
+  private async applyPlan(ledger: Ledger, input: PlannerInput, isResync = false): Promise<void> {
+    const { gateway } = this;
+    const { foreground } = useDevice.getState();
+    // With no way to show them, due alerts wait in the ledger for the app to open.
+    const canShowAlerts = input.isPermitted || foreground;
+    let planned = canShowAlerts ? planAlerts(input, deleteExpiredAlerts(ledger, input)) : ledger;
+    const bannerAlerts = foreground ? listDueAlerts(planned, input.now) : [];
 
-    await this.outbox.cancel((id) => {
-      const scheduled = settled.pending[id];
-      return scheduled ? scheduled.at !== expected[id]?.at : !(id in settled.sent);
-    });
-    if (!(await record(markSent(planned, dueNow)))) return;
-    this.show([...arrived, ...dueNow]);
-    await this.outbox.schedule(Object.values(expected));
-  }
-
-  private show(alerts: readonly LedgerEntry[]): void {
-    if (!useDevice.getState().foreground) return;
-    for (const { id } of alerts) this.shown.add(id);
-    queueBanners(alerts.map(({ id }) => id));
-  }
-
-  private wasShown(id: string): boolean {
-    return this.shown.has(id) && !(id in useLedger.getState().pending);
+    if (gateway) {
+      const hasExactAlarms =
+        !gateway.openExactAlarmSettings || input.prefs.hasOpenedExactAlarmSettings;
+      const expected = planNotifications(planned, input, hasExactAlarms);
+      const notifications = await cancelOutdated(gateway, ledger, expected);
+      const unchanged = expected.filter(({ id }) => id in notifications);
+      if (isResync) await rescheduleAll(gateway, unchanged);
+      planned = await scheduleMissing(gateway, { ...planned, notifications }, expected, input.now);
+    }
+    await saveLedger(recordQueuedBanners(planned, bannerAlerts));
+    queueBanners(bannerAlerts);
   }
 }
 
 /** One for each run of the app, shared by the screens and the background task. */
-export const reconcilerOf = memoize(({ push }: Services) => new Reconciler(push));
+export const getReconciler = memoize(({ push }: Services) => new Reconciler(push));

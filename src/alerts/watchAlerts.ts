@@ -6,48 +6,59 @@ import { useFavourites } from '@/store/favourites';
 import { useLedger } from '@/store/ledger';
 import { usePrefs } from '@/store/prefs';
 import { useReplies } from '@/store/replies';
-import { updatesResource } from '@/store/resources';
-import { scoreboard } from '@/store/scoreboard';
 import { useTrackers } from '@/store/trackers';
 import { DAY } from '@league/calendar';
-import { dismissBanners } from './banners';
-import { reconcilerOf } from './reconciler';
+import { getReconciler } from './reconciler';
+import { TargetGameSubscriptions } from './targets';
+import { watchBanners } from './watchBanners';
 
-const LEAGUE_KEYS = [scoreboard.key, updatesResource.key];
+async function dismissDeliveredScores({ push }: Services): Promise<void> {
+  const alerts = Object.values(useLedger.getState().history);
+  const scoreAlerts = alerts.filter(({ type }) => type === 'end' || type === 'close');
+  await Promise.allSettled(scoreAlerts.map(({ id }) => push?.dismiss?.(id)));
+}
 
 /** Reconciles now, after every change and as alerts fall due, until the result is called. */
 export function watchAlerts(services: Services): () => void {
-  const reconciler = reconcilerOf(services);
+  const reconciler = getReconciler(services);
+  const targetGames = new TargetGameSubscriptions(services.league);
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let watching = true;
+  let isWatching = true;
 
-  async function run(pass: 'reconcile' | 'wake' = 'reconcile'): Promise<void> {
-    const began = Date.now();
-    await reconciler[pass]();
+  async function runPass(method: 'reconcile' | 'resync' = 'reconcile'): Promise<void> {
+    const startedAt = Date.now();
+    await reconciler[method]();
     clearTimeout(timer);
-    const instants = Object.values(useLedger.getState().pending).map(({ at }) => at);
-    const next = min(instants.filter((at) => at > began && at < began + DAY));
-    if (watching && next) timer = setTimeout(() => void run(), next - Date.now());
+    if (!isWatching) return;
+    targetGames.update();
+    const dueTimes = Object.values(useLedger.getState().pending).map(({ at }) => at);
+    const nextTime = min(dueTimes.filter((at) => at > startedAt && at < startedAt + DAY));
+    if (nextTime) timer = setTimeout(() => void runPass(), nextTime - Date.now());
   }
 
-  const subscriptions = [
+  const cleanups = [
     ...[usePrefs, useFavourites, useTrackers, useEntitlement].map((store) =>
-      store.subscribe(() => void run()),
+      store.subscribe(() => void runPass()),
     ),
-    useReplies.subscribe(({ entries }, before) => {
-      if (LEAGUE_KEYS.some((key) => entries[key] !== before.entries[key])) void run();
+    usePrefs.subscribe(({ showScores }, previous) => {
+      // The load also changes the state, before `isLoaded` is true.
+      const wasTurnedOff = usePrefs.isLoaded() && previous.showScores && !showScores;
+      if (wasTurnedOff) void dismissDeliveredScores(services);
     }),
-    useDevice.subscribe(({ foreground }, before) => {
-      if (before.foreground && !foreground) dismissBanners();
-      void run(foreground === before.foreground ? 'reconcile' : 'wake');
+    useReplies.subscribe(({ entries }, previous) => {
+      if (entries !== previous.entries) void runPass();
     }),
+    useDevice.subscribe(({ foreground }, previous) => {
+      void runPass(foreground === previous.foreground ? 'reconcile' : 'resync');
+    }),
+    watchBanners(reconciler),
+    () => targetGames.close(),
   ];
-  void run('wake');
+  void runPass('resync');
 
   return () => {
-    watching = false;
+    isWatching = false;
     clearTimeout(timer);
-    subscriptions.forEach((unsubscribe) => unsubscribe());
-    dismissBanners();
+    cleanups.forEach((cleanup) => cleanup());
   };
 }

@@ -7,4 +7,5 @@ export const ALERT_TYPE_NAMES: Record<AlertType, string> = {
   close: 'Close game',
   injury: 'Injuries',
   milestone: 'Milestones',
+  target: 'Target reached',
 };

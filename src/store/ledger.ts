@@ -1,62 +1,87 @@
 import { z } from 'zod';
 import { ALERT_TYPES } from '@/services/PushGateway';
 import { gameSchema, updateSchema } from '@league/model';
+import { alertEventSchema } from './alertEvent';
+import { ledgerMigrationFromVersion1 } from './ledgerVersion1';
 import { savedStore } from './savedStore';
 
 // Instants here are epoch milliseconds on the device's clock.
 
-const entrySchema = z.object({
+const alertSchema = z.object({
   id: z.string(),
   type: z.enum(ALERT_TYPES),
-  title: z.string(),
-  body: z.string(),
-  link: z.union([
-    z.templateLiteral(['/game/', z.int()]),
-    z.templateLiteral(['/update/', z.string()]),
-    z.literal('/alerts'),
-  ]),
-  sound: z.boolean(),
+  event: alertEventSchema,
+  /** The time of delivery. */
   at: z.number(),
-  /** Whose crest it shows. */
+  /** The team whose crest it shows. */
   teamId: z.int().optional(),
-  /** Set while an end alert is only a guess that the game of this league date will be over. */
-  reminder: z.object({ date: z.iso.date(), dueAt: z.number() }).optional(),
 });
 
-const pendingSchema = entrySchema.extend({
+const pendingAlertSchema = alertSchema.extend({
   /** Already due, and waiting for quiet hours to end. */
-  held: z.boolean(),
-  /** What it was planned from, so that it can be moved and reworded with no league data. */
-  game: gameSchema.optional().catch(undefined),
-  update: updateSchema.optional().catch(undefined),
-  /** The server generation that `game` or `update` came from. */
-  generation: z.string().optional(),
+  isHeld: z.boolean(),
 });
 
-const sentSchema = entrySchema.extend({
-  /** A reminder whose game was then seen still in play. */
-  premature: z.boolean().optional(),
+const pastAlertSchema = alertSchema.extend({
+  /**
+   * - `arrived`: the gateway or a banner showed it.
+   * - `unconfirmed`: it may have been shown, so it is not sent again.
+   * - `suppressed`: it had no banner, because the screen that it links to was open.
+   * - `missed`: it was not shown, and can still be planned again.
+   */
+  outcome: z.enum(['arrived', 'unconfirmed', 'suppressed', 'missed']),
+  isRead: z.boolean(),
 });
+
+const notificationRecordSchema = z.object({
+  id: z.string(),
+  at: z.number(),
+  /** More than one for a summary. */
+  alertIds: z.array(z.string()),
+  /** Covers everything passed to `PushGateway.schedule`. */
+  checksum: z.int(),
+  /** `unknown` while a gateway call is in progress, and after a kill during one. */
+  status: z.enum(['scheduled', 'rejected', 'unknown']),
+});
+
+const subscriptionSchema = z.object({ startedAt: z.number(), endedAt: z.number().optional() });
+
+const generation = z.string().optional();
 
 const ledgerSchema = z.object({
-  /** When the fan began to want each topic that they want now. */
-  since: z.record(z.string(), z.number()),
-  pending: z.record(z.string(), pendingSchema),
-  sent: z.record(z.string(), sentSchema),
-  /** When each alert that was spent without being sent was given up. */
+  subscriptions: z.record(z.string(), subscriptionSchema),
+  /** Absent without notification permission. */
+  permittedAt: z.number().optional(),
+  pending: z.record(z.string(), pendingAlertSchema),
+  /** What the gateway has been given for the `pending` alerts. */
+  notifications: z.record(z.string(), notificationRecordSchema),
+  history: z.record(z.string(), pastAlertSchema),
+  /** By alert id, the time at which an alert was discarded permanently. */
   dropped: z.record(z.string(), z.number()),
+  /** The data that `pending` was planned from, so that it can be planned again with no cache. */
+  copies: z.object({
+    games: z.array(z.object({ data: gameSchema, generation })).catch([]),
+    injuries: z.array(z.object({ data: updateSchema, generation })).catch([]),
+  }),
 });
 
-export type LedgerEntry = z.infer<typeof entrySchema>;
-export type PendingAlert = z.infer<typeof pendingSchema>;
-export type SentAlert = z.infer<typeof sentSchema>;
+export type LedgerAlert = z.infer<typeof alertSchema>;
+export type PendingAlert = z.infer<typeof pendingAlertSchema>;
+export type PastAlert = z.infer<typeof pastAlertSchema>;
+export type NotificationRecord = z.infer<typeof notificationRecordSchema>;
 export type Ledger = z.infer<typeof ledgerSchema>;
-
-export const EMPTY_LEDGER: Ledger = { since: {}, pending: {}, sent: {}, dropped: {} };
 
 export const useLedger = savedStore<Ledger>({
   name: 'ledger',
-  version: 1,
+  version: 2,
+  migrations: { 1: ledgerMigrationFromVersion1 },
   schema: ledgerSchema,
-  initial: EMPTY_LEDGER,
+  initial: {
+    subscriptions: {},
+    pending: {},
+    notifications: {},
+    history: {},
+    dropped: {},
+    copies: { games: [], injuries: [] },
+  },
 });

@@ -1,24 +1,19 @@
-import { isInLastMinutes, periodName } from '@league/clock';
+import { clockSeconds, isInLastMinutes } from '@league/clock';
 import { homeMargin } from '@league/game';
-import { happenedAt, hasJustChanged } from '../facts';
-import { aboutGame, perGame, scoreline } from './cue';
+import { hasChangedRecently, toDeviceTime } from '../plannerInput';
+import { defineGameRule, getScoreFields } from './candidate';
 
-export const closeRule = perGame((game, facts) => {
-  const { closeMargin, closeMinutes, showScores } = facts.prefs;
+export const closeRule = defineGameRule('close', (game, input) => {
+  const { closeMargin, closeMinutes } = input.prefs;
   const isClose =
     game.status === 'Live' &&
     isInLastMinutes(game, closeMinutes) &&
+    clockSeconds(game.clock) > 0 &&
     Math.abs(homeMargin(game)) <= closeMargin;
-  if (!isClose || !hasJustChanged(game, facts)) return undefined;
+  if (!isClose || !hasChangedRecently(game, input)) return undefined;
   return {
     id: `close:${game.id}`,
-    type: 'close',
-    happensAt: happenedAt(game.updatedAt, facts),
-    ongoing: true,
-    body: () =>
-      showScores
-        ? `Close game · ${scoreline(game)} · ${game.clock} left in ${periodName(game.period)}`
-        : 'Close game in the last minutes',
-    ...aboutGame(game),
+    occursAt: toDeviceTime(game.updatedAt, input),
+    getEvent: () => ({ kind: 'close', clock: game.clock, ...getScoreFields(game) }),
   };
 });

@@ -1,78 +1,111 @@
-import type { Ledger } from '@/store/ledger';
+import type { AlertEvent } from '@/store/alertEvent';
+import type { Ledger, PendingAlert } from '@/store/ledger';
 import { HOUR, MINUTE } from '@league/calendar';
-import { isOvertime } from '@league/clock';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
-import { happenedAt, isSeenInPlay, type Facts } from '../facts';
+import { getSentAlert } from '../history';
+import { isConfirmedInPlay, toDeviceTime, type PlannerInput } from '../plannerInput';
 import { QUARTER_HOUR, roundDown } from '../wallClock';
-import { aboutGame, HORIZON, perGame, scoreline, type Cue } from './cue';
+import {
+  defineGameRule,
+  getGameFields,
+  getScoreFields,
+  PLANNING_HORIZON,
+  type GameCandidate,
+} from './candidate';
 
-// A closed app cannot see a game end. So a reminder with no score waits under the end alert's id,
-// and the result takes its place if the app sees it first.
+// A closed app cannot see a game end. So a reminder with no score is scheduled under the end alert's
+// id, and the result replaces it if the app sees the Final first.
 
-const LONG_GAME = 3 * HOUR;
-const LONGEST_FINISH = 45 * MINUTE;
+const MAX_GAME_DURATION = 3 * HOUR;
+/** How far ahead the reminder stays while the game is confirmed to be in play. */
+const MIN_REMINDER_DELAY = 45 * MINUTE;
 
-type Ending = Pick<Cue, 'happensAt' | 'lapsesAt' | 'reminder' | 'body'>;
+interface EndAlertIds {
+  original: string;
+  correction: string;
+  /** For the real end of a game whose result was withdrawn by `correction`. */
+  resumed: string;
+}
 
-const endId = (game: Game): string => `end:${game.id}`;
-
-function result(game: Game, facts: Facts): Ending | undefined {
-  if (!game.endedAt) return undefined;
+export function getEndAlertIds({ id }: Game): EndAlertIds {
   return {
-    happensAt: happenedAt(game.endedAt, facts),
-    body: () =>
-      facts.prefs.showScores
-        ? `${isOvertime(game.period) ? 'Final OT' : 'Final'} · ${scoreline(game)}`
-        : 'Final · see the result',
+    original: `end:${id}`,
+    correction: `end:${id}:correction`,
+    resumed: `end:${id}:resumed`,
   };
 }
 
-function shouldBeOverAt(game: Game, facts: Facts, ledger: Ledger): number {
-  const byItsTip = game.tipTime ? Date.parse(game.tipTime) + LONG_GAME : 0;
-  if (!isInPlay(game)) return byItsTip;
-  // It moves a quarter of an hour at a time, so that not every basket schedules it anew.
-  const bySight = isSeenInPlay(game, facts)
-    ? roundDown(facts.now + LONGEST_FINISH, QUARTER_HOUR) + QUARTER_HOUR
-    : (ledger.pending[endId(game)]?.reminder?.dueAt ?? 0);
-  return Math.max(byItsTip, bySight);
+function getCurrentId(game: Game, ledger: Ledger): string {
+  const { original, correction, resumed } = getEndAlertIds(game);
+  const wasWithdrawn = getSentAlert(ledger, correction)?.event.kind === 'resultWithdrawn';
+  return wasWithdrawn || resumed in ledger.history ? resumed : original;
 }
 
-function reminder(game: Game, facts: Facts, ledger: Ledger): Ending | undefined {
-  const dueAt = shouldBeOverAt(game, facts, ledger);
-  if (dueAt === 0 || dueAt > facts.now + HORIZON + LONG_GAME) return undefined;
-  return {
-    happensAt: dueAt,
-    lapsesAt: dueAt,
-    reminder: { date: game.date, dueAt },
-    body: () => 'Should be over · see the result',
-  };
+/** `endedAt` is null after a gap in the feed, and for a game that was imported long after it. */
+function getEndTime(game: Game, input: PlannerInput, isAwaited: boolean): number | undefined {
+  if (game.endedAt) return toDeviceTime(game.endedAt, input);
+  const reportedAt = toDeviceTime(game.updatedAt, input);
+  if (isAwaited) return reportedAt;
+  if (!game.tipTime) return undefined;
+  return Math.min(reportedAt, Date.parse(game.tipTime) + MAX_GAME_DURATION);
 }
 
-export const endRule = perGame((game, facts, ledger) => {
-  if (game.status === 'Postponed' || game.ifNecessary) return undefined;
-  const ending = game.status === 'Final' ? result(game, facts) : reminder(game, facts, ledger);
-  return (
-    ending && { id: endId(game), type: 'end', keepsUntil: Infinity, ...ending, ...aboutGame(game) }
-  );
-});
-
-/** Marks each reminder that went out for a game that is now seen still in play. */
-export function markPremature(ledger: Ledger, facts: Facts): Ledger {
-  let { sent } = ledger;
-  for (const game of Object.values(facts.games.byId).filter((each) => isSeenInPlay(each, facts))) {
-    const alert = sent[endId(game)];
-    if (alert?.reminder && !alert.premature) {
-      sent = { ...sent, [alert.id]: { ...alert, premature: true } };
-    }
+/** Zero if there is no tip time and the game has not been seen in play. */
+function getExpectedEndTime(game: Game, input: PlannerInput, pending?: PendingAlert): number {
+  const endByTip = game.tipTime ? Date.parse(game.tipTime) + MAX_GAME_DURATION : 0;
+  if (isConfirmedInPlay(game, input)) {
+    // It moves a quarter of an hour at a time, so that not every basket reschedules it.
+    const earliestEnd = roundDown(input.now + MIN_REMINDER_DELAY, QUARTER_HOUR) + QUARTER_HOUR;
+    return Math.max(endByTip, earliestEnd);
   }
-  return { ...ledger, sent };
+  return isInPlay(game) && pending?.event.kind === 'reminder'
+    ? Math.max(endByTip, pending.event.expectedEndAt)
+    : endByTip;
 }
 
-/** A reminder that proved wrong does not use up the end alert, and is not repeated either. */
-export function correctsReminder(cue: Cue, { sent }: Ledger): boolean {
-  const earlier = sent[cue.id];
-  if (!earlier?.reminder) return false;
-  const putOff = earlier.reminder.date !== cue.game?.date;
-  return putOff || (earlier.premature === true && !cue.reminder);
+function findResult(
+  id: string,
+  game: Game,
+  input: PlannerInput,
+  ledger: Ledger,
+): GameCandidate | undefined {
+  const sentEvent = getSentAlert(ledger, id)?.event;
+  const wasReminderWrong = sentEvent?.kind === 'reminder' && sentEvent.actualStatus !== undefined;
+  const occursAt = getEndTime(game, input, id in ledger.pending || wasReminderWrong);
+  if (occursAt === undefined) return undefined;
+  return {
+    id,
+    occursAt,
+    holdUntil: Infinity,
+    replacesSentAlert: wasReminderWrong,
+    getEvent: () => ({ kind: 'result', isCorrection: false, ...getScoreFields(game) }),
+  };
 }
+
+function findReminder(
+  id: string,
+  game: Game,
+  input: PlannerInput,
+  ledger: Ledger,
+): GameCandidate | undefined {
+  const expectedEndAt = getExpectedEndTime(game, input, ledger.pending[id]);
+  const horizon = input.now + PLANNING_HORIZON + MAX_GAME_DURATION;
+  if (expectedEndAt === 0 || expectedEndAt > horizon) return undefined;
+  const { date } = game;
+  const sentEvent = getSentAlert(ledger, id)?.event;
+  return {
+    id,
+    occursAt: expectedEndAt,
+    expiresAt: expectedEndAt,
+    holdUntil: Infinity,
+    replacesSentAlert: sentEvent?.kind === 'reminder' && sentEvent.date !== date,
+    getEvent: (): AlertEvent => ({ kind: 'reminder', date, expectedEndAt, ...getGameFields(game) }),
+  };
+}
+
+export const endRule = defineGameRule('end', (game, input, ledger) => {
+  if (game.status === 'Postponed' || game.ifNecessary) return undefined;
+  const findCandidate = game.status === 'Final' ? findResult : findReminder;
+  return findCandidate(getCurrentId(game, ledger), game, input, ledger);
+});

@@ -1,22 +1,23 @@
-import { happenedAt } from '../facts';
-import { matchup, type Cue, type Rule } from './cue';
+import { toDeviceTime } from '../plannerInput';
+import { getPlayerKey, getTeamKey } from '../subscriptions';
+import { getGameFields, type AlertCandidate, type Rule } from './candidate';
 
-export const milestoneRule: Rule = (facts) =>
-  facts.games.milestones.flatMap((badge): Cue[] => {
-    const game = facts.games.byId[badge.gameId];
-    // A badge carries the time of its import, which for an old game is long after the feat.
-    const latest = game?.status === 'Final' ? game.endedAt : badge.earnedAt;
-    if (!game || game.status === 'Postponed' || !latest) return [];
+export const milestoneRule: Rule = (input) =>
+  input.games.milestones.flatMap((badge): AlertCandidate[] => {
+    const { gameId, playerId, playerName, teamId, stat, label, earnedAt } = badge;
+    const game = input.games.byId[gameId];
+    // `earnedAt` is the time of the import, which for an old game is long after the game.
+    const latestTime = game?.status === 'Final' ? game.endedAt : earnedAt;
+    if (!game || game.status === 'Postponed' || !latestTime) return [];
     return [
       {
-        id: `milestone:${game.id}:${badge.playerId}:${badge.stat}`,
+        id: `milestone:${gameId}:${playerId}:${stat}`,
         type: 'milestone',
-        title: badge.playerName,
-        link: `/game/${game.id}`,
-        teamIds: [badge.teamId],
-        playerId: badge.playerId,
-        happensAt: Math.min(happenedAt(badge.earnedAt, facts), happenedAt(latest, facts)),
-        body: () => `${badge.label} · ${matchup(game)}`,
+        subscriptionKeys: [getTeamKey('milestone', teamId), getPlayerKey(playerId)],
+        teamIds: [teamId],
+        game,
+        occursAt: Math.min(toDeviceTime(earnedAt, input), toDeviceTime(latestTime, input)),
+        getEvent: () => ({ kind: 'milestone', playerName, label, ...getGameFields(game) }),
       },
     ];
   });

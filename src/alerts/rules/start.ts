@@ -1,44 +1,54 @@
-import { formatWallTime } from '@/format/time';
+import type { EventOfKind } from '@/store/alertEvent';
 import { HOUR, MINUTE } from '@league/calendar';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
-import { isSeenInPlay, isSeenNow, type Facts } from '../facts';
-import { timeOfDay } from '../wallClock';
-import { aboutGame, HORIZON, perGame } from './cue';
+import { isConfirmed, isConfirmedInPlay, type PlannerInput } from '../plannerInput';
+import { defineGameRule, getGameFields, PLANNING_HORIZON } from './candidate';
 
 /** No game is over sooner than this after its listed tip. */
-const SHORTEST_GAME = 2 * HOUR;
+const MIN_GAME_DURATION = 2 * HOUR;
 
-function wording(game: Game, tip: number, at: number, facts: Facts): string {
-  const { now, clock } = facts;
-  if (at === now && isSeenInPlay(game, facts)) return 'The game is under way';
-  const time = formatWallTime(timeOfDay(tip, clock.zone), clock);
-  return at <= tip || (at === now && isSeenNow(game, facts))
-    ? `Scheduled to tip at ${time}`
-    : `Should be under way · was scheduled to tip at ${time}`;
+/** Includes the date, so that a game that is moved to another day gets a new alert. */
+export function getStartId(game: Game): string {
+  return `start:${game.id}:${game.date}`;
 }
 
-/** After the tip, only the server can say that the game is neither over nor called off. */
-function lastChance(game: Game, tip: number, facts: Facts): number {
-  if (isSeenInPlay(game, facts)) return Infinity;
-  return isSeenNow(game, facts) ? tip + SHORTEST_GAME : tip;
+function getState(
+  game: Game,
+  tipAt: number,
+  deliveryTime: number,
+  input: PlannerInput,
+): EventOfKind<'start'>['state'] {
+  if (deliveryTime === input.now && isConfirmed(game, input)) {
+    return isConfirmedInPlay(game, input) ? 'live' : 'scheduled';
+  }
+  return deliveryTime <= tipAt ? 'scheduled' : 'presumedLive';
 }
 
-export const startRule = perGame((game, facts) => {
-  const { now, prefs } = facts;
+/** After the tip, only the server can say that the game is neither over nor postponed. */
+function getExpiry(game: Game, tipAt: number, input: PlannerInput): number {
+  if (isConfirmedInPlay(game, input)) return Infinity;
+  return isConfirmed(game, input) ? tipAt + MIN_GAME_DURATION : tipAt;
+}
+
+export const startRule = defineGameRule('start', (game, input) => {
+  const { now, prefs } = input;
   if (game.status === 'Final' || game.status === 'Postponed') return undefined;
   if (!game.tipTime || game.ifNecessary) return undefined;
-  const tip = Date.parse(game.tipTime);
-  if (tip > now + HORIZON) return undefined;
+  const tipAt = Date.parse(game.tipTime);
+  if (tipAt > now + PLANNING_HORIZON) return undefined;
+  const occursAt = isInPlay(game) ? Math.min(tipAt, now) : tipAt;
   return {
-    // With its date, so that a game put off to another day starts afresh.
-    id: `start:${game.id}:${game.date}`,
-    type: 'start',
-    happensAt: isInPlay(game) ? Math.min(tip, now) : tip,
-    lead: prefs.startLeadMinutes * MINUTE,
-    lapsesAt: lastChance(game, tip, facts),
-    keepsUntil: tip + SHORTEST_GAME,
-    body: (at) => wording(game, tip, at, facts),
-    ...aboutGame(game),
+    id: getStartId(game),
+    occursAt,
+    dueAt: occursAt - prefs.startLeadMinutes * MINUTE,
+    expiresAt: getExpiry(game, tipAt, input),
+    holdUntil: tipAt + MIN_GAME_DURATION,
+    getEvent: (deliveryTime) => ({
+      kind: 'start',
+      tipAt,
+      state: getState(game, tipAt, deliveryTime, input),
+      ...getGameFields(game),
+    }),
   };
 });

@@ -8,32 +8,35 @@ import { updatesResource } from '@/store/resources';
 import { getCachedGames, scoreboard } from '@/store/scoreboard';
 import { getServerTime } from '@/store/serverClock';
 import { trackedPlayerIds, useTrackers } from '@/store/trackers';
-import { isJustNow, type Facts } from './facts';
 import { usePermission } from './permission';
+import { isRecent, type PlannerInput } from './plannerInput';
+import { readTargets } from './targets';
 
 /** Defaults in place of the fan's own data would cancel or repeat their alerts. */
 export function isFanDataLoaded(): boolean {
   return [useFavourites, usePrefs, useTrackers, useLedger].every((store) => store.isLoaded());
 }
 
-export function hasJustTriedServer(now: number): boolean {
-  return isJustNow(getEntry(scoreboard).attemptedAt, now);
+export function hasTriedServerRecently(now: number): boolean {
+  return isRecent(getEntry(scoreboard).attemptedAt, now);
 }
 
-export function readFacts(): Facts {
+export function readPlannerInput(now: number): PlannerInput {
   const premium = hasPremium();
   const prefs = usePrefs.getState();
-  const now = Date.now();
+  const updatesReply = getEntry(updatesResource).data;
   return {
     now,
     serverNow: getServerTime(now),
     clock: useDevice.getState().clock,
     prefs: premium ? prefs : { ...prefs, ...PREMIUM_DEFAULTS },
-    favourites: favouriteIds(),
-    trackedPlayers: trackedPlayerIds(premium),
-    permitted: usePermission.getState().status === 'granted',
+    favouriteIds: favouriteIds(),
+    trackedPlayerIds: trackedPlayerIds(premium),
+    targets: readTargets(),
+    isPermitted: usePermission.getState().status === 'granted',
     games: getCachedGames(),
-    updates: getEntry(updatesResource).data,
+    injuries: updatesReply?.updates.filter(({ type }) => type === 'Injury') ?? [],
+    injuriesListedAt: updatesReply?.updatedAt,
     generation: useReplies.getState().generation,
     syncedAt: getEntry(scoreboard).syncedAt,
   };

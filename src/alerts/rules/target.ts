@@ -1,0 +1,26 @@
+import { endOf } from '@league/tracker/followedGame';
+import { toDeviceTime } from '../plannerInput';
+import { getTargetKey } from '../subscriptions';
+import { getGameFields, type AlertCandidate, type Rule } from './candidate';
+
+export const targetRule: Rule = (input) =>
+  input.targets.flatMap((trackerTarget): AlertCandidate[] => {
+    const { playerId, playerName, teamId, stat, target, hit } = trackerTarget;
+    const game = hit && input.games.byId[hit.gameId];
+    if (!game) return [];
+    // A box score does not say when a total was reached, so this is the latest possible time.
+    const reachedAt =
+      game.status === 'Final' ? new Date(endOf(game)).toISOString() : game.updatedAt;
+    const eventFields = { playerName, stat, target, value: hit.value };
+    return [
+      {
+        id: `target:${game.id}:${playerId}:${stat}:${target}`,
+        type: 'target',
+        subscriptionKeys: [getTargetKey(trackerTarget)],
+        teamIds: [teamId],
+        game,
+        occursAt: toDeviceTime(reachedAt, input),
+        getEvent: () => ({ kind: 'target', ...eventFields, ...getGameFields(game) }),
+      },
+    ];
+  });

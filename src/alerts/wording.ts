@@ -1,0 +1,103 @@
+import { formatWallTime, type LocalClock } from '@/format/time';
+import type { AlertLink } from '@/services/PushGateway';
+import type { AlertEvent, GameFields, ScoreFields, UnfinishedStatus } from '@/store/alertEvent';
+import type { LedgerAlert } from '@/store/ledger';
+import type { Prefs } from '@/store/prefs';
+import { isOvertime, periodName } from '@league/clock';
+import { teamById } from '@league/teams';
+import { timeOfDay } from './wallClock';
+
+export interface WordingContext {
+  prefs: Prefs;
+  clock: LocalClock;
+}
+
+export interface AlertContent {
+  title: string;
+  body: string;
+  link: AlertLink;
+}
+
+const UNFINISHED_PHRASES: Record<UnfinishedStatus, string> = {
+  Scheduled: 'the game had not started',
+  Live: 'the game was not over',
+  Postponed: 'the game was postponed',
+  Cancelled: 'the game was cancelled',
+  Suspended: 'the game was suspended',
+  Removed: 'the game was taken off the schedule',
+};
+
+function formatMatchup({ awayName, homeName }: GameFields): string {
+  return `${awayName} at ${homeName}`;
+}
+
+/** `Celtics 102, Knicks 99`, with the leader first. */
+function formatScore({ awayName, awayScore, homeName, homeScore }: ScoreFields): string {
+  const [away, home] = [`${awayName} ${awayScore}`, `${homeName} ${homeScore}`];
+  return homeScore > awayScore ? `${home}, ${away}` : `${away}, ${home}`;
+}
+
+function formatTip({ tipAt }: { tipAt: number }, clock: LocalClock): string {
+  return formatWallTime(timeOfDay(tipAt, clock.zone), clock);
+}
+
+export function formatTitle(event: AlertEvent): string {
+  switch (event.kind) {
+    case 'injury':
+      return event.headline;
+    case 'milestone':
+    case 'target':
+      return event.playerName;
+    case 'text':
+      return event.title;
+    default:
+      return formatMatchup(event);
+  }
+}
+
+function formatBody({ event, teamId }: LedgerAlert, { prefs, clock }: WordingContext): string {
+  switch (event.kind) {
+    case 'start':
+      return {
+        scheduled: `Scheduled to tip at ${formatTip(event, clock)}`,
+        presumedLive: `Should be under way · was scheduled to tip at ${formatTip(event, clock)}`,
+        live: 'The game is under way',
+      }[event.state];
+    case 'tipMoved':
+      return `Correction · now scheduled to tip at ${formatTip(event, clock)}`;
+    case 'reminder':
+      return event.actualStatus
+        ? `No result · ${UNFINISHED_PHRASES[event.actualStatus]}`
+        : 'Should be over · see the result';
+    case 'result': {
+      const status = isOvertime(event.period) ? 'Final OT' : 'Final';
+      const result = prefs.showScores
+        ? `${status} · ${formatScore(event)}`
+        : 'Final · see the result';
+      return event.isCorrection ? `Correction · ${result}` : result;
+    }
+    case 'resultWithdrawn':
+      return `Correction · ${UNFINISHED_PHRASES[event.status]}`;
+    case 'close':
+      return prefs.showScores
+        ? `Close game · ${formatScore(event)} · ${event.clock} left in ${periodName(event.period)}`
+        : 'Close game in the last minutes';
+    case 'injury':
+      return [teamId && teamById(teamId)?.name, event.ailment].filter(Boolean).join(' · ');
+    case 'milestone':
+      return `${event.label} · ${formatMatchup(event)}`;
+    case 'target':
+      return `Target reached · ${event.value}/${event.target} ${event.stat} · ${formatMatchup(event)}`;
+    case 'text':
+      return prefs.showScores ? event.body : (event.bodyWithoutScore ?? event.body);
+  }
+}
+
+export function getAlertLink(event: AlertEvent): AlertLink {
+  return 'link' in event ? event.link : `/game/${event.gameId}`;
+}
+
+export function formatAlert(alert: LedgerAlert, context: WordingContext): AlertContent {
+  const { event } = alert;
+  return { title: formatTitle(event), body: formatBody(alert, context), link: getAlertLink(event) };
+}
