@@ -1,20 +1,23 @@
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dismissBanner, dismissBanners, useBanners } from '@/alerts/banners';
+import { FullWindowOverlay } from 'react-native-screens';
+import { formatGroup, type AlertGroup } from '@/alerts/alertGroups';
+import { dismissAllBanners, dismissBanners, useBanners } from '@/alerts/banners';
+import { confirmOutcome } from '@/alerts/receipts';
+import { getReconciler } from '@/alerts/reconciler';
 import { Frost } from '@/components/ui/Frost';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
-import { useLedger, type SentAlert } from '@/store/ledger';
-import { SECOND } from '@league/calendar';
-import { AlertSummary } from './AlertSummary';
-
-const SHOWN_FOR = 8 * SECOND;
+import { useServices } from '@/services/services';
+import { useLocalClock } from '@/store/device';
+import { usePrefs } from '@/store/prefs';
+import { AlertText } from './AlertText';
 
 const motion = css.create({
   dropIn: {
@@ -24,25 +27,48 @@ const motion = css.create({
   },
 });
 
-function Banner({ alert, waiting }: { alert: SentAlert; waiting: number }): ReactNode {
-  const { id, teamId, title, body, link } = alert;
+/** On iOS, a modal screen or dialog would otherwise cover the banner. */
+function AboveModals({ children }: { children: ReactNode }): ReactNode {
+  if (Platform.OS !== 'ios') return children;
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
+interface BannerProps {
+  group: AlertGroup;
+  queuedGroups: AlertGroup[];
+}
+
+function Banner({ group, queuedGroups }: BannerProps): ReactNode {
   const styles = useStyles();
+  const services = useServices();
+  const { title, body, link } = formatGroup(group, { prefs: usePrefs(), clock: useLocalClock() });
   const top = useSafeAreaInsets().top + SIZE.header;
   const animated = !useReducedMotion();
+  const teamId = group.length === 1 ? group[0].teamId : undefined;
+  const queuedAlerts = queuedGroups.flat();
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-    const timer = setTimeout(() => dismissBanner(id), SHOWN_FOR);
-    return () => clearTimeout(timer);
-  }, [id, title, body]);
+  }, [title, body]);
 
-  function open(): void {
-    dismissBanner(id);
+  function dismissBanner(): void {
+    dismissBanners([group]);
+  }
+
+  function openLink(): void {
+    dismissBanner();
     router.navigate(link);
   }
 
-  function openAll(): void {
-    dismissBanners();
+  function openQueuedAlerts(): void {
+    void getReconciler(services).updateLedger((ledger) =>
+      confirmOutcome(ledger, queuedAlerts, 'arrived'),
+    );
+    dismissAllBanners();
     router.navigate('/alerts');
   }
 
@@ -54,15 +80,15 @@ function Banner({ alert, waiting }: { alert: SentAlert; waiting: number }): Reac
     >
       <Frost />
       <View style={styles.row}>
-        <Touchable onPress={open} style={[styles.row, styles.alert]}>
-          <AlertSummary teamId={teamId} title={title} body={body} />
+        <Touchable onPress={openLink} style={[styles.row, styles.alert]}>
+          <AlertText teamId={teamId} title={title} body={body} />
         </Touchable>
-        <IconButton icon="close" label="Dismiss" tone="secondary" onPress={dismissBanners} />
+        <IconButton icon="close" label="Dismiss" tone="secondary" onPress={dismissBanner} />
       </View>
-      {waiting > 0 && (
-        <Touchable onPress={openAll} style={styles.more}>
+      {queuedAlerts.length > 0 && (
+        <Touchable onPress={openQueuedAlerts} style={styles.more}>
           <Text weight={500} align="center">
-            {waiting === 1 ? '1 more alert' : `${waiting} more alerts`}
+            {queuedAlerts.length === 1 ? '1 more alert' : `${queuedAlerts.length} more alerts`}
           </Text>
         </Touchable>
       )}
@@ -70,11 +96,15 @@ function Banner({ alert, waiting }: { alert: SentAlert; waiting: number }): Reac
   );
 }
 
-/** The alerts that fall due while the app is open, one at a time. */
+/** The alerts that fall due while the app is open, one banner at a time. */
 export function AlertBanner(): ReactNode {
-  const [id = '', ...waiting] = useBanners(({ ids }) => ids);
-  const alert = useLedger(({ sent }) => sent[id]);
-  return alert && <Banner key={id} alert={alert} waiting={waiting.length} />;
+  const [group, ...queuedGroups] = useBanners(({ queue }) => queue);
+  if (!group) return null;
+  return (
+    <AboveModals key={group[0].id}>
+      <Banner group={group} queuedGroups={queuedGroups} />
+    </AboveModals>
+  );
 }
 
 const useStyles = themedStyles(({ colours }) => ({

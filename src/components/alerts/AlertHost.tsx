@@ -1,5 +1,6 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { useBanners } from '@/alerts/banners';
 import { requestWakeUps } from '@/alerts/catchUpTask';
 import { watchAlerts } from '@/alerts/watchAlerts';
 import { useServices } from '@/services/services';
@@ -9,8 +10,10 @@ import { AlertBanner } from './AlertBanner';
 export function AlertHost(): ReactNode {
   const services = useServices();
   const { push } = services;
+  const pathname = usePathname();
 
   useEffect(() => watchAlerts(services), [services]);
+  useEffect(() => useBanners.setState({ pathname }), [pathname]);
 
   useEffect(() => {
     if (!push) return;

@@ -1,44 +1,23 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import orderBy from 'lodash/orderBy';
-import partition from 'lodash/partition';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ListRenderItemInfo } from 'react-native';
+import { markAlertsRead } from '@/alerts/receipts';
+import { getReconciler } from '@/alerts/reconciler';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { List } from '@/components/ui/List';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
+import { useServices } from '@/services/services';
 import { useFavouriteIds } from '@/store/favourites';
-import { useLedger, type Ledger, type PendingAlert, type SentAlert } from '@/store/ledger';
+import { useLedger } from '@/store/ledger';
+import { buildAlertListItems, type AlertListItem } from './alertListItems';
 import { AlertRow } from './AlertRow';
 import { DeliveryNotice } from './DeliveryNotice';
 
-/** Up to 60 alerts can be upcoming, which would push the Arrived section far off screen. */
+/** A week of upcoming alerts would push the past ones far off screen. */
 const INITIAL_UPCOMING_LIMIT = 4;
-
-type Item = { key: string } & (
-  | { kind: 'heading' }
-  | { kind: 'alert'; alert: PendingAlert | SentAlert }
-  | { kind: 'more'; hiddenCount: number }
-);
-
-function buildSection(heading: string, alerts: (PendingAlert | SentAlert)[]): Item[] {
-  const rows = alerts.map((alert): Item => ({ kind: 'alert', key: heading + alert.id, alert }));
-  return rows.length > 0 ? [{ kind: 'heading', key: heading }, ...rows] : [];
-}
-
-function buildItems({ pending, sent }: Ledger, upcomingLimit: number): Item[] {
-  const [held, upcoming] = partition(orderBy(Object.values(pending), 'at'), 'held');
-  const hiddenCount = upcoming.length - upcomingLimit;
-  return [
-    ...buildSection('Held for Quiet Hours', held),
-    ...buildSection('Coming Up', upcoming.slice(0, upcomingLimit)),
-    ...(hiddenCount > 0 ? [{ kind: 'more', key: 'more', hiddenCount } as const] : []),
-    ...buildSection('Arrived', orderBy(Object.values(sent), 'at', 'desc')),
-  ];
-}
 
 function NoAlerts(): ReactNode {
   const following = useFavouriteIds().length > 0;
@@ -60,10 +39,15 @@ function NoAlerts(): ReactNode {
 
 export function AlertsScreen(): ReactNode {
   const [upcomingLimit, setUpcomingLimit] = useState(INITIAL_UPCOMING_LIMIT);
-  const items = buildItems(useLedger(), upcomingLimit);
-  const scrollProps = useScrollProps({ gutter: SPACE.form });
+  const items = buildAlertListItems(useLedger(), upcomingLimit);
+  const reconciler = getReconciler(useServices());
 
-  function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+  // On unmount, so that the Unread section stays for the whole visit.
+  useEffect(() => {
+    return () => void reconciler.updateLedger((ledger) => markAlertsRead(ledger, () => true));
+  }, [reconciler]);
+
+  function renderItem({ item, index }: ListRenderItemInfo<AlertListItem>): ReactElement {
     switch (item.kind) {
       case 'heading':
         return (
@@ -85,12 +69,9 @@ export function AlertsScreen(): ReactNode {
   }
 
   return (
-    <FlashList
-      {...scrollProps}
+    <List
+      gutter={SPACE.form}
       data={items}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={DeliveryNotice}
       ListEmptyComponent={NoAlerts}
       renderItem={renderItem}

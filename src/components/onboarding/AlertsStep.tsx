@@ -1,6 +1,7 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { askPermission } from '@/alerts/askPermission';
+import { usePermission } from '@/alerts/permission';
 import { QuietHoursToggle } from '@/components/settings/QuietHoursSettings';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -8,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { useServices } from '@/services/services';
+import { ExactAlarmDialog } from './ExactAlarmDialog';
 import { Step } from './Step';
 
 const OCCASIONS = [
@@ -28,6 +30,7 @@ interface Props {
 export function AlertsStep({ onBack, onDone }: Props): ReactNode {
   const styles = useStyles();
   const services = useServices();
+  const [offersExactAlarms, setOffersExactAlarms] = useState(false);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -37,6 +40,13 @@ export function AlertsStep({ onBack, onDone }: Props): ReactNode {
     });
     return () => subscription.remove();
   }, [onBack]);
+
+  async function allowNotifications(): Promise<void> {
+    await askPermission(services);
+    const isGranted = usePermission.getState().status === 'granted';
+    if (isGranted && services.push?.openExactAlarmSettings) setOffersExactAlarms(true);
+    else await onDone();
+  }
 
   return (
     <Step
@@ -51,10 +61,7 @@ export function AlertsStep({ onBack, onDone }: Props): ReactNode {
       actions={
         services.push ? (
           <>
-            <Button
-              label="Allow notifications"
-              onPress={() => askPermission(services).then(onDone)}
-            />
+            <Button label="Allow notifications" onPress={allowNotifications} />
             <Button label="Skip" variant="secondary" onPress={onDone} />
           </>
         ) : (
@@ -79,6 +86,7 @@ export function AlertsStep({ onBack, onDone }: Props): ReactNode {
       <Text size={13} tone="secondary" align="center" style={styles.footnote}>
         No account, no ads. Premium is free for 3 days.
       </Text>
+      {offersExactAlarms && <ExactAlarmDialog onClose={onDone} />}
     </Step>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { AlertsButton } from '@/components/alerts/AlertsButton';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
@@ -22,7 +23,12 @@ export function ScoresHeader(): ReactNode {
           </Text>
         )
       }
-      right={<SettingsButton />}
+      right={
+        <>
+          <AlertsButton />
+          <SettingsButton />
+        </>
+      }
     />
   );
 }

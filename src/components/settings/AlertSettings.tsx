@@ -1,48 +1,36 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
-import { sendTestAlert } from '@/alerts/testAlert';
+import { Platform, StyleSheet, View } from 'react-native';
+import { openExactAlarmSettings } from '@/alerts/askPermission';
 import { DeliveryNotice } from '@/components/alerts/DeliveryNotice';
-import { Icon } from '@/components/ui/Icon';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SettingsRow } from '@/components/ui/SettingsRow';
 import { Text } from '@/components/ui/Text';
 import { ToggleRow } from '@/components/ui/ToggleRow';
 import { ALERT_TYPE_NAMES } from '@/constants/alertTypes';
 import { SPACE } from '@/constants/theme';
-import { ALERT_TYPES } from '@/services/PushGateway';
+import { TEAM_ALERT_TYPES } from '@/services/PushGateway';
 import { useServices } from '@/services/services';
 import { useLedger } from '@/store/ledger';
 import { savePrefs, usePrefs } from '@/store/prefs';
 import { QuietHoursSettings } from './QuietHoursSettings';
-
-const ANDROID_12 = 31;
-
-function ExactAlarmsRow(): ReactNode {
-  if (Platform.OS !== 'android' || Platform.Version < ANDROID_12) return null;
-  return (
-    <SettingsRow
-      label="Deliver on time"
-      caption="Allow alarms and reminders, or Android can be an hour late."
-      onPress={() =>
-        Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
-          Linking.openSettings(),
-        )
-      }
-    />
-  );
-}
+import { TestAlertRow } from './TestAlertRow';
 
 export function AlertSettings(): ReactNode {
   const services = useServices();
   const { alerts, showScores } = usePrefs();
-  const held = useLedger(({ pending }) => Object.values(pending).filter((a) => a.held).length);
+  const heldCount = useLedger(
+    ({ pending }) => Object.values(pending).filter(({ isHeld }) => isHeld).length,
+  );
 
   return (
     <View>
       <DeliveryNotice />
       <SectionHeading title="Alerts" />
-      {ALERT_TYPES.map((type) => (
+      <Text size={13} tone="secondary">
+        For every team you follow. The bell on a team changes them for that team.
+      </Text>
+      {TEAM_ALERT_TYPES.map((type) => (
         <ToggleRow
           key={type}
           label={ALERT_TYPE_NAMES[type]}
@@ -59,17 +47,19 @@ export function AlertSettings(): ReactNode {
       <SettingsRow
         label="Your alerts"
         caption="Coming up, held and arrived"
-        value={held > 0 ? `${held} held` : undefined}
+        value={heldCount > 0 ? `${heldCount} held` : undefined}
         onPress={() => router.navigate('/alerts')}
       />
-      <SettingsRow
-        label="Send a test alert"
-        trailing={<Icon name="paper-plane-outline" size={20} tone="idle" />}
-        onPress={() => sendTestAlert(services)}
-      />
+      <TestAlertRow />
       {services.push && (
         <>
-          <ExactAlarmsRow />
+          {services.push.openExactAlarmSettings && (
+            <SettingsRow
+              label="Deliver on time"
+              caption="Allow alarms and reminders, or Android can be an hour late."
+              onPress={() => openExactAlarmSettings(services)}
+            />
+          )}
           <Text size={13} tone="secondary" style={styles.footnote}>
             {Platform.OS === 'web'
               ? 'A hidden tab gets only what was scheduled ahead: tip-offs, and a reminder when a game should be over. A closed one gets nothing.'

@@ -6,6 +6,8 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Icon } from '@/components/ui/Icon';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SettingsRow } from '@/components/ui/SettingsRow';
+import { ToggleRow } from '@/components/ui/ToggleRow';
+import { ALERT_TYPE_NAMES } from '@/constants/alertTypes';
 import { usePremium } from '@/store/entitlement';
 import { PREMIUM_DEFAULTS, savePrefs, START_LEADS, usePrefs } from '@/store/prefs';
 
@@ -82,10 +84,26 @@ function OptionRow({ pref, label, caption, choices, describe }: Option): ReactNo
   );
 }
 
+function TargetAlertRow(): ReactNode {
+  const premium = usePremium();
+  const alerts = usePrefs((prefs) => prefs.alerts);
+  return (
+    <ToggleRow
+      label={ALERT_TYPE_NAMES.target}
+      caption={premium ? "When a player reaches your tracker's target" : 'Needs Premium'}
+      on={premium && alerts.target}
+      onChange={(target) =>
+        withPremium('alertOption', () => savePrefs({ alerts: { ...alerts, target } }))
+      }
+    />
+  );
+}
+
 export function PremiumAlertOptions(): ReactNode {
   return (
     <View>
       <SectionHeading title="Premium Alerts" />
+      <TargetAlertRow />
       {OPTIONS.map((option) => (
         <OptionRow key={option.pref} {...option} />
       ))}

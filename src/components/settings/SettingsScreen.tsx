@@ -1,8 +1,7 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
-import { useScrollProps } from '@/components/ui/useScrollProps';
 import { SPACE } from '@/constants/theme';
 import { useServices } from '@/services/services';
 import { AlertSettings } from './AlertSettings';
@@ -12,9 +11,8 @@ import { PremiumSettings } from './PremiumSettings';
 
 export function SettingsScreen(): ReactNode {
   const { SettingsPanel } = useServices();
-  const scrollProps = useScrollProps({ gutter: SPACE.form, gap: SPACE.section });
   return (
-    <ScrollView {...scrollProps}>
+    <ScreenScrollView gutter={SPACE.form} gap={SPACE.section}>
       <AlertSettings />
       <PremiumAlertOptions />
       <PremiumSettings />
@@ -23,6 +21,6 @@ export function SettingsScreen(): ReactNode {
       <Text size={12} tone="secondary" align="center">
         Rimlight {Constants.expoConfig?.version}
       </Text>
-    </ScrollView>
+    </ScreenScrollView>
   );
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TeamAlertsButton } from '@/components/alerts/TeamAlertsButton';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { FollowButton } from '@/components/teams/FollowButton';
 import { Crest } from '@/components/ui/Crest';
@@ -23,7 +24,12 @@ export function TeamHeader({ team }: { team: Team }): ReactNode {
       </View>
       <Header
         left={<BackButton tone="onColour" />}
-        right={<FollowButton team={team} tone="onColour" />}
+        right={
+          <>
+            <TeamAlertsButton team={team} tone="onColour" />
+            <FollowButton team={team} tone="onColour" />
+          </>
+        }
       />
       <View style={styles.words}>
         <View accessible role="heading" aria-label={fullTeamName(team)}>

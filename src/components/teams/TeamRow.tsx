@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TeamAlertsButton } from '@/components/alerts/TeamAlertsButton';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -30,6 +31,7 @@ export function TeamRow({ team }: { team: Team }): ReactNode {
           </Text>
         </View>
       </Touchable>
+      <TeamAlertsButton team={team} tone="idle" />
       <FollowButton team={team} />
     </View>
   );

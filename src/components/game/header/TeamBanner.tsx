@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { GameMuteButton } from '@/components/alerts/GameMuteButton';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE } from '@/constants/theme';
@@ -48,7 +49,10 @@ export function TeamBanner({ game, showsScore }: Props): ReactNode {
     <View>
       {focused && <StatusBar style="light" />}
       <BannerColours awayTeamId={game.awayTeamId} homeTeamId={game.homeTeamId} />
-      <Header left={<BackButton tone="onColour" />} />
+      <Header
+        left={<BackButton tone="onColour" />}
+        right={<GameMuteButton game={game} tone="onColour" />}
+      />
       <View
         accessible
         role="heading"

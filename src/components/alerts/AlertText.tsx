@@ -4,21 +4,24 @@ import { Crest } from '@/components/ui/Crest';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import type { LedgerEntry } from '@/store/ledger';
 
-const CREST = 28;
+const CREST_SIZE = 28;
 
-type Props = Pick<LedgerEntry, 'teamId' | 'title' | 'body'>;
+interface Props {
+  teamId?: number;
+  title: string;
+  body: string;
+}
 
-export function AlertSummary({ teamId, title, body }: Props): ReactNode {
+export function AlertText({ teamId, title, body }: Props): ReactNode {
   return (
-    <View style={styles.summary}>
+    <View style={styles.row}>
       {teamId === undefined ? (
-        <Icon name="basketball" size={CREST} tone="orange" />
+        <Icon name="basketball" size={CREST_SIZE} tone="orange" />
       ) : (
-        <Crest teamId={teamId} size={CREST} />
+        <Crest teamId={teamId} size={CREST_SIZE} />
       )}
-      <View style={styles.words}>
+      <View style={styles.text}>
         <Text weight={500} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
@@ -31,6 +34,6 @@ export function AlertSummary({ teamId, title, body }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
-  words: { flex: 1 },
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
+  text: { flex: 1 },
 });
