@@ -43,9 +43,9 @@ describe('an injury report that changes one player, clears one and repeats one',
   test('alerts only for the changed player', async () => {
     const { gateway, importInjuryReport } = await connectApp();
     await importInjuryReport(FIRST_REPORT);
-    expect(gateway.delivered).toHaveLength(3);
+    expect(gateway.delivered).toMatchObject([{ title: '3 injury updates' }]);
     await importInjuryReport(SECOND_REPORT);
-    expect(gateway.delivered.slice(3)).toMatchObject([{ title: 'Marlon Quill is out' }]);
+    expect(gateway.delivered.slice(1)).toMatchObject([{ title: 'Marlon Quill is out' }]);
   });
 
   test('leaves one held alert for each player who is still injured', async () => {

@@ -32,6 +32,7 @@ test.each([
   { margin: 0, clock: '5:00', period: 5, alertCount: 1 },
   { margin: 6, clock: '5:00', period: 4, alertCount: 0 },
   { margin: 5, clock: '5:01', period: 4, alertCount: 0 },
+  { margin: 2, clock: '0:00', period: 4, alertCount: 0 },
   { margin: 0, clock: '0:30', period: 3, alertCount: 0 },
 ])(
   'margin $margin at $clock in period $period gives $alertCount alerts',

@@ -1,9 +1,9 @@
 import range from 'lodash/range';
-import { MINUTE, SECOND } from '@league/calendar';
+import { DAY, MINUTE, SECOND } from '@league/calendar';
 import { aFinalGame, aLiveGame } from '@test/fixtures/model';
 import { REMINDER_BODY, RESULT_BODY } from './support/alertBodies';
 import { startScenario } from './support/scenario';
-import { formatIso, parseTime } from './support/times';
+import { buildTipFields, formatIso, parseTime } from './support/times';
 
 describe('the reminder', () => {
   const LIVE_UPDATE_TIMES = range(parseTime('Tue 22:00'), parseTime('Tue 23:00'), MINUTE);
@@ -141,12 +141,30 @@ describe('the result', () => {
     await advanceClockTo(parseTime('Wed 12:00'));
     expect(getDelivered('end')).toEqual([{ at: parseTime('Tue 22:05'), body: RESULT_BODY }]);
   });
+});
 
-  test('is not delivered when endedAt is null', async () => {
-    const { endGameAt, advanceClockTo, getDelivered } = await startScenario();
-    await endGameAt(parseTime('Tue 22:00'), { endedAt: null });
-    await advanceClockTo(parseTime('Wed 12:00'));
-    expect(getDelivered('end')).toEqual([]);
+describe('a Final with no endedAt', () => {
+  test.each(['Tue 22:00', 'Tue 23:40'] as const)(
+    'alerts at %s, after a 35-minute gap in the feed',
+    async (time) => {
+      const { publishGame, endGameAt, advanceClockTo, getDelivered } = await startScenario({
+        now: parseTime(time) - 36 * MINUTE,
+      });
+      await advanceClockTo(parseTime(time) - 35 * MINUTE);
+      await publishGame(aLiveGame());
+      await endGameAt(parseTime(time), { endedAt: null });
+      await advanceClockTo(parseTime('Wed 12:00'));
+      expect(getDelivered('end')).toEqual([{ at: parseTime(time), body: RESULT_BODY }]);
+    },
+  );
+
+  test.each([
+    ['an old tip time', buildTipFields(parseTime('Tue 19:30') - 2 * DAY)],
+    ['no tip time', { tipTime: null }],
+  ])('does not alert for a newly imported game with %s', async (_name, fields) => {
+    const { endGameAt, getDelivered } = await startScenario({ games: [] });
+    await endGameAt(parseTime('Tue 22:00'), { ...fields, endedAt: null });
+    expect(getDelivered()).toEqual([]);
   });
 });
 

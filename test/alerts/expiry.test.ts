@@ -38,7 +38,7 @@ describe('after the app was closed for 10 days', () => {
 
 describe('a sent alert', () => {
   const sentAt = parseTime('Tue 21:50');
-  const getSentIds = () => Object.keys(useLedger.getState().sent);
+  const getSentIds = () => Object.keys(useLedger.getState().history);
 
   test.each([
     ['stays in the ledger for 14 days', 14 * DAY, [`end:${GAME_ID}`]],

@@ -4,8 +4,12 @@ import { Platform } from 'react-native';
 import { ALERT_TYPES, type Alert, type PushGateway } from '@/services/PushGateway';
 import { localGateway } from '@dev/push/localGateway';
 import { DAY, HOUR, MINUTE } from '@league/calendar';
-import { aGame } from '@test/fixtures/model';
-import { resetNotificationSystem, type NotificationSystem } from '@test/standIns/fakeNotifications';
+import { aGame, GAME_ID } from '@test/fixtures/model';
+import {
+  DEFAULT_CHANNEL_ID,
+  resetNotificationSystem,
+  type NotificationSystem,
+} from '@test/standIns/fakeNotifications';
 import { REMINDER_BODY, RESULT_BODY, START_BODY } from './support/alertBodies';
 import { startScenario } from './support/scenario';
 import { buildTipFields, parseTime } from './support/times';
@@ -114,6 +118,25 @@ describe('permission', () => {
   }
 });
 
+if (Platform.OS === 'android') {
+  describe('if creating a channel rejects', () => {
+    beforeEach(() => {
+      system.canCreateChannels = false;
+    });
+
+    test('the permission prompt is still shown', async () => {
+      system.permission = 'undetermined';
+      expect(await gateway.requestPermission()).toBe('granted');
+      expect(system.promptCount).toBe(1);
+    });
+
+    test('an alert uses the default channel', async () => {
+      await gateway.schedule(ALERT, NOON);
+      expect(system.posted).toMatchObject([{ channelId: DEFAULT_CHANNEL_ID }]);
+    });
+  });
+}
+
 test('getToken returns null', async () => {
   expect(await gateway.getToken()).toBeNull();
 });
@@ -198,6 +221,13 @@ describe('with the reconciler', () => {
     await advanceClockTo(parseTime('Tue 23:00'));
     await app.launch();
     expect(getPosted()).toEqual([{ at: parseTime('Tue 23:00'), body: RESULT_BODY }]);
+  });
+
+  test("turning showScores off removes a delivered result from the system's list", async () => {
+    const { app, endGameAt } = await startScenario({ gateway });
+    await endGameAt(parseTime('Tue 21:50'));
+    await app.savePrefs({ showScores: false });
+    expect(system.dismissedIds).toEqual([`end:${GAME_ID}`]);
   });
 
   test('a late alarm is cancelled once the in-app banner has shown its alert', async () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { afterQuiet } from '@/alerts/quietHours';
+import { afterQuiet, coversLeagueEvening } from '@/alerts/quietHours';
+import { DEFAULT_PREFS } from '@/store/prefs';
 import { HOUR } from '@league/calendar';
 import { aGame, aLiveGame, BOS, DEN, LAL } from '@test/fixtures/model';
 import { REMINDER_BODY, RESULT_BODY } from './support/alertBodies';
@@ -182,4 +183,18 @@ describe('a start alert in quiet hours', () => {
     await advanceClockTo(parseTime('Wed 07:00'));
     expect(getDelivered('start')).toHaveLength(1);
   });
+});
+
+test.each([
+  ['Europe/London', true],
+  ['Europe/Berlin', true],
+  ['Africa/Lagos', true],
+  ['Asia/Kolkata', true],
+  ['America/Sao_Paulo', true],
+  ['America/New_York', false],
+  ['America/Los_Angeles', false],
+  ['Asia/Manila', false],
+  ['Australia/Sydney', false],
+])("the default quiet hours cover the league's evening in %s: %s", (zone, expected) => {
+  expect(coversLeagueEvening(DEFAULT_PREFS, zone, Date.parse('2027-07-01'))).toBe(expected);
 });

@@ -12,12 +12,18 @@ import { buildTipFields, parseTime } from './support/times';
 const WITH_QUIET_HOURS = { prefs: { quietOn: true } };
 const HELD_RESULT = { at: parseTime('Wed 07:00'), body: RESULT_BODY };
 
-test('a pass cancels, then writes the ledger, then schedules', async () => {
+test('a pass writes the ledger before and after its gateway calls', async () => {
   const { app, advanceClockTo, endGameAt } = await startScenario();
   await advanceClockTo(parseTime('Tue 21:00'));
   app.sideEffects = [];
   await endGameAt(parseTime('Tue 21:50'));
-  expect(app.sideEffects).toEqual(['cancel', 'writeLedger', 'schedule']);
+  expect(app.sideEffects).toEqual([
+    'writeLedger',
+    'cancel',
+    'writeLedger',
+    'schedule',
+    'writeLedger',
+  ]);
 });
 
 test('a pass that changes no alert has no side effects', async () => {
@@ -77,7 +83,7 @@ describe('storage', () => {
     useSaveStatus.setState({}, true);
     app.sideEffects = [];
     await endGameAt(parseTime('Tue 21:50'));
-    expect(app.sideEffects).toEqual([]);
+    expect(new Set(app.sideEffects)).toEqual(new Set(['permissionStatus', 'pendingIds']));
   });
 
   test.each(['ledger', 'prefs', 'favourites', 'trackers'])(
@@ -97,6 +103,7 @@ describe('storage', () => {
 
   test('that is full defers an alert until the ledger can be written', async () => {
     const { app, endGameAt, advanceClockTo, getDelivered } = await startScenario();
+    jest.spyOn(console, 'warn').mockImplementation(() => {});
     app.isStorageFull = true;
     await endGameAt(parseTime('Tue 21:50'));
     app.isStorageFull = false;
@@ -147,9 +154,9 @@ describe('when the gateway rejects the start alert', () => {
     expect(gateway.pending).toMatchObject([{ type: 'end' }]);
   });
 
-  test('the next pass retries it', async () => {
+  test('leaving the app retries it', async () => {
     const { app, gateway } = await rejectStartAlert();
-    await app.tickClock();
+    await app.moveToBackground();
     expect(gateway.pending).toMatchObject([{ type: 'start' }, { type: 'end' }]);
   });
 });

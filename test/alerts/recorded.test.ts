@@ -3,6 +3,7 @@ import dayjs from 'dayjs';
 import difference from 'lodash/difference';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
 import { parse } from 'papaparse';
 import type { LeagueGame } from '@dev/league/feed';
 import { gameFiles, scheduleFile } from '@dev/league/files/json';
@@ -12,11 +13,13 @@ import type { Game } from '@league/model';
 import { TEAMS } from '@league/teams';
 import { toGame } from '@server/db/read/rows';
 import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
+import type { RecordedAlert } from '@test/standIns/RecordingGateway';
 import { withStoredLeague, type StoredLeague } from '@test/support/storedLeague';
 import { ZONES } from './support/arbitraries';
 import { connectApp } from './support/connectApp';
-import { findDeliveryTime } from './support/quietHoursOracle';
+import { findDeliveryTime, isQuietByWallClock } from './support/quietHoursOracle';
 import { startScenario } from './support/scenario';
+import { expandSummaries } from './support/summaries';
 
 describeRecorded('the injury reports of 2026-02-08', () => {
   /** Rewrites the game date to today, because an alert for the original date has expired. */
@@ -47,9 +50,9 @@ describeRecorded('the injury reports of 2026-02-08', () => {
     const firstAlertCount = gateway.delivered.length;
     await importInjuryReport(secondReport);
 
-    const alertedPlayers = gateway.delivered
-      .slice(firstAlertCount)
-      .map(({ title }) => title.split(' is ')[0]);
+    const alertedPlayers = expandSummaries(gateway.delivered.slice(firstAlertCount)).map(
+      ({ title }) => title.split(' is ')[0],
+    );
     expect(alertedPlayers.sort()).toEqual(addedPlayers.sort());
   });
 });
@@ -100,9 +103,10 @@ describeRecorded('the games of 4–8 February 2025', () => {
     });
   }, IMPORT_TIMEOUT_MS);
 
-  test.each(ZONES)(
-    'give 42 end alerts in %s, each at the final buzzer or at 07:00',
-    async (zone) => {
+  describe.each(ZONES)('in %s', (zone) => {
+    let delivered: RecordedAlert[];
+
+    beforeAll(async () => {
       const { gateway, publishGame, advanceClockTo } = await startScenario({
         now: Date.parse('2025-02-04T12:00Z'),
         zone,
@@ -115,11 +119,20 @@ describeRecorded('the games of 4–8 February 2025', () => {
         await publishGame(game);
       }
       await advanceClockTo(Date.now() + DAY);
+      delivered = gateway.delivered;
+    });
 
-      const endAlerts = gateway.delivered.filter(({ type }) => type === 'end');
+    test('give 42 end alerts, each at the final buzzer or at 07:00', () => {
+      const endAlerts = expandSummaries(delivered).filter(({ type }) => type === 'end');
       const expectedAlerts = recordings.map((recording) => buildExpectedAlert(recording, zone));
       expect(endAlerts).toHaveLength(42);
       expect(sortBy(endAlerts, 'id')).toMatchObject(sortBy(expectedAlerts, 'id'));
-    },
-  );
+    });
+
+    test('make one sound at each end of quiet hours that has alerts', () => {
+      const heldAlerts = delivered.filter(({ at }) => isQuietByWallClock(at - 1, prefs, zone));
+      const soundTimes = heldAlerts.filter(({ sound }) => sound).map(({ at }) => at);
+      expect(soundTimes).toEqual(uniq(heldAlerts.map(({ at }) => at)));
+    });
+  });
 });

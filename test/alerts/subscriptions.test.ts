@@ -1,8 +1,10 @@
 import { askPermission } from '@/alerts/askPermission';
 import { clearAlerts } from '@/alerts/clearAlerts';
+import { saveTeamAlerts } from '@/store/alertChoices';
 import { useFavourites } from '@/store/favourites';
 import { useLedger } from '@/store/ledger';
 import { DEFAULT_PREFS } from '@/store/prefs';
+import { MINUTE, SECOND } from '@league/calendar';
 import { aGame, aLiveGame, BOS, NYK } from '@test/fixtures/model';
 import { RESULT_BODY } from './support/alertBodies';
 import { buildInjury, buildMilestone } from './support/builders';
@@ -110,6 +112,27 @@ test.each<[string, Action]>([
   expect(scenario.getPending()).toEqual([]);
 });
 
+describe.each<[string, (scenario: Scenario, isOn: boolean) => Promise<unknown>]>([
+  ['its team is followed again', ({ app }) => app.toggleFavourite(BOS)],
+  ['its type is enabled again', ({ app }, isOn) => app.saveAlertTypes({ end: isOn })],
+  [
+    'its team is unmuted',
+    ({ app }, isOn) => app.runAction(() => saveTeamAlerts(BOS, { isMuted: !isOn })),
+  ],
+])('a held result, when %s,', (_name, setSubscribed) => {
+  test.each([
+    ['is kept after a minute', MINUTE, 1],
+    ['is dropped after more than a minute', MINUTE + SECOND, 0],
+  ])('%s', async (_title, delay, expectedCount) => {
+    const scenario = await startScenario({ prefs: { quietOn: true } });
+    await scenario.endGameAt(parseTime('Tue 23:30'));
+    await setSubscribed(scenario, false);
+    await scenario.advanceClockTo(Date.now() + delay);
+    await setSubscribed(scenario, true);
+    expect(scenario.getPending('end')).toHaveLength(expectedCount);
+  });
+});
+
 test('disabling one type keeps the alerts of other types', async () => {
   const { app, gateway } = await startScenario();
   await app.saveAlertTypes({ start: false });
@@ -126,7 +149,7 @@ test('clearing all data empties the alert history', async () => {
   const scenario = await startScenario();
   await scenario.endGameAt(parseTime('Tue 21:50'));
   await clearData(scenario);
-  expect(useLedger.getState().sent).toEqual({});
+  expect(useLedger.getState().history).toEqual({});
 });
 
 test('following a team again after clearing all data repeats no alert', async () => {

@@ -132,6 +132,16 @@ test.describe("the browser's gateway", () => {
     ]);
   });
 
+  test('lists nothing as arrived that was due while the page was closed', async ({
+    page,
+    league,
+  }) => {
+    await page.goto('about:blank');
+    await advanceClocksTo(page, league, parseTime('Tue 23:00'));
+    await page.goto('/alerts');
+    await expect(page.getByText('No alerts yet')).toBeVisible();
+  });
+
   test('opens the game when its notification is clicked', async ({ page, league }) => {
     await page.evaluate(hideTab);
     await advanceClocksTo(page, league, parseTime('Tue 19:30:30'));

@@ -47,6 +47,11 @@ export const SCREENS: Record<string, Screen> = {
   'Team games': { path: TEAM_PATH, readyText: 'Knicks' },
   'Team roster': { path: TEAM_PATH, control: ['tab', 'Roster'], readyText: '#44' },
   'Team depth chart': { path: TEAM_PATH, control: ['tab', /Depth/], readyText: 'Starter' },
+  'Team alerts': {
+    path: TEAM_PATH,
+    control: ['button', /^Celtics alerts/],
+    readyText: 'Milestones',
+  },
   Standings: { path: '/standings', readyText: 'STRK' },
   Updates: { path: '/updates', readyText: 'Marlon Quill' },
   'Update filters': { path: '/updates', control: ['button', 'Filters'], readyText: 'Severity' },

@@ -92,7 +92,7 @@ it.each(NIGHTS.map((wrongFiles) => ({ wrongFiles })))(
     expect(await dumpServedData(server.db)).toEqual(clean.database);
     await waitUntil(async () => expect(await readAppState(connection)).toEqual(clean.app));
     // An alert that wrong data has already raised stays spent.
-    const expectedAlertIds = difference(clean.alertIds, Object.keys(useLedger.getState().sent));
+    const expectedAlertIds = difference(clean.alertIds, Object.keys(useLedger.getState().history));
     expect((await gateway.pendingIds()).sort()).toEqual(expectedAlertIds.sort());
   },
 );

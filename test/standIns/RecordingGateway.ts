@@ -6,17 +6,29 @@ export interface RecordedAlert extends Alert {
 
 /** Keeps alerts in memory, and counts one as delivered once its clock has reached the instant. */
 export class RecordingGateway implements PushGateway {
-  permission: Permission = 'granted';
   /** What the fan answers to the prompt. */
   answer: Permission = 'granted';
   token: string | null = null;
+  /** While true, `schedule` rejects. */
+  isRejecting = false;
 
+  private currentPermission: Permission = 'granted';
   private readonly waiting = new Map<string, RecordedAlert>();
   private readonly arrived: RecordedAlert[] = [];
   private readonly listeners = new Set<(link: AlertLink) => void>();
   private launchLink?: AlertLink;
 
   constructor(private readonly clock = () => Date.now()) {}
+
+  /** Unless it is granted, due alerts are discarded, as a phone discards them. */
+  get permission() {
+    return this.currentPermission;
+  }
+
+  set permission(permission) {
+    this.deliverDue();
+    this.currentPermission = permission;
+  }
 
   get pending() {
     this.deliverDue();
@@ -48,6 +60,7 @@ export class RecordingGateway implements PushGateway {
   }
 
   async schedule(alert: Alert, at: number) {
+    if (this.isRejecting) throw new Error('schedule failed: isRejecting is true.');
     this.deliverDue();
     this.waiting.set(alert.id, { ...alert, at: Math.max(at, this.clock()) });
     this.deliverDue();
@@ -73,6 +86,6 @@ export class RecordingGateway implements PushGateway {
     const now = this.clock();
     const due = [...this.waiting.values()].filter(({ at }) => at <= now);
     due.forEach(({ id }) => this.waiting.delete(id));
-    this.arrived.push(...due.sort((a, b) => a.at - b.at));
+    if (this.permission === 'granted') this.arrived.push(...due.sort((a, b) => a.at - b.at));
   }
 }

@@ -10,6 +10,7 @@ import type { Permission } from '@/services/PushGateway';
 // A fake of expo-notifications that reproduces the platform behaviour listed in docs/alerts.md.
 
 const IOS_PENDING_LIMIT = 64;
+export const DEFAULT_CHANNEL_ID = 'default';
 
 interface NotificationRequest {
   identifier: string;
@@ -17,8 +18,11 @@ interface NotificationRequest {
   trigger: { date?: number; channelId?: string };
 }
 
-type PostedNotification = NotificationRequest & { at: number };
-type ScheduledNotification = NotificationRequest & { timer: ReturnType<typeof setTimeout> };
+type PostedNotification = NotificationRequest & { at: number; channelId: string };
+type ScheduledNotification = NotificationRequest & {
+  timer: ReturnType<typeof setTimeout>;
+  isExact: boolean;
+};
 type ResponseListener = (response: NotificationResponse) => void;
 
 /** The operating system's notification state. */
@@ -27,15 +31,24 @@ export class NotificationSystem {
   promptAnswer: Permission = 'granted';
   /** Android's per-app setting, which is independent of `permission`. */
   areNotificationsEnabled = true;
+  /** False in Expo Go, where creating a channel can reject. */
+  canCreateChannels = true;
+  /** Android reads this when an alarm is set, and not when it is due. */
+  allowsExactAlarms = true;
+  promptCount = 0;
   handler?: NotificationHandler;
   lastResponse: NotificationResponse | null = null;
   readonly channelIds = new Set<string>();
   readonly scheduled = new Map<string, ScheduledNotification>();
   readonly posted: PostedNotification[] = [];
+  readonly dismissedIds: string[] = [];
   readonly listeners = new Set<ResponseListener>();
 
   postNotification(request: NotificationRequest) {
-    this.posted.push({ ...request, at: Date.now() });
+    if (this.permission !== 'granted') return;
+    const { channelId: requestedId = '' } = request.trigger;
+    const channelId = this.channelIds.has(requestedId) ? requestedId : DEFAULT_CHANNEL_ID;
+    this.posted.push({ ...request, at: Date.now(), channelId });
   }
 
   addScheduled(request: NotificationRequest, delayMs: number) {
@@ -43,7 +56,7 @@ export class NotificationSystem {
       this.scheduled.delete(request.identifier);
       this.postNotification(request);
     }, delayMs);
-    this.scheduled.set(request.identifier, { ...request, timer });
+    this.scheduled.set(request.identifier, { ...request, timer, isExact: this.allowsExactAlarms });
   }
 
   removeScheduled(identifier: string) {
@@ -83,8 +96,7 @@ function scheduleOnIos(request: NotificationRequest) {
 }
 
 function scheduleOnAndroid(request: NotificationRequest) {
-  const { date, channelId = '' } = request.trigger;
-  if (!system.channelIds.has(channelId)) throw new Error(`Unknown channelId "${channelId}".`);
+  const { date } = request.trigger;
   // Posting immediately leaves a scheduled notification with the same identifier in place.
   if (date === undefined) return system.postNotification(request);
 
@@ -105,11 +117,16 @@ export async function cancelScheduledNotificationAsync(identifier: string) {
   system.removeScheduled(identifier);
 }
 
+export async function dismissNotificationAsync(identifier: string) {
+  system.dismissedIds.push(identifier);
+}
+
 export async function getAllScheduledNotificationsAsync() {
   return [...system.scheduled.values()];
 }
 
 export async function setNotificationChannelAsync(channelId: string) {
+  if (!system.canCreateChannels) throw new Error('canCreateChannels is false.');
   system.channelIds.add(channelId);
 }
 
@@ -122,9 +139,12 @@ export async function getPermissionsAsync() {
 }
 
 export function requestPermissionsAsync() {
-  // Android shows no prompt until the app has a channel.
-  const showsPrompt = Platform.OS === 'ios' || system.channelIds.size > 0;
-  if (showsPrompt && system.permission === 'undetermined') system.permission = system.promptAnswer;
+  // Android shows no prompt until the app has a channel. Expo Go has channels of its own.
+  const hasChannel = system.channelIds.size > 0 || !system.canCreateChannels;
+  if ((Platform.OS === 'ios' || hasChannel) && system.permission === 'undetermined') {
+    system.promptCount += 1;
+    system.permission = system.promptAnswer;
+  }
   return getPermissionsAsync();
 }
 

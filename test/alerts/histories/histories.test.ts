@@ -1,8 +1,10 @@
 import fc from 'fast-check';
-import { ALERT_TYPES } from '@/services/PushGateway';
+import countBy from 'lodash/countBy';
+import { useLedger } from '@/store/ledger';
 import { DAY, HOUR, MINUTE, SECOND } from '@league/calendar';
 import { dstTransitionArbitrary, quietTimesArbitrary } from '../support/arbitraries';
 import { startScenario } from '../support/scenario';
+import { ArrivalChecker } from './ArrivalChecker';
 import { LivenessChecker } from './LivenessChecker';
 import { SafetyChecker } from './SafetyChecker';
 import {
@@ -15,6 +17,7 @@ import {
 } from './steps';
 
 const HISTORY_COUNT = Number(process.env.ALERT_HISTORIES ?? 300);
+const SEED = Number(process.env.ALERT_SEED ?? 2027);
 const TIMEOUT_MS = HISTORY_COUNT * SECOND;
 
 const historyArbitrary = fc.record({
@@ -42,24 +45,32 @@ async function startSimulation(history: History): Promise<Simulation> {
   const games = buildGames(minutesToTips.map((minutes) => now + minutes * MINUTE));
   const prefs = { quietOn: true, ...quietTimes };
   const scenario = await startScenario({ now, zone: dstTransition.zone, games, favourites, prefs });
-  return { ...scenario, games, injuriesByTeamId: new Map() };
+  return {
+    ...scenario,
+    games,
+    injuriesByTeamId: new Map(),
+    removedGameIds: new Set(),
+    lastForegroundAt: now,
+    unverifiablePeriods: [],
+  };
 }
 
-/** Checks the invariants after every step of `history`, and returns the delivered alerts. */
+/** Checks the invariants after every step of `history`, and returns the ledger's past alerts. */
 async function runHistory(history: History) {
   const simulation = await startSimulation(history);
-  const { app, league, gateway, advanceClockTo } = simulation;
-  const safetyChecker = new SafetyChecker(simulation);
+  const { app, league, advanceClockTo } = simulation;
+  const safetyCheckers = [new SafetyChecker(simulation), new ArrivalChecker(simulation)];
   // A kill between the ledger write and the gateway call may lose an alert, by design.
   const checkers = history.hasKills
-    ? [safetyChecker]
-    : [safetyChecker, new LivenessChecker(simulation)];
+    ? safetyCheckers
+    : [...safetyCheckers, new LivenessChecker(simulation)];
   const checkInvariants = () => checkers.forEach((checker) => checker.checkDeliveries());
 
   async function runStep(action: Step['run'], sideEffectsBeforeKill = Infinity) {
     app.sideEffectsBeforeKill = sideEffectsBeforeKill;
     await action(simulation);
     app.sideEffectsBeforeKill = Infinity;
+    if (app.isInForeground) simulation.lastForegroundAt = Date.now();
     checkInvariants();
   }
 
@@ -74,24 +85,37 @@ async function runHistory(history: History) {
   await runStep(() => app.launch());
   await runStep(() => advanceClockTo(Date.now() + DAY));
   await runStep(() => app.savePrefs({ quietOn: false }));
-  return gateway.delivered;
+  return Object.values(useLedger.getState().history);
 }
 
+const EXPECTED_KINDS = [
+  ...['start', 'tipMoved', 'reminder', 'result', 'resultWithdrawn', 'close', 'injury', 'milestone'],
+  ...['arrived', 'unconfirmed', 'missed'],
+];
+
 test(
-  'random histories deliver no duplicate, quiet-hours or unsubscribed alert, and lose none without a kill',
+  'random histories satisfy the safety, arrival and liveness invariants',
   async () => {
-    const deliveryCounts = Object.fromEntries(ALERT_TYPES.map((type) => [type, 0]));
+    const observedKinds: string[] = [];
     const property = fc
       .asyncProperty(historyArbitrary, async (history) => {
-        for (const { type } of await runHistory(history)) deliveryCounts[type] += 1;
+        const pastAlerts = await runHistory(history);
+        observedKinds.push(...pastAlerts.flatMap(({ event, outcome }) => [event.kind, outcome]));
       })
       // The storage mock retains the arguments of every call.
       .afterEach(() => void jest.clearAllMocks());
 
-    await fc.assert(property, { seed: 2027, numRuns: HISTORY_COUNT });
+    // Shrinking a failed history would exceed the timeout, and hide the failure.
+    await fc.assert(property, {
+      seed: SEED,
+      numRuns: HISTORY_COUNT,
+      endOnFailure: true,
+    });
 
-    // Guards against a vacuous pass, in which some alert type is hardly ever delivered.
-    expect(Math.min(...Object.values(deliveryCounts))).toBeGreaterThan(HISTORY_COUNT / 10);
+    // Guards against a vacuous pass, in which some event or outcome hardly ever occurs.
+    const counts = countBy(observedKinds);
+    const rareKinds = EXPECTED_KINDS.filter((kind) => (counts[kind] ?? 0) < HISTORY_COUNT / 100);
+    expect(rareKinds).toEqual([]);
   },
   TIMEOUT_MS,
 );

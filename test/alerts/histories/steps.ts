@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { ALERT_TYPES } from '@/services/PushGateway';
+import { TEAM_ALERT_TYPES } from '@/services/PushGateway';
+import { resetTeamAlerts, saveTeamAlerts, toggleGameMuted } from '@/store/alertChoices';
 import { usePrefs } from '@/store/prefs';
 import { DAY, HOUR, MINUTE, SECOND } from '@league/calendar';
 import type { Game, Update } from '@league/model';
@@ -16,6 +17,11 @@ export interface Simulation extends Scenario {
   /** The server's games. A game's id is its index. */
   games: Game[];
   injuriesByTeamId: Map<number, Update>;
+  /** The games that have ever been removed. */
+  removedGameIds: Set<number>;
+  lastForegroundAt: number;
+  /** Each ends with a revoked permission, so the app cannot know what was delivered during it. */
+  unverifiablePeriods: { from: number; to: number }[];
 }
 
 export interface Step {
@@ -58,6 +64,10 @@ const TRANSITIONS: Record<string, Transition> = {
     getChange: () => ({ status: 'Final', homeScore: 99, endedAt: formatIso() }),
   },
   correctScore: { from: ['Final'], getChange: (game) => ({ homeScore: game.homeScore + 1 }) },
+  withdrawFinal: {
+    from: ['Final'],
+    getChange: () => ({ status: 'Live', period: 3, homeScore: 0, endedAt: null }),
+  },
   revertToScheduled: { from: ['Live'], getChange: () => ({ status: 'Scheduled', period: 0 }) },
   delayTip: {
     from: ['Scheduled'],
@@ -82,11 +92,34 @@ function applyTransition({ games, publishGame }: Simulation, [id, names]: [numbe
   return publishGame(games[id], { badges });
 }
 
+/** The game's next change restores it. */
+function removeGame({ app, league, removedGameIds }: Simulation, id: number) {
+  removedGameIds.add(id);
+  return app.runAction(() => league.removeGame(id));
+}
+
 function changeInjury(simulation: Simulation, [teamId, shouldClear]: [number, boolean]) {
   const { injuriesByTeamId, publishUpdates } = simulation;
   if (shouldClear && injuriesByTeamId.has(teamId)) injuriesByTeamId.delete(teamId);
   else injuriesByTeamId.set(teamId, buildInjury({ id: `${teamId}:${Date.now()}`, teamId }));
   return publishUpdates([...injuriesByTeamId.values()]);
+}
+
+/** Gives every team a new injury at once, which a fan of three teams gets as a summary. */
+function publishInjuryReport({ injuriesByTeamId, publishUpdates }: Simulation) {
+  for (const teamId of TEAM_IDS) {
+    injuriesByTeamId.set(teamId, buildInjury({ id: `${teamId}:${Date.now()}`, teamId }));
+  }
+  return publishUpdates([...injuriesByTeamId.values()]);
+}
+
+/** Waits until the tip of a game that has not started, and then delays it. */
+async function delayAtTip(simulation: Simulation, id: number) {
+  const { status, tipTime } = simulation.games[id];
+  const timeToTip = Date.parse(tipTime!) - Date.now();
+  if (status !== 'Scheduled' || timeToTip < 0) return;
+  await simulation.advanceClockTo(Date.now() + timeToTip);
+  await applyTransition(simulation, [id, ['delayTip']]);
 }
 
 async function setNetwork({ league, app }: Simulation, state: 'up' | 'down' | 'no stream') {
@@ -95,13 +128,34 @@ async function setNetwork({ league, app }: Simulation, state: 'up' | 'down' | 'n
   await app.runAction(() => league.stream.reconnect());
 }
 
+/** The fan leaves the app to change the setting. */
+async function revokePermission(simulation: Simulation) {
+  const { app, gateway, unverifiablePeriods, lastForegroundAt } = simulation;
+  if (app.isInForeground) await app.moveToBackground();
+  gateway.permission = 'denied';
+  unverifiablePeriods.push({ from: lastForegroundAt, to: Date.now() });
+}
+
+/** Starts from the open app, because a revocation that no pass has seen cannot be detected. */
+async function grantPermission({ app, gateway }: Simulation) {
+  if (!app.isInForeground) return;
+  await app.moveToBackground();
+  gateway.permission = 'granted';
+  if (app.isRunning) await app.moveToForeground();
+}
+
 const noInput = fc.constant(null);
 const teamIdArbitrary = fc.constantFrom(...TEAM_IDS);
+const gameIdArbitrary = fc.nat(GAME_COUNT - 1);
+const teamAlertsArbitrary = fc.record({
+  isMuted: fc.constantFrom(false, false, true),
+  overrides: fc.dictionary(fc.constantFrom(...TEAM_ALERT_TYPES), fc.boolean()),
+});
 
 const settingsStep = fc
   .oneof(
     defineStep('toggle favourite', teamIdArbitrary, ({ app }, id) => app.toggleFavourite(id)),
-    defineStep('toggle type', fc.constantFrom(...ALERT_TYPES), ({ app }, type) =>
+    defineStep('toggle type', fc.constantFrom(...TEAM_ALERT_TYPES), ({ app }, type) =>
       app.saveAlertTypes({ [type]: !usePrefs.getState().alerts[type] }),
     ),
     defineStep(
@@ -115,6 +169,17 @@ const settingsStep = fc
     defineStep('set startLeadMinutes', fc.constantFrom(0, 30), ({ app }, startLeadMinutes) =>
       app.savePrefs({ startLeadMinutes }),
     ),
+    defineStep(
+      'set team alerts',
+      fc.tuple(teamIdArbitrary, teamAlertsArbitrary),
+      ({ app }, [id, teamAlerts]) => app.runAction(() => saveTeamAlerts(id, teamAlerts)),
+    ),
+    defineStep('reset team alerts', teamIdArbitrary, ({ app }, id) =>
+      app.runAction(() => resetTeamAlerts(id)),
+    ),
+    defineStep('toggle game muted', gameIdArbitrary, ({ app }, id) =>
+      app.runAction(() => toggleGameMuted(id)),
+    ),
     defineStep('set zone', fc.constantFrom(...ZONES), ({ app }, zone) => app.setZone(zone)),
   )
   .map<Step>((step) => ({
@@ -124,15 +189,31 @@ const settingsStep = fc
 
 /** Biased towards a game's normal progress, so that most histories reach a Final. */
 const transitionNamesArbitrary = fc.oneof(
-  fc.constant(['end', 'play', 'reschedule']),
-  fc.constant(['becomeClose', 'play']),
-  fc.shuffledSubarray(Object.keys(TRANSITIONS)),
+  { weight: 2, arbitrary: fc.constant(['end', 'play', 'reschedule']) },
+  { weight: 2, arbitrary: fc.constant(['becomeClose', 'play']) },
+  { weight: 1, arbitrary: fc.constant(['withdrawFinal', 'delayTip']) },
+  { weight: 2, arbitrary: fc.shuffledSubarray(Object.keys(TRANSITIONS)) },
 );
 
 const gameStep = defineStep(
   'change game',
-  fc.tuple(fc.nat(GAME_COUNT - 1), transitionNamesArbitrary),
+  fc.tuple(gameIdArbitrary, transitionNamesArbitrary),
   applyTransition,
+);
+
+const removalStep = defineStep('remove game', gameIdArbitrary, removeGame);
+
+const gatewayStep = fc.oneof(
+  { weight: 1, arbitrary: defineStep('revoke permission', noInput, revokePermission) },
+  { weight: 3, arbitrary: defineStep('grant permission', noInput, grantPermission) },
+  {
+    weight: 3,
+    arbitrary: defineStep(
+      'set isRejecting',
+      fc.constantFrom(false, false, true),
+      ({ gateway }, isRejecting) => Object.assign(gateway, { isRejecting }),
+    ),
+  },
 );
 
 const injuryStep = defineStep(
@@ -168,8 +249,12 @@ const waitStep = defineStep(
 
 export const stepArbitrary = fc.oneof(
   { weight: 12, arbitrary: waitStep },
-  { weight: 9, arbitrary: gameStep },
+  { weight: 12, arbitrary: gameStep },
+  { weight: 1, arbitrary: removalStep },
+  { weight: 4, arbitrary: gatewayStep },
+  { weight: 1, arbitrary: defineStep('delay at tip', gameIdArbitrary, delayAtTip) },
   { weight: 3, arbitrary: injuryStep },
+  { weight: 1, arbitrary: defineStep('publish injury report', noInput, publishInjuryReport) },
   { weight: 8, arbitrary: lifecycleStep },
   { weight: 4, arbitrary: openStep },
   { weight: 8, arbitrary: settingsStep },

@@ -1,6 +1,8 @@
 import { setImmediate as flushPromises } from 'node:timers/promises';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useBanners } from '@/alerts/banners';
 import { catchUp } from '@/alerts/catchUp';
+import { usePermission } from '@/alerts/permission';
 import { watchAlerts } from '@/alerts/watchAlerts';
 import type { LeagueApi } from '@/services/LeagueApi';
 import type { PushGateway } from '@/services/PushGateway';
@@ -18,6 +20,8 @@ import { setServerTime } from '@/store/serverClock';
 import { refreshLeague, restoreLeague, startLeagueSync } from '@/store/sync';
 import { useTrackers } from '@/store/trackers';
 import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
+import { BannerRecorder } from './BannerRecorder';
+import { attachSummaryMembers } from './summaries';
 
 const STORES = [
   useSaveStatus,
@@ -27,6 +31,8 @@ const STORES = [
   usePrefs,
   useTrackers,
   useLedger,
+  useBanners,
+  usePermission,
 ];
 
 const writeStorage = jest.mocked(AsyncStorage.multiSet).getMockImplementation()!;
@@ -39,13 +45,14 @@ export class HeadlessApp {
   /** How many more side effects succeed. The app is killed when it attempts the next one. */
   sideEffectsBeforeKill = Infinity;
   isStorageFull = false;
+  readonly banners = new BannerRecorder();
 
   private stopAlerts?: () => void;
   private stopSync?: () => void;
 
   constructor(
     private readonly league: LeagueApi,
-    private readonly gateway: PushGateway,
+    private readonly gateway: PushGateway | undefined,
     public zone = 'America/New_York',
   ) {}
 
@@ -78,6 +85,7 @@ export class HeadlessApp {
     await Promise.all([loadFanData(), restoreLeague()]);
     enterForeground(this.clock);
     this.stopAlerts = watchAlerts(this.services);
+    this.banners.startRecording();
     await flushPromises();
     if (!this.isRunning) return;
     this.stopSync = startLeagueSync(this.league);
@@ -97,6 +105,7 @@ export class HeadlessApp {
   kill() {
     this.stopSync?.();
     this.stopAlerts?.();
+    this.banners.stopRecording();
     this.stopSync = undefined;
     this.stopAlerts = undefined;
   }
@@ -141,6 +150,10 @@ export class HeadlessApp {
     return this.savePrefs({ alerts: { ...usePrefs.getState().alerts, ...change } });
   }
 
+  openScreen(pathname: string) {
+    return this.runAction(() => useBanners.setState({ pathname }));
+  }
+
   toggleFavourite(teamId: number) {
     return this.runAction(() => toggleFavourite(teamId));
   }
@@ -168,21 +181,25 @@ export class HeadlessApp {
     await writeStorage(storedEntries as [string, string][]);
     for (const store of STORES) store.setState(store.getInitialState() as never, true);
     setServerTime(Date.now());
-    // `reconcilerOf` is memoized by this object, so a new one gets a new reconciler.
+    // `getReconciler` is memoized by this object, so a new one gets a new reconciler.
     this.services = { league: this.league, push: this.instrumentGateway() };
   }
 
-  private instrumentGateway(): PushGateway {
+  private instrumentGateway(): PushGateway | undefined {
     const { gateway } = this;
+    if (!gateway) return undefined;
     return {
       permissionStatus: () =>
         this.runSideEffect('permissionStatus', () => gateway.permissionStatus()),
       pendingIds: () => this.runSideEffect('pendingIds', () => gateway.pendingIds()),
-      schedule: (alert, at) => this.runSideEffect('schedule', () => gateway.schedule(alert, at)),
+      schedule: (alert, at) =>
+        this.runSideEffect('schedule', () => gateway.schedule(attachSummaryMembers(alert), at)),
       cancel: (id) => this.runSideEffect('cancel', () => gateway.cancel(id)),
       requestPermission: () => gateway.requestPermission(),
       getToken: () => gateway.getToken(),
       onTap: (listener) => gateway.onTap(listener),
+      dismiss: gateway.dismiss,
+      openExactAlarmSettings: gateway.openExactAlarmSettings,
     };
   }
 }

@@ -14,8 +14,8 @@ export interface ScenarioOptions extends Fan {
   now?: number;
   zone?: string;
   permission?: Permission;
-  /** Replaces the recording gateway. */
-  gateway?: PushGateway;
+  /** Replaces the recording gateway. Null is a build with none. */
+  gateway?: PushGateway | null;
 }
 
 let activeApp: HeadlessApp | undefined;
@@ -25,7 +25,7 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-function summarizeAlerts(alerts: RecordedAlert[], type?: AlertType) {
+function listTimesAndBodies(alerts: RecordedAlert[], type?: AlertType) {
   return alerts
     .filter((alert) => !type || alert.type === type)
     .map(({ at, body }) => ({ at, body }));
@@ -45,7 +45,8 @@ export async function startScenario(options: ScenarioOptions = {}) {
   games.forEach((game) => league.putGame(game));
   const gateway = new RecordingGateway();
   gateway.permission = options.permission ?? 'granted';
-  const app = new HeadlessApp(league, options.gateway ?? gateway, options.zone);
+  const { gateway: appGateway = gateway } = options;
+  const app = new HeadlessApp(league, appGateway ?? undefined, options.zone);
   activeApp = app;
   await app.install({ favourites: [BOS], ...options, saved: { prefs, ...options.saved } });
   await app.launch();
@@ -79,8 +80,8 @@ export async function startScenario(options: ScenarioOptions = {}) {
     publishGame,
     publishUpdates,
     endGameAt,
-    getDelivered: (type?: AlertType) => summarizeAlerts(gateway.delivered, type),
-    getPending: (type?: AlertType) => summarizeAlerts(gateway.pending, type),
+    getDelivered: (type?: AlertType) => listTimesAndBodies(gateway.delivered, type),
+    getPending: (type?: AlertType) => listTimesAndBodies(gateway.pending, type),
   };
 }
 
