@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AlertHost } from '@/components/alerts/AlertHost';
 import { AppFrame } from '@/components/navigation/AppFrame';
 import { BackHeader } from '@/components/navigation/Header';
+import { ModalAllowedProvider } from '@/components/navigation/ModalAllowedProvider';
 import { StorageWarning } from '@/components/navigation/StorageWarning';
 import { PaywallHeader } from '@/components/premium/PaywallScreen';
 import { useBillingSync } from '@/hooks/useBillingSync';
@@ -22,30 +23,32 @@ export default function RootLayout(): ReactNode {
 
   return (
     <AppFrame>
-      <Stack screenOptions={{ header: () => <BackHeader /> }}>
-        <Stack.Protected guard={!needsOnboarding}>
-          <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
-          <Stack.Screen
-            name="settings"
-            options={{ header: () => <BackHeader title="Settings" /> }}
-          />
-          <Stack.Screen name="alerts" options={{ header: () => <BackHeader title="Alerts" /> }} />
-          <Stack.Screen name="track" />
-          <Stack.Screen
-            name="paywall"
-            options={{
-              presentation: 'modal',
-              animation: 'slide_from_bottom',
-              header: () => <PaywallHeader />,
-            }}
-          />
-        </Stack.Protected>
-        <Stack.Protected guard={needsOnboarding}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-      </Stack>
-      {!needsOnboarding && <AlertHost />}
-      <StorageWarning />
+      <ModalAllowedProvider>
+        <Stack screenOptions={{ header: () => <BackHeader /> }}>
+          <Stack.Protected guard={!needsOnboarding}>
+            <Stack.Screen name="(tabs)" options={{ headerShown: false }} />
+            <Stack.Screen
+              name="settings"
+              options={{ header: () => <BackHeader title="Settings" /> }}
+            />
+            <Stack.Screen name="alerts" options={{ header: () => <BackHeader title="Alerts" /> }} />
+            <Stack.Screen name="track" />
+            <Stack.Screen
+              name="paywall"
+              options={{
+                presentation: 'modal',
+                animation: 'slide_from_bottom',
+                header: () => <PaywallHeader />,
+              }}
+            />
+          </Stack.Protected>
+          <Stack.Protected guard={needsOnboarding}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+        {!needsOnboarding && <AlertHost />}
+        <StorageWarning />
+      </ModalAllowedProvider>
     </AppFrame>
   );
 }

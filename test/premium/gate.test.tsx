@@ -1,4 +1,5 @@
 import { screen } from 'expo-router/testing-library';
+import { MODAL_DISMISSAL_MS } from '@/components/navigation/ModalAllowedProvider';
 import { hasPremium } from '@/store/entitlement';
 import { usePrefs } from '@/store/prefs';
 import { useTrackers } from '@/store/trackers';
@@ -29,6 +30,7 @@ test('a premium alert option opens only after the unlock', async () => {
   await pressButton(/Close-game margin/);
   expect(app.getPathname()).toBe('/paywall');
   await pressButton(UNLOCK_LABEL);
+  await pass(MODAL_DISMISSAL_MS);
   await pressControl('radio', '8 points');
   expect(usePrefs.getState().closeMargin).toBe(8);
 });

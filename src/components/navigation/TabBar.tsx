@@ -21,7 +21,7 @@ type TabRoute = BottomTabBarProps['state']['routes'][number];
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
 
-  // On `tabPress`, the focused tab's stack pops to its first screen, or that screen scrolls to the top.
+  // On `tabPress`, the focused tab pops its stack or, at the root, scrolls to the top.
   function pressTab(route: TabRoute, focused: boolean): void {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (!focused && !event.defaultPrevented) navigation.navigate(route.name, route.params);

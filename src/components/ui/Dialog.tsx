@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { DismissArea } from './DismissArea';
 import { Frost } from './Frost';
+import { ModalAllowedContext } from './ModalAllowedContext';
 import { Text } from './Text';
 
 interface Props {
@@ -25,6 +26,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
 
   return (
     <Modal
+      visible={use(ModalAllowedContext)}
       transparent
       statusBarTranslucent
       aria-label={title}

@@ -3,7 +3,7 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
@@ -14,6 +14,7 @@ import { themedStyles } from '@/hooks/useTheme';
 import { DismissArea } from './DismissArea';
 import { Frost } from './Frost';
 import { LiveText } from './LiveText';
+import { ModalAllowedContext } from './ModalAllowedContext';
 import { SHEET_SNAP_POINTS } from './sheetSnapPoints';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -90,7 +91,13 @@ export function Sheet({ title, caption, action, onClose, children }: Props): Rea
   }
 
   return (
-    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={use(ModalAllowedContext)}
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <DismissArea onDismiss={closeSheet} />
         <BottomSheet

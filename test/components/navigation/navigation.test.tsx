@@ -3,6 +3,7 @@ import { screen, within } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { AlertsScreen } from '@/components/alerts/AlertsScreen';
+import { MODAL_DISMISSAL_MS } from '@/components/navigation/ModalAllowedProvider';
 import { NotFoundScreen } from '@/components/navigation/NotFoundScreen';
 import { TabBar, TABS } from '@/components/navigation/TabBar';
 import { OnboardingScreen } from '@/components/onboarding/OnboardingScreen';
@@ -15,6 +16,7 @@ import { TrackerFormScreen } from '@/components/tracker/TrackerFormScreen';
 import { TrackerScreen } from '@/components/tracker/TrackerScreen';
 import { UpdateScreen } from '@/components/updates/UpdateScreen';
 import { UpdatesScreen } from '@/components/updates/UpdatesScreen';
+import { renderAfterTrial, UNLOCK_LABEL } from '@test/premium/renderAfterTrial';
 import { pass, renderApp } from '@test/support/renderApp';
 import { pressButton, pressTab } from '@test/support/userEvents';
 
@@ -41,14 +43,46 @@ describe('headers', () => {
     expect(within(screen.UNSAFE_getByType(Screen)).queryByTestId('header')).toBeNull();
   });
 
-  test('the paywall is presented as a modal', async () => {
+  test("a pushed screen's content renders before its header is committed", async () => {
+    const committedTitles: string[] = [];
+    function SettingsPanel() {
+      const header = screen.getByTestId('header');
+      committedTitles.push(within(header).getByRole('heading').props.children);
+      return null;
+    }
+    await renderApp('/', { SettingsPanel });
+    await pressButton('Settings');
+    expect(committedTitles[0]).toBe('Scores');
+  });
+});
+
+describe('the paywall', () => {
+  async function unlockFromAlertOption() {
+    await renderAfterTrial('/settings');
+    await pressButton(/Close-game margin/);
+    await pressButton(UNLOCK_LABEL);
+  }
+
+  test('blocks dialogs during its dismissal only on iOS', async () => {
+    await unlockFromAlertOption();
+    const expectedCount = Platform.select({ ios: 0, android: 1 });
+    expect(screen.queryAllByRole('radio', { name: '8 points' })).toHaveLength(expectedCount);
+  });
+
+  test('lets a waiting dialog open after its dismissal', async () => {
+    await unlockFromAlertOption();
+    await pass(MODAL_DISMISSAL_MS);
+    expect(screen.getByRole('radio', { name: '8 points' })).toBeOnTheScreen();
+  });
+
+  test('is presented as a modal', async () => {
     await renderApp('/settings', { premium: 'ended' });
     await pressButton(/Close-game margin/);
     const modal = screen.UNSAFE_getByProps({ stackPresentation: 'modal' });
     expect(within(modal).getByRole('button', { name: 'Close' })).toBeOnTheScreen();
   });
 
-  test("the paywall's header has a status bar inset only on Android", () => {
+  test('has a status bar inset only on Android', () => {
     render(
       <SafeAreaInsetsContext value={INSETS}>
         <PaywallHeader />
