@@ -38,7 +38,8 @@ export default function RootLayout(): ReactNode {
               options={{
                 presentation: 'modal',
                 animation: 'slide_from_bottom',
-                header: () => <PaywallHeader />,
+                // A stack's first screen, as after a deep link, is never presented as a modal.
+                header: ({ back }) => <PaywallHeader modal={back !== undefined} />,
               }}
             />
           </Stack.Protected>

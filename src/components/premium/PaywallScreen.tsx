@@ -58,10 +58,10 @@ function useReturnOnUnlock(unlocked: boolean): void {
   useEffect(() => () => void takeWaitingAction(), []);
 }
 
-export function PaywallHeader(): ReactNode {
+export function PaywallHeader({ modal }: { modal: boolean }): ReactNode {
   return (
     <Header
-      modal
+      modal={modal}
       title="Rimlight Premium"
       left={<IconButton icon="close" label="Close" onPress={goBack} />}
     />

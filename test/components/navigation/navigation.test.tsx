@@ -43,7 +43,8 @@ describe('headers', () => {
     expect(within(screen.UNSAFE_getByType(Screen)).queryByTestId('header')).toBeNull();
   });
 
-  test("a pushed screen's content renders before its header is committed", async () => {
+  test("a push renders the screen's content in its first commit", async () => {
+    // Records the title that is on screen while the content of Settings renders.
     const committedTitles: string[] = [];
     function SettingsPanel() {
       const header = screen.getByTestId('header');
@@ -82,10 +83,15 @@ describe('the paywall', () => {
     expect(within(modal).getByRole('button', { name: 'Close' })).toBeOnTheScreen();
   });
 
-  test('has a status bar inset only on Android', () => {
+  test('has a full-screen header when a deep link opens it', async () => {
+    await renderApp('/paywall');
+    expect(screen.UNSAFE_getByType(PaywallHeader).props.modal).toBe(false);
+  });
+
+  test('as a modal, has a status bar inset only on Android', () => {
     render(
       <SafeAreaInsetsContext value={INSETS}>
-        <PaywallHeader />
+        <PaywallHeader modal />
       </SafeAreaInsetsContext>,
     );
     const marginTop = Platform.select({ ios: 0, android: INSETS.top });
