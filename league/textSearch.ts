@@ -61,7 +61,8 @@ function indexByWord<T>(items: readonly T[], getText: (item: T) => string): Map<
 
 /**
  * Finds the items in which each term of a query begins a word, whatever its case, accents and
- * punctuation. Fuse reads the distinct words and not the items, so a long list stays fast.
+ * punctuation. With no such item it tries transpositions, and then any typo. Fuse reads the
+ * distinct words and not the items, so a long list stays fast.
  */
 export function createSearch<T>(items: readonly T[], getText: (item: T) => string): Search<T> {
   const itemsByWord = indexByWord(items, getText);

@@ -1,7 +1,8 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { BackHeader } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useOpenTabRoot } from '@/hooks/useOpenTabRoot';
 import { useResource } from '@/hooks/useResource';
 import { teamResource } from '@/store/resources';
 import type { Team } from '@league/model';
@@ -43,6 +44,7 @@ function KnownTeam({ team }: { team: Team }): ReactNode {
 export function TeamScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const team = teamById(Number(id));
+  const openTeams = useOpenTabRoot('teams');
   if (team) return <KnownTeam key={team.id} team={team} />;
 
   return (
@@ -52,7 +54,7 @@ export function TeamScreen(): ReactNode {
         icon="help-circle-outline"
         title="Team not found"
         message="That is not one of the league's 30 teams."
-        action={{ label: 'See all teams', onPress: () => router.replace('/teams') }}
+        action={{ label: 'See all teams', onPress: openTeams }}
       />
     </>
   );

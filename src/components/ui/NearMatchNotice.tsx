@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ResultNotice } from './Notice';
+import { LiveText } from './LiveText';
 
 /** Shown under a search field while its result is `fuzzy`. */
 export function NearMatchNotice(): ReactNode {
-  return <ResultNotice icon="search-outline" message="No exact match. These are the closest." />;
+  return <LiveText tone="secondary">No exact match. These are the closest.</LiveText>;
 }
