@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
+import { MODAL_DISMISSAL_MS } from '@/components/navigation/ModalAllowedProvider';
 import { localBilling, useLocalBilling } from '@dev/billing/localBilling';
 import { BillingPanel } from '@dev/panel/BillingPanel';
 import { SECOND } from '@league/calendar';
@@ -32,6 +33,7 @@ test('the selected outcome applies to the next purchase', async () => {
 
 test('clear all data leaves the local store account in storage', async () => {
   await attemptPurchase();
+  await pass(MODAL_DISMISSAL_MS);
   await pressButton(/Clear all data/);
   await pressButton('Clear');
   const { state } = JSON.parse(await AsyncStorage.getItem('dev:store'));

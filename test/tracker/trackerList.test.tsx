@@ -243,9 +243,9 @@ describe('polling', () => {
     expect(screen.getByText('4/25')).toBeOnTheScreen();
   });
 
-  test('stops while another screen is on top', async () => {
+  test('stops for a tracker with no target while another screen is on top', async () => {
     const league = putLiveGame();
-    await renderTracker(league);
+    await renderApp('/tracker', { league, saved: buildSavedTrackers(aTracker()) });
     await pressButton('Settings');
     const requestCount = league.requests.length;
     await pass(MINUTE);
