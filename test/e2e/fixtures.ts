@@ -19,11 +19,12 @@ interface Fixtures {
 
 /**
  * Runs in the page. Playwright's consecutive clicks can be close enough to count as a double tap,
- * so each gets a timestamp one second after the last. The two clicks of `dblclick` share one.
+ * so their timestamps are at least a second apart. The two clicks of `dblclick` share one.
  */
 function spaceClickTimestamps() {
   let timestamp = 0;
-  for (const type of ['mousedown', 'touchstart']) {
+  // For a click shorter than its press delay, react-native-web gives `onPressIn` the release event.
+  for (const type of ['mousedown', 'mouseup', 'touchstart', 'touchend']) {
     addEventListener(
       type,
       (event: UIEvent) => {

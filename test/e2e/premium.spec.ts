@@ -12,19 +12,15 @@ const UNLOCKED_MESSAGE = 'Premium is unlocked for life';
 const clickButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name }).click();
 
-/** For a button that appears under the pointer, where a quick click would count as a double tap. */
-const pressEnterOnButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).press('Enter');
-
 async function completeOnboarding(page: Page, teamNames: string[] = []) {
   for (const name of teamNames) await page.getByRole('checkbox', { name }).click();
   await clickButton(page, /^Continue/);
-  await pressEnterOnButton(page, 'Skip');
+  await clickButton(page, 'Skip');
 }
 
 async function clearAllData(page: Page) {
   await clickButton(page, 'Clear all data');
-  await pressEnterOnButton(page, /^Clear$/);
+  await clickButton(page, /^Clear$/);
   await expect(page.getByText('All data is cleared.')).toBeVisible();
 }
 
