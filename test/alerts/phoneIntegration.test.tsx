@@ -142,6 +142,16 @@ describe('a tap in a running app', () => {
     expect(app.getPathname()).toBe(`/game/${GAME_ID}`);
   });
 
+  test('replaces an open paywall', async () => {
+    const app = await launchApp('/');
+    await publishFinal();
+    act(() => router.navigate('/paywall'));
+    await tapLastNotification();
+    expect(app.getPathname()).toBe(`/game/${GAME_ID}`);
+    await pressButton('Back');
+    expect(app.getPathname()).toBe('/');
+  });
+
   test.each([
     [1, '/update/injury-0'],
     [3, '/alerts'],

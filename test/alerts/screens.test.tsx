@@ -17,6 +17,9 @@ import { RESULT_BODY } from './support/alertBodies';
 import { buildGateway, buildInjury } from './support/builders';
 import { buildTipFields, formatIso, parseTime } from './support/times';
 
+// Metro resolves this package to its source, and its CommonJS build has no worklets.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
+
 const queryBanner = () => screen.queryByTestId('alert-banner');
 
 /** Advances both clocks by a minute, then ends the Celtics' game and reports a Celtics injury. */

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
@@ -18,6 +17,7 @@ import { useServices } from '@/services/services';
 import { useLocalClock } from '@/store/device';
 import { usePrefs } from '@/store/prefs';
 import { AlertText } from './AlertText';
+import { openAlertLink } from './openAlertLink';
 
 const motion = css.create({
   dropIn: {
@@ -61,7 +61,7 @@ function Banner({ group, queuedGroups }: BannerProps): ReactNode {
 
   function openLink(): void {
     dismissBanner();
-    router.navigate(link);
+    openAlertLink(link);
   }
 
   function openQueuedAlerts(): void {
@@ -69,7 +69,7 @@ function Banner({ group, queuedGroups }: BannerProps): ReactNode {
       confirmOutcome(ledger, queuedAlerts, 'arrived'),
     );
     dismissAllBanners();
-    router.navigate('/alerts');
+    openAlertLink('/alerts');
   }
 
   return (

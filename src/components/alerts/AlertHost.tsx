@@ -1,10 +1,11 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useBanners } from '@/alerts/banners';
 import { requestWakeUps } from '@/alerts/catchUpTask';
 import { watchAlerts } from '@/alerts/watchAlerts';
 import { useServices } from '@/services/services';
 import { AlertBanner } from './AlertBanner';
+import { openAlertLink } from './openAlertLink';
 
 /** Keeps alerts coming on every screen, shows those that fall due, and follows taps on them. */
 export function AlertHost(): ReactNode {
@@ -19,7 +20,7 @@ export function AlertHost(): ReactNode {
     if (!push) return;
     // Without wake-ups, what was scheduled ahead still arrives.
     requestWakeUps().catch(() => {});
-    return push.onTap((link) => router.navigate(link));
+    return push.onTap(openAlertLink);
   }, [push]);
 
   return <AlertBanner />;
