@@ -3,6 +3,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import noop from 'lodash/noop';
 import { Pool, TypeOverrides, types, type ClientConfig } from 'pg';
 import { MINUTE } from '@league/calendar';
+import { getErrorMessage } from '../commandErrors';
 import { migrate } from './migrate';
 import type { Database } from './schema';
 
@@ -46,8 +47,8 @@ async function connect(address: string): Promise<Pool> {
     (await pool.connect()).release();
     return pool;
   } catch (cause) {
-    const { message, code } = cause as NodeJS.ErrnoException;
-    throw new Error(`Cannot reach PostgreSQL (${message || code}): start it and ${HOW_TO_SET}.`, {
+    const reason = getErrorMessage(cause);
+    throw new Error(`Cannot reach PostgreSQL (${reason}): start it and ${HOW_TO_SET}.`, {
       cause,
     });
   }

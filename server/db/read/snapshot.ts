@@ -1,6 +1,7 @@
 import type { Transaction } from 'kysely';
 import type { Logger } from 'pino';
 import { SECOND } from '@league/calendar';
+import { getErrorMessage } from '../../commandErrors';
 import type { Database, Tables } from '../schema';
 
 /** Shorter than the app's request timeout, so that the app still gets a response. */
@@ -34,8 +35,8 @@ export function inSnapshot<T>(db: Database, read: (snapshot: Snapshot) => Promis
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(read)
-    .catch((cause: NodeJS.ErrnoException) => {
-      throw new ReadFailed(cause.message || cause.code, { cause });
+    .catch((cause: unknown) => {
+      throw new ReadFailed(getErrorMessage(cause), { cause });
     });
   return withReadTimeout(result);
 }
