@@ -102,14 +102,14 @@ export class Reconciler {
 
   private async runPass(): Promise<void> {
     const isResync = this.needsResync;
+    // In the background the gateway delivers on its own, possibly late, until the next resync.
+    if (!isResync && !useDevice.getState().foreground) return;
     this.needsResync = false;
+
     const startedAt = Date.now();
-    // Only while the app stays in the foreground is the permission known to be unchanged.
-    const hasStayedInForeground = !isResync && useDevice.getState().foreground;
-    if (hasStayedInForeground && listDueAlerts(useLedger.getState(), startedAt).length === 0) {
-      if (isFanDataLoaded())
-        await this.applyPlan(useLedger.getState(), readPlannerInput(startedAt));
-      return;
+    if (!isResync && listDueAlerts(useLedger.getState(), startedAt).length === 0) {
+      if (!isFanDataLoaded()) return;
+      return this.applyPlan(useLedger.getState(), readPlannerInput(startedAt));
     }
 
     const pendingIds = await this.queryGateway();
@@ -121,7 +121,7 @@ export class Reconciler {
     }
     await this.cancelUnrecorded(pendingIds);
 
-    const bannerAlerts = hasStayedInForeground ? listJustDueAlerts(ledger, input) : [];
+    const bannerAlerts = isResync ? [] : listJustDueAlerts(ledger, input);
     const settled = recordQueuedBanners(recordDeliveries(ledger, pendingIds, input), bannerAlerts);
     await saveLedger(settled);
     queueBanners(bannerAlerts);

@@ -154,8 +154,8 @@ test('returning to an open game marks its notification as read', async () => {
   await app.openScreen(`/game/${GAME_ID}`);
   await app.moveToBackground();
   await advanceClockTo(parseTime('Tue 19:31'));
-  expect(countUnreadAlerts(useLedger.getState())).toBe(1);
   await app.moveToForeground();
+  expect(getListedAlerts()).toHaveLength(1);
   expect(countUnreadAlerts(useLedger.getState())).toBe(0);
 });
 

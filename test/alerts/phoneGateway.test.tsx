@@ -230,6 +230,14 @@ describe('with the reconciler', () => {
     expect(system.dismissedIds).toEqual([`end:${GAME_ID}`]);
   });
 
+  test('a late alarm stays scheduled while the app is in the background', async () => {
+    const { app, advanceClockTo } = await startScenario({ gateway });
+    await app.moveToBackground();
+    system.disarmAlarms();
+    await advanceClockTo(parseTime('Tue 19:31'));
+    expect([...system.scheduled.values()].map(({ content }) => content.body)).toContain(START_BODY);
+  });
+
   test('a late alarm is cancelled once the in-app banner has shown its alert', async () => {
     const { app, advanceClockTo } = await startScenario({ gateway });
     system.disarmAlarms();

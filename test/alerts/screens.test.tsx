@@ -17,7 +17,7 @@ import { RESULT_BODY } from './support/alertBodies';
 import { buildGateway, buildInjury } from './support/builders';
 import { buildTipFields, formatIso, parseTime } from './support/times';
 
-// Metro resolves this package to its source, and its CommonJS build has no worklets.
+// Metro bundles the sheet from its source. Its prebuilt copy's worklets capture whole modules.
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 const queryBanner = () => screen.queryByTestId('alert-banner');
