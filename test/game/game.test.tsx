@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
+import { GameScreen } from '@/components/game/GameScreen';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import {
@@ -40,6 +41,12 @@ const expectLabels = (...labels) =>
   labels.forEach((label) => expect(screen.getByLabelText(label)).toBeOnTheScreen());
 
 describe('the header', () => {
+  test('is rendered by the navigator', async () => {
+    await openGame(aLiveGame());
+    expect(screen.getByTestId('header')).toBeOnTheScreen();
+    expect(within(screen.UNSAFE_getByType(GameScreen)).queryByTestId('header')).toBeNull();
+  });
+
   test.each([
     ['Live Q3 4:12', aLiveGame()],
     ['End Q3', aLiveGame({ clock: '0:00' })],
@@ -68,6 +75,11 @@ describe('the header', () => {
     const { app } = await openGame(aLiveGame());
     await pressControl('button', 'Celtics, 27-11');
     expect(app.getPathname()).toBe(`/team/${BOS}`);
+  });
+
+  test('tells a screen reader that an overdue game has no result', async () => {
+    await openGame(aGame({ tipTime: '2027-01-12T18:00:00.000Z' }));
+    expect(screen.getByRole('heading', { name: 'Celtics at Knicks, No result' })).toBeOnTheScreen();
   });
 
   test('names a team outside the 30, with no link', async () => {

@@ -7,6 +7,7 @@ import { BackButton, Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE } from '@/constants/theme';
 import { describeGame, statusOf } from '@/format/status';
+import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
 import { hasScore } from '@league/game';
@@ -43,7 +44,8 @@ export function TeamBanner({ game, showsScore }: Props): ReactNode {
   const styles = useStyles();
   const focused = useIsFocused();
   const localClock = useLocalClock();
-  const { label, gameClock } = statusOf(game, localClock);
+  const isOverdue = useIsOverdue(game);
+  const { label, gameClock } = statusOf(game, localClock, isOverdue);
 
   return (
     <View>
@@ -56,7 +58,7 @@ export function TeamBanner({ game, showsScore }: Props): ReactNode {
       <View
         accessible
         role="heading"
-        aria-label={describeGame(game, localClock)}
+        aria-label={describeGame(game, localClock, isOverdue)}
         style={styles.matchup}
       >
         <BannerSide game={game} side="away" showsScore={showsScore} />

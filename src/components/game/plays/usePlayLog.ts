@@ -13,10 +13,11 @@ export function usePlayLog(plays: readonly Play[], filter: PlayFilter, atTop: bo
   const latest = Math.max(0, ...plays.map(({ seq }) => seq));
   const [admitted, admit] = useState(latest);
   if (atTop && admitted !== latest) admit(latest);
+  // Not `admitted` alone, which is one render behind and would build the log twice more.
+  const maxSeq = atTop ? latest : admitted;
 
-  const isWaiting = (entry: LogEntry): boolean =>
-    entry.kind === 'play' && entry.play.seq > admitted;
-  const shown = plays.filter(({ seq }) => seq <= admitted);
+  const isWaiting = (entry: LogEntry): boolean => entry.kind === 'play' && entry.play.seq > maxSeq;
+  const shown = plays.filter(({ seq }) => seq <= maxSeq);
   return {
     log: playLog(shown, filter),
     waiting: shown.length < plays.length ? playLog(plays, filter).filter(isWaiting).length : 0,
