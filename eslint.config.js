@@ -92,5 +92,19 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['src/**'],
+    ignores: ['src/components/ui/List.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['FlatList', 'SectionList', 'VirtualizedList'],
+          message: 'Use List.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -18,17 +18,6 @@ jest.mock('expo-crypto', () => ({
     new Uint8Array(jest.requireActual('node:crypto').randomBytes(count)),
 }));
 
-// Nothing is laid out under Jest, so lists are told the size of a phone.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const frame = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: frame(844),
-    measureFirstChildLayout: frame(844),
-    measureItemLayout: frame(60),
-  };
-});
-
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn() }));
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -1,7 +1,7 @@
 import { useScrollToTop } from 'expo-router';
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { FlatList, type FlatListProps, type ScrollViewProps } from 'react-native';
-import { KeyboardScrollView } from './KeyboardScrollView';
+import { useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
+import { FlatList, type FlatListProps } from 'react-native';
+import { PLATFORM_LIST_PROPS } from './platformListProps';
 import { useScrollProps, type ScrollOptions } from './useScrollProps';
 
 /** Fills a tall phone with the app's shortest rows. */
@@ -14,10 +14,6 @@ export type ListRef<Item> = FlatList<Item>;
 export interface ListProps<Item>
   extends ScrollOptions, Omit<FlatListProps<Item>, 'onRefresh' | 'refreshing'> {
   ref?: Ref<ListRef<Item>>;
-}
-
-function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardScrollView {...props} />;
 }
 
 /**
@@ -42,11 +38,9 @@ export function List<Item>({
   return (
     <FlatList
       ref={listRef}
-      renderScrollComponent={renderScrollView}
       initialNumToRender={INITIAL_ROW_COUNT}
       windowSize={WINDOW_SIZE}
-      // Android clips by default, which React Native does not support with sticky headers.
-      removeClippedSubviews={false}
+      {...PLATFORM_LIST_PROPS}
       {...scrollProps}
       {...listProps}
       contentContainerStyle={[scrollProps.contentContainerStyle, contentContainerStyle]}

@@ -65,7 +65,10 @@ describe('a press on a tab', () => {
 
   it.each([
     ['Scores', '/'],
+    ['Teams', '/teams'],
     ['Standings', '/standings'],
+    ['Updates', '/updates'],
+    ['Tracker', '/tracker'],
   ])('scrolls %s to the top if it is already selected', async (name, url) => {
     expect(await recordTabPressScrolls(name, url)).toEqual([{ y: 0, animated: true }]);
   });

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, screen, within } from 'expo-router/testing-library';
 import PagerView from 'react-native-pager-view';
+import { TeamScreen } from '@/components/team/TeamScreen';
 import { MINUTE } from '@league/calendar';
 import { aFinalGame, aLiveGame, aPlayer, BOS, LAL } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
@@ -29,6 +30,12 @@ async function countPollsInOneMinute(league: FixedLeague) {
   await pass(MINUTE);
   return league.requests.filter((request) => request.startsWith('/games?')).length;
 }
+
+test('the navigator renders the header', async () => {
+  await openTeam();
+  expect(screen.getByRole('heading', { name: 'Boston Celtics' })).toBeOnTheScreen();
+  expect(within(screen.UNSAFE_getByType(TeamScreen)).queryByTestId('header')).toBeNull();
+});
 
 test('a press on a title moves the native pager', async () => {
   await openTeam();
