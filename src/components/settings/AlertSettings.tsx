@@ -27,7 +27,7 @@ export function AlertSettings(): ReactNode {
     <View>
       <DeliveryNotice />
       <SectionHeading title="Alerts" />
-      <Text size={13} tone="secondary">
+      <Text size={13} tone="secondary" style={styles.note}>
         For every team you follow. The bell on a team changes them for that team.
       </Text>
       {TEAM_ALERT_TYPES.map((type) => (
@@ -60,7 +60,7 @@ export function AlertSettings(): ReactNode {
               onPress={() => openExactAlarmSettings(services)}
             />
           )}
-          <Text size={13} tone="secondary" style={styles.footnote}>
+          <Text size={13} tone="secondary" style={styles.note}>
             {Platform.OS === 'web'
               ? 'A hidden tab gets only what was scheduled ahead: tip-offs, and a reminder when a game should be over. A closed one gets nothing.'
               : 'While Rimlight is closed you get what was scheduled ahead: tip-offs, and a reminder when a game should be over. The rest comes when your phone lets the app check for news.'}
@@ -72,5 +72,5 @@ export function AlertSettings(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  footnote: { paddingTop: SPACE.gutter },
+  note: { paddingTop: SPACE.gutter },
 });
