@@ -6,10 +6,13 @@ import type { PlannerInput } from './plannerInput';
 
 const RETENTION_PERIOD = 14 * DAY;
 
-/** Returns the past alert with this id, unless it is certain that it was never shown. */
+/**
+ * Returns the past alert with this id, unless it was missed. A missed result is returned, because
+ * its row has told the fan that the game is over.
+ */
 export function getSentAlert({ history }: Ledger, id: string): PastAlert | undefined {
   const alert = history[id];
-  return alert?.outcome === 'missed' ? undefined : alert;
+  return alert?.outcome === 'missed' && alert.event.kind !== 'result' ? undefined : alert;
 }
 
 /** Adds `alerts` to the history, or replaces those with their ids. */

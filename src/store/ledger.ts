@@ -27,7 +27,7 @@ const pastAlertSchema = alertSchema.extend({
    * - `arrived`: the gateway or a banner showed it.
    * - `unconfirmed`: it may have been shown, so it is not sent again.
    * - `suppressed`: it had no banner, because the screen that it links to was open.
-   * - `missed`: it was not shown, and can still be planned again.
+   * - `missed`: it is only listed.
    */
   outcome: z.enum(['arrived', 'unconfirmed', 'suppressed', 'missed']),
   isRead: z.boolean(),

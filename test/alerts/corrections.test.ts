@@ -81,6 +81,19 @@ describe('after a false Final has alerted', () => {
   });
 });
 
+test('a result that is listed as missed gets a correction if it is withdrawn', async () => {
+  const { app, endGameAt, advanceClockTo, publishGame } = await startScenario({
+    permission: 'denied',
+    prefs: { quietOn: true },
+  });
+  await endGameAt(parseTime('Tue 22:10'));
+  await app.quit();
+  await advanceClockTo(parseTime('Wed 12:00'));
+  await app.launch();
+  await publishGame(buildSuspendedGame());
+  expect(app.banners.queue).toMatchObject([{ body: 'Correction · the game was suspended' }]);
+});
+
 test('a cached Live game from before the Final gives no correction', async () => {
   const { app, league, endGameAt, getDelivered } = await startScenario({ games: [aLiveGame()] });
   await app.moveToBackground();
