@@ -36,7 +36,7 @@ const phone = (platform) => ({
   testMatch: ['**/*.test.tsx'],
   setupFiles: ['<rootDir>/test/setup/storage.ts', '<rootDir>/test/setup/phone.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@gorhom|@shopify|standard-navigation|uuid))',
+    '/node_modules/(?!(@?react-native|@?expo|@gorhom|standard-navigation|uuid))',
   ],
 });
 
