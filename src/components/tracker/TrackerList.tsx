@@ -61,6 +61,8 @@ export function TrackerList(): ReactNode {
       <List
         ref={listRef}
         testID="trackers"
+        // These rows are tall, so fewer than the default fill the screen.
+        initialNumToRender={6}
         gap={SPACE.gutter}
         onRefresh={() => refreshTrackedGames(league, active)}
         data={[...locked, ...active].reverse()}
