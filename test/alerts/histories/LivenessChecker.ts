@@ -38,9 +38,11 @@ function listReceivedEvents() {
     ...games
       .filter((game) => game.status === 'Live' && game.period === 4)
       .map((game) => buildEvent('close', game.id, game.updatedAt)),
-    ...milestones.map(({ gameId, playerId, stat, earnedAt }) =>
-      buildEvent('milestone', `${gameId}:${playerId}:${stat}`, earnedAt),
-    ),
+    ...milestones
+      .filter(({ gameId }) => byId[gameId].status !== 'Postponed')
+      .map(({ gameId, playerId, stat, earnedAt }) =>
+        buildEvent('milestone', `${gameId}:${playerId}:${stat}`, earnedAt),
+      ),
     ...injuries.map((injury) => buildEvent('injury', injury.id, injury.publishedAt)),
   ];
 }
