@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List, type ListRef } from '@/components/ui/List';
@@ -77,6 +77,7 @@ function PlayerList({
 export function PlayerPicker({ onPick }: Props): ReactNode {
   const styles = useStyles();
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   const fetched = useResource(playersResource);
   // The error state has no search field, whose keyboard would cover Retry on a small phone.
   const showSearch = fetched.data !== undefined || !fetched.failed;
@@ -88,7 +89,7 @@ export function PlayerPicker({ onPick }: Props): ReactNode {
         </View>
       )}
       <Loaded from={fetched} subject="players" skeleton={<RowsSkeleton />}>
-        {({ players }) => <PlayerList players={players} query={query} onPick={onPick} />}
+        {({ players }) => <PlayerList players={players} query={deferredQuery} onPick={onPick} />}
       </Loaded>
     </>
   );

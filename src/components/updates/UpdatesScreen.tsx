@@ -1,5 +1,5 @@
 import { Stack, useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -23,13 +23,15 @@ export function UpdatesScreen(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const [choosing, setChoosing] = useState(false);
   const focused = useIsFocused();
-  const feed = useUpdateFeed(query, filter);
+  // The field shows each keystroke before the results are rendered.
+  const deferredQuery = useDeferredValue(query);
+  const feed = useUpdateFeed(deferredQuery, filter);
   const filtering = isFiltering(filter);
 
   const list = useRef<ListRef<Update>>(null);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query, filter]);
+  }, [deferredQuery, filter]);
 
   function showAll(): void {
     setQuery('');
