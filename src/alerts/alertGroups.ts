@@ -1,5 +1,4 @@
 import countBy from 'lodash/countBy';
-import groupBy from 'lodash/groupBy';
 import uniq from 'lodash/uniq';
 import type { AlertEvent } from '@/store/alertEvent';
 import type { LedgerAlert } from '@/store/ledger';
@@ -27,10 +26,12 @@ const NOUNS: Record<AlertEvent['kind'], string> = {
 
 /** Joins three or more alerts of one instant into a summary. Keeps the order of `alerts`. */
 export function groupAlerts(alerts: readonly LedgerAlert[]): AlertGroup[] {
-  const alertsByTime = groupBy(alerts, 'at');
-  return uniq(alerts.map(({ at }) => at)).flatMap((at): AlertGroup[] => {
-    const [first, ...others] = alertsByTime[at]!;
-    const group: AlertGroup = [first!, ...others];
+  const groupsByTime = new Map<number, AlertGroup>();
+  for (const alert of alerts) {
+    const group = groupsByTime.get(alert.at);
+    groupsByTime.set(alert.at, group ? [...group, alert] : [alert]);
+  }
+  return [...groupsByTime.values()].flatMap((group): AlertGroup[] => {
     return group.length >= MIN_SUMMARY_SIZE ? [group] : group.map((alert) => [alert]);
   });
 }

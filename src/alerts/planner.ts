@@ -58,9 +58,9 @@ function decideDelivery(candidate: AlertCandidate, input: PlannerInput, ledger: 
   const hasOccurred = occursAt <= now;
   const refusal = hasOccurred ? 'drop' : 'skip';
 
+  if (isExpired(candidate, ledger, now)) return 'skip';
   if (hasOccurred && id in ledger.dropped) return 'skip';
   if (getSentAlert(ledger, id) && !candidate.replacesSentAlert) return 'skip';
-  if (isExpired(candidate, ledger, now)) return 'skip';
 
   const subscribedAt = getSubscriptionStart(candidate.subscriptionKeys, ledger);
   if (subscribedAt === undefined) return 'skip';
