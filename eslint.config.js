@@ -28,7 +28,8 @@ module.exports = defineConfig([
     rules: {
       // Several libraries document `library.member` on their default export.
       'import/no-named-as-default-member': 'off',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The SCC precomputation doubles the time that this rule takes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/order': [
         'error',
         {
