@@ -3,7 +3,7 @@ import { fullName } from './names';
 import { getTeamAliases } from './teamAliases';
 import { fullTeamName, teamById, TEAMS } from './teams';
 import { createSearch, type Search } from './textSearch';
-import { ailmentOf, getUpdateCategory, getUpdateTeamIds } from './updates';
+import { getAilment, getUpdateCategory, getUpdateTeamIds } from './updates';
 
 const TYPE_KEYWORDS: Record<UpdateType, string> = {
   Injury: 'injury injuries',
@@ -25,7 +25,7 @@ function getUpdateText(update: Update): string {
     headline,
     TYPE_KEYWORDS[type],
     getUpdateCategory(update),
-    type === 'Injury' ? ailmentOf(update) : '',
+    type === 'Injury' ? getAilment(update) : '',
   ].join(' ');
 }
 

@@ -17,7 +17,7 @@ const ABSENCE_CATEGORIES = [
 ];
 
 /** An injury's reason, without the category, blanks and repeats of the official form. */
-export function ailmentOf({ body }: Update): string {
+export function getAilment({ body }: Update): string {
   const parts = body.split(/;| - /).map((part) => part.trim());
   return uniq(parts)
     .filter((part) => !/^(Injury\/Illness|N\/A|[.-]*)$/i.test(part))
@@ -27,7 +27,7 @@ export function ailmentOf({ body }: Update): string {
 /** Returns `type` or, for an absence that is not an injury, a category such as `Suspension`. */
 export function getUpdateCategory(update: Update): string {
   if (update.type !== 'Injury') return update.type;
-  const reason = ailmentOf(update);
+  const reason = getAilment(update);
   return ABSENCE_CATEGORIES.find(({ pattern }) => pattern.test(reason))?.category ?? update.type;
 }
 

@@ -10,7 +10,7 @@ export interface Status {
   gameClock?: string;
 }
 
-export function statusOf(game: Game, localClock: LocalClock, isOverdue = false): Status {
+export function formatStatus(game: Game, localClock: LocalClock, isOverdue = false): Status {
   const { status, period, clock, tipTime } = game;
   switch (status) {
     case 'Scheduled':
@@ -31,7 +31,7 @@ export function statusOf(game: Game, localClock: LocalClock, isOverdue = false):
 /** A game in one sentence, for screen readers. */
 export function describeGame(game: Game, localClock: LocalClock, isOverdue = false): string {
   const [away, home] = [clubOf(game, 'away').name, clubOf(game, 'home').name];
-  const { label, gameClock = '' } = statusOf(game, localClock, isOverdue);
+  const { label, gameClock = '' } = formatStatus(game, localClock, isOverdue);
   const matchup = hasScore(game)
     ? `${away} ${game.awayScore} at ${home} ${game.homeScore}`
     : `${away} at ${home}`;

@@ -3,10 +3,8 @@ import type { Update } from '@league/model';
 import { foldName } from '@league/names';
 import { teamById } from '@league/teams';
 import type { UpdateFilter } from '@league/updateFilter';
-import { ailmentOf, getUpdateCategory, hasPublishedTime } from '@league/updates';
+import { getAilment, getUpdateCategory, hasPublishedTime } from '@league/updates';
 import { formatDay, formatMoment, formatWallTime, type LocalClock } from './time';
-
-export { ailmentOf };
 
 const MOST_TEAMS_NAMED = 3;
 
@@ -35,7 +33,7 @@ export function describePublished(update: Update, clock: LocalClock, today: stri
 /** Why a player is on the injury report. Empty for news, and if it would only repeat the category. */
 export function formatAbsenceReason(update: Update): string {
   if (update.type !== 'Injury') return '';
-  const reason = ailmentOf(update);
+  const reason = getAilment(update);
   return foldName(reason) === foldName(getUpdateCategory(update)) ? '' : reason;
 }
 

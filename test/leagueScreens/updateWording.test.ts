@@ -1,10 +1,10 @@
 import {
-  ailmentOf,
   describeFilter,
   describePublished,
   formatAbsenceReason,
   formatPublished,
 } from '@/format/updates';
+import { getAilment } from '@league/updates';
 import { anUpdate, BOS, DEN, LAL, NYK } from '@test/fixtures/model';
 
 test.each([
@@ -15,7 +15,7 @@ test.each([
   ['Post-surgery rehab', 'Post-surgery rehab'],
   ['-', ''],
 ])('the reason %j reads %j', (body, shown) => {
-  expect(ailmentOf(anUpdate({ body }))).toBe(shown);
+  expect(getAilment(anUpdate({ body }))).toBe(shown);
 });
 
 test("an item shows its time on the fan's own day, and its date after that", () => {

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { statusOf } from '@/format/status';
+import { formatStatus } from '@/format/status';
 import { formatMoment } from '@/format/time';
 import { getStalledSince } from '@/store/dataAge';
 import { mergeGames, NO_GAMES } from '@/store/games';
@@ -32,7 +32,7 @@ describe('days', () => {
     ['Australia/Sydney', '2027-01-13', '14:30'],
   ])('in %s a game belongs to the local day of its tip', (zone, day, time) => {
     expect(localDay(lateGame, zone)).toBe(day);
-    expect(statusOf(lateGame, { zone, uses24Hours: true }).label).toBe(time);
+    expect(formatStatus(lateGame, { zone, uses24Hours: true }).label).toBe(time);
   });
 
   test('with no tip time a game belongs to its league date', () => {
@@ -120,7 +120,7 @@ test.each([
   ['Cancelled', buildCancelledGame()],
   ['Suspended', buildSuspendedGame()],
 ])('the chip reads %s', (chip, game) => {
-  expect(Object.values(statusOf(game, NEW_YORK)).join(' ')).toBe(chip);
+  expect(Object.values(formatStatus(game, NEW_YORK)).join(' ')).toBe(chip);
 });
 
 describe('merging', () => {

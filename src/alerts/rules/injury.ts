@@ -1,4 +1,5 @@
-import { ailmentOf, updateLink } from '@/format/updates';
+import { updateLink } from '@/format/updates';
+import { getAilment } from '@league/updates';
 import { toDeviceTime } from '../plannerInput';
 import { getTeamKey } from '../subscriptions';
 import type { Rule } from './candidate';
@@ -15,7 +16,7 @@ export const injuryRule: Rule = (input) =>
     getEvent: () => ({
       kind: 'injury',
       headline: injury.headline,
-      ailment: ailmentOf(injury),
+      ailment: getAilment(injury),
       link: updateLink(injury),
     }),
   }));

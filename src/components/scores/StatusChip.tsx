@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import type { ColourRole } from '@/constants/theme';
-import { statusOf } from '@/format/status';
+import { formatStatus } from '@/format/status';
 import { formatDay } from '@/format/time';
 import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useDevice, useLocalClock } from '@/store/device';
@@ -26,7 +26,7 @@ interface Props {
 export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
   const localClock = useLocalClock();
   const today = useDevice((device) => device.today);
-  const { label, gameClock } = statusOf(game, localClock, useIsOverdue(game));
+  const { label, gameClock } = formatStatus(game, localClock, useIsOverdue(game));
   const settled = game.status === 'Final' || game.status === 'Postponed';
   const isSuspended = game.statusNote === 'Suspended';
 

@@ -6,7 +6,7 @@ import { GameMuteButton } from '@/components/alerts/GameMuteButton';
 import { BackButton, Header } from '@/components/navigation/Header';
 import { Text } from '@/components/ui/Text';
 import { RADIUS, SIZE } from '@/constants/theme';
-import { describeGame, statusOf } from '@/format/status';
+import { describeGame, formatStatus } from '@/format/status';
 import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
@@ -45,7 +45,7 @@ export function TeamBanner({ game, showsScore }: Props): ReactNode {
   const focused = useIsFocused();
   const localClock = useLocalClock();
   const isOverdue = useIsOverdue(game);
-  const { label, gameClock } = statusOf(game, localClock, isOverdue);
+  const { label, gameClock } = formatStatus(game, localClock, isOverdue);
 
   return (
     <View>
