@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { Platform, View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 import { useServices } from '@/services/services';
 import { useLocalClock } from '@/store/device';
@@ -51,9 +52,7 @@ function Banner({ group, queuedGroups }: BannerProps): ReactNode {
   const teamId = group.length === 1 ? group[0].teamId : undefined;
   const queuedAlerts = queuedGroups.flat();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
-  }, [title, body]);
+  useAnnouncement(`${title}. ${body}`);
 
   function dismissBanner(): void {
     dismissBanners([group]);
