@@ -12,7 +12,7 @@ export interface Screen {
   fan?: Fan;
   /** The role and name of a control to click after the route has loaded. */
   control?: [role: 'tab' | 'button', name: string | RegExp];
-  /** Text that is visible only when the screen has its content. */
+  /** Appears only with the screen's content. In a list, use an early row: later ones get unmounted. */
   readyText: string | RegExp;
 }
 
@@ -43,7 +43,7 @@ export const SCREENS: Record<string, Screen> = {
   'Top performers': { path: GAME_PATH, control: ['tab', 'Top performers'], readyText: '#7' },
   Flow: { path: GAME_PATH, control: ['tab', 'Flow'], readyText: /largest lead/i },
   Insights: { path: GAME_PATH, control: ['tab', 'Insights'], readyText: /true shooting/i },
-  Teams: { path: '/teams', readyText: 'Washington Wizards' },
+  Teams: { path: '/teams', readyText: 'Atlanta Hawks' },
   'Team games': { path: TEAM_PATH, readyText: 'Knicks' },
   'Team roster': { path: TEAM_PATH, control: ['tab', 'Roster'], readyText: '#44' },
   'Team depth chart': { path: TEAM_PATH, control: ['tab', /Depth/], readyText: 'Starter' },
