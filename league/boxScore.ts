@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import type { Badge, Player, PlayerGameLine } from './model';
 
 const SUMMED = [
-  ...(['pts', 'reb', 'oreb', 'ast', 'stl', 'blk', 'tov'] as const),
+  ...(['pts', 'reb', 'oreb', 'ast', 'stl', 'blk', 'tov', 'pf'] as const),
   ...(['fgm', 'fga', 'tpm', 'tpa', 'ftm', 'fta'] as const),
 ];
 

@@ -49,6 +49,18 @@ export function getTeamResult(game: Game, teamId: number): TeamResult | undefine
   return game[`${side}TeamId`] === teamId ? 'won' : 'lost';
 }
 
+export function getOtherSide(side: Side): Side {
+  return side === 'home' ? 'away' : 'home';
+}
+
+/** Returns undefined if `teamId` is neither of the game's teams. */
+export function getTeamSide(
+  game: Pick<Game, 'homeTeamId' | 'awayTeamId'>,
+  teamId: number | undefined,
+): Side | undefined {
+  return SIDES.find((side) => game[`${side}TeamId`] === teamId);
+}
+
 export function involvesAny(
   game: Pick<Game, 'homeTeamId' | 'awayTeamId'>,
   teamIds: readonly number[],

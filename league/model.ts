@@ -32,6 +32,10 @@ export const gameSchema = z.object({
   statusNote: z.enum(['Cancelled', 'Suspended']).optional(),
   /** True for a playoff game that the series score has not yet made certain; otherwise absent. */
   ifNecessary: z.boolean().optional(),
+  /** The round, Cup stage or exhibition. Absent for an ordinary regular-season game. */
+  label: z.string().optional(),
+  /** The names of its national TV channels, as `ABC, ESPN`. */
+  broadcaster: z.string().optional(),
   /** 0 before the tip; 5 is the first overtime. */
   period: count,
   /** `4:12`, `0:17` or `0:05.2` while in play, otherwise empty. */
@@ -83,7 +87,54 @@ export const lineSchema = z.object({
   oreb: count.optional(),
   dreb: count.optional(),
   pf: count.optional(),
+  /** False for everyone in a final box score. Absent if the file does not say. */
+  onCourt: z.boolean().optional(),
+  /** Why the player cannot play, as `Right Knee; Soreness`. Never set if `played`. */
+  inactiveReason: z.string().optional(),
 });
+
+/** A team's totals. `reb` includes `teamReb`, and `tov` includes `teamTov`. */
+export const teamStatsSchema = z.object({
+  pts: count,
+  reb: count,
+  ast: count,
+  stl: count,
+  blk: count,
+  tov: count,
+  fgm: count,
+  fga: count,
+  tpm: count,
+  tpa: count,
+  ftm: count,
+  fta: count,
+  oreb: count.optional(),
+  pf: count.optional(),
+  /** Rebounds and turnovers that are credited to no player. */
+  teamReb: count.optional(),
+  teamTov: count.optional(),
+  paintPts: count.optional(),
+  fastBreakPts: count.optional(),
+  secondChancePts: count.optional(),
+  benchPts: count.optional(),
+});
+
+export const teamSituationSchema = z.object({
+  timeoutsLeft: count,
+  /** True for the team that shoots free throws after the next foul. */
+  inBonus: z.boolean(),
+});
+
+export const arenaSchema = z.object({ name: z.string(), city: z.string().optional() });
+
+/** `x` and `y` are tenths of a foot from the basket: `y` toward midcourt, `x` toward the right corner. */
+export const shotSchema = z.object({
+  made: z.boolean(),
+  points: z.literal([2, 3]),
+  x: z.number().optional(),
+  y: z.number().optional(),
+});
+
+export const SCORE_CATEGORIES = ['paint', 'fastBreak', 'secondChance'] as const;
 
 export const playSchema = z.object({
   gameId: id,
@@ -96,6 +147,22 @@ export const playSchema = z.object({
   homeScore: count,
   awayScore: count,
   isClutch: z.boolean(),
+  /** The league's action type, such as `2pt` or `rebound`. Absent if stored by version 1.0.0. */
+  type: z.string().optional(),
+  /** Only where it changes a stat: `offensive`, `technical`, and a substitution's `in` or `out`. */
+  subType: z.string().optional(),
+  playerId: id.optional(),
+  assistPlayerId: id.optional(),
+  /** Wall-clock time. It is not always in the order of the plays. */
+  occurredAt: instantSchema.optional(),
+  /** The team that has the ball after the play. */
+  possessionTeamId: id.optional(),
+  /** Only on a field goal attempt. */
+  shot: shotSchema.optional(),
+  /** Only on a free throw. */
+  freeThrowMade: z.boolean().optional(),
+  /** Only on a score: the team stats that its points count toward. */
+  categories: z.array(z.string()).optional(),
 });
 
 export const badgeSchema = z.object({
@@ -153,6 +220,11 @@ export type Score = Pick<Game, 'homeScore' | 'awayScore'>;
 export type Side = 'away' | 'home';
 export type BoxScoreTime = z.infer<typeof boxScoreTimeSchema>;
 export type PlayerGameLine = z.infer<typeof lineSchema>;
+export type TeamStats = z.infer<typeof teamStatsSchema>;
+export type TeamSituation = z.infer<typeof teamSituationSchema>;
+export type Arena = z.infer<typeof arenaSchema>;
+export type Shot = z.infer<typeof shotSchema>;
+export type ScoreCategory = (typeof SCORE_CATEGORIES)[number];
 export type Play = z.infer<typeof playSchema>;
 export type Badge = z.infer<typeof badgeSchema>;
 export type Standing = z.infer<typeof standingSchema>;

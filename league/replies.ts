@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  arenaSchema,
   badgeSchema,
   boxScoreTimeSchema,
   depthEntrySchema,
@@ -10,6 +11,8 @@ import {
   playSchema,
   standingSchema,
   teamSchema,
+  teamSituationSchema,
+  teamStatsSchema,
   updateSchema,
 } from './model';
 
@@ -39,11 +42,27 @@ export const gameReplySchema = reply.extend({
   game: gameSchema,
   /** Absent while the game has plays but no box score. */
   boxScoreAt: boxScoreTimeSchema.optional(),
+  /** Like the next four fields, absent unless the box score file has it. */
+  teamStats: z.object({ away: teamStatsSchema, home: teamStatsSchema }).optional(),
+  /** As of `boxScoreAt`. Absent once that is final. */
+  situation: z.object({ away: teamSituationSchema, home: teamSituationSchema }).optional(),
+  arena: arenaSchema.optional(),
+  attendance: z.int().positive().optional(),
+  officials: z.array(z.string()).optional(),
   players: z.array(playerSchema).optional(),
   lines: z.array(lineSchema),
   badges: readableItems(badgeSchema),
   playsFrom: z.int().nonnegative(),
   plays: z.array(playSchema),
+});
+
+/** What is known of a game before its tip. Each list is empty until a box score file fills it. */
+export const previewReplySchema = reply.extend({
+  game: gameSchema,
+  arena: arenaSchema.optional(),
+  officials: z.array(z.string()),
+  starters: z.array(playerSchema),
+  inactive: z.array(playerSchema.extend({ reason: z.string() })),
 });
 
 export const standingsReplySchema = reply.extend({
@@ -66,6 +85,7 @@ export const playersReplySchema = reply.extend({ players: readableItems(playerSc
 export type Reply = z.infer<typeof reply>;
 export type GamesReply = z.infer<typeof gamesReplySchema>;
 export type GameReply = z.infer<typeof gameReplySchema>;
+export type PreviewReply = z.infer<typeof previewReplySchema>;
 export type StandingsReply = z.infer<typeof standingsReplySchema>;
 export type TeamReply = z.infer<typeof teamReplySchema>;
 export type UpdatesReply = z.infer<typeof updatesReplySchema>;

@@ -2,6 +2,7 @@ import type {
   GameReply,
   GamesReply,
   PlayersReply,
+  PreviewReply,
   StandingsReply,
   TeamReply,
   UpdatesReply,
@@ -59,6 +60,8 @@ export interface LeagueApi {
     since?: number,
     options?: RequestOptions & { generation?: string },
   ): Promise<ApiResponse<GameReply | null | undefined>>;
+  /** `body` is null if the server has no such game. */
+  getPreview(id: number, options?: RequestOptions): Promise<ApiResponse<PreviewReply | null>>;
   getStandings(options?: RequestOptions): Promise<ApiResponse<StandingsReply>>;
   getTeam(id: number, options?: RequestOptions): Promise<ApiResponse<TeamDetail>>;
   getUpdates(options?: RequestOptions): Promise<ApiResponse<UpdatesReply>>;

@@ -5,6 +5,7 @@ import {
   gameReplySchema,
   gamesReplySchema,
   playersReplySchema,
+  previewReplySchema,
   standingsReplySchema,
   teamReplySchema,
   updatesReplySchema,
@@ -89,6 +90,11 @@ export function httpLeagueApi(baseURL: string): LeagueApi {
       const response = await get(`/games/${id}`, { signal, params: { since, generation } });
       if (response.status === 404) return parseNotFound(response);
       return (generation ? parseConditionalReply : parseReply)(response, gameReplySchema);
+    },
+    async getPreview(id, options) {
+      const response = await get(`/games/${id}/preview`, options);
+      if (response.status === 404) return parseNotFound(response);
+      return parseReply(response, previewReplySchema);
     },
     getStandings: async (options) =>
       parseReply(await get('/standings', options), standingsReplySchema),

@@ -93,7 +93,7 @@ test.describe('in a long feed', () => {
 
   test('the list stays virtualized after a switch to another tab', async ({ page }) => {
     await page.getByRole('tab', { name: 'Teams' }).click();
-    await page.getByText('Washington Wizards').waitFor();
+    await page.getByText('Atlanta Hawks').waitFor();
     expect(await page.getByTestId('update-row').count()).toBeLessThan(OLD_UPDATES.length / 3);
   });
 });

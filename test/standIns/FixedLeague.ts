@@ -13,6 +13,7 @@ import type {
   Standing,
   Update,
 } from '@league/model';
+import type { GameReply, PreviewReply } from '@league/replies';
 import { getGamesDigest } from '@league/stream/gamePatch';
 import { sortUpdates } from '@league/stream/updatesPatch';
 import { teamById } from '@league/teams';
@@ -21,7 +22,10 @@ import type { LeagueChanges } from '@server/stream/LeagueEncoder';
 import { NOW } from '@test/fixtures/model';
 import { FixedStream } from './FixedStream';
 
-export interface Stats {
+export interface Stats extends Pick<
+  GameReply,
+  'teamStats' | 'situation' | 'arena' | 'attendance' | 'officials'
+> {
   players: Player[];
   lines: PlayerGameLine[];
   badges: Badge[];
@@ -31,6 +35,10 @@ export interface Stats {
 }
 
 const NO_STATS: Stats = { players: [], lines: [], badges: [], plays: [] };
+
+export type Preview = Pick<PreviewReply, 'arena' | 'officials' | 'starters' | 'inactive'>;
+
+const EMPTY_PREVIEW: Preview = { officials: [], starters: [], inactive: [] };
 
 function getGameTopics(game: Game | undefined): Topic[] {
   return game ? [dateTopic(game.date), teamTopic(game.homeTeamId), teamTopic(game.awayTeamId)] : [];
@@ -52,6 +60,7 @@ export class FixedLeague implements LeagueApi {
 
   private readonly games = new Map<number, Game>();
   private readonly stats = new Map<number, Stats>();
+  private readonly previews = new Map<number, Partial<Preview>>();
   private readonly topicTimes = new Map<Topic, number>();
   private readonly lists = {
     standings: [] as Standing[],
@@ -114,6 +123,12 @@ export class FixedLeague implements LeagueApi {
     return this.putGames([game]);
   }
 
+  /** Adds or changes a game as a pre-game box score would. */
+  putPreview(game: Game, preview: Partial<Preview>) {
+    this.previews.set(game.id, preview);
+    return this.putGames([game]);
+  }
+
   /** Adds or changes games in one import. */
   putGames(games: Game[]) {
     const previousGames = games.map(({ id }) => this.games.get(id));
@@ -133,6 +148,7 @@ export class FixedLeague implements LeagueApi {
     this.change(...getGameTopics(this.games.get(id)));
     this.games.delete(id);
     this.stats.delete(id);
+    this.previews.delete(id);
     this.publish({ removedGameIds: [id] });
     return this;
   }
@@ -147,7 +163,7 @@ export class FixedLeague implements LeagueApi {
   /** Starts a new generation with only what `fill` puts in it, as of a backup made a day ago. */
   restoreBackup(fill: () => unknown = () => {}) {
     const { now, streaming } = this;
-    for (const map of [this.games, this.stats, this.topicTimes]) map.clear();
+    for (const map of [this.games, this.stats, this.previews, this.topicTimes]) map.clear();
     this.lists.updates = [];
     Object.assign(this, { changedAt: 0, now: now - DAY, streaming: false });
     fill();
@@ -183,6 +199,13 @@ export class FixedLeague implements LeagueApi {
       `/games/${id}${since === undefined ? '' : `?since=${since}&generation=${generation}`}`,
       isUnchanged ? undefined : reply,
     );
+  }
+
+  getPreview(id: number) {
+    const game = this.games.get(id);
+    const preview = { ...EMPTY_PREVIEW, ...this.previews.get(id), generation: this.generation };
+    const reply = game ? { ...preview, updatedAt: game.updatedAt, game } : null;
+    return this.respond(`/games/${id}/preview`, reply);
   }
 
   getStandings() {

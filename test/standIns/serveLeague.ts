@@ -4,8 +4,9 @@ import { listen } from '@test/support/listen';
 import type { FixedLeague } from './FixedLeague';
 
 function routeRequest(league: FixedLeague, { pathname, searchParams: query }: URL) {
-  const [, route, id] = pathname.split('/');
+  const [, route, id, subroute] = pathname.split('/');
   const { date, days, digest, since, generation } = Object.fromEntries(query);
+  if (subroute === 'preview') return league.getPreview(Number(id));
   if (route === 'games' && id) {
     return league.getGame(Number(id), since ? Number(since) : undefined, { generation });
   }

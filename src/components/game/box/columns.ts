@@ -2,7 +2,7 @@ import { formatPercentage, formatSigned } from '@/format/stats';
 import { rate, type Totals } from '@league/boxScore';
 import type { PlayerGameLine } from '@league/model';
 
-type Stat = Exclude<keyof Totals, 'oreb'>;
+type Stat = Exclude<keyof Totals, 'oreb' | 'pf'>;
 
 export interface Column {
   label: string;
