@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import { Fragment, useId, type ReactNode } from 'react';
 import { Circle, ClipPath, Defs, G, Line, Path, Rect, Svg, Text } from 'react-native-svg';
-import { teamAccent } from '@/constants/teamColours';
+import { getMatchupColours } from '@/constants/matchupColours';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { Flow } from '@league/flow';
@@ -51,7 +51,7 @@ interface Props {
 function Leads({ game, flow, width, plot, side }: Props & { plot: Plot; side: Side }): ReactNode {
   const theme = useTheme();
   const half = useId();
-  const colour = teamAccent(game[`${side}TeamId`], theme);
+  const colour = getMatchupColours(game, theme)[side];
   const { x, y, left, right } = plot;
   const largest = flow.largestLeads[side];
 
