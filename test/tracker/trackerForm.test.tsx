@@ -1,14 +1,16 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
+import { addTracker } from '@/components/tracker/addTracker';
 import { useTrackers } from '@/store/trackers';
 import { DAY, HOUR, MINUTE } from '@league/calendar';
 import { aTracker } from '@test/fixtures/fan';
 import { aBadge, aFinalGame, aPlayer, teamId } from '@test/fixtures/model';
+import { FixedBilling } from '@test/standIns/FixedBilling';
 import { relaunchApp } from '@test/support/relaunchApp';
 import { advanceClocks, pass, renderApp } from '@test/support/renderApp';
 import { enterText, pressButton, pressControl } from '@test/support/userEvents';
-import { buildSavedTrackers, putLiveGame } from './fixtures';
+import { buildSavedTrackers, putLiveGame, TEO, THREE_FREE_TRACKERS } from './fixtures';
 
 /** Fills in a new AST prop on Marlon Quill, without saving it. */
 async function fillForm(targetText, options = {}) {
@@ -77,6 +79,70 @@ test('saves a tracker with no target without premium', async () => {
   await pressButton(/Teo Đurković/);
   await pressButton('Save tracker');
   expect(screen.getByTestId('tracker')).toHaveTextContent(/Teo Đurković.*9PTS$/);
+});
+
+describe('addTracker with a player', () => {
+  async function openForm(options = {}, player = TEO) {
+    const app = await renderApp('/standings', { league: putLiveGame(), ...options });
+    act(() => addTracker(player));
+    await pass();
+    return app;
+  }
+
+  test.each(['Teo Đurković', "D'Arcy O'Neale Jr.", 'A&B + 100% (two-way)?'])(
+    'saves a tracker for %s without the picker',
+    async (playerName) => {
+      await openForm({}, { ...TEO, playerName });
+      await pressButton('Save tracker');
+      expect(useTrackers.getState().trackers).toMatchObject([{ ...TEO, playerName, stat: 'PTS' }]);
+    },
+  );
+
+  test('returns to the previous screen on Save', async () => {
+    const app = await openForm();
+    await pressButton('Save tracker');
+    expect(app.getPathname()).toBe('/standings');
+    expect(screen.getByTestId('snackbar')).toHaveTextContent(/^Tracking Teo Đurković PTS\./);
+  });
+
+  test('opens the list from the confirmation', async () => {
+    const app = await openForm();
+    await pressButton('Save tracker');
+    await pressButton('View');
+    expect(app.getPathname()).toBe('/tracker');
+    expect(screen.queryByTestId('snackbar')).toBeNull();
+  });
+
+  test('leaves an untouched form without a question', async () => {
+    const app = await openForm();
+    await pressButton('Back');
+    expect(app.getPathname()).toBe('/standings');
+  });
+
+  test('asks before leaving a changed form', async () => {
+    await openForm();
+    await pressControl('radio', 'AST');
+    await pressButton('Back');
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('keeps the player through the paywall when the free tier is full', async () => {
+    const saved = buildSavedTrackers(...THREE_FREE_TRACKERS);
+    const app = await openForm({ premium: 'ended', saved, billing: new FixedBilling() });
+    expect(app.getPathname()).toBe('/paywall');
+    await pressButton(/^Unlock/);
+    expect(screen.getByLabelText('Teo Đurković, change player')).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  'playerId=201&playerName=Teo',
+  'playerId=2e2&playerName=Teo&teamId=1',
+  'playerId=201&playerName=%20&teamId=1',
+  'playerId=201&playerId=202&playerName=Teo&teamId=1',
+])('the malformed parameters %s open the picker', async (query) => {
+  await renderApp(`/track?${query}`, { league: putLiveGame() });
+  expect(screen.getByLabelText('Search players')).toBeOnTheScreen();
 });
 
 describe('with the keyboard open', () => {

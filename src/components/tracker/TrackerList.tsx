@@ -74,7 +74,7 @@ export function TrackerList(): ReactNode {
             icon="speedometer-outline"
             title="No trackers yet"
             message="Pick a player and a stat to follow it live."
-            action={{ label: 'Add a player', onPress: addTracker }}
+            action={{ label: 'Add a player', onPress: () => addTracker() }}
           />
         }
       />

@@ -10,7 +10,7 @@ export function TrackerHeader(): ReactNode {
   return (
     <Header
       title="Tracker"
-      left={<IconButton icon="add" label="Add a tracker" onPress={addTracker} />}
+      left={<IconButton icon="add" label="Add a tracker" onPress={() => addTracker()} />}
       right={<SettingsButton />}
     />
   );
