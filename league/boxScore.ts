@@ -23,7 +23,9 @@ export interface BoxEntry {
 export interface TeamBox {
   starters: BoxEntry[];
   bench: BoxEntry[];
+  /** Available, but not used so far. */
   didNotPlay: BoxEntry[];
+  inactive: BoxEntry[];
   totals: Totals;
 }
 
@@ -36,19 +38,25 @@ export function teamTotals(lines: readonly PlayerGameLine[], teamId: number): To
   return Object.fromEntries(sums) as Totals;
 }
 
+export function getBoxEntry({ players, badges }: GameStats, line: PlayerGameLine): BoxEntry {
+  return {
+    line,
+    player: players.find(({ id }) => id === line.playerId) ?? UNNAMED,
+    badges: badges.filter(({ playerId }) => playerId === line.playerId),
+  };
+}
+
 /** Goes by each line's team and not the player's, who may have been traded since. */
-export function teamBox({ players, lines, badges }: GameStats, teamId: number): TeamBox {
+export function teamBox(stats: GameStats, teamId: number): TeamBox {
+  const { lines } = stats;
   const entries = lines
     .filter((line) => line.teamId === teamId)
-    .map((line) => ({
-      line,
-      player: players.find(({ id }) => id === line.playerId) ?? UNNAMED,
-      badges: badges.filter(({ playerId }) => playerId === line.playerId),
-    }));
+    .map((line) => getBoxEntry(stats, line));
   return {
     starters: entries.filter(({ line }) => line.played && line.starter),
     bench: entries.filter(({ line }) => line.played && !line.starter),
-    didNotPlay: entries.filter(({ line }) => !line.played),
+    didNotPlay: entries.filter(({ line }) => !line.played && !line.inactiveReason),
+    inactive: entries.filter(({ line }) => !line.played && line.inactiveReason),
     totals: teamTotals(lines, teamId),
   };
 }

@@ -1,6 +1,6 @@
-import type { Play } from './model';
+import type { Play, Score } from './model';
 
-/** What a play did, without its place in the game's score. */
+/** What a play did, without the game's running score. */
 export type PlayAction = Omit<Play, 'gameId' | 'homeScore' | 'awayScore' | 'isClutch'>;
 
 /** Whether stats can be derived from `plays`. Those stored by version 1.0.0 have only text. */
@@ -15,4 +15,10 @@ export function getPointsScored({ shot, freeThrowMade }: PlayAction): number {
 
 export function isSubstitution({ type }: PlayAction): boolean {
   return type === 'substitution';
+}
+
+/** False if `plays` trail `score` or run ahead of it, which happens because they are separate files. */
+export function endsAtScore(plays: readonly Play[], score: Score): boolean {
+  const lastPlay = plays.at(-1);
+  return lastPlay?.homeScore === score.homeScore && lastPlay.awayScore === score.awayScore;
 }

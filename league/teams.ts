@@ -68,3 +68,8 @@ export function clubOf(game: Game, side: Side): Club {
   const abbreviation = game[`${side}TeamCode`] ?? name.slice(0, 3).toUpperCase();
   return teamById(id) ?? { id, name, abbreviation };
 }
+
+/** Away first. */
+export function getClubs(game: Game): Club[] {
+  return [clubOf(game, 'away'), clubOf(game, 'home')];
+}

@@ -1,6 +1,7 @@
 import { isOvertime, periodName, REGULATION_PERIODS, type GameTime } from '@league/clock';
 import { getFoulStatus } from '@league/fouls';
-import type { Score } from '@league/model';
+import { getOtherSide } from '@league/game';
+import type { Score, Side } from '@league/model';
 
 export const NO_FIGURE = '–';
 
@@ -13,6 +14,11 @@ export function formatPercentage(share: number | null): string {
   return share === null ? NO_FIGURE : `${formatTenths(Math.round(share * 1000) / 10)}%`;
 }
 
+/** `1 foul` or `2 fouls`. */
+export function formatCount(count: number, noun: string): string {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+}
+
 export function formatSigned(figure: number): string {
   return figure > 0 ? `+${figure}` : String(figure);
 }
@@ -20,6 +26,11 @@ export function formatSigned(figure: number): string {
 /** Away first, as everywhere in the app. */
 export function formatScore({ awayScore, homeScore }: Score): string {
   return `${awayScore}–${homeScore}`;
+}
+
+/** `side`'s points first, as in `W 102–99`. */
+export function formatScoreFor(score: Score, side: Side): string {
+  return `${score[`${side}Score`]}–${score[`${getOtherSide(side)}Score`]}`;
 }
 
 export function formatGameTime({ period, clock }: GameTime): string {

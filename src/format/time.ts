@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import { wallTime } from '@league/calendar';
+import type { Game } from '@league/model';
 
 /** How the fan's device tells the time. */
 export interface LocalClock {
@@ -27,4 +28,16 @@ export function formatMoment(instant: number, clock: LocalClock, today: string):
   const { date, time } = wallTime(instant, clock.zone);
   const hour = formatWallTime(time, clock);
   return date === today ? hour : `${hour} on ${formatDay(date, today)}`;
+}
+
+/** `7:30 PM today`, `7:30 PM on Tue, Jan 12` or, while undecided, `Tue, Jan 12, time to be decided`. */
+export function formatTipTime(
+  { date, tipTime }: Pick<Game, 'date' | 'tipTime'>,
+  clock: LocalClock,
+  today: string,
+): string {
+  if (!tipTime) return `${formatDay(date, today)}, time to be decided`;
+  const instant = Date.parse(tipTime);
+  const isToday = wallTime(instant, clock.zone).date === today;
+  return formatMoment(instant, clock, today) + (isToday ? ' today' : '');
 }

@@ -1,9 +1,10 @@
 import { gameResource, selectGameDetail, type GameDetail } from '@/store/gameDetail';
 import { isRemoved } from '@/store/games';
+import { getPreviewResource } from '@/store/preview';
 import { useReplies } from '@/store/replies';
 import { scoreboard, useGame, useGames } from '@/store/scoreboard';
 import type { Game } from '@league/model';
-import { useFetchStatus, type Fetched } from './useResource';
+import { useEntry, useFetchStatus, type Fetched } from './useResource';
 import { useSubscription } from './useSubscription';
 
 export interface OpenGame extends Fetched<GameDetail | null> {
@@ -21,7 +22,13 @@ export function useGameDetail(id: number): OpenGame {
   const game = useGame(id) ?? data?.game;
   const removed = useGames((games) => (game ? isRemoved(games, game) : id in games.removedAt));
 
-  // With no stats, the score comes from the scoreboard.
-  const status = useFetchStatus(data ? [resource] : [resource, scoreboard], game ? [game] : []);
-  return { ...status, data, game, removed };
+  // Only the preview can name the teams of a game with no stats outside the scoreboard's dates.
+  const preview = getPreviewResource(id);
+  const needsPreview = data === null && !game;
+  useSubscription(needsPreview ? [preview] : []);
+  const isAwaitingPreview = useEntry(preview, (entry) => needsPreview && entry.data === undefined);
+
+  const gameSource = needsPreview ? preview : scoreboard;
+  const status = useFetchStatus(data ? [resource] : [resource, gameSource], game ? [game] : []);
+  return { ...status, data: isAwaitingPreview ? undefined : data, game, removed };
 }

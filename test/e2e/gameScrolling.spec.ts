@@ -79,7 +79,7 @@ test('a fan at the top sees each new play arrive, also in a new period', async (
   league.putGame(aLiveGame(), { plays: PLAYS.slice(0, SO_FAR + 8) });
   await expect(play(page, SO_FAR + 8)).toBeInViewport();
   await expect(page.getByText('4th Quarter')).toBeInViewport();
-  await expect(page.getByTestId('game-summary')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('game-scoreboard')).toBeInViewport({ ratio: 1 });
 });
 
 test('the line score scrolls away, while the live score and the segments stay', async ({

@@ -31,7 +31,7 @@ async function openGame(game, stats?, launch = {}) {
   return { league, app };
 }
 
-const summary = () => within(screen.getByTestId('game-summary'));
+const summary = () => within(screen.getByTestId('game-scoreboard'));
 const plays = () =>
   screen
     .queryAllByTestId('play')
@@ -250,7 +250,7 @@ describe('a long play-by-play', () => {
 
   async function openPlays() {
     const { league } = await openGame(aLiveGame(), { ...GAME_STATS, plays: PLAYS.slice(0, -1) });
-    fireEvent(screen.getByTestId('game-summary'), 'layout', createLayoutEvent(SUMMARY_HEIGHT));
+    fireEvent(screen.getByTestId('game-scoreboard'), 'layout', createLayoutEvent(SUMMARY_HEIGHT));
     await pressControl('tab', 'Play-by-play');
     return league;
   }

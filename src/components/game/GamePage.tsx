@@ -1,114 +1,122 @@
 import { Stack } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { withPremium } from '@/components/premium/gate';
+import { withPremiumIf } from '@/components/premium/gate';
 import { LastUpdated } from '@/components/ui/LastUpdated';
 import { List } from '@/components/ui/List';
 import type { Fetched } from '@/hooks/useResource';
 import type { GameDetail } from '@/store/gameDetail';
 import type { Game } from '@league/model';
-import type { LogEntry, PlayFilter } from '@league/playLog';
-import { GameSummary } from './header/GameSummary';
+import { Scoreboard } from './header/Scoreboard';
 import { TeamBanner } from './header/TeamBanner';
-import { NewPlaysButton } from './plays/NewPlaysButton';
-import { PlayFilters } from './plays/PlayFilters';
-import { PlayLogRow } from './plays/PlayLogRow';
-import { usePlayLog } from './plays/usePlayLog';
-import { SegmentBar, type Segment } from './SegmentBar';
+import { PlayerSheet } from './player/PlayerSheet';
+import { SegmentBar } from './SegmentBar';
 import { SegmentBody } from './SegmentBody';
+import { SEGMENTS } from './segments';
+import type { PageRow, Segment } from './segmentTypes';
+import { useGameView } from './useGameView';
 import { usePageScroll } from './usePageScroll';
 import { useSize } from './useSize';
 
-/** Every segment has these rows. Only the play-by-play has more. */
-const PAGE_ROWS = [
-  { kind: 'summary', key: 'summary' },
-  { kind: 'segmentBar', key: 'segmentBar' },
-  { kind: 'body', key: 'body' },
-] as const;
-
-const STICKY_ROW_INDICES = [PAGE_ROWS.findIndex(({ kind }) => kind === 'segmentBar')];
-
-type Row = (typeof PAGE_ROWS)[number] | LogEntry;
+/** The segment bar's. */
+const STICKY_ROW_INDICES = [1];
 
 interface Props {
   game: Game;
-  detail: Fetched<GameDetail | null>;
+  fetched: Fetched<GameDetail | null>;
 }
 
-/** One list holds the whole page, so the summary scrolls away and leaves the screen to the segment. */
-export function GamePage({ game, detail }: Props): ReactNode {
-  const [segment, setSegment] = useState<Segment>('Box score');
-  const [filter, setFilter] = useState<PlayFilter>('All');
+/** One list holds the whole page, so the scoreboard scrolls away and leaves the screen to the segment. */
+export function GamePage({ game, fetched }: Props): ReactNode {
+  const detail = fetched.data;
+  const [segment, setSegment] = useState(SEGMENTS[0]);
   const [page, measurePage] = useSize();
-  const [summary, measureSummary] = useSize();
+  const [scoreboard, measureScoreboard] = useSize();
   const [bar, measureBar] = useSize();
-  const { listRef, onScroll, scoreHidden, atTop, scrollToSegment } = usePageScroll<Row>(
-    summary.height,
-    segment,
+  const { listRef, onScroll, scoreHidden, atTop, scrollToSegment } = usePageScroll<PageRow>(
+    scoreboard.height,
+    segment.title,
   );
-  const { log, waiting } = usePlayLog(detail.data?.plays ?? [], filter, atTop);
-  const showsPlays = segment === 'Play-by-play';
+  const view = useGameView(game, detail?.plays ?? [], atTop, scrollToSegment);
+  const content = detail && segment.hasContent(detail) ? { game, detail, view } : undefined;
 
-  function open(choice: Segment): void {
-    if (choice === 'Insights') withPremium('insights', () => setSegment(choice));
-    else setSegment(choice);
+  function selectSegment(choice: Segment): void {
+    withPremiumIf(choice.premium?.reason, () => setSegment(choice));
   }
 
-  function renderRow({ item }: { item: Row }): ReactElement {
-    switch (item.kind) {
-      case 'summary':
-        return <GameSummary game={game} onLayout={measureSummary} />;
-      case 'segmentBar':
-        return <SegmentBar selected={segment} onSelect={open} onLayout={measureBar} />;
-      case 'body':
-        return (
-          <SegmentBody
-            segment={segment}
-            game={game}
-            detail={detail}
-            playFilters={
-              <PlayFilters selected={filter} onSelect={setFilter} empty={log.length === 0} />
-            }
-          />
-        );
-      default:
-        return <PlayLogRow entry={item} game={game} />;
-    }
-  }
+  const rows: PageRow[] = [
+    {
+      key: 'scoreboard',
+      render: () => <Scoreboard game={game} detail={detail} onLayout={measureScoreboard} />,
+    },
+    {
+      key: 'segmentBar',
+      render: () => (
+        <SegmentBar
+          segment={segment}
+          content={content}
+          onSelect={selectSegment}
+          onLayout={measureBar}
+        />
+      ),
+    },
+    {
+      key: 'body',
+      render: () =>
+        content ? (
+          <SegmentBody segment={segment} content={content} />
+        ) : (
+          <segment.Placeholder game={game} fetched={fetched} />
+        ),
+    },
+    ...((content && segment.getRows?.(content)) ?? []),
+  ];
 
   return (
     <>
       <Stack.Screen
         options={{ header: () => <TeamBanner game={game} showsScore={scoreHidden} /> }}
       />
-      {detail.staleSince !== undefined && (
-        <LastUpdated at={detail.staleSince} onRetry={detail.refresh} />
+      {fetched.staleSince !== undefined && (
+        <LastUpdated at={fetched.staleSince} onRetry={fetched.refresh} />
       )}
       <View style={styles.page} onLayout={measurePage}>
-        {showsPlays && waiting > 0 && (
-          <NewPlaysButton count={waiting} top={bar.height} onPress={scrollToSegment} />
+        {content && segment.Overlay && (
+          <View style={[styles.overlay, { top: bar.height }]}>
+            <segment.Overlay {...content} />
+          </View>
         )}
-        <List<Row>
+        <List
           ref={listRef}
           testID="game-page"
-          data={showsPlays ? [...PAGE_ROWS, ...log] : PAGE_ROWS}
-          keyExtractor={({ key }) => key}
-          renderItem={renderRow}
+          data={rows}
+          renderItem={({ item }) => item.render()}
           stickyHeaderIndices={STICKY_ROW_INDICES}
           // A correction can add or remove a play above the visible ones.
           maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
           onScroll={onScroll}
-          onRefresh={detail.refresh}
+          onRefresh={fetched.refresh}
           gutter={0}
           contentContainerStyle={{
             paddingTop: 0,
-            // A short segment must not pull the summary back down.
-            minHeight: detail.data ? page.height + summary.height : undefined,
+            // A short segment must not pull the scoreboard back down.
+            minHeight: detail ? page.height + scoreboard.height : undefined,
           }}
         />
       </View>
+      {detail && view.openPlayerId !== undefined && (
+        <PlayerSheet
+          game={game}
+          detail={detail}
+          playerId={view.openPlayerId}
+          onClose={() => view.setOpenPlayerId(undefined)}
+        />
+      )}
     </>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1 } });
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  overlay: { position: 'absolute', zIndex: 1, alignSelf: 'center' },
+});

@@ -35,15 +35,15 @@ function RemovedGame(): ReactNode {
 }
 
 function FollowedGame({ id }: { id: number }): ReactNode {
-  const { game, removed, ...detail } = useGameDetail(id);
+  const { game, removed, ...fetched } = useGameDetail(id);
   useStandings();
 
   if (removed) return <RemovedGame />;
-  if (game) return <GamePage game={game} detail={detail} />;
+  if (game) return <GamePage game={game} fetched={fetched} />;
   return (
     <>
       <Stack.Screen options={PLAIN_HEADER_OPTIONS} />
-      <Loaded from={detail} subject="this game" skeleton={<GameSkeleton />}>
+      <Loaded from={fetched} subject="this game" skeleton={<GameSkeleton />}>
         {() => <StatsPending />}
       </Loaded>
     </>

@@ -2,17 +2,16 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import type { ListRef } from '@/components/ui/List';
-import type { Segment } from './SegmentBar';
 
-/** From the top of the summary to the middle of its score. */
+/** From the top of the scoreboard to the middle of its score. */
 const SCORE_OFFSET = 56;
-/** Up to this offset below the summary, the segment's first row is on screen. */
+/** Up to this offset below the scoreboard, the segment's first row is on screen. */
 const MAX_TOP_OFFSET = 80;
 
 interface PageScroll<Row> {
   listRef: RefObject<ListRef<Row> | null>;
   onScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void;
-  /** The summary's score has scrolled away. */
+  /** The scoreboard's score has scrolled away. */
   scoreHidden: boolean;
   /** The start of the segment is in view. */
   atTop: boolean;
@@ -20,7 +19,10 @@ interface PageScroll<Row> {
 }
 
 /** Tracks how far the page has scrolled, and starts each segment at its top. */
-export function usePageScroll<Row>(summaryHeight: number, segment: Segment): PageScroll<Row> {
+export function usePageScroll<Row>(
+  scoreboardHeight: number,
+  segmentTitle: string,
+): PageScroll<Row> {
   const listRef = useRef<ListRef<Row>>(null);
   const offsetRef = useRef(0);
   const [scoreHidden, setScoreHidden] = useState(false);
@@ -30,21 +32,21 @@ export function usePageScroll<Row>(summaryHeight: number, segment: Segment): Pag
     const offset = nativeEvent.contentOffset.y;
     offsetRef.current = offset;
     setScoreHidden(offset > SCORE_OFFSET);
-    setAtTop(offset <= summaryHeight + MAX_TOP_OFFSET);
+    setAtTop(offset <= scoreboardHeight + MAX_TOP_OFFSET);
   }
 
   // Not animated, because the rows in between are not mounted.
   function scrollToSegment(): void {
-    listRef.current?.scrollToOffset({ offset: summaryHeight, animated: false });
+    listRef.current?.scrollToOffset({ offset: scoreboardHeight, animated: false });
   }
 
-  // A purchase changes `segment` behind the paywall, where the list cannot scroll yet.
+  // A purchase changes the segment behind the paywall, where the list cannot scroll yet.
   const focused = useIsFocused();
-  const previousSegmentRef = useRef(segment);
+  const previousSegmentRef = useRef(segmentTitle);
   useEffect(() => {
-    if (!focused || previousSegmentRef.current === segment) return;
-    previousSegmentRef.current = segment;
-    if (offsetRef.current > summaryHeight) scrollToSegment();
+    if (!focused || previousSegmentRef.current === segmentTitle) return;
+    previousSegmentRef.current = segmentTitle;
+    if (offsetRef.current > scoreboardHeight) scrollToSegment();
   });
 
   return { listRef, onScroll, scoreHidden, atTop, scrollToSegment };

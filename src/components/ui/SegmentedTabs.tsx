@@ -23,7 +23,6 @@ export function SegmentedTabs<T extends string>({
 }: Props<T>): ReactNode {
   const styles = useStyles();
   const animated = !useReducedMotion();
-  const crowded = options.length > 4;
   const [frames, setFrames] = useState<Partial<Record<T, LayoutRectangle>>>({});
   const [wordWidths, setWordWidths] = useState<Partial<Record<T, number>>>({});
   const frame = frames[selected];
@@ -47,10 +46,10 @@ export function SegmentedTabs<T extends string>({
               onLayout={({ nativeEvent: { layout } }) =>
                 setFrames((all) => ({ ...all, [option]: layout }))
               }
-              style={[styles.tab, crowded && styles.crowded]}
+              style={styles.tab}
             >
               <Text
-                size={crowded ? 15 : 18}
+                size={18}
                 tone={option === selected ? 'ink' : 'idle'}
                 maxFontSizeMultiplier={1.4}
                 style={styles.word}
@@ -90,7 +89,6 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingBottom: 6,
     paddingHorizontal: 12,
   },
-  crowded: { paddingHorizontal: 5 },
   word: { textTransform: 'uppercase' },
   underline: {
     position: 'absolute',

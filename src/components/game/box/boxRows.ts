@@ -1,59 +1,70 @@
+import compact from 'lodash/compact';
 import { formatFoulStatus } from '@/format/stats';
+import type { GameDetail } from '@/store/gameDetail';
 import type { BoxEntry, TeamBox } from '@league/boxScore';
-import type { Badge } from '@league/model';
-import { fullName, shortName } from '@league/names';
-import { COLUMNS, type Column } from './columns';
+import { getBoxScoreTime } from '@league/boxScoreTime';
+import { isInPlay } from '@league/game';
+import type { Badge, Game, TeamStats } from '@league/model';
+import { fullName, getDistinctName } from '@league/names';
+import { isCourtStateCurrent } from '@league/situation';
+import { getColumns, type Column, type RowStats } from './columns';
 
 export interface BoxRow {
-  kind: 'heading' | 'player' | 'totals';
-  key: string;
+  kind: 'heading' | 'player' | 'team' | 'totals';
+  playerId?: number;
   title: string;
   /** The title for screen readers, with a player's whole name. */
   name: string;
-  badges: Badge[];
+  onCourt?: boolean;
   foulStatus?: string;
+  badges: Badge[];
   /** One for each column. */
-  cells: string[];
+  cells: (string | undefined)[];
 }
 
-function row(
-  kind: BoxRow['kind'],
-  title: string,
-  cell: (of: Column) => string | undefined,
-): BoxRow {
-  const cells = COLUMNS.map((column) => cell(column) ?? '');
-  return { kind, key: title, title, name: title, badges: [], cells };
-}
+/** A team's starters, bench, team row and totals. The starters' heading is in the toolbar. */
+export function buildBoxRows(
+  game: Game,
+  detail: GameDetail,
+  box: TeamBox,
+  totals: TeamStats,
+): BoxRow[] {
+  const { starters, bench } = box;
+  const columns = getColumns(detail.lines);
+  const teammates = [...starters, ...bench].map(({ player }) => player);
+  const { period } = getBoxScoreTime(detail);
 
-/** A team's starters, bench and totals. `livePeriod` enables foul marks. */
-export function boxRows({ starters, bench, totals }: TeamBox, livePeriod?: number): BoxRow[] {
-  const shortNames = [...starters, ...bench].map(({ player }) => shortName(player));
-
-  function playerRow({ player, line, badges }: BoxEntry): BoxRow {
-    const [short, name] = [shortName(player), fullName(player)];
-    // Team-mates can share an initial and a surname.
-    const title = shortNames.indexOf(short) === shortNames.lastIndexOf(short) ? short : name;
-    const key = String(line.playerId);
-    const foulStatus = livePeriod ? formatFoulStatus(line.pf ?? 0, livePeriod) : undefined;
-    return { ...row('player', title, ({ ofLine }) => ofLine(line)), key, name, badges, foulStatus };
+  function buildRow(kind: BoxRow['kind'], title: string, stats: RowStats): BoxRow {
+    const cells = columns.map(({ format }) => format(stats));
+    return { kind, title, name: title, badges: [], cells };
   }
 
-  function unit(title: string, entries: BoxEntry[]): BoxRow[] {
-    if (entries.length === 0) return [];
-    return [row('heading', title, ({ label }) => label), ...entries.map(playerRow)];
+  function buildPlayerRow({ player, line, badges }: BoxEntry): BoxRow {
+    return {
+      ...buildRow('player', getDistinctName(player, teammates), line),
+      playerId: line.playerId,
+      name: fullName(player),
+      onCourt: line.onCourt && isCourtStateCurrent(detail, game),
+      foulStatus: isInPlay(game) ? formatFoulStatus(line.pf ?? 0, period) : undefined,
+      badges,
+    };
   }
 
-  return [
-    ...unit('Starters', starters),
-    ...unit('Bench', bench),
-    row('totals', 'Totals', ({ ofTeam }) => ofTeam?.(totals)),
-  ];
+  const { teamReb, teamTov } = totals;
+  const hasTeamRow = teamReb !== undefined || teamTov !== undefined;
+  return compact([
+    ...starters.map(buildPlayerRow),
+    bench.length > 0 && buildRow('heading', 'Bench', {}),
+    ...bench.map(buildPlayerRow),
+    hasTeamRow && buildRow('team', 'Team', { reb: teamReb, tov: teamTov }),
+    buildRow('totals', 'Totals', totals),
+  ]);
 }
 
-/** A row as one sentence, since its name and its figures are drawn in separate columns. */
-export function describeRow({ name, cells }: BoxRow): string {
-  const figures = COLUMNS.flatMap((column, index) =>
-    cells[index] ? [`${column.name} ${cells[index]}`] : [],
-  );
-  return `${name}: ${figures.join(', ')}`;
+/** A row as one sentence for screen readers. */
+export function describeRow(row: BoxRow, columns: readonly Column[]): string {
+  const { name, onCourt, foulStatus, badges, cells } = row;
+  const marks = [onCourt && 'on court', foulStatus, ...badges.map(({ label }) => label)];
+  const figures = columns.map((column, index) => cells[index] && `${column.name} ${cells[index]}`);
+  return compact([compact([name, ...marks]).join(', '), compact(figures).join(', ')]).join(': ');
 }

@@ -1,53 +1,75 @@
 import { formatPercentage, formatSigned } from '@/format/stats';
-import { rate, type Totals } from '@league/boxScore';
-import type { PlayerGameLine } from '@league/model';
+import { rate } from '@league/boxScore';
+import type { PlayerGameLine, TeamStats } from '@league/model';
+import type { Counts } from '@league/playCounts';
 
-type Stat = Exclude<keyof Totals, 'oreb' | 'pf'>;
+/** A player's line, a team's totals, or its team rebounds and turnovers. */
+export type RowStats = Partial<PlayerGameLine>;
 
 export interface Column {
   label: string;
   /** What a screen reader calls it. */
   name: string;
   width: number;
-  ofLine(line: PlayerGameLine): string;
-  ofTeam?(totals: Totals): string;
+  /** Undefined if `stats` has no value for the column. */
+  format(stats: RowStats): string | undefined;
 }
 
-const WIDE = 50;
+const WIDE = 46;
 /** Lets points, rebounds and assists show unscrolled on the smallest phone. */
-const NARROW = 38;
+const NARROW = 35;
 
-const SHOTS = [
-  { label: 'FG', name: 'field goals', made: 'fgm', tried: 'fga' },
-  { label: '3P', name: 'threes', made: 'tpm', tried: 'tpa' },
-  { label: 'FT', name: 'free throws', made: 'ftm', tried: 'fta' },
+export const SHOT_STATS = [
+  { label: 'FG', name: 'field goals', made: 'fgm', attempted: 'fga' },
+  { label: '3P', name: 'threes', made: 'tpm', attempted: 'tpa' },
+  { label: 'FT', name: 'free throws', made: 'ftm', attempted: 'fta' },
 ] as const;
 
-function counted(stat: Stat, name: string): Column {
-  const figure = (stats: Record<Stat, number>): string => String(stats[stat]);
-  return { label: stat.toUpperCase(), name, width: NARROW, ofLine: figure, ofTeam: figure };
+function createCountColumn(stat: keyof Counts, name: string): Column {
+  const format = (stats: RowStats): string | undefined => stats[stat]?.toString();
+  return { label: stat.toUpperCase(), name, width: NARROW, format };
 }
 
-function shots({ label, name, made, tried }: (typeof SHOTS)[number]): Column {
-  const figure = (stats: Record<Stat, number>): string => `${stats[made]}-${stats[tried]}`;
-  return { label, name, width: WIDE, ofLine: figure, ofTeam: figure };
+function createShotColumn({ label, name, made, attempted }: (typeof SHOT_STATS)[number]): Column {
+  const format = (stats: RowStats): string | undefined =>
+    stats[attempted] === undefined ? undefined : `${stats[made]}-${stats[attempted]}`;
+  return { label, name, width: WIDE, format };
 }
 
-export const COLUMNS: readonly Column[] = [
-  { label: 'MIN', name: 'minutes', width: WIDE, ofLine: (line) => line.min },
-  counted('pts', 'points'),
-  counted('reb', 'rebounds'),
-  counted('ast', 'assists'),
-  counted('stl', 'steals'),
-  counted('blk', 'blocks'),
-  counted('tov', 'turnovers'),
-  ...SHOTS.map(shots),
-  { label: '+/-', name: 'plus-minus', width: WIDE, ofLine: (line) => formatSigned(line.plusMinus) },
+const COLUMNS_WITHOUT_FOULS: readonly Column[] = [
+  { label: 'MIN', name: 'minutes', width: WIDE, format: ({ min }) => min },
+  createCountColumn('pts', 'points'),
+  createCountColumn('reb', 'rebounds'),
+  createCountColumn('ast', 'assists'),
+  createCountColumn('stl', 'steals'),
+  createCountColumn('blk', 'blocks'),
+  createCountColumn('tov', 'turnovers'),
+  ...SHOT_STATS.map(createShotColumn),
+  {
+    label: '+/-',
+    name: 'plus-minus',
+    width: WIDE,
+    format: ({ plusMinus }) => (plusMinus === undefined ? undefined : formatSigned(plusMinus)),
+  },
+];
+
+const COLUMNS = [...COLUMNS_WITHOUT_FOULS, createCountColumn('pf', 'fouls')];
+
+export function getColumns(lines: readonly PlayerGameLine[]): readonly Column[] {
+  return lines.some(({ pf }) => pf !== undefined) ? COLUMNS : COLUMNS_WITHOUT_FOULS;
+}
+
+/** Every stat of a line, for the player's sheet. */
+export const PLAYER_COLUMNS = [
+  ...COLUMNS,
+  createCountColumn('oreb', 'offensive rebounds'),
+  createCountColumn('dreb', 'defensive rebounds'),
 ];
 
 /** `FG 45.9% · 3P 32.4% · FT 89.3%` */
-export function describeShooting(totals: Totals): string {
-  return SHOTS.map(
-    ({ label, made, tried }) => `${label} ${formatPercentage(rate(totals[made], totals[tried]))}`,
+export function describeShooting(totals: TeamStats): string {
+  return SHOT_STATS.map(
+    ({ label, made, attempted }) =>
+      `${label} ${formatPercentage(rate(totals[made], totals[attempted]))}`,
   ).join('  ·  ');
 }

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Polygon, Svg } from 'react-native-svg';
-import { Crest } from '@/components/ui/Crest';
 import { teamColours } from '@/constants/teamColours';
 import { useTheme } from '@/hooks/useTheme';
 import type { Game } from '@league/model';
@@ -14,24 +13,20 @@ export function BannerColours({
   homeTeamId,
 }: Pick<Game, 'awayTeamId' | 'homeTeamId'>): ReactNode {
   const { colours } = useTheme();
-  const away = teamColours(awayTeamId).primary;
-  const home = teamColours(homeTeamId).primary;
+  const away = teamColours(awayTeamId);
+  const home = teamColours(homeTeamId);
   return (
     <View aria-hidden style={styles.backdrop}>
-      <View style={[styles.half, { backgroundColor: away }]}>
-        <View style={[styles.crest, styles.away]}>
-          <Crest teamId={awayTeamId} size={200} />
-        </View>
+      <View style={[styles.half, { backgroundColor: away.primary }]}>
+        <View style={[styles.roundel, styles.away, { borderColor: away.secondary }]} />
       </View>
-      <View style={[styles.half, { backgroundColor: home }]}>
-        <View style={[styles.crest, styles.home]}>
-          <Crest teamId={homeTeamId} size={200} />
-        </View>
+      <View style={[styles.half, { backgroundColor: home.primary }]}>
+        <View style={[styles.roundel, styles.home, { borderColor: home.secondary }]} />
       </View>
       <View style={styles.seam}>
         <Svg width="100%" height="100%" viewBox="0 0 28 56" preserveAspectRatio="none">
-          <Polygon points="0,0 27,0 1,56 0,56" fill={away} />
-          <Polygon points="27,0 28,0 28,56 1,56" fill={home} />
+          <Polygon points="0,0 27,0 1,56 0,56" fill={away.primary} />
+          <Polygon points="27,0 28,0 28,56 1,56" fill={home.primary} />
           {/* Many teams wear nearly the same blue or red. */}
           <Line x1={27} y1={0} x2={1} y2={56} stroke={colours.page} strokeWidth={2} />
         </Svg>
@@ -43,9 +38,17 @@ export function BannerColours({
 const styles = StyleSheet.create({
   backdrop: { position: 'absolute', inset: 0, flexDirection: 'row', overflow: 'hidden' },
   half: { flex: 1, justifyContent: 'center' },
-  crest: { position: 'absolute', opacity: 0.15 },
-  away: { left: -70 },
-  home: { right: -70 },
+  // The crest's ring without its lettering, which would repeat the code in front of it.
+  roundel: {
+    position: 'absolute',
+    width: 200,
+    height: 200,
+    borderRadius: 100,
+    borderWidth: 18,
+    opacity: 0.2,
+  },
+  away: { left: -130 },
+  home: { right: -130 },
   seam: {
     position: 'absolute',
     top: 0,

@@ -6,7 +6,7 @@ import { SPACE } from '@/constants/theme';
 import { NO_FIGURE } from '@/format/stats';
 import { themedStyles } from '@/hooks/useTheme';
 import { periodName, REGULATION_PERIODS } from '@league/clock';
-import { hasScore, SIDES } from '@league/game';
+import { SIDES } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
 
@@ -24,7 +24,7 @@ function TeamRow({
   const styles = useStyles();
   const club = clubOf(game, side);
   const scores = game.periodScores[side];
-  const total = hasScore(game) ? game[`${side}Score`] : NO_FIGURE;
+  const total = game[`${side}Score`];
   const spoken = scores.map((points, index) => `${periods[index]} ${points}`);
 
   return (
@@ -34,8 +34,8 @@ function TeamRow({
       aria-label={[club.name, ...spoken, `total ${total}`].join(', ')}
       style={[styles.row, side === 'home' && styles.ruled]}
     >
-      <Text {...CELL} role="rowheader" weight={500} align="left" style={styles.code}>
-        {club.abbreviation}
+      <Text {...CELL} role="rowheader" weight={500} align="left" style={styles.name}>
+        {club.name}
       </Text>
       {periods.map((period, index) => (
         <Text {...CELL} key={period} role="cell" style={styles.cell}>
@@ -66,7 +66,7 @@ export function LineScore({ game }: { game: Game }): ReactNode {
             weight={500}
             tone="secondary"
             align={index === 0 ? 'left' : 'center'}
-            style={index === 0 ? styles.code : styles.cell}
+            style={index === 0 ? styles.name : styles.cell}
           >
             {label}
           </Text>
@@ -84,6 +84,6 @@ const useStyles = themedStyles(({ colours }) => ({
   labels: { flexDirection: 'row', paddingTop: 8 },
   row: { flexDirection: 'row', paddingVertical: 4 },
   ruled: { borderTopWidth: 1, borderColor: colours.outline },
-  code: { width: 40 },
+  name: { width: '30%' },
   cell: { flex: 1 },
 }));

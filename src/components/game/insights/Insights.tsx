@@ -15,8 +15,8 @@ import {
 } from '@league/insights';
 import type { Side } from '@league/model';
 import { FigureCards } from '../FigureCards';
+import { TeamComparison, type Measure } from '../TeamComparison';
 import { ScoringRuns } from './ScoringRuns';
-import { TeamComparison, type Measure } from './TeamComparison';
 
 export function Insights({ detail }: { detail: GameDetail }): ReactNode {
   const { game, lines, plays } = detail;
@@ -31,24 +31,24 @@ export function Insights({ detail }: { detail: GameDetail }): ReactNode {
   const shooting: Measure[] = [
     {
       label: 'True shooting',
-      of: (side) => trueShooting(totals[side]),
+      getValue: (side) => trueShooting(totals[side]),
       format: formatPercentage,
     },
     {
       label: 'Effective field goals',
-      of: (side) => effectiveFieldGoals(totals[side]),
+      getValue: (side) => effectiveFieldGoals(totals[side]),
       format: formatPercentage,
     },
   ];
   const streaks: Measure[] = [
     {
       label: `Runs of ${SHORTEST_RUN} or more`,
-      of: (side) => runSizes(side).length,
+      getValue: (side) => runSizes(side).length,
       format: String,
     },
     {
       label: 'Longest run',
-      of: (side) => Math.max(0, ...runSizes(side)),
+      getValue: (side) => Math.max(0, ...runSizes(side)),
       format: (points) => (points ? `${points}–0` : NO_FIGURE),
     },
   ];

@@ -1,9 +1,11 @@
-import type { ReactNode } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { BadgePill } from '@/components/ui/BadgePill';
 import { Crest } from '@/components/ui/Crest';
 import { Portrait } from '@/components/ui/Portrait';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { formatTenths } from '@/format/stats';
 import { themedStyles } from '@/hooks/useTheme';
@@ -11,12 +13,13 @@ import type { BoxEntry } from '@league/boxScore';
 import { gameScore } from '@league/gameScore';
 import { fullName } from '@league/names';
 
-export function PerformerRow({
-  player,
-  line,
-  badges,
-  teamCode,
-}: BoxEntry & { teamCode: string }): ReactNode {
+interface Props extends BoxEntry {
+  teamCode: string;
+  onPress(playerId: number): void;
+}
+
+export const PerformerRow = memo(function PerformerRow(props: Props): ReactNode {
+  const { player, line, badges, teamCode, onPress } = props;
   const styles = useStyles();
   const figures = {
     PTS: line.pts,
@@ -26,7 +29,7 @@ export function PerformerRow({
   };
 
   return (
-    <View accessible testID="performer" style={styles.row}>
+    <Touchable testID="performer" onPress={() => onPress(line.playerId)} style={styles.row}>
       <Portrait name={fullName(player)} />
       <View style={styles.body}>
         <Text weight={700}>
@@ -52,9 +55,9 @@ export function PerformerRow({
         )}
       </View>
       <Crest teamId={line.teamId} code={teamCode} size={28} />
-    </View>
+    </Touchable>
   );
-}
+}, isEqual);
 
 const useStyles = themedStyles(({ colours }) => ({
   row: {

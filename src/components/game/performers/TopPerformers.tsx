@@ -3,18 +3,22 @@ import { View } from 'react-native';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { teamBox } from '@league/boxScore';
 import { topPerformers } from '@league/gameScore';
-import { clubOf } from '@league/teams';
-import type { TeamStatsProps } from '../box/BoxPanel';
+import { getClubs } from '@league/teams';
+import type { SegmentProps } from '../segmentTypes';
 import { PerformerRow } from './PerformerRow';
 
-export function TopPerformers({ game, side, stats }: TeamStatsProps): ReactNode {
-  const club = clubOf(game, side);
-  return (
-    <View>
+export function TopPerformers({ game, detail, view }: SegmentProps): ReactNode {
+  return getClubs(game).map((club) => (
+    <View key={club.id}>
       <SectionHeading title={club.name} />
-      {topPerformers(teamBox(stats, club.id)).map((entry) => (
-        <PerformerRow key={entry.line.playerId} {...entry} teamCode={club.abbreviation} />
+      {topPerformers(teamBox(detail, club.id)).map((entry) => (
+        <PerformerRow
+          key={entry.line.playerId}
+          {...entry}
+          teamCode={club.abbreviation}
+          onPress={view.setOpenPlayerId}
+        />
       ))}
     </View>
-  );
+  ));
 }

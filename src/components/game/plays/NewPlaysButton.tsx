@@ -4,22 +4,23 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
+import { formatCount } from '@/format/stats';
 import { themedStyles } from '@/hooks/useTheme';
+import { buildPlayLog } from '@league/playLog';
+import type { SegmentProps } from '../segmentTypes';
+import { selectPlays } from './playRows';
 
-interface Props {
-  count: number;
-  top: number;
-  onPress(): void;
-}
-
-export function NewPlaysButton({ count, top, onPress }: Props): ReactNode {
+export function NewPlaysButton(props: SegmentProps): ReactNode {
   const styles = useStyles();
+  const withheldRows = buildPlayLog(selectPlays(props).withheld);
+  const rowCount = withheldRows.filter(({ kind }) => kind !== 'period').length;
+  if (rowCount === 0) return null;
   return (
-    <Touchable onPress={onPress} style={[styles.target, { top }]}>
+    <Touchable onPress={props.view.scrollToSegment} style={styles.target}>
       <View style={styles.pill}>
         <Icon name="arrow-up" size={16} tone="page" />
         <Text weight={500} tone="page">
-          {count} new {count === 1 ? 'play' : 'plays'}
+          {formatCount(rowCount, 'new play')}
         </Text>
       </View>
     </Touchable>
@@ -27,7 +28,7 @@ export function NewPlaysButton({ count, top, onPress }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  target: { position: 'absolute', zIndex: 1, alignSelf: 'center', justifyContent: 'center' },
+  target: { justifyContent: 'center' },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

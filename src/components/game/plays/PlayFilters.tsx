@@ -3,16 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SPACE } from '@/constants/theme';
-import { PLAY_FILTERS, type PlayFilter } from '@league/playLog';
+import { PLAY_FILTERS } from '@league/playLog';
+import type { SegmentProps } from '../segmentTypes';
+import { selectPlays } from './playRows';
 
-interface Props {
-  selected: PlayFilter;
-  onSelect(filter: PlayFilter): void;
-  /** No play passes the selected filter. */
-  empty: boolean;
-}
-
-export function PlayFilters({ selected, onSelect, empty }: Props): ReactNode {
+export function PlayFilters(props: SegmentProps): ReactNode {
+  const { playFilter: selected, setPlayFilter } = props.view;
+  const isEmpty = selectPlays(props).shown.length === 0;
   return (
     <>
       <View role="radiogroup" aria-label="Plays to show" style={styles.filters}>
@@ -22,12 +19,12 @@ export function PlayFilters({ selected, onSelect, empty }: Props): ReactNode {
               role="radio"
               label={filter}
               selected={filter === selected}
-              onPress={() => onSelect(filter)}
+              onPress={() => setPlayFilter(filter)}
             />
           </View>
         ))}
       </View>
-      {empty && (
+      {isEmpty && (
         <EmptyState
           icon="basketball-outline"
           title={`No ${selected.toLowerCase()} plays`}

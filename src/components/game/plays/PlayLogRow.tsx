@@ -3,30 +3,38 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { periodTitle } from '@/format/stats';
+import { formatSubstitutions } from '@/format/substitutions';
 import { themedStyles } from '@/hooks/useTheme';
-import { SIDES } from '@league/game';
-import type { Game } from '@league/model';
+import { getTeamSide } from '@league/game';
+import type { Game, Player } from '@league/model';
 import type { LogEntry } from '@league/playLog';
 import { clubOf } from '@league/teams';
 import { PlayRow } from './PlayRow';
 import { ScoreColumns } from './ScoreColumns';
+import { SubstitutionsRow } from './SubstitutionsRow';
 
-/** A play, or the heading of a period. */
-export function PlayLogRow({ entry, game }: { entry: LogEntry; game: Game }): ReactNode {
+interface Props {
+  entry: LogEntry;
+  game: Game;
+  players: readonly Player[];
+}
+
+/** A play, a group of substitutions, or the heading of a period. */
+export function PlayLogRow({ entry, game, players }: Props): ReactNode {
   const styles = useStyles();
   if (entry.kind === 'play') {
     const { play, scored, highlight } = entry;
-    const side = SIDES.find((each) => game[`${each}TeamId`] === play.teamId);
+    const side = getTeamSide(game, play.teamId);
     const club = side && clubOf(game, side);
     return (
-      <PlayRow
-        play={play}
-        highlight={highlight}
-        teamName={club?.name}
-        teamCode={club?.abbreviation}
-        scorer={scored ? side : undefined}
-      />
+      <PlayRow play={play} highlight={highlight} club={club} scorer={scored ? side : undefined} />
     );
+  }
+
+  if (entry.kind === 'substitutions') {
+    const [{ period, clock }] = entry.plays;
+    const teams = formatSubstitutions(game, entry.plays, players);
+    return <SubstitutionsRow period={period} clock={clock} teams={teams} />;
   }
 
   return (

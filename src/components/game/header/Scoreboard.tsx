@@ -7,10 +7,18 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useRecord } from '@/hooks/useStandings';
+import type { GameDetail } from '@/store/gameDetail';
 import { hasScore, winner } from '@league/game';
 import type { Game, Side } from '@league/model';
+import { getSituation } from '@league/situation';
 import { clubOf, teamById, type Club } from '@league/teams';
 import { LineScore } from './LineScore';
+import { BonusMark, PossessionMark, TimeoutMarks } from './SituationMarks';
+
+interface Props {
+  game: Game;
+  detail: GameDetail | null | undefined;
+}
 
 function TeamLink({ club, gameId }: { club: Club; gameId: number }): ReactNode {
   const record = useRecord(club.id, gameId);
@@ -40,54 +48,63 @@ function TeamLink({ club, gameId }: { club: Club; gameId: number }): ReactNode {
   );
 }
 
-function SummarySide({ game, side }: { game: Game; side: Side }): ReactNode {
+function ScoreboardSide({ game, detail, side }: Props & { side: Side }): ReactNode {
+  const club = clubOf(game, side);
+  const situation = detail && getSituation(game, detail, side);
   const lost = (winner(game) ?? side) !== side;
   return (
     <View style={[styles.side, side === 'home' && styles.mirrored]}>
-      <TeamLink club={clubOf(game, side)} gameId={game.id} />
+      <View>
+        <TeamLink club={club} gameId={game.id} />
+        <TimeoutMarks teamName={club.name} timeoutsLeft={situation?.timeoutsLeft} />
+      </View>
       {hasScore(game) && (
-        <Text
-          size={28}
-          weight={700}
-          tone={lost ? 'idle' : 'ink'}
-          align="center"
-          maxFontSizeMultiplier={1.1}
-          style={styles.score}
-        >
-          {game[`${side}Score`]}
-        </Text>
+        <View style={styles.score}>
+          <PossessionMark teamName={club.name} visible={situation?.hasBall} />
+          <Text size={28} weight={700} tone={lost ? 'idle' : 'ink'} maxFontSizeMultiplier={1.1}>
+            {game[`${side}Score`]}
+          </Text>
+          <BonusMark teamName={club.name} visible={situation?.inBonus} />
+        </View>
       )}
     </View>
   );
 }
 
-export function GameSummary({
+export function Scoreboard({
   game,
+  detail,
   onLayout,
-}: { game: Game } & Pick<ViewProps, 'onLayout'>): ReactNode {
+}: Props & Pick<ViewProps, 'onLayout'>): ReactNode {
   return (
-    <View testID="game-summary" onLayout={onLayout}>
+    <View testID="game-scoreboard" onLayout={onLayout}>
+      {game.label && (
+        <Text size={12} weight={500} tone="secondary" align="center" style={styles.label}>
+          {game.label}
+        </Text>
+      )}
       <View style={styles.matchup}>
-        <SummarySide game={game} side="away" />
+        <ScoreboardSide game={game} detail={detail} side="away" />
         <StatusChip game={game} clockTone="orange" />
-        <SummarySide game={game} side="home" />
+        <ScoreboardSide game={game} detail={detail} side="home" />
       </View>
-      {(game.status === 'Scheduled' || hasScore(game)) && <LineScore game={game} />}
+      {hasScore(game) && <LineScore game={game} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  label: { paddingTop: 8 },
   matchup: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
     paddingTop: SPACE.gutter,
-    paddingBottom: 8,
+    paddingBottom: 2,
   },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   mirrored: { flexDirection: 'row-reverse' },
   team: { width: 78, alignItems: 'center' },
   name: { marginTop: 2 },
-  score: { flexGrow: 1, flexShrink: 0 },
+  score: { flexGrow: 1, flexShrink: 0, alignItems: 'center' },
 });
