@@ -42,7 +42,7 @@ export const gameReplySchema = reply.extend({
   game: gameSchema,
   /** Absent while the game has plays but no box score. */
   boxScoreAt: boxScoreTimeSchema.optional(),
-  /** Like the next four fields, absent unless the box score file has it. */
+  /** Like the next four fields, absent unless an imported file has it. */
   teamStats: z.object({ away: teamStatsSchema, home: teamStatsSchema }).optional(),
   /** As of `boxScoreAt`. Absent once that is final. */
   situation: z.object({ away: teamSituationSchema, home: teamSituationSchema }).optional(),

@@ -17,7 +17,7 @@ const ABSENCE_CATEGORIES = [
 ];
 
 /** An injury's reason, without the category, blanks and repeats of the official form. */
-export function getAilment({ body }: Update): string {
+export function getAilment({ body }: Pick<Update, 'body'>): string {
   const parts = body.split(/;| - /).map((part) => part.trim());
   return uniq(parts)
     .filter((part) => !/^(Injury\/Illness|N\/A|[.-]*)$/i.test(part))

@@ -2,12 +2,14 @@ import { Migrator, type Migration } from 'kysely';
 import * as league from './migrations/001League';
 import * as retraction from './migrations/002Retraction';
 import * as playerMoves from './migrations/003PlayerMoves';
+import * as gameDetails from './migrations/004GameDetails';
 import type { Database } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-league': league,
   '002-retraction': retraction,
   '003-player-moves': playerMoves,
+  '004-game-details': gameDetails,
 };
 
 /** Applies pending migrations. Kysely holds a lock meanwhile, so processes may start together. */

@@ -1,5 +1,6 @@
 import type { Generated, JSONColumnType, Kysely } from 'kysely';
 import type {
+  Arena,
   BoxScoreTime,
   DepthEntry,
   Game,
@@ -10,6 +11,7 @@ import type {
   Side,
   Update,
 } from '@league/model';
+import type { GameReply, PreviewReply } from '@league/replies';
 import type { Evidence } from '@server/importer/evidence';
 import type { Item } from '@server/importer/items';
 import type { Topic } from './changes';
@@ -17,14 +19,15 @@ import type { PlayEdit } from './playEdits';
 
 // Names are camelCase here and snake_case in SQL. Dates and instants are read as ISO text.
 
-type GuestTeamField = `${Side}Team${'Name' | 'Code'}`;
+type OptionalTextField = `${Side}Team${'Name' | 'Code'}` | 'label' | 'broadcaster';
 
 export interface GamesTable
   extends
-    Omit<Game, GuestTeamField | 'statusNote' | 'ifNecessary'>,
-    Record<GuestTeamField, string | null> {
+    Omit<Game, OptionalTextField | 'statusNote' | 'ifNecessary'>,
+    Record<OptionalTextField, string | null> {
   statusNote: NonNullable<Game['statusNote']> | null;
   ifNecessary: boolean;
+  arena: Arena | null;
   /** Null if the game has no lines. */
   boxScoreAt: BoxScoreTime | null;
   /** The revision at which the players in its box score last changed; 0 with no box score. */
@@ -35,16 +38,29 @@ export type CareerStat = 'PTS' | 'REB' | 'AST';
 
 /** A line, and its player as that game's box score had him. */
 export interface LinesTable
-  extends Omit<PlayerGameLine, 'oreb' | 'dreb' | 'pf'>, Omit<Player, 'id'> {
+  extends
+    Omit<PlayerGameLine, 'oreb' | 'dreb' | 'pf' | 'onCourt' | 'inactiveReason'>,
+    Omit<Player, 'id'> {
   /** The place in the box score: the away team first, each team in the league's order. */
   boxOrder: number;
   oreb: number | null;
   dreb: number | null;
   pf: number | null;
+  onCourt: boolean | null;
+  inactiveReason: string | null;
   /** When PTS, REB, AST, STL or BLK last changed; for a late import, no later than the game. */
   statsChangedAt: string;
   /** The stats in which this line beat his imported high and every earlier stored game. */
   careerHighs: Generated<CareerStat[]>;
+}
+
+/** What a box score has besides its lines. It is stored as JSON: a new shape needs a migration. */
+export interface BoxScoreDetails
+  extends
+    Pick<GameReply, 'teamStats' | 'situation' | 'attendance'>,
+    Pick<PreviewReply, 'officials' | 'starters' | 'inactive'> {
+  /** The league date that the file gives the game. */
+  date: string;
 }
 
 /** A game's plays, never empty. They may be stored before the game itself is known. */
@@ -113,6 +129,8 @@ export interface ScheduleSpansTable {
 export interface Tables {
   games: GamesTable;
   lines: LinesTable;
+  /** From each game's latest box score, which may be from before the tip. */
+  boxScores: { gameId: number; details: JSONColumnType<BoxScoreDetails> };
   playLists: PlayListsTable;
   players: PlayersTable;
   /** As imported: an entry counts only while its player is on that team's roster. */

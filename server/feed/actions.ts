@@ -7,7 +7,16 @@ import { z } from 'zod';
 import { formatClock } from '@league/clock';
 import { isClutch, swingsOf } from '@league/clutch';
 import { SCORE_CATEGORIES, type Play, type ScoreCategory, type Shot } from '@league/model';
-import { duration, id, instant, listOf, period, shortText, textUpTo } from './fields';
+import {
+  duration,
+  id,
+  ignoreIfInvalid,
+  instant,
+  listOf,
+  period,
+  shortText,
+  textUpTo,
+} from './fields';
 
 const score = z.string().regex(/^\d{1,3}$/, 'is not a score');
 /** Tenths of a foot. A court is 94 feet long. */
@@ -17,18 +26,18 @@ export const leagueAction = z.object({
   orderNumber: z.int().nonnegative(),
   period: period.min(1),
   clock: duration,
-  timeActual: instant.nullish().catch(null),
+  timeActual: ignoreIfInvalid(instant),
   teamId: id.nullish(),
-  personId: id.nullish(),
-  assistPersonId: id.nullish(),
-  possession: id.nullish(),
+  personId: ignoreIfInvalid(id),
+  assistPersonId: ignoreIfInvalid(id),
+  possession: ignoreIfInvalid(id),
   actionType: shortText,
   subType: shortText.nullish(),
-  descriptor: shortText.nullish(),
-  qualifiers: listOf(z.string(), 20).nullish(),
+  descriptor: ignoreIfInvalid(shortText),
+  qualifiers: ignoreIfInvalid(listOf(z.string(), 20)),
   shotResult: z.string().nullish(),
-  xLegacy: coordinate.nullish(),
-  yLegacy: coordinate.nullish(),
+  xLegacy: ignoreIfInvalid(coordinate),
+  yLegacy: ignoreIfInvalid(coordinate),
   description: textUpTo(1000).nullish(),
   scoreHome: score,
   scoreAway: score,
@@ -65,8 +74,8 @@ function getShot({ actionType, shotResult, xLegacy, yLegacy }: Action): Shot | u
   return omitUndefined<Shot>({
     made: shotResult === 'Made',
     points: actionType === '3pt' ? 3 : 2,
-    x: xLegacy ?? undefined,
-    y: yLegacy ?? undefined,
+    x: xLegacy,
+    y: yLegacy,
   });
 }
 

@@ -1,10 +1,15 @@
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 import { leagueDate } from '@league/calendar';
 import { formatMinutes } from '@league/clock';
-import type { LinesTable } from '@server/db/schema';
-import { count, duration, id, instant, listOf, shortText } from './fields';
+import type { Side, TeamSituation } from '@league/model';
+import { toPlayer } from '@server/db/read/rows';
+import type { BoxScoreDetails, LinesTable } from '@server/db/schema';
+import { count, duration, id, ignoreIfInvalid, instant, listOf, shortText } from './fields';
 import { createGameReport, leagueGame, leagueTeam, type GameReport } from './gameReport';
+import { formatInactiveReason, playerStatus } from './inactiveReason';
+import { convertSharedStatistics, sharedStatistics, teamStatistics } from './statistics';
 
 export type BoxLine = Omit<LinesTable, 'statsChangedAt' | 'careerHighs'>;
 
@@ -12,12 +17,13 @@ export interface BoxScore {
   report: GameReport;
   tipTime: string;
   lines: BoxLine[];
+  details: BoxScoreDetails;
 }
 
 const flag = z.enum(['0', '1']).transform((digit) => digit === '1');
 
-const boxPlayer = z
-  .object({
+const boxPlayer = playerStatus
+  .extend({
     personId: id,
     firstName: shortText.nullish(),
     familyName: shortText,
@@ -25,20 +31,10 @@ const boxPlayer = z
     jerseyNum: shortText.nullish(),
     starter: flag,
     played: flag,
-    statistics: z.object({
+    oncourt: ignoreIfInvalid(flag),
+    statistics: sharedStatistics.extend({
       minutes: duration,
-      points: count,
-      reboundsTotal: count,
-      assists: count,
-      steals: count,
-      blocks: count,
       turnovers: count,
-      fieldGoalsMade: count,
-      fieldGoalsAttempted: count,
-      threePointersMade: count,
-      threePointersAttempted: count,
-      freeThrowsMade: count,
-      freeThrowsAttempted: count,
       plusMinusPoints: z.int().min(-999).max(999),
       reboundsOffensive: count.optional(),
       reboundsDefensive: count.optional(),
@@ -54,43 +50,90 @@ const boxPlayer = z
     starter: player.starter,
     played: player.played,
     min: formatMinutes(stats.minutes),
-    pts: stats.points,
-    reb: stats.reboundsTotal,
-    ast: stats.assists,
-    stl: stats.steals,
-    blk: stats.blocks,
+    ...convertSharedStatistics(stats),
     tov: stats.turnovers,
-    fgm: stats.fieldGoalsMade,
-    fga: stats.fieldGoalsAttempted,
-    tpm: stats.threePointersMade,
-    tpa: stats.threePointersAttempted,
-    ftm: stats.freeThrowsMade,
-    fta: stats.freeThrowsAttempted,
     plusMinus: stats.plusMinusPoints,
     oreb: stats.reboundsOffensive ?? null,
     dreb: stats.reboundsDefensive ?? null,
     pf: stats.foulsPersonal ?? null,
+    onCourt: player.oncourt ?? null,
+    inactiveReason: player.played ? null : formatInactiveReason(player),
   }));
 
-const boxTeam = leagueTeam.extend({ teamId: id.positive(), players: listOf(boxPlayer, 100) });
+const boxTeam = leagueTeam.extend({
+  teamId: id.positive(),
+  players: listOf(boxPlayer, 100),
+  statistics: ignoreIfInvalid(teamStatistics),
+  timeoutsRemaining: ignoreIfInvalid(count),
+  inBonus: ignoreIfInvalid(flag),
+});
+
+const official = z.object({ name: shortText, assignment: shortText.nullish() });
 
 const boxGame = leagueGame.extend({
   gameTimeUTC: instant.pipe(z.string('is not a real tip time')),
   homeTeam: boxTeam,
   awayTeam: boxTeam,
+  // The league writes 0 until it knows the number.
+  attendance: ignoreIfInvalid(z.int32().positive()),
+  officials: ignoreIfInvalid(listOf(official, 20)),
 });
 
-export const boxScoreFile = z.object({ game: boxGame }).transform(({ game }, context): BoxScore => {
-  const lines = [game.awayTeam, game.homeTeam]
+type BoxTeam = z.output<typeof boxTeam>;
+type BoxGame = z.output<typeof boxGame>;
+
+function readLines(game: BoxGame, { progress }: GameReport): BoxLine[] {
+  return [game.awayTeam, game.homeTeam]
     .flatMap(({ teamId, players }) => players.map((player) => ({ ...player, teamId })))
-    .map((line, boxOrder) => ({ ...line, gameId: game.gameId, boxOrder }));
+    .map((line, boxOrder) => ({
+      ...line,
+      gameId: game.gameId,
+      boxOrder,
+      // A final box score still marks the last ten players.
+      onCourt: line.onCourt && !progress.final,
+    }));
+}
+
+function pairSides<T>(away: T | undefined, home: T | undefined): Record<Side, T> | undefined {
+  return away && home ? { away, home } : undefined;
+}
+
+function readSituation({ timeoutsRemaining, inBonus }: BoxTeam): TeamSituation | undefined {
+  if (timeoutsRemaining === undefined || inBonus === undefined) return undefined;
+  return { timeoutsLeft: timeoutsRemaining, inBonus };
+}
+
+/** The crew chief, `OFFICIAL1`, comes first. */
+function readOfficials({ officials }: BoxGame): string[] {
+  return sortBy(officials, 'assignment')
+    .filter(({ name, assignment }) => name !== '' && assignment !== 'ALTERNATE')
+    .map(({ name }) => name);
+}
+
+function readDetails(game: BoxGame, report: GameReport, lines: BoxLine[]): BoxScoreDetails {
+  const { awayTeam, homeTeam } = game;
+  const { period, final } = report.progress;
+  const teamStats = pairSides(awayTeam.statistics, homeTeam.statistics);
+  const situation = pairSides(readSituation(awayTeam), readSituation(homeTeam));
+  return {
+    date: report.listing.date,
+    teamStats: period > 0 ? teamStats : undefined,
+    situation: period > 0 && !final ? situation : undefined,
+    attendance: game.attendance,
+    officials: readOfficials(game),
+    starters: lines.filter(({ starter }) => starter).map(toPlayer),
+    inactive: lines.flatMap((line) =>
+      line.inactiveReason ? { ...toPlayer(line), reason: line.inactiveReason } : [],
+    ),
+  };
+}
+
+export const boxScoreFile = z.object({ game: boxGame }).transform(({ game }, context): BoxScore => {
+  const tipTime = game.gameTimeUTC;
+  const report = createGameReport('boxScore', game, leagueDate(Date.parse(tipTime)));
+  const lines = readLines(game, report);
   if (uniqBy(lines, 'playerId').length < lines.length) {
     context.addIssue({ code: 'custom', path: ['game'], message: 'lists a player twice' });
   }
-  const tipTime = game.gameTimeUTC;
-  return {
-    report: createGameReport('boxScore', game, leagueDate(Date.parse(tipTime))),
-    tipTime,
-    lines,
-  };
+  return { report, tipTime, lines, details: readDetails(game, report, lines) };
 });

@@ -20,6 +20,13 @@ export function blankOr<Value>(filled: z.ZodType<Value, string>): z.ZodType<Valu
     .pipe(filled.nullable());
 }
 
+/** For a supplementary field: a null or invalid value counts as absent, and the file still imports. */
+export function ignoreIfInvalid<Schema extends z.ZodType>(
+  schema: Schema,
+): z.ZodCatch<z.ZodOptional<Schema>> {
+  return schema.optional().catch(undefined);
+}
+
 export const shortText = textUpTo(100);
 export const id = z.int32().nonnegative();
 export const count = z.int().min(0).max(999);

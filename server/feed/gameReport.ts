@@ -7,7 +7,19 @@ import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
 import { SIDES } from '@league/game';
 import type { Game, Score, Side } from '@league/model';
 import { teamById } from '@league/teams';
-import { blankOr, count, duration, gameId, id, instant, listOf, period, shortText } from './fields';
+import {
+  blankOr,
+  count,
+  duration,
+  gameId,
+  id,
+  ignoreIfInvalid,
+  instant,
+  listOf,
+  period,
+  shortText,
+} from './fields';
+import { gameInfoFields, readGameInfo, type GameInfo } from './gameInfo';
 
 /** How far a game has got. */
 export interface GamePoint {
@@ -34,7 +46,7 @@ export interface TeamRecord {
 export type Withdrawal = 'Postponed' | 'Cancelled' | 'Unnecessary';
 
 /** What one file says of one game. */
-export interface GameReport {
+export interface GameReport extends GameInfo {
   gameId: number;
   source: 'schedule' | 'scoreboard' | 'boxScore';
   withdrawal?: Withdrawal;
@@ -70,14 +82,14 @@ export const leagueTeam = z.object({
   periods: listOf(z.object({ score: count }), 20).optional(),
 });
 
-export const leagueGame = z.object({
+export const leagueGame = gameInfoFields.extend({
   gameId,
   gameStatus: z.literal(Object.values(GAME_STATUS)),
   gameStatusText: shortText.default(''),
   period,
   gameClock: blankOr(duration),
   gameTimeUTC: instant,
-  ifNecessary: z.union([z.boolean(), z.stringbool()]).optional().catch(undefined),
+  ifNecessary: ignoreIfInvalid(z.union([z.boolean(), z.stringbool()])),
   homeTeam: leagueTeam,
   awayTeam: leagueTeam,
 });
@@ -171,6 +183,7 @@ export function createGameReport(
       awayTeamCode: getGuestCode(game.awayTeam),
     },
     progress: readProgress(game, withdrawal),
+    ...readGameInfo(game),
     ...(withdrawal && { withdrawal }),
     ...(ifNecessary !== undefined && { ifNecessary }),
     ...(source === 'scoreboard' && home && away && { records: { home, away } }),

@@ -69,6 +69,10 @@ export function addLeagueRoutes(
     return games.getGame(id, query, getGamePriority(id, getLiveGames()));
   }
 
+  function getPreview(id: number): Promise<PackedReply> {
+    return lists.getPreview(id, getGamePriority(id, getLiveGames()));
+  }
+
   function getTeam(id: number): Promise<PackedReply> {
     const team = teamById(id);
     return team ? lists.getTeam(team) : packUnknownTeam();
@@ -84,6 +88,9 @@ export function addLeagueRoutes(
       '/games/:id',
       { schema: { params: idParams, querystring: gameQuery } },
       ({ params, query }, reply) => sendWhenPacked(reply, getGame(params.id, query)),
+    )
+    .get('/games/:id/preview', { schema: { params: idParams } }, ({ params }, reply) =>
+      sendWhenPacked(reply, getPreview(params.id)),
     )
     .get('/teams/:id', { schema: { params: idParams } }, ({ params }, reply) =>
       sendWhenPacked(reply, getTeam(params.id)),

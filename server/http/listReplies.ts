@@ -2,13 +2,20 @@ import type { Team } from '@league/model';
 import { getGamesDigest } from '@league/stream/gamePatch';
 import { dateTopic, teamTopic, type Change, type Topic } from '../db/changes';
 import { readGames } from '../db/read/games';
+import { readPreview } from '../db/read/preview';
 import type { Snapshot, SnapshotReader } from '../db/read/snapshot';
 import { readStandings } from '../db/read/standings';
 import { readPlayers, readTeam } from '../db/read/teams';
 import { readUpdates } from '../db/read/updates';
 import type { CacheRequest } from './cache';
 import type { JobQueues } from './jobQueues';
-import { packReply, UNCHANGED, type PackedReply } from './packedReply';
+import {
+  ALWAYS_REVALIDATED,
+  packNotFound,
+  packReply,
+  UNCHANGED,
+  type PackedReply,
+} from './packedReply';
 import type { Priority } from './priority';
 import { createReplyCache } from './replyCache';
 
@@ -52,6 +59,18 @@ export class ListReplies {
       return { ...(await packReply(games)), digest: getGamesDigest(games) };
     });
     return skipIfUnchanged(reply, digest);
+  }
+
+  getPreview(gameId: number, priority: Priority): Promise<PackedReply> {
+    const request = { key: `/games/${gameId}/preview`, sources: [gameId], priority };
+    return this.loadReply(request, async () => {
+      const { generation, preview } = await this.readSnapshot((snapshot) =>
+        readPreview(snapshot, gameId),
+      );
+      if (!preview) return packNotFound('No game has this id.', generation);
+      // Clients request it as soon as the stream announces a change, so a CDN must not reuse it.
+      return packReply(preview, ALWAYS_REVALIDATED);
+    });
   }
 
   getTeam(team: Team): Promise<PackedReply> {

@@ -27,7 +27,9 @@ export interface Evidence {
   /** The latest report that postponed, suspended or cancelled the game. */
   postponement?: StoredReport;
   result?: Result;
-  /** The source of the stored lines. */
+  /** The source of the stored box score details, until there are `lines`. */
+  preGameBoxScore?: Observation;
+  /** The source of the stored lines and box score details. */
   lines?: Observation;
   /** The source of the stored plays. */
   plays?: Observation & { endedAt: string | null };
@@ -88,7 +90,7 @@ export function getLatestFileTime({ reports, postponement, result, plays }: Evid
 
 /** Returns `evidence` with no file time later than `maxTime`. */
 export function capFileTimes(evidence: Evidence, maxTime: number): Evidence {
-  const { reports, postponement, result, lines, plays } = evidence;
+  const { reports, postponement, result, preGameBoxScore, lines, plays } = evidence;
   function capFileTime<Source extends { fileTime: number }>(source: Source): Source {
     return { ...source, fileTime: Math.min(source.fileTime, maxTime) };
   }
@@ -96,6 +98,7 @@ export function capFileTimes(evidence: Evidence, maxTime: number): Evidence {
     reports: reports.map(capFileTime),
     postponement: postponement && capFileTime(postponement),
     result: result && capFileTime(result),
+    preGameBoxScore: preGameBoxScore && capFileTime(preGameBoxScore),
     lines: lines && capFileTime(lines),
     plays: plays && capFileTime(plays),
   };

@@ -11,7 +11,7 @@ export interface GameDraft {
   readonly stored: GamesTable | undefined;
   readonly storedEvidence: Evidence;
   evidence: Evidence;
-  /** Whether its lines or plays changed. */
+  /** Whether its box score or plays changed. */
   detailChanged?: boolean;
   /** Whether its box score names other players than before, or names them differently. */
   playersChanged?: boolean;

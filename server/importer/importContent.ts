@@ -17,7 +17,7 @@ import { storeSchedule } from './store/schedule';
 import { storeScoreboard } from './store/scoreboard';
 
 /** Increment this when the importer stores more from a file, so that every file is read again. */
-const PARSER_VERSION = 3;
+const PARSER_VERSION = 4;
 
 export interface ImportResult {
   outcome: 'imported' | 'unchanged' | 'outdated';

@@ -3,9 +3,10 @@ import { getNecessity, getSeriesGameIds, type Necessity } from '@league/series';
 import type { ScheduleSpansTable } from '@server/db/schema';
 import { getLatestFileTime } from './evidence';
 import type { GameDraft } from './gameDrafts';
+import { deriveGameInfo, type GameInfoColumns } from './gameInfo';
 import { deriveGameState, selectListingReport, type GameState } from './gameState';
 
-export interface ListedGame extends GameState {
+export interface ListedGame extends GameState, GameInfoColumns {
   ifNecessary: boolean;
 }
 
@@ -48,7 +49,8 @@ export function deriveListedGames(
 
     const necessity = hasStarted ? 'certain' : deriveNecessity(draft, states);
     if (necessity === 'unnecessary') continue;
-    listedGames.set(draft.id, { ...state, ifNecessary: necessity === 'ifNecessary' });
+    const ifNecessary = necessity === 'ifNecessary';
+    listedGames.set(draft.id, { ...state, ...deriveGameInfo(draft, state), ifNecessary });
   }
   return listedGames;
 }

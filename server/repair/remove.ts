@@ -85,6 +85,7 @@ export function removeGame(database: Database, gameId: number): Promise<Removal>
       .where('gameId', '=', gameId)
       .returning('plays')
       .executeTakeFirst();
+    await db.deleteFrom('boxScores').where('gameId', '=', gameId).execute();
     await exemptFromSchedules(db, gameId);
 
     // With no evidence left, saving deletes the game and derives its series and players again.

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import {
   aBoxScore,
+  addGameFields,
   aPlayByPlay,
   aResultsFile,
   aSchedule,
@@ -30,9 +31,17 @@ it('gives the same game from any of its files in any order', async () => {
     ...moments.map((game) =>
       aScoreboard({ ...game, awayScore: game.awayScore + 1, homeScore: game.homeScore + 1 }),
     ),
-    ...moments.map((game, pts) => aBoxScore(game, [{ pts }])),
-    ...[aGame(), aGame({ ...REPLAYED, tipTime: null }), aFinalGame(REPLAYED)].map((game) =>
-      aSchedule(game),
+    ...moments.map((game, pts) =>
+      addGameFields(aBoxScore(game, [{ pts }]), {
+        arena: { arenaName: `Hall ${pts}` },
+        officials: [{ name: `Official ${pts}` }],
+      }),
+    ),
+    ...[aGame(), aGame({ ...REPLAYED, tipTime: null }), aFinalGame(REPLAYED)].map((game, index) =>
+      addGameFields(aSchedule(game), {
+        arenaName: `Dome ${index}`,
+        broadcasters: { nationalTvBroadcasters: [{ broadcasterDisplay: `TV ${index}` }] },
+      }),
     ),
     aSchedule(POSTPONED),
     aSchedule(aGame({ id: GAME_ID + 1 })),

@@ -30,10 +30,10 @@ describe('with one file of each kind stored', () => {
   const findUpdateId = async (type: string) =>
     (await league.updates()).find((update) => update.type === type)!.id;
 
-  it('removeGame deletes the game, its lines and its plays', async () => {
+  it('removeGame deletes the game, its box score and its plays', async () => {
     await removeGame(league.db(), GAME_ID);
     expect(await league.game()).toBeUndefined();
-    expect(await league.served()).toMatchObject({ lines: [], playLists: [] });
+    expect(await league.served()).toMatchObject({ lines: [], boxScores: [], playLists: [] });
   });
 
   it('removeGame returns the files that named the game', async () => {

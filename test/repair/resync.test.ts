@@ -2,8 +2,8 @@ import { DAY, MINUTE } from '@league/calendar';
 import { playsUnchangedSince } from '@server/db/playEdits';
 import { watchPaths } from '@server/importer/watchPaths';
 import { resync } from '@server/repair/resync';
-import { anInjuryReport, aPlayByPlay, aScoreboard } from '@test/fixtures/leagueFiles';
-import { aLiveGame, NOW } from '@test/fixtures/model';
+import { aBoxScore, anInjuryReport, aPlayByPlay, aScoreboard } from '@test/fixtures/leagueFiles';
+import { aGame, aLiveGame, NOW } from '@test/fixtures/model';
 import { setNow, setUpFolder, setUpLeague } from '@test/importer/harness';
 import { PLAYS, SAMPLES } from '@test/importer/samples';
 import { waitUntil } from '@test/support/waitUntil';
@@ -40,7 +40,7 @@ describe('after imports with the clock a day ahead', () => {
 
   it('leaves no stored time or revision in the future', async () => {
     const report = anInjuryReport(['2027-01-13', 'BOS', 'Quill, Marlon', 'Out', 'Knee']);
-    await importAheadThenResync(...Object.values(SAMPLES), report);
+    await importAheadThenResync(aBoxScore(aGame()), ...Object.values(SAMPLES), report);
 
     const dump = JSON.stringify([await league.everything(), await league.rows('importClock')]);
     const timestamps = dump.match(/\d{4}-\d\d-\d\dT[\d:.]+Z/g)!.map(Date.parse);

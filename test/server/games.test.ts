@@ -1,6 +1,9 @@
 import { gameFiles, scheduleFile } from '@dev/league/files/json';
 import { addDays } from '@league/calendar';
 import { isNewer } from '@league/replies';
+import { aBoxScore } from '@test/fixtures/leagueFiles';
+import { aLiveGame } from '@test/fixtures/model';
+import { ARENA, buildDetailedBoxScore, TEAM_STATS } from '@test/importer/detailedSamples';
 import { waitUntil } from '@test/support/waitUntil';
 import { aServer } from './harness';
 import { boxFile, daysLater, GAME, GAME_ID, idOf, OTHER_GAME, THIRD_GAME, TONIGHT } from './night';
@@ -77,6 +80,28 @@ describe('GET /games/:id', () => {
     );
     expect(playsFrom).toBe(0);
     expect(plays.map(({ seq }) => seq)).toEqual(GAME.actions.map((action) => action.orderNumber));
+  });
+
+  it("gives the box score's supplementary fields", async () => {
+    const server = await aServer([{ name: 'box', text: buildDetailedBoxScore(aLiveGame()) }]);
+    expect(await server.game(aLiveGame().id)).toMatchObject({
+      teamStats: { away: TEAM_STATS, home: { ...TEAM_STATS, pts: 68 } },
+      situation: {
+        away: { timeoutsLeft: 0, inBonus: true },
+        home: { timeoutsLeft: 4, inBonus: false },
+      },
+      arena: ARENA,
+      attendance: 19812,
+      officials: ['Ada Whistler'],
+      lines: [{ onCourt: true }, { onCourt: false, inactiveReason: 'Left Ankle; Sprain' }, {}],
+    });
+  });
+
+  it('omits the supplementary fields that the box score lacks', async () => {
+    const server = await aServer([{ name: 'box', text: aBoxScore(aLiveGame()) }]);
+    expect(JSON.stringify(await server.game(aLiveGame().id))).not.toMatch(
+      /teamStats|situation|arena|attendance|officials|onCourt|inactiveReason|broadcaster/,
+    );
   });
 
   it('gives the time of a box score that trails the plays', async () => {

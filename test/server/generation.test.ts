@@ -18,6 +18,8 @@ it('includes the generation in every reply', async () => {
     '/games?date=1990-01-01',
     `/games/${GAME_ID}`,
     `/games/${idOf(OTHER_GAME)}`,
+    `/games/${GAME_ID}/preview`,
+    `/games/${idOf(OTHER_GAME)}/preview`,
     `/teams/${BOS}`,
     '/standings',
     '/updates',

@@ -33,6 +33,7 @@ export function routesAt(url: string) {
     // The client adds `partial`; the server does not send it.
     games: async (date: string, days = 1) => omit((await api.getGames(date, days)).body, 'partial'),
     game: async (id: number, since?: number) => (await api.getGame(id, since)).body!,
+    preview: async (id: number) => (await api.getPreview(id)).body!,
     standings: async () => (await api.getStandings()).body,
     team: async (id: number) => (await api.getTeam(id)).body!,
     updates: async () => (await api.getUpdates()).body,

@@ -13,6 +13,8 @@ const createDatePaths = (count: number) =>
   range(count).map((offset) => `/games?date=${addDays('1980-01-01', offset)}`);
 const createGamePaths = (count: number) =>
   range(count).map((serial) => `/games/${29900000 + serial}`);
+const createPreviewPaths = (count: number) =>
+  createGamePaths(count).map((path) => `${path}/preview`);
 
 /** Returns the distinct statuses. Batches keep the sockets under a default `ulimit -n`. */
 async function requestAll(server, paths: string[]) {
@@ -92,6 +94,7 @@ describe('requests with distinct values of since', () => {
 describe.each([
   ['distinct dates', createDatePaths(30), /1980-\d\d-\d\d/],
   ['distinct game ids', createGamePaths(30), /299000\d\d/],
+  ['distinct previews', createPreviewPaths(30), /299000\d\d/],
   ['/status requests', Array(30).fill('/status'), /refused_files/],
 ])('during a flood of %s whose queries never finish', (_, paths, floodQuery) => {
   async function importDuringFlood() {
@@ -114,6 +117,7 @@ describe.each([
     const { server, revision } = await importDuringFlood();
 
     expect((await server.game(GAME_ID)).game).toMatchObject({ revision });
+    expect((await server.preview(GAME_ID)).game).toMatchObject({ revision });
     expect((await server.games(TONIGHT)).games).toMatchObject([{ revision }]);
     expect((await server.games(DATE_STRIP_START, 17)).games).toMatchObject([{ revision }]);
   });
@@ -126,6 +130,7 @@ it.each([
   const server = await aServer([boxFile(GAME, 50)]);
   const livePaths = [
     `/games/${GAME_ID}`,
+    `/games/${GAME_ID}/preview`,
     `/games?date=${TONIGHT}&days=1`,
     `/games?date=${DATE_STRIP_START}&days=17`,
   ];

@@ -5,6 +5,7 @@ import type { Database, Tables } from '@server/db/schema';
 
 const SERVED_TABLES = [
   'lines',
+  'boxScores',
   'playLists',
   'games',
   'depthEntries',

@@ -24,14 +24,15 @@ export async function readGameDetail(
   const generation = await readGeneration(snapshot);
   const row = await snapshot
     .selectFrom('games')
-    .leftJoin('playLists', 'gameId', 'id')
+    .leftJoin('playLists', 'playLists.gameId', 'id')
+    .leftJoin('boxScores', 'boxScores.gameId', 'id')
     .selectAll('games')
-    .select(['plays', 'edits'])
+    .select(['plays', 'edits', 'details'])
     .where('id', '=', id)
     .executeTakeFirst();
   if (!row) return { whole: null, generation };
 
-  const { plays, edits, ...game } = row;
+  const { plays, edits, details, ...game } = row;
   const lines = await snapshot
     .selectFrom('lines')
     .selectAll()
@@ -46,6 +47,11 @@ export async function readGameDetail(
       updatedAt: game.updatedAt,
       game: toGame(game),
       boxScoreAt: game.boxScoreAt ?? undefined,
+      teamStats: details?.teamStats,
+      situation: details?.situation,
+      arena: game.arena ?? undefined,
+      attendance: details?.attendance,
+      officials: details?.officials.length ? details.officials : undefined,
       players: lines.map(toPlayer),
       lines: lines.map(toLine),
       badges: lines.flatMap(toBadges),

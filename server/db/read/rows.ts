@@ -6,11 +6,13 @@ import type { GamesTable, LinesTable, UpdatesTable } from '../schema';
 
 type LineRow = Selectable<LinesTable>;
 
-export function toGame({ playersRevision, boxScoreAt, ...row }: GamesTable): Game {
+export function toGame({ playersRevision, boxScoreAt, arena, ...row }: GamesTable): Game {
   return {
     ...row,
     statusNote: row.statusNote ?? undefined,
     ifNecessary: row.ifNecessary || undefined,
+    label: row.label ?? undefined,
+    broadcaster: row.broadcaster ?? undefined,
     homeTeamCode: row.homeTeamCode ?? undefined,
     awayTeamCode: row.awayTeamCode ?? undefined,
     homeTeamName: row.homeTeamName ?? undefined,
@@ -26,10 +28,12 @@ export function toLine(row: LineRow): PlayerGameLine {
     oreb: row.oreb ?? undefined,
     dreb: row.dreb ?? undefined,
     pf: row.pf ?? undefined,
+    onCourt: row.onCourt ?? undefined,
+    inactiveReason: row.inactiveReason ?? undefined,
   };
 }
 
-export function toPlayer(row: LineRow): Player {
+export function toPlayer(row: Omit<Player, 'id'> & Pick<LineRow, 'playerId'>): Player {
   const { playerId, firstName, lastName, position, jersey, teamId } = row;
   return { id: playerId, firstName, lastName, position, jersey, teamId };
 }

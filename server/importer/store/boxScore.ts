@@ -53,11 +53,30 @@ async function replaceLines(
     await ofGame.where('playerId', '=', anyOf(gone)).execute();
   }
 
-  draft.detailChanged = changed.length + gone.length > 0;
+  if (changed.length + gone.length > 0) draft.detailChanged = true;
   draft.playersChanged = !isEqual(playersIn(stored), playersIn(lines));
   // A final box score is reviewed whole, so that reading it again applies the current rules.
   const affectedLines = report.progress.final ? lines : changed;
   draft.affectedPlayerIds = [...affectedLines.map(({ playerId }) => playerId), ...gone];
+}
+
+async function replaceDetails(
+  { db }: FileImport,
+  draft: GameDraft,
+  { details }: BoxScore,
+): Promise<void> {
+  const changedRow = await db
+    .insertInto('boxScores')
+    .values({ gameId: draft.id, details: JSON.stringify(details) })
+    .onConflict((conflict) =>
+      conflict
+        .column('gameId')
+        .doUpdateSet((eb) => ({ details: eb.ref('excluded.details') }))
+        .whereRef('boxScores.details', '<>', 'excluded.details'),
+    )
+    .returning('gameId')
+    .executeTakeFirst();
+  if (changedRow) draft.detailChanged = true;
 }
 
 export function storeBoxScore(write: FileImport, boxScore: BoxScore): Promise<StoreResult> {
@@ -65,10 +84,15 @@ export function storeBoxScore(write: FileImport, boxScore: BoxScore): Promise<St
   return updateGames(write, [boxScore.report], async (draft, report) => {
     const { progress } = report;
     const evidence = addReport(draft.evidence, report, file);
-    const hasStats = progress.period > 0 && boxScore.lines.length > 0;
-    if (!hasStats || !supersedes(progress, file, draft.evidence.lines)) return evidence;
+    const hasStarted = progress.period > 0;
+    const lacksLines = hasStarted && boxScore.lines.length === 0;
+    const stored = draft.evidence.lines ?? draft.evidence.preGameBoxScore;
+    if (lacksLines || !supersedes(progress, file, stored)) return evidence;
 
-    await replaceLines(write, draft, boxScore);
-    return { ...(evidence ?? draft.evidence), lines: { progress, fileTime: file.time } };
+    await replaceDetails(write, draft, boxScore);
+    if (hasStarted) await replaceLines(write, draft, boxScore);
+    const observation = { progress, fileTime: file.time };
+    const source = hasStarted ? { lines: observation } : { preGameBoxScore: observation };
+    return { ...(evidence ?? draft.evidence), ...source };
   });
 }
