@@ -27,7 +27,7 @@ const nameOf = ({ firstName, familyName }: BoxPlayer): string =>
   fullName({ firstName, lastName: familyName });
 
 const teamSoFar = ({ broadcast, side }: Target): BoxTeam =>
-  boxAsOf(broadcast.game, broadcast.shown)[`${side}Team`];
+  boxAsOf(broadcast.game, broadcast.actionCount)[`${side}Team`];
 
 function raiseMilestone(target: Target): string {
   const { broadcast, side, now } = target;
@@ -87,7 +87,7 @@ export function applyControl(league: LiveLeague, order: Order, now: number): str
   const { id, control, side } = order;
   const broadcast = league.broadcasts.filter(isOpen).find(({ game }) => +game.box.gameId === id);
   if (!broadcast) throw new Refusal('That game is not on. Pick another game.');
-  if (broadcast.shown > 0 && ONLY_BEFORE_THE_TIP.includes(control)) {
+  if (broadcast.actionCount > 0 && ONLY_BEFORE_THE_TIP.includes(control)) {
     throw new Refusal('That game has tipped off.');
   }
   const message = HANDLERS[control]({ league, broadcast, side, now });

@@ -15,7 +15,7 @@ export function skipTo(
   now: number,
   twist?: Pick<Twist, 'close' | 'hotHand'>,
 ): boolean {
-  const { game: planned, shown: from } = broadcast;
+  const { game: planned, actionCount: from } = broadcast;
   const reaches = (game: LeagueGame): boolean => !!actionsUntil(game, moment, from);
   const needsTwist = twist && isSimulated(planned) && !reaches(planned);
   const game = needsTwist ? retake(planned.plan, { ...twist, from }, reaches) : planned;

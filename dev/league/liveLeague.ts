@@ -1,39 +1,49 @@
+import { MINUTE } from '@league/calendar';
 import type { LeagueFile, LeagueGame } from './feed';
 import type { InjuryRow } from './files/csv';
 import { gameFiles, postponementFile, type PostponementText } from './files/json';
-import { actionsBy } from './timeline';
+import { actionsBy, tipOf } from './timeline';
 
-/** A game that is known to the end, and given out action by action as its time comes. */
+/** Teams must name their starters this long before the listed tip. */
+export const PREGAME_LEAD_MS = 30 * MINUTE;
+
+/** A game that is known to the end, and published action by action as its time comes. */
 export interface Broadcast {
   game: LeagueGame;
-  /** How many of its actions are out. */
-  shown: number;
+  /** How many of its actions are published. */
+  actionCount: number;
+  hasBoxScore: boolean;
   postponed: boolean;
 }
 
 export interface LiveLeague {
   broadcasts: Broadcast[];
+  /** How long before each listed tip the pre-game box score is published. */
+  pregameLeadMs: number;
   injuries: InjuryRow[];
   /** Files that wait for the importer, oldest first. */
   outbox: LeagueFile[];
 }
 
-export function broadcastOf(game: LeagueGame): Broadcast {
-  return { game, shown: 0, postponed: false };
+export function createBroadcast(game: LeagueGame): Broadcast {
+  return { game, actionCount: 0, hasBoxScore: false, postponed: false };
 }
 
 /** Whether the game has anything left to play. */
-export function isOpen({ game, shown, postponed }: Broadcast): boolean {
-  return !postponed && shown < game.actions.length;
+export function isOpen({ game, actionCount, postponed }: Broadcast): boolean {
+  return !postponed && actionCount < game.actions.length;
 }
 
-/** Puts out the files of every game that has moved on by an instant. */
-export function advance({ broadcasts, outbox }: LiveLeague, now: number): void {
+/** Queues the files of every game that has a new box score at `now`. */
+export function advance({ broadcasts, pregameLeadMs, outbox }: LiveLeague, now: number): void {
   for (const broadcast of broadcasts.filter(isOpen)) {
-    const due = actionsBy(broadcast.game, now);
-    if (due <= broadcast.shown) continue;
-    broadcast.shown = due;
-    outbox.push(...gameFiles(broadcast.game, due));
+    const dueCount = actionsBy(broadcast.game, now);
+    const isPregameBoxDue = !broadcast.hasBoxScore && now >= tipOf(broadcast.game) - pregameLeadMs;
+    if (dueCount > broadcast.actionCount || isPregameBoxDue) {
+      broadcast.actionCount = dueCount;
+      broadcast.hasBoxScore = true;
+      outbox.push(...gameFiles(broadcast.game, dueCount));
+    }
   }
 }
 
@@ -43,5 +53,5 @@ export function postpone(
   statusText: PostponementText = 'PPD',
 ): void {
   broadcast.postponed = true;
-  outbox.push(postponementFile(broadcast.game, broadcast.shown, statusText));
+  outbox.push(postponementFile(broadcast.game, broadcast.actionCount, statusText));
 }

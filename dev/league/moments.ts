@@ -23,7 +23,7 @@ export function closeWithin(minutesLeft: number): Moment {
 }
 
 export function pointsReached(personId: number, points: number): Moment {
-  return (book) => book.statsOf(personId).points >= points;
+  return (book) => book.getCounts(personId).pts >= points;
 }
 
 /** How many actions it takes to reach a moment that comes after the first `from`, if one does. */

@@ -13,7 +13,13 @@ import {
 } from './files/csv';
 import { gameFiles, scheduleFile } from './files/json';
 import { freshGameIds } from './gameIds';
-import { broadcastOf, postpone, type Broadcast, type LiveLeague } from './liveLeague';
+import {
+  createBroadcast,
+  postpone,
+  PREGAME_LEAD_MS,
+  type Broadcast,
+  type LiveLeague,
+} from './liveLeague';
 import {
   actionsUntil,
   closeWithin,
@@ -90,8 +96,8 @@ function tonight(now: number, random: Random, nextId: () => string): SimulatedGa
 }
 
 function suspendInThirdQuarter(league: LiveLeague, broadcast: Broadcast): void {
-  broadcast.shown = actionsUntil(broadcast.game, minutesPlayed(30)) ?? 0;
-  league.outbox.push(...gameFiles(broadcast.game, broadcast.shown));
+  broadcast.actionCount = actionsUntil(broadcast.game, minutesPlayed(30)) ?? 0;
+  league.outbox.push(...gameFiles(broadcast.game, broadcast.actionCount));
   postpone(league, broadcast);
 }
 
@@ -114,7 +120,8 @@ export function openingNight(now: number): LiveLeague {
   const nextWeek = range(1, WEEK + 1).flatMap(dayOfGames);
 
   const league: LiveLeague = {
-    broadcasts: [...lastWeek, ...games, ...nextWeek].map(broadcastOf),
+    broadcasts: [...lastWeek, ...games, ...nextWeek].map(createBroadcast),
+    pregameLeadMs: PREGAME_LEAD_MS,
     injuries: [...SIMULATED_INJURIES],
     outbox: [
       rostersFile(),

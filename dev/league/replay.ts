@@ -4,7 +4,7 @@ import type { LeagueGame } from './feed';
 import { recordedRostersFile } from './files/csv';
 import { scheduleFile } from './files/json';
 import { freshGameIds } from './gameIds';
-import { broadcastOf, type LiveLeague } from './liveLeague';
+import { createBroadcast, PREGAME_LEAD_MS, type LiveLeague } from './liveLeague';
 import { listedAt, retimed, tipOf } from './timeline';
 
 /** Time to open the app and pick teams before the first listed tip. */
@@ -22,7 +22,8 @@ export function replayNight(night: readonly LeagueGame[], now: number, speed: nu
   });
   const teams = games.flatMap(({ box }) => SIDES.map((side) => box[`${side}Team`]));
   return {
-    broadcasts: games.map(broadcastOf),
+    broadcasts: games.map(createBroadcast),
+    pregameLeadMs: PREGAME_LEAD_MS / speed,
     injuries: [],
     outbox: [recordedRostersFile(teams), scheduleFile(games)],
   };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { applyControl } from '@dev/control/controls';
 import { controlServer } from '@dev/control/server';
-import { advance, broadcastOf } from '@dev/league/liveLeague';
+import { advance, createBroadcast } from '@dev/league/liveLeague';
 import { openingNight } from '@dev/league/openingNight';
 import { simulateNight } from '@dev/league/simulator/season';
 import { cued } from '@dev/league/timeline';
@@ -96,8 +96,8 @@ describe('a control on a game in play', () => {
   const night = simulateNight(now);
 
   function steer(game, count, control) {
-    const broadcast = broadcastOf(cued(game, count, now));
-    const league = { broadcasts: [broadcast], injuries: [], outbox: [] };
+    const broadcast = createBroadcast(cued(game, count, now));
+    const league = { broadcasts: [broadcast], pregameLeadMs: 0, injuries: [], outbox: [] };
     advance(league, now);
     applyControl(league, { id: Number(game.box.gameId), control, side: 'away' }, now);
     return broadcast;
@@ -107,9 +107,9 @@ describe('a control on a game in play', () => {
     const check = (index, count, control) => {
       const seen = ({ actions }) =>
         actions.slice(0, count).map(({ clock, description }) => clock + description);
-      const { game, shown } = steer(night[index], count, control);
+      const { game, actionCount } = steer(night[index], count, control);
       expect(seen(game)).toEqual(seen(night[index]));
-      expect(shown).toBeGreaterThan(count);
+      expect(actionCount).toBeGreaterThan(count);
     };
     const counts = fc.integer({ min: 1, max: 380 });
     fc.assert(fc.property(fc.nat(14), counts, fc.constantFrom('close', 'milestone'), check), {

@@ -1,6 +1,6 @@
 import { SECOND } from '@league/calendar';
 import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
-import { feedDuration, type Action } from '../feed';
+import { formatDuration, type Action, type ScoreSheet } from '../feed';
 import { Random } from '../random';
 import { Scorebook } from '../scorebook';
 import { listing } from '../timeline';
@@ -13,6 +13,7 @@ export class Court {
   readonly actions: Action[] = [];
   readonly away: Squad;
   readonly home: Squad;
+  readonly sheet: ScoreSheet;
   readonly book: Scorebook;
   random: Random;
   twist?: Twist;
@@ -27,7 +28,8 @@ export class Court {
     this.away = dressSquad(plan.away, 'away', this.random);
     this.home = dressSquad(plan.home, 'home', this.random);
     const teams = { awayTeam: sheetTeam(this.away), homeTeam: sheetTeam(this.home) };
-    this.book = new Scorebook({ gameId: plan.gameId, ...listing(teams, plan.tip), ...teams });
+    this.sheet = { gameId: plan.gameId, ...listing(teams, plan.tip), ...teams };
+    this.book = new Scorebook(this.sheet);
   }
 
   /** Seconds until the game can end. */
@@ -69,7 +71,7 @@ export class Court {
       actionNumber: this.actions.length + 1,
       orderNumber: (this.actions.length + 1) * 10_000,
       period: this.period,
-      clock: feedDuration(this.clock),
+      clock: formatDuration(this.clock),
       timeActual: new Date(this.instant).toISOString(),
       teamId: by?.teamId ?? squad?.team.id,
       personId: by?.id ?? 0,
@@ -77,6 +79,8 @@ export class Court {
       subType,
       shotResult: made === undefined ? undefined : made ? 'Made' : 'Missed',
       assistPersonId: passer?.id,
+      scoreAway: '',
+      scoreHome: '',
     };
     this.book.record(action);
     action.scoreAway = String(this.book.score.away);

@@ -1,6 +1,6 @@
 import { shortName } from '@league/names';
+import type { Counts } from '@league/playCounts';
 import type { Scorebook } from '../scorebook';
-import type { Stats } from '../stats';
 import type { Athlete } from './rosters';
 import type { Squad } from './squad';
 
@@ -17,12 +17,12 @@ export interface Call {
   passer?: Athlete;
 }
 
-const RUNNING_TOTALS: Record<string, (stats: Stats) => string> = {
-  rebound: (stats) => `Off:${stats.reboundsOffensive} Def:${stats.reboundsDefensive}`,
-  steal: (stats) => `${stats.steals} STL`,
-  block: (stats) => `${stats.blocks} BLK`,
-  turnover: (stats) => `${stats.turnovers} TO`,
-  foul: (stats) => `${stats.foulsPersonal} PF`,
+const RUNNING_TOTALS: Record<string, (stats: Counts) => string> = {
+  rebound: (stats) => `Off:${stats.oreb} Def:${stats.dreb}`,
+  steal: (stats) => `${stats.stl} STL`,
+  block: (stats) => `${stats.blk} BLK`,
+  turnover: (stats) => `${stats.tov} TO`,
+  foul: (stats) => `${stats.pf} PF`,
 };
 
 /** Words a call that the book has recorded, in the league's manner. */
@@ -30,9 +30,9 @@ export function playText({ actionType, text, by, made, passer }: Call, book: Sco
   if (!by) return text;
   if (actionType === 'substitution' || actionType === 'jumpball') return `${text} ${shortName(by)}`;
 
-  const stats = book.statsOf(by.id);
-  const total = made ? `${stats.points} PTS` : RUNNING_TOTALS[actionType]?.(stats);
-  const assist = passer && `(${shortName(passer)} ${book.statsOf(passer.id).assists} AST)`;
+  const stats = book.getCounts(by.id);
+  const total = made ? `${stats.pts} PTS` : RUNNING_TOTALS[actionType]?.(stats);
+  const assist = passer && `(${shortName(passer)} ${book.getCounts(passer.id).ast} AST)`;
   return [made === false && 'MISS', shortName(by), text, total && `(${total})`, assist]
     .filter(Boolean)
     .join(' ');

@@ -30,7 +30,7 @@ function rebound(court: Court, offence: Squad, offensiveChance: number): Ball {
 
 function callFoul(court: Court, defence: Squad, text: string): void {
   // A player in foul trouble defends with more care.
-  const foulsLeft = ({ id }: Athlete): number => FOUL_LIMIT - court.book.statsOf(id).foulsPersonal;
+  const foulsLeft = ({ id }: Athlete): number => FOUL_LIMIT - court.book.getCounts(id).pf;
   const by = court.random.pick(defence.five, foulsLeft);
   court.log({ actionType: 'foul', subType: 'personal', by, text });
   defence.periodFouls += 1;

@@ -15,7 +15,7 @@ function isGarbageTime(court: Court): boolean {
 /** The five that the coach wants now: one for each starter's role. */
 function chooseFive(court: Court, squad: Squad): Athlete[] {
   const eligible = squad.athletes.filter(
-    (athlete) => isActive(athlete) && court.book.statsOf(athlete.id).foulsPersonal < FOUL_LIMIT,
+    (athlete) => isActive(athlete) && court.book.getCounts(athlete.id).pf < FOUL_LIMIT,
   );
   const minuteOfHalf = ((2 - (court.period % 2)) * periodSeconds(court.period) - court.clock) / 60;
 

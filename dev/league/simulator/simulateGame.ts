@@ -1,4 +1,5 @@
 import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
+import { buildBox } from '../boxScore';
 import { Court } from './court';
 import type { GamePlan, SimulatedGame, Twist } from './plan';
 import { foulOnTheFloor, shoot, turnover, type Ball } from './plays';
@@ -79,7 +80,7 @@ export function simulateGame(plan: GamePlan): SimulatedGame {
     playPeriod(court, quarterOpeners[court.period] ?? jumpWinner());
   }
   court.log({ actionType: 'game', subType: 'end', text: 'Game End' });
-  return { plan, box: court.book.box(), actions: court.actions };
+  return { plan, box: buildBox(court.sheet, court.actions), actions: court.actions };
 }
 
 /** Plays the rest of a game again with a twist, take after take, until one is as wanted. */

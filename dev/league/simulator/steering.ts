@@ -12,12 +12,12 @@ const HOME_EDGE = 0.012;
 /** The player whom a twist has chosen, until he has his milestone. */
 export function hotHandOf(court: Court, athletes: readonly Athlete[]): Athlete | undefined {
   const chosen = athletes.find(({ id }) => id === court.twist?.hotHand);
-  return chosen && court.book.statsOf(chosen.id).points < MILESTONE_POINTS ? chosen : undefined;
+  return chosen && court.book.getCounts(chosen.id).pts < MILESTONE_POINTS ? chosen : undefined;
 }
 
 /** The share of his team's shots that a hot hand must take to get there in time. */
 export function hungerOf(court: Court, hotHand: Athlete): number {
-  const needed = MILESTONE_POINTS - court.book.statsOf(hotHand.id).points;
+  const needed = MILESTONE_POINTS - court.book.getCounts(hotHand.id).pts;
   return clamp((needed * 24) / Math.max(court.secondsLeft, 1), 0.3, 1);
 }
 
