@@ -38,9 +38,9 @@ export class WatchedGames {
   async sendChanges({ id, revision }: Game): Promise<void> {
     if (!this.isWatched(id)) return;
     const watchers = this.io.to(String(id));
-    const game = await this.loadGame(id).catch(() => undefined);
-    if (game === null || !this.isWatched(id)) return;
-    // A failed read rejects or gives the last good copy. Clients then request the game themselves.
+    const game = await this.loadGame(id).catch(() => null);
+    if (!this.isWatched(id)) return;
+    // With no stats yet, or after a failed read, clients request the game or its preview themselves.
     if (!game || game.game.revision < revision) {
       watchers.emit('game', { id, revision });
       return;

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import type { z } from 'zod';
 import { getTrailingTime, isBoxScoreFinal } from '@league/boxScoreTime';
 import { MINUTE } from '@league/calendar';
@@ -9,7 +10,6 @@ import { getPollInterval, POLL_INTERVAL } from './polling';
 import { getEntry, mergeReply, type Replies, type Resource } from './replies';
 import { getCachedGames, getGameDetailKey, scoreboard } from './scoreboard';
 import { getServerTime } from './serverClock';
-import { unlessSame } from './unlessSame';
 
 /** How long after a game's end the app polls for its final box score. */
 const FINAL_BOX_SCORE_TIMEOUT = 30 * MINUTE;
@@ -19,32 +19,29 @@ const storedDetailSchema = gameDetailSchema.nullable();
 
 export type GameDetail = z.infer<typeof gameDetailSchema>;
 
-function reuse<T>(cached: T[] | undefined, fresh: T[]): T[] {
-  return unlessSame(
-    cached,
-    fresh.map((item, index) => unlessSame(cached?.[index], item)),
-  );
-}
-
+/** Everything that `reply` leaves unchanged keeps its identity, at any depth. */
 export function mergeGameDetail(
   cached: GameDetail | null | undefined,
   reply: GameReply,
 ): GameDetail {
-  if (cached && !isNewer(reply, cached)) return cached;
+  if (cached && isNewer(cached, reply)) return cached;
   // A removed game can return with plays but no box score.
   const keptPlayers = reply.lines.length > 0 ? cached?.players : [];
-  const { playsFrom, plays, players = keptPlayers, lines, badges, ...rest } = reply;
+  const { playsFrom, plays, players = keptPlayers, ...rest } = reply;
   const keptPlays = cached?.plays.slice(0, playsFrom) ?? [];
   if (!players || keptPlays.length < playsFrom) {
     throw new Error('The reply builds on a copy that is no longer cached.');
   }
-  return {
-    ...rest,
-    players: reuse(cached?.players, players),
-    lines: reuse(cached?.lines, lines),
-    badges: reuse(cached?.badges, badges),
-    plays: [...keptPlays, ...plays],
-  };
+  return replaceEqualDeep(cached, { ...rest, players, plays: [...keptPlays, ...plays] });
+}
+
+/**
+ * Whether the game is an unconfirmed copy that version 1.0.0 may have stored. That version dropped
+ * fields, such as a play's `type`, which no delta would bring.
+ */
+export function needsWholeReply(id: number): boolean {
+  const { data, syncedAt } = getEntry(gameResource(id));
+  return syncedAt === undefined && data?.plays[0]?.type === undefined;
 }
 
 function isAwaitingFinalBoxScore(game: Game, detail: GameDetail | null | undefined): boolean {
@@ -87,7 +84,7 @@ export function gameResource(id: number): Resource<GameDetail | null, GameReply 
     schema: storedDetailSchema,
     isTransient: true,
     fetch: (api, { cached, generation, signal }) =>
-      cached && generation
+      cached && generation && !needsWholeReply(id)
         ? api.getGame(id, cached.game.revision, { generation, signal })
         : api.getGame(id, undefined, { signal }),
     merge: (cached, reply) =>

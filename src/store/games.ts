@@ -151,7 +151,8 @@ export function mergeGames(cached: Games, update: GamesUpdate): Games {
     const known = byId[game.id];
     if (known ? isNewer(known, game) : isRemoved(cached, game)) continue;
     delete removedAt[game.id];
-    if (!known || isNewer(game, known)) byId[game.id] = game;
+    // An equal revision can add fields that an earlier release of the app did not store.
+    byId[game.id] = unlessSame(known, game);
     if (update.milestones) milestonesOf[game.id] = reported[game.id] ?? [];
   }
 

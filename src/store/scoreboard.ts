@@ -64,10 +64,16 @@ export function getGameDetailKey(id: number): string {
   return `game/${id}`;
 }
 
+export function getPreviewKey(id: number): string {
+  return `preview/${id}`;
+}
+
 function discardRemovedDetails({ removedAt }: Games, previous: Games | undefined): void {
   if (!previous) return;
   for (const id of Object.keys(removedAt)) {
-    if (!(id in previous.removedAt)) markNotFound(getGameDetailKey(Number(id)));
+    if (id in previous.removedAt) continue;
+    markNotFound(getGameDetailKey(Number(id)));
+    markNotFound(getPreviewKey(Number(id)));
   }
 }
 

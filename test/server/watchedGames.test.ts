@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { gameFiles } from '@dev/league/files/json';
+import { gameFiles, scheduleFile } from '@dev/league/files/json';
 import { expandDetailPatch } from '@league/stream/detailPatch';
 import { resync } from '@server/repair/resync';
 import { waitUntil } from '@test/support/waitUntil';
@@ -47,6 +47,15 @@ it('sends only the revision after a large change', async () => {
   const { server, waitForNextPatch } = await watchGame();
   await server.load(createPlayFile(300));
   expect(await waitForNextPatch()).toEqual({ id: GAME_ID, revision: expect.any(Number) });
+});
+
+it('sends only the revision of a game that has no stats', async () => {
+  const server = await aServer([scheduleFile([GAME])]);
+  const client = await connectStreamClient(server.url);
+  client.socket.emit('watch', [GAME_ID]);
+  await server.load(boxFile(GAME, 0));
+  const { revision } = (await server.preview(GAME_ID)).game;
+  await waitUntil(() => expect(client.detailPatches).toEqual([{ id: GAME_ID, revision }]));
 });
 
 it('sends only the revision if the game cannot be read', async () => {

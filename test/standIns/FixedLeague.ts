@@ -137,10 +137,7 @@ export class FixedLeague implements LeagueApi {
     for (const game of storedGames) this.games.set(game.id, game);
 
     this.publish({ games: this.buildGamesReply(storedGames) });
-    for (const { id } of games) {
-      const reply = this.buildGameReply(id);
-      if (reply) this.stream.sendGame(reply);
-    }
+    for (const game of storedGames) this.stream.sendGame(game, this.buildGameReply(game.id));
     return this;
   }
 

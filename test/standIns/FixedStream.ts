@@ -1,4 +1,5 @@
 import type { LeagueStream, StreamListener } from '@/services/LeagueApi';
+import type { Game } from '@league/model';
 import type { GameReply } from '@league/replies';
 import { createDetailPatch } from '@league/stream/detailPatch';
 import {
@@ -79,10 +80,9 @@ export class FixedStream {
     this.broadcast((listener) => listener.onLeague(message));
   }
 
-  sendGame(reply: GameReply) {
-    const { id } = reply.game;
-    const patch = createDetailPatch(this.lastSentGames.get(id), reply);
-    this.lastSentGames.set(id, reply);
+  sendGame({ id, revision }: Game, reply: GameReply | null) {
+    const patch = reply ? createDetailPatch(this.lastSentGames.get(id), reply) : { id, revision };
+    if (reply) this.lastSentGames.set(id, reply);
     for (const client of this.getConnectedClients()) {
       if (client.watchedIds.includes(id)) this.send(client, (listener) => listener.onGame(patch));
     }

@@ -90,7 +90,7 @@ describe('an hour from a first launch', () => {
         await writeValue('updates', 250_000, elapsedMs);
         await writeValue('standings', 5000, elapsedMs);
       }
-      const gameBytes = 75_000 + (55_000 * elapsedMs) / HOUR;
+      const gameBytes = 120_000 + (88_000 * elapsedMs) / HOUR;
       for (const id of range(gameCount)) await writeValue(`game/${id}`, gameBytes, elapsedMs);
       jest.advanceTimersByTime(5 * SECOND);
     }

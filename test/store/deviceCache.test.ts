@@ -65,10 +65,10 @@ describe('a full cache', () => {
 });
 
 test('the cache stays under 3 MB after 200 games of multi-byte text', async () => {
-  for (let id = 0; id < 200; id++) cache.writeCache(`game/${id}`, 'é'.repeat(60_000));
+  for (let id = 0; id < 200; id++) cache.writeCache(`game/${id}`, 'é'.repeat(105_000));
   await cache.flushCache();
   expect(countBytes(await readStoredEntries())).toBeLessThan(3_000_000);
-  expect(await launchCache().readCache('game/199')).toHaveLength(60_000);
+  expect(await launchCache().readCache('game/199')).toHaveLength(105_000);
 });
 
 describe('scores over 1 MB', () => {

@@ -1,3 +1,4 @@
+import get from 'lodash/get';
 import { readCache } from '@/store/deviceCache';
 import { gameResource, mergeGameDetail } from '@/store/gameDetail';
 import { clearLeagueData } from '@/store/query/eviction';
@@ -5,6 +6,7 @@ import { refreshResource } from '@/store/query/requests';
 import { getEntry } from '@/store/replies';
 import { scoreboard } from '@/store/scoreboard';
 import { aLine, aLiveGame, aPlay, aPlayer, GAME_ID, NOW } from '@test/fixtures/model';
+import { ARENA, TEAM_STATS } from '@test/importer/detailedSamples';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 
 afterEach(clearLeagueData);
@@ -69,4 +71,34 @@ describe('a partial game reply', () => {
   test('is refused when the copy that it builds on has gone', () => {
     expect(() => mergeGameDetail(undefined, reply)).toThrow('no longer cached');
   });
+});
+
+describe("a reply that changes only the home team's stats", () => {
+  const situation = { timeoutsLeft: 2, inBonus: false };
+  const cached = {
+    updatedAt: NOW,
+    game: aLiveGame(),
+    teamStats: { away: TEAM_STATS, home: TEAM_STATS },
+    situation: { away: situation, home: situation },
+    arena: ARENA,
+    officials: ['Ada Whistler'],
+    players: [aPlayer()],
+    lines: [aLine()],
+    badges: [],
+    plays: [aPlay()],
+  };
+  const reply = JSON.parse(JSON.stringify({ ...cached, playsFrom: 0 }));
+  reply.updatedAt = '2027-01-13T02:01:00.000Z';
+  reply.teamStats.home.reb = 39;
+
+  test('changes them', () => {
+    expect(mergeGameDetail(cached, reply).teamStats.home.reb).toBe(39);
+  });
+
+  test.each(['teamStats.away', 'situation', 'arena', 'officials', 'lines', 'plays'])(
+    'keeps the identity of %s',
+    (path) => {
+      expect(get(mergeGameDetail(cached, reply), path)).toBe(get(cached, path));
+    },
+  );
 });

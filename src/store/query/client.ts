@@ -5,6 +5,7 @@ import {
   type QueryFilters,
   type QueryKey,
 } from '@tanstack/react-query';
+import union from 'lodash/union';
 import type { Resource } from '../replies';
 
 declare module '@tanstack/react-query' {
@@ -41,10 +42,15 @@ export function findResources(filters?: QueryFilters): Resource[] {
   return queries.flatMap(({ meta }) => meta?.resource ?? []);
 }
 
-/** The ids of the games or teams that a visible screen shows in detail. */
-export function findOpenIds(kind: 'game' | 'team'): number[] {
+/** The ids of the games, previews or teams that a visible screen shows in detail. */
+export function findOpenIds(kind: 'game' | 'preview' | 'team'): number[] {
   const queries = queryClient.getQueryCache().findAll({ queryKey: [kind], type: 'active' });
   return queries.map(({ queryKey }) => Number(queryKey[1]));
+}
+
+/** The ids of the games whose stats or preview a visible screen shows. */
+export function findOpenGameIds(): number[] {
+  return union(findOpenIds('game'), findOpenIds('preview'));
 }
 
 export function isFetching(resource: Resource): boolean {

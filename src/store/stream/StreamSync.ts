@@ -13,13 +13,20 @@ import {
   type SyncMessage,
 } from '@league/stream/messages';
 import { gameResource } from '../gameDetail';
-import { findOpenIds, findResources, queryClient } from '../query/client';
+import { getPreviewResource } from '../preview';
+import { findOpenGameIds, findOpenIds, findResources, queryClient } from '../query/client';
 import { invalidateResource } from '../query/invalidation';
 import { adoptGeneration, getEntry, isStreamLive, useReplies } from '../replies';
 import { updatesResource } from '../resources';
 import { scoreboard } from '../scoreboard';
 import { confirmStreamedData } from './confirmation';
-import { handleDetailPatch, handleGamePatch, handleRemoval, handleUpdatesPatch } from './patches';
+import {
+  handleDetailPatch,
+  handleGamePatch,
+  handleRemoval,
+  handleUpdatesPatch,
+  invalidatePreview,
+} from './patches';
 import { invalidateTopic, markTopicStale, recordTopicTimes, type TopicChange } from './topics';
 
 /** A `league` message names these only for a change that is too large to send. */
@@ -67,8 +74,9 @@ export class StreamSync implements StreamListener {
     if (!adoptGeneration(generation)) return;
 
     recordTopicTimes(topics).forEach(invalidateTopic);
-    // No topic covers lines and plays.
+    // No topic covers lines, plays and previews.
     for (const id of findOpenIds('game')) void invalidateResource(gameResource(id));
+    for (const id of findOpenIds('preview')) void invalidateResource(getPreviewResource(id));
     for (const resource of findResources()) {
       const hasSucceeded = (): boolean => getEntry(resource).failureCount === 0;
       void invalidateResource(resource, { unless: hasSucceeded, skipBackoff: true });
@@ -87,6 +95,7 @@ export class StreamSync implements StreamListener {
   onGame(patch: DetailPatch): void {
     if (!isStreamLive()) return;
     handleDetailPatch(patch);
+    invalidatePreview(patch);
     confirmStreamedData([gameResource(patch.id)], patch.revision);
   }
 
@@ -134,7 +143,7 @@ export class StreamSync implements StreamListener {
   }
 
   private updateWatchedGames(): void {
-    const gameIds = sortBy(findOpenIds('game')).slice(0, MAX_WATCHED_GAMES);
+    const gameIds = sortBy(findOpenGameIds()).slice(0, MAX_WATCHED_GAMES);
     if (this.seq === undefined || isEqual(gameIds, this.watchedIds)) return;
     this.watchedIds = gameIds;
     this.stream.watch(gameIds);

@@ -5,9 +5,10 @@ import { expandDetailPatch, type DetailPatch } from '@league/stream/detailPatch'
 import { applyGamePatch, type GamePatch } from '@league/stream/gamePatch';
 import type { LeagueMessage } from '@league/stream/messages';
 import { applyUpdatesPatch, type UpdatesPatch } from '@league/stream/updatesPatch';
-import { gameResource } from '../gameDetail';
+import { gameResource, needsWholeReply } from '../gameDetail';
 import { hasLoaded, isInSpan } from '../games';
-import { findOpenIds, isFetching } from '../query/client';
+import { getPreviewResource } from '../preview';
+import { findOpenGameIds, findOpenIds, isFetching } from '../query/client';
 import { invalidateResource } from '../query/invalidation';
 import { getEntry, mergeReply, type Resource } from '../replies';
 import { teamResource, updatesResource } from '../resources';
@@ -27,7 +28,7 @@ function shouldStoreGame(game: Game): boolean {
     game.id in getCachedGames().byId ||
     isScoreboardDate(game.date) ||
     involvesAny(game, findOpenIds('team')) ||
-    findOpenIds('game').includes(game.id)
+    findOpenGameIds().includes(game.id)
   );
 }
 
@@ -93,10 +94,17 @@ export function handleDetailPatch(patch: DetailPatch): void {
   const resource = gameResource(patch.id);
   mergeOrRefetch(resource, () => {
     const cached = getEntry(resource).data;
-    if (!cached) return false;
+    if (!cached || needsWholeReply(patch.id)) return false;
     if (patch.revision <= cached.game.revision) return true;
     const reply = expandDetailPatch(cached, patch);
     if (reply) mergeReply(resource, reply);
     return reply !== undefined;
   });
+}
+
+/** A preview changes only a few times, so it is requested again instead of patched. */
+export function invalidatePreview({ id, revision }: DetailPatch): void {
+  const resource = getPreviewResource(id);
+  const isCurrent = (): boolean => (getEntry(resource).data?.game.revision ?? 0) >= revision;
+  void invalidateResource(resource, { unless: isCurrent });
 }

@@ -18,6 +18,7 @@ export class FaultyNetwork implements LeagueApi {
 
   getGames = this.wrapRoute('getGames');
   getGame = this.wrapRoute('getGame');
+  getPreview = this.wrapRoute('getPreview');
   getStandings = this.wrapRoute('getStandings');
   getTeam = this.wrapRoute('getTeam');
   getUpdates = this.wrapRoute('getUpdates');

@@ -5,6 +5,7 @@ import times from 'lodash/times';
 import { selectStaleSince } from '@/store/dataAge';
 import { gameResource } from '@/store/gameDetail';
 import { getTeamGames, hasLoaded } from '@/store/games';
+import { getPreviewResource } from '@/store/preview';
 import { getEntry, useReplies } from '@/store/replies';
 import {
   playersResource,
@@ -43,6 +44,7 @@ const SCREENS = [
   playersResource,
   teamResource(BOS),
   ...GAME_IDS.map(gameResource),
+  ...GAME_IDS.map(getPreviewResource),
 ];
 
 const gameId = fc.constantFrom(...GAME_IDS);
@@ -70,6 +72,11 @@ const STEPS = {
       if (games[id].status !== 'Live') return;
       league.putGame(games[id], { lines: [aLine({ gameId: id, reb: count })] });
     },
+  },
+  putPreview: {
+    input: gameId,
+    run: ({ league, games }, id, count) =>
+      league.putPreview(games[id], { officials: [`${count}`] }),
   },
   moveGame: {
     input: fc.record({ id: gameId, date: fc.constantFrom(...DATES) }),
