@@ -92,7 +92,7 @@ test('the line score scrolls away, while the live score and the segments stay', 
   await expect(page.getByRole('heading', { name: 'Celtics 74' })).toHaveText(/74.*3:58.*68/);
 
   for (const [segment, start] of [
-    ['Box score', page.getByText('Starters').first()],
+    ['Box score', page.getByText('M. Quill')],
     ['Flow', page.getByText('Celtics lead')],
     ['Play-by-play', play(page, SO_FAR)],
   ]) {
@@ -127,4 +127,10 @@ test('a purchase made from deep in the plays returns to the top of Insights', as
   await page.getByRole('button', { name: /^Unlock/ }).click();
   await expect(page.getByText('True shooting')).toBeInViewport();
   await expect.poll(() => topOf(page.getByTestId('insights'))).toBeGreaterThan(100);
+});
+
+test('a jump from deep in the plays shows the end of the chosen period', async ({ page }) => {
+  await scrollToPlay(page, 500);
+  await page.getByRole('button', { name: 'Jump to the 1st Quarter' }).click();
+  await expect(play(page, 180)).toBeInViewport();
 });

@@ -10,7 +10,7 @@ const NOT_FOUND = {
 
 const SCREENS = [
   { path: '/', testId: 'game-card' },
-  { path: `/game/${GAME_ID}`, testId: 'box-away' },
+  { path: `/game/${GAME_ID}`, testId: 'section Recap' },
   { path: `/team/${BOS}`, testId: 'game-card' },
 ];
 

@@ -96,11 +96,11 @@ test.describe('an open game with a false Final', () => {
   });
 
   test('is fetched again in full after a resync', async ({ page }) => {
-    await page.getByText('M. Quill').waitFor();
+    await page.getByText('Recap').waitFor();
     const refetch = page.waitForResponse(`${backend.url}/games/${GAME_ID}`, { timeout: 0 });
     await runAdmin('resync');
     const { generation } = await (await refetch).json();
-    await expect(page.getByText('M. Quill')).toBeVisible();
+    await expect(page.getByText('Recap')).toBeVisible();
     await expect
       .poll(() => page.evaluate(() => localStorage.getItem('cache:1:games')))
       .toContain(generation);

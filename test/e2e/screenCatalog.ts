@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { aTracker, type Fan } from '@test/fixtures/fan';
+import { buildLiveGame, buildPlays, OPENING_PLAYS } from '@test/fixtures/fullGame';
 import { GAME_STATS } from '@test/fixtures/gameStats';
-import { aLiveGame, BOS, GAME_ID, LAL } from '@test/fixtures/model';
+import { aFinalGame, aGame, BOS, GAME_ID, LAL } from '@test/fixtures/model';
 import { putSlate } from '@test/fixtures/slate';
 import { UPDATES } from '@test/fixtures/updates';
 import type { FixedLeague } from '@test/standIns/FixedLeague';
@@ -24,6 +25,8 @@ export const DEFAULT_FAN: Fan = {
   },
 };
 
+const FINAL_GAME_ID = GAME_ID - 100;
+const SCHEDULED_GAME_ID = GAME_ID + 100;
 const GAME_PATH = `/game/${GAME_ID}`;
 const TEAM_PATH = `/team/${BOS}`;
 const FRESH_INSTALL = { onboarded: false };
@@ -38,9 +41,17 @@ export const SCREENS: Record<string, Screen> = {
     readyText: 'Skip',
   },
   Scores: { path: '/', readyText: 'Halftime' },
-  'Box score': { path: GAME_PATH, readyText: '35:40' },
-  'Play-by-play': { path: GAME_PATH, control: ['tab', 'Play-by-play'], readyText: 'O. Marsh 3PT' },
-  'Top performers': { path: GAME_PATH, control: ['tab', 'Top performers'], readyText: '#7' },
+  'Summary before': { path: `/game/${SCHEDULED_GAME_ID}`, readyText: 'Starters' },
+  'Summary during': { path: GAME_PATH, readyText: 'On Court' },
+  'Summary after': { path: `/game/${FINAL_GAME_ID}`, readyText: 'Recap' },
+  'Player sheet': { path: GAME_PATH, control: ['button', /^Marlon Quill/], readyText: 'DREB' },
+  'Box score': { path: GAME_PATH, control: ['tab', 'Box score'], readyText: 'Totals' },
+  'Play-by-play': { path: GAME_PATH, control: ['tab', 'Play-by-play'], readyText: '2nd Quarter' },
+  'Top performers': {
+    path: GAME_PATH,
+    control: ['tab', 'Top performers'],
+    readyText: 'GAME SCORE',
+  },
   Flow: { path: GAME_PATH, control: ['tab', 'Flow'], readyText: /largest lead/i },
   Insights: { path: GAME_PATH, control: ['tab', 'Insights'], readyText: /true shooting/i },
   Teams: { path: '/teams', readyText: 'Atlanta Hawks' },
@@ -73,7 +84,19 @@ export const SCREENS: Record<string, Screen> = {
 };
 
 export function populateLeague(league: FixedLeague) {
-  putSlate(league).putGame(aLiveGame(), GAME_STATS).putUpdates(UPDATES);
+  const { game, stats } = buildLiveGame(buildPlays(...OPENING_PLAYS));
+  putSlate(league)
+    .putGame(game, { ...stats, badges: GAME_STATS.badges })
+    .putUpdates(UPDATES);
+  league.putGame(
+    aFinalGame({ id: FINAL_GAME_ID, date: '2026-12-20', tipTime: null, endedAt: null }),
+    stats,
+  );
+  league.putPreview(aGame({ id: SCHEDULED_GAME_ID, date: '2027-01-16', tipTime: null }), {
+    arena: stats.arena,
+    starters: stats.players.slice(0, 5),
+    inactive: [{ ...stats.players[5], reason: 'Rest' }],
+  });
   league.players = GAME_STATS.players;
   league.depthChart = [{ teamId: BOS, position: 'PG', order: 1, playerId: 101 }];
 }

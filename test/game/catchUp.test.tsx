@@ -51,6 +51,7 @@ describe.each([
     await visitGameBeforeItEnds(waitTime);
     Object.assign(league, network);
     await openGameCard();
+    await pressControl('tab', 'Box score');
     expect(screen.getByText('Stats as of Q1 6:00')).toBeOnTheScreen();
     expect(screen.getByText('Last updated 9:00 PM')).toBeOnTheScreen();
     expect(screen.queryByText(/Did not play/)).toBeNull();
@@ -65,7 +66,7 @@ describe.each([
 
     league.down = false;
     await pressButton('Retry');
-    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+    expect(screen.getByText('Recap')).toBeOnTheScreen();
   });
 
   test('is from before the tip shows the skeleton on a slow link', async () => {

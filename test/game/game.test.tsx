@@ -1,7 +1,11 @@
+import { measureRenders } from '@test/support/renderCounter';
+import countBy from 'lodash/countBy';
+import pick from 'lodash/pick';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
 import { GameScreen } from '@/components/game/GameScreen';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
+import { buildLiveGame, buildPlays, OPENING_PLAYS, PLAYERS } from '@test/fixtures/fullGame';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import {
   aBadge,
@@ -9,17 +13,23 @@ import {
   aGame,
   aLine,
   aLiveGame,
+  anUpdate,
   aStanding,
   BOS,
   buildCancelledGame,
   buildSuspendedGame,
   GAME_ID,
+  LAL,
+  NYK,
 } from '@test/fixtures/model';
 import { playsOf, playsScoring } from '@test/fixtures/plays';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { createLayoutEvent, getListCells, scrollList } from '@test/support/listLayout';
 import { pass, renderApp } from '@test/support/renderApp';
 import { pressControl } from '@test/support/userEvents';
+
+// Metro resolves this package to its source. Jest resolves the CommonJS build, which has no worklets.
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/src'));
 
 const PATH = `/game/${GAME_ID}`;
 const PENDING = 'Stats not yet available';
@@ -31,7 +41,21 @@ async function openGame(game, stats?, launch = {}) {
   return { league, app };
 }
 
-const summary = () => within(screen.getByTestId('game-scoreboard'));
+async function openBoxScore(game, stats, launch = {}) {
+  const opened = await openGame(game, stats, launch);
+  await pressControl('tab', 'Box score');
+  return opened;
+}
+
+const LIVE = buildLiveGame(buildPlays(...OPENING_PLAYS));
+
+const getSection = (title) => within(screen.getByTestId(`section ${title}`));
+const getHeadings = () =>
+  screen
+    .getAllByRole('heading')
+    .filter(({ props }) => props['aria-level'] === 2)
+    .map(({ props }) => props.children);
+const getScoreboard = () => within(screen.getByTestId('game-scoreboard'));
 const plays = () =>
   screen
     .queryAllByTestId('play')
@@ -57,18 +81,18 @@ describe('the header', () => {
   ])('reads %s, and its clock does not tick', async (chip, game) => {
     await openGame(game);
     await pass(5 * SECOND);
-    expect(summary().getByText(chip)).toBeOnTheScreen();
+    expect(getScoreboard().getByText(chip)).toBeOnTheScreen();
   });
 
   test('has a dash for each unplayed quarter, and gains a column for each overtime', async () => {
     const { league } = await openGame(aLiveGame());
-    expect(summary().getAllByText('–')).toHaveLength(2);
+    expect(getScoreboard().getAllByText('–')).toHaveLength(2);
 
     const periodScores = { away: [25, 25, 25, 25, 9, 11], home: [20, 30, 20, 30, 9, 2] };
     league.putGame(aFinalGame({ period: 6, awayScore: 120, homeScore: 111, periodScores }));
     await pass();
     expectLabels('Knicks, Q1 20, Q2 30, Q3 20, Q4 30, OT1 9, OT2 2, total 111');
-    expect(summary().getByText('OT2')).toBeOnTheScreen();
+    expect(getScoreboard().getByText('OT2')).toBeOnTheScreen();
   });
 
   test("shows a team's record and opens the team", async () => {
@@ -84,15 +108,227 @@ describe('the header', () => {
 
   test('names a team outside the 30, with no link', async () => {
     await openGame(aGame({ awayTeamId: 15016, awayTeamName: 'Harbour Kings' }));
-    expect(summary().getByText('Harbour Kings')).toBeOnTheScreen();
-    expect(summary().getAllByRole('button')).toHaveLength(1);
+    expect(getScoreboard().getByText('Harbour Kings')).toBeOnTheScreen();
+    expect(getScoreboard().getAllByRole('button')).toHaveLength(1);
   });
 
-  test("shows a guest team's own code on its crest and in the quarter table", async () => {
+  test("shows a guest team's own code on its crest", async () => {
     await openGame(
       aGame({ awayTeamId: 1610616833, awayTeamName: 'Team Veric', awayTeamCode: 'VRC' }),
     );
-    expect(summary().getAllByText('VRC', { includeHiddenElements: true })).toHaveLength(2);
+    expect(getScoreboard().getByText('VRC', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('shows possession, timeouts and the bonus while live', async () => {
+    await openGame(LIVE.game, LIVE.stats);
+    const marks = getScoreboard().getAllByRole('img');
+    expect(marks.map(({ props }) => props['aria-label'])).toEqual([
+      'Celtics: 6 timeouts left',
+      'Celtics are in the bonus',
+      'Knicks: 1 timeout left',
+      'Knicks have the ball',
+    ]);
+  });
+});
+
+describe('the Summary before the tip', () => {
+  const PREVIEW = {
+    arena: { name: 'Harbour Garden', city: 'New York' },
+    starters: [PLAYERS[0], PLAYERS[7]],
+    inactive: [{ ...PLAYERS[13], reason: 'Left Ankle; Sprain' }],
+  };
+  const MEETING = aFinalGame({ id: GAME_ID - 50, date: '2026-12-01', tipTime: null });
+
+  async function openPreview(prepareLeague, game = aGame()) {
+    const league = new FixedLeague().putGame(game);
+    prepareLeague(league);
+    const app = await renderApp(PATH, { league });
+    await pass();
+    return { league, app };
+  }
+
+  test('has only the tip time if nothing else is known', async () => {
+    await openPreview(() => {});
+    expect(getHeadings()).toEqual(['Game Info']);
+    expectLabels('Tip-off: 7:30 PM today');
+  });
+
+  test('names the arena and the TV channel', async () => {
+    await openPreview((league) => league.putPreview(aGame({ broadcaster: 'Channel 9' }), PREVIEW));
+    expectLabels('Arena: Harbour Garden, New York', 'National TV: Channel 9');
+  });
+
+  test("lists the two teams' injuries until the starters are known", async () => {
+    const otherInjury = anUpdate({ id: 'other', teamId: LAL });
+    await openPreview((league) => league.putUpdates([anUpdate(), otherInjury]));
+    expect(getSection('Injury Report').getByRole('group')).toHaveAccessibleName(
+      'Marlon Quill, Out, Left Ankle; Sprain',
+    );
+  });
+
+  test('has no injury report a week before the game', async () => {
+    const game = aGame({ date: '2027-01-19', tipTime: null });
+    await openPreview((league) => league.putUpdates([anUpdate()]), game);
+    expect(getHeadings()).toEqual(['Game Info']);
+  });
+
+  test('replaces the injury report with the starters and who is out', async () => {
+    await openPreview((league) => league.putUpdates([anUpdate()]).putPreview(aGame(), PREVIEW));
+    expect(getHeadings()).toEqual(['Game Info', 'Starters', 'Out']);
+    expectLabels('Teo Đurković, G', 'Jem Voss, Left Ankle; Sprain');
+  });
+
+  test("shows each team's results from its own side", async () => {
+    await openPreview((league) => league.putGame(MEETING));
+    expect(getSection('Last Five').getByText('W 102–99')).toBeOnTheScreen();
+    await pressControl('tab', 'Knicks');
+    expect(getSection('Last Five').getByText('L 99–102')).toBeOnTheScreen();
+  });
+
+  test('opens an earlier game of the season series', async () => {
+    const { app } = await openPreview((league) => league.putGame(MEETING));
+    expect(screen.getByText('Celtics lead 1–0')).toBeOnTheScreen();
+    fireEvent.press(getSection('Season Series').getByText('BOS 102–99'));
+    await pass();
+    expect(app.getPathname()).toBe(`/game/${MEETING.id}`);
+  });
+
+  test('offers Retry under the tip time if the matchup fails to load', async () => {
+    const league = new FixedLeague().putPreview(aGame(), PREVIEW);
+    await renderApp('/', { league });
+    league.isHttpDown = true;
+    fireEvent.press(screen.getByTestId('game-card'));
+    await pass();
+    expectLabels('Tip-off: 7:30 PM today');
+
+    league.isHttpDown = false;
+    await pressControl('button', 'Retry');
+    expect(screen.getByText('Starters')).toBeOnTheScreen();
+  });
+});
+
+describe('the Summary during a game', () => {
+  test('has the last play, the run, the court, foul trouble and team stats', async () => {
+    await openGame(LIVE.game, LIVE.stats, { premium: 'ended' });
+    expect(getSection('Last Play').getByText('M. Quill three')).toBeOnTheScreen();
+    expect(screen.getByText('10–0 Celtics run')).toBeOnTheScreen();
+    expect(getSection('On Court').getAllByRole('button')).toHaveLength(10);
+    expect(getSection('Foul Trouble').getByRole('button')).toHaveAccessibleName(
+      'Lev Ashby, 0 points, 3 fouls',
+    );
+    expectLabels(
+      'Abe Lomax, 2 points, 0 fouls',
+      'Field goals: Celtics 100.0% (3-3), Knicks 33.3% (1-3)',
+      'Rebounds: Celtics 2, Knicks 0',
+      'Bench points: Celtics 2, Knicks 0',
+    );
+  });
+
+  test('leaves out the sections that the stored files lack', async () => {
+    await openGame(aLiveGame(), GAME_STATS);
+    expect(getHeadings()).toEqual(['Last Play']);
+  });
+
+  test('leaves out a team stat that the file lacks', async () => {
+    const { away, home } = LIVE.stats.teamStats;
+    await openGame(LIVE.game, {
+      ...LIVE.stats,
+      teamStats: { away, home: { ...home, paintPts: undefined } },
+    });
+    expect(screen.getByText('Bench points')).toBeOnTheScreen();
+    expect(screen.queryByText('Points in the paint')).toBeNull();
+  });
+
+  test('has nobody on court at half-time', async () => {
+    await openGame({ ...LIVE.game, status: 'Halftime', clock: '0:00' }, LIVE.stats);
+    expect(getHeadings()).toEqual(['Last Play', 'Foul Trouble', 'Team Stats', 'Game Info']);
+  });
+});
+
+test('the Summary after a game has the recap, team stats, attendance and officials', async () => {
+  await openGame({ ...LIVE.game, status: 'Final', period: 4, clock: '' }, LIVE.stats);
+  expect(getHeadings()).toEqual(['Recap', 'Team Stats', 'Game Info']);
+  expect(
+    screen.getByText('Boston beat New York 10–2. Marlon Quill had 6 points for Boston.'),
+  ).toBeOnTheScreen();
+  expectLabels('Attendance: 19,812', 'Officials: Ada Whitlock, Ben Carrow, Cole Danner');
+});
+
+describe('the box score', () => {
+  test("starts on the fan's team", async () => {
+    await openBoxScore(LIVE.game, LIVE.stats, { favourites: [NYK] });
+    expect(screen.getByText('T. Đurković')).toBeOnTheScreen();
+    expect(screen.queryByText('M. Quill')).toBeNull();
+  });
+
+  test('marks the five on court', async () => {
+    await openBoxScore(LIVE.game, LIVE.stats);
+    expect(screen.getAllByLabelText(/on court/)).toHaveLength(5);
+    expectLabels(/^Abe Lomax, on court:/, /^Sol Brandt:/);
+  });
+
+  test('adds a team row to the totals', async () => {
+    await openBoxScore(LIVE.game, LIVE.stats);
+    expectLabels('Team: rebounds 1, turnovers 0', /^Totals: points 10, rebounds 2,.* fouls 0$/);
+  });
+
+  test('gives the reason of an inactive player', async () => {
+    await openBoxScore(LIVE.game, LIVE.stats);
+    await pressControl('tab', 'Knicks');
+    expectLabels('Jem Voss, Left Ankle; Sprain');
+    expect(screen.getByText('Has not played: Hal Rourke')).toBeOnTheScreen();
+  });
+
+  test("opens a sheet with a player's line and his own plays", async () => {
+    await openBoxScore(LIVE.game, LIVE.stats);
+    await pressControl('button', /^Marlon Quill/);
+    expectLabels('points 6', 'defensive rebounds 1');
+    expect(plays()).toEqual([
+      'Lead change, Q1 11:20, Celtics, M. Quill three, 3–2',
+      'Q2 11:00, Celtics, M. Quill three, 10–2',
+      'Q2 11:08, Celtics, M. Quill rebound, 7–2',
+      'Q2 11:30, Celtics, A. Lomax layup, 7–2',
+    ]);
+  });
+
+  test("opens the tracker form from a player's sheet", async () => {
+    const { app } = await openBoxScore(LIVE.game, LIVE.stats);
+    await pressControl('button', /^Marlon Quill/);
+    await pressControl('button', 'Track');
+    expect(app.getPathname()).toBe('/track');
+    expect(screen.getByText('Marlon Quill')).toBeOnTheScreen();
+  });
+});
+
+describe('a rebound at the same clock re-renders', () => {
+  const ROW_COMPONENTS = [
+    'LastPlayPanel',
+    'PlayersSection',
+    'PlayerRow',
+    'MeasureRow',
+    'GameInfo',
+    'BoxTableRow',
+    'PlayRow',
+    'SubstitutionsRow',
+    'PerformerRow',
+  ];
+
+  test.each([
+    ['Summary', { LastPlayPanel: 1, MeasureRow: 1 }],
+    ['Box score', { BoxTableRow: 2 }],
+    ['Play-by-play', { PlayRow: 1 }],
+    ['Top performers', { PerformerRow: 1 }],
+  ])('only the changed rows of %s', async (segment, expectedCounts) => {
+    const { league } = await openGame(LIVE.game, LIVE.stats);
+    await pressControl('tab', segment);
+    await scrollList('game-page', 0);
+    const next = buildLiveGame(buildPlays(...OPENING_PLAYS, 'Q2 11:00 rebound 101'));
+
+    const { componentNames } = await measureRenders(async () => {
+      await act(async () => league.putGame(next.game, next.stats));
+      await pass();
+    });
+    expect(pick(countBy(componentNames), ROW_COMPONENTS)).toEqual(expectedCounts);
   });
 });
 
@@ -101,17 +337,20 @@ describe('a Final over a box score from Q2 8:00', () => {
 
   function openTrailingGame() {
     const game = aFinalGame({ periodScores: { away: [28], home: [25] } });
-    return openGame(game, {
+    return openBoxScore(game, {
       ...GAME_STATS,
       boxScoreAt: { period: 2, clock: '8:00', final: false },
     });
   }
 
-  test.each(['Box score', 'Top performers', 'Insights'])('says so on %s', async (segment) => {
-    await openTrailingGame();
-    await pressControl('tab', segment);
-    expect(screen.getByText(NOTICE)).toBeOnTheScreen();
-  });
+  test.each(['Summary', 'Box score', 'Top performers', 'Insights'])(
+    'says so on %s',
+    async (segment) => {
+      await openTrailingGame();
+      await pressControl('tab', segment);
+      expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+    },
+  );
 
   test.each(['Play-by-play', 'Flow'])('has no notice on %s', async (segment) => {
     await openTrailingGame();
@@ -127,7 +366,7 @@ describe('a Final over a box score from Q2 8:00', () => {
   test('has a dash for each quarter whose full score is unknown', async () => {
     await openTrailingGame();
     expectLabels('Celtics, Q1 28, total 102');
-    expect(summary().getAllByText('–')).toHaveLength(6);
+    expect(getScoreboard().getAllByText('–')).toHaveLength(6);
   });
 
   test("computes pace from the box score's 16 minutes", async () => {
@@ -155,19 +394,12 @@ describe('foul trouble', () => {
   const getFoulMarks = () => screen.queryAllByText(/foul/i).map(({ props }) => props.children);
 
   test('is marked in a live box score', async () => {
-    await openGame(aLiveGame(), { ...GAME_STATS, lines });
+    await openBoxScore(aLiveGame(), { ...GAME_STATS, lines });
     expect(getFoulMarks()).toEqual(['5 fouls', 'Fouled out']);
   });
 
-  test('makes a row taller when it sits beside three badges', async () => {
-    const milestones = (['PTS', 'REB'] as const).map((stat) => aBadge({ kind: 'Milestone', stat }));
-    await openGame(aLiveGame(), { ...GAME_STATS, lines, badges: [aBadge(), ...milestones] });
-    expect(screen.getByLabelText(/^Marlon Quill/)).toHaveStyle({ height: 84 });
-    expect(screen.getByLabelText(/^Odell Marsh/)).toHaveStyle({ height: 56 });
-  });
-
   test('is not marked after the game', async () => {
-    await openGame(aFinalGame(), { ...GAME_STATS, lines });
+    await openBoxScore(aFinalGame(), { ...GAME_STATS, lines });
     expect(screen.getByText('M. Quill')).toBeOnTheScreen();
     expect(getFoulMarks()).toEqual([]);
   });
@@ -175,20 +407,20 @@ describe('foul trouble', () => {
 
 describe('the segments', () => {
   test('the box score has lines, totals, badges, and the unused players underneath', async () => {
-    await openGame(aFinalGame(), GAME_STATS);
+    await openBoxScore(aFinalGame(), GAME_STATS);
     expectLabels(
       /^Ike Fenwick: minutes 30:00, points 4,.* field goals 2-11,.* plus-minus -4$/,
       /^Totals: points 58, rebounds 15,.* field goals 27-50, threes 1-3, free throws 3-4$/,
       'Double-double',
       '42 points',
     );
-    expect(screen.getByText('FG 45.0% · 3P – · FT –')).toBeOnTheScreen();
+    expect(screen.getByText('FG 54.0% · 3P 33.3% · FT 75.0%')).toBeOnTheScreen();
     expect(screen.getByText('Did not play: Sol Brandt')).toBeOnTheScreen();
     expect(screen.queryByText('S. Brandt')).toBeNull();
   });
 
   test('a correction removes a badge', async () => {
-    const { league } = await openGame(aFinalGame(), GAME_STATS);
+    const { league } = await openBoxScore(aFinalGame(), GAME_STATS);
     league.putGame(aFinalGame(), { badges: GAME_STATS.badges.slice(1) });
     await pass();
     await pass();
@@ -245,12 +477,16 @@ describe('the segments', () => {
 
 describe('a long play-by-play', () => {
   const PLAYS = playsScoring(Array(201).fill(2));
-  const SUMMARY_HEIGHT = 180;
+  const SCOREBOARD_HEIGHT = 180;
   const DEEP_OFFSET = 6000;
 
   async function openPlays() {
     const { league } = await openGame(aLiveGame(), { ...GAME_STATS, plays: PLAYS.slice(0, -1) });
-    fireEvent(screen.getByTestId('game-scoreboard'), 'layout', createLayoutEvent(SUMMARY_HEIGHT));
+    fireEvent(
+      screen.getByTestId('game-scoreboard'),
+      'layout',
+      createLayoutEvent(SCOREBOARD_HEIGHT),
+    );
     await pressControl('tab', 'Play-by-play');
     return league;
   }
@@ -300,17 +536,17 @@ describe('a long play-by-play', () => {
 
   test('shows a withheld play back at the top', async () => {
     await addPlayWhileScrolled();
-    await scrollList('game-page', SUMMARY_HEIGHT);
+    await scrollList('game-page', SCOREBOARD_HEIGHT);
     expect(screen.getByText(/^Play 201\./)).toBeOnTheScreen();
   });
 
-  test('starts the next segment below the summary', async () => {
+  test('starts the next segment below the scoreboard', async () => {
     await openPlays();
     await scrollList('game-page', DEEP_OFFSET);
     const list = screen.UNSAFE_getByType(FlatList).instance;
     const scrollToOffset = jest.spyOn(list, 'scrollToOffset');
     await pressControl('tab', 'Flow');
-    expect(scrollToOffset).toHaveBeenCalledWith({ offset: SUMMARY_HEIGHT, animated: false });
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: SCOREBOARD_HEIGHT, animated: false });
   });
 });
 
@@ -336,7 +572,8 @@ describe('without premium', () => {
 describe('states', () => {
   test('a scheduled game has no stats until they arrive by themselves', async () => {
     const { league } = await openGame(aGame());
-    expect(summary().getByText('7:30 PM')).toBeOnTheScreen();
+    expect(getScoreboard().getByText('7:30 PM')).toBeOnTheScreen();
+    await pressControl('tab', 'Box score');
     expect(screen.getByText(PENDING)).toBeOnTheScreen();
 
     league.putGame(aLiveGame(), GAME_STATS);
@@ -347,8 +584,8 @@ describe('states', () => {
 
   test('a postponed game has no score and is not polled', async () => {
     const { league } = await openGame(aGame({ status: 'Postponed' }));
-    expect(summary().getByText('Postponed')).toBeOnTheScreen();
-    expect(summary().queryByText('0')).toBeNull();
+    expect(getScoreboard().getByText('Postponed')).toBeOnTheScreen();
+    expect(getScoreboard().queryByText('0')).toBeNull();
     league.requests.length = 0;
     await pass(2 * MINUTE);
     expect(league.requests).toEqual([]);
@@ -356,21 +593,21 @@ describe('states', () => {
 
   test('a cancelled game promises no stats', async () => {
     await openGame(buildCancelledGame());
-    expect(summary().getByText('Cancelled')).toBeOnTheScreen();
+    expect(getScoreboard().getByText('Cancelled')).toBeOnTheScreen();
     expect(screen.getByText('This game will not be played.')).toBeOnTheScreen();
     expect(screen.queryByText(PENDING)).toBeNull();
   });
 
   test('a suspended game keeps its score and box score', async () => {
-    await openGame(buildSuspendedGame(), GAME_STATS);
-    expect(summary().getByText('Suspended')).toBeOnTheScreen();
+    await openBoxScore(buildSuspendedGame(), GAME_STATS);
+    expect(getScoreboard().getByText('Suspended')).toBeOnTheScreen();
     expectLabels('Celtics, Q1 28, Q2 27, Q3 16, total 71');
     expect(screen.getByText('M. Quill')).toBeOnTheScreen();
   });
 
   test('a game that may not be needed says so', async () => {
     await openGame(aGame({ ifNecessary: true }));
-    expect(summary().getByText('If necessary')).toBeOnTheScreen();
+    expect(getScoreboard().getByText('If necessary')).toBeOnTheScreen();
   });
 
   test('plays show before the box score has arrived, and an empty filter says so', async () => {
@@ -398,7 +635,7 @@ describe('states', () => {
     league.putGame(aFinalGame(), GAME_STATS);
     act(() => screen.getByTestId('game-page').props.refreshControl.props.onRefresh());
     await pass();
-    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+    expect(screen.getByText('Recap')).toBeOnTheScreen();
   });
 
   test('a link to a game that cannot be loaded offers Retry', async () => {
@@ -409,7 +646,7 @@ describe('states', () => {
 
     league.down = false;
     await pressControl('button', 'Retry');
-    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+    expect(screen.getByText('Recap')).toBeOnTheScreen();
   });
 
   test('a link to an unknown game has no stats, and Back leads to Scores', async () => {

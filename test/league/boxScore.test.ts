@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { boxRows } from '@/components/game/box/boxRows';
 import { teamBox } from '@league/boxScore';
 import { gameScore, topPerformers } from '@league/gameScore';
+import { getDistinctName } from '@league/names';
 import { aLine, aPlayer, BOS, NYK } from '@test/fixtures/model';
 
 const ids = (entries) => entries.map(({ line }) => line.playerId);
@@ -31,8 +31,13 @@ describe("a team's box", () => {
   test('spells out team-mates who share an initial and a surname', () => {
     const names = ['Marlon', 'Milo', 'Teo'];
     const players = names.map((firstName, index) => aPlayer({ id: index + 1, firstName }));
-    const titles = boxRows(boxOf([{}, {}, {}], players)).map(({ title }) => title);
-    expect(titles).toEqual(['Starters', 'Marlon Quill', 'Milo Quill', 'T. Quill', 'Totals']);
+    const titles = players.map((player) => getDistinctName(player, players));
+    expect(titles).toEqual(['Marlon Quill', 'Milo Quill', 'T. Quill']);
+  });
+
+  test('lists an inactive player apart from an unused one', () => {
+    const box = boxOf([{ played: false }, { played: false, inactiveReason: 'Rest' }]);
+    expect([box.didNotPlay, box.inactive].map(ids)).toEqual([[1], [2]]);
   });
 });
 

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { isClutch, swingsOf } from '@league/clutch';
-import { PLAY_FILTERS, playLog } from '@league/playLog';
+import { buildPlayLog, getPlayEntries, PLAY_FILTERS } from '@league/playLog';
+import { aLiveGame } from '@test/fixtures/model';
 import { anyPoints, playsOf, playsScoring } from '@test/fixtures/plays';
 
-const logged = (plays, filter) => playLog(plays, filter).filter((entry) => entry.kind === 'play');
+const logged = (plays, filter) => getPlayEntries(aLiveGame(), plays, filter).reverse();
 
 test.each([
   ['the first basket', ['Q1 11:40 2-0'], null],
@@ -49,7 +50,9 @@ test('neither later plays nor which team is at home change a swing', () => {
 describe('the log', () => {
   const plays = playsOf('Q1 9:00 2-0', 'Q1 8:00 2-2', 'Q2 7:00 2-2', 'OT1 4:00 4-2');
   const outline = (filter) =>
-    playLog(plays, filter).map((entry) => (entry.kind === 'play' ? entry.play.text : entry.period));
+    buildPlayLog(getPlayEntries(aLiveGame(), plays, filter)).map((entry) =>
+      entry.kind === 'play' ? entry.play.text : entry.period,
+    );
 
   test('runs newest first, under the periods that have a play to show', () => {
     expect(outline('All')).toEqual([5, 'Play 4', 2, 'Play 3', 1, 'Play 2', 'Play 1']);

@@ -38,7 +38,7 @@ test.each([
 test.each([
   ['/', 'Live Q3 4:12'],
   [`/team/${BOS}`, 'Live Q3 4:12'],
-  [GAME_PATH, 'Has not played: Sol Brandt'],
+  [GAME_PATH, 'Last Play'],
   ['/tracker', '12/25'],
   ['/standings', 'Eastern Conference'],
 ])('%s is fetched again for a new generation', async (url, expectedText) => {
@@ -57,7 +57,7 @@ describe('an open game', () => {
     await flushStream();
     league.putGame(aFinalGame(), GAME_STATS);
     await flushStream();
-    expect(screen.getByText('M. Quill')).toBeOnTheScreen();
+    expect(screen.getByText('Recap')).toBeOnTheScreen();
   });
 
   test('drops its box score when it returns without one after a missed removal', async () => {
@@ -67,7 +67,7 @@ describe('an open game', () => {
     league.streaming = true;
     league.putGame(aGame());
     await flushStream();
-    expect(screen.getByText('Stats not yet available')).toBeOnTheScreen();
+    expect(screen.getByText('Tip-off')).toBeOnTheScreen();
   });
 });
 

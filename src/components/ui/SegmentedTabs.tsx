@@ -4,6 +4,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { DURATION } from '@/constants/theme';
 import { useScrolledTo } from '@/hooks/useScrolledTo';
 import { themedStyles } from '@/hooks/useTheme';
+import { Icon } from './Icon';
 import { Tab, TabList } from './Tab';
 import { Text } from './Text';
 
@@ -27,6 +28,9 @@ export function SegmentedTabs<T extends string>({
   const [wordWidths, setWordWidths] = useState<Partial<Record<T, number>>>({});
   const frame = frames[selected];
   const wordWidth = wordWidths[selected];
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const hasHiddenTabs = options.some((option) => (frames[option]?.x ?? 0) > viewportWidth);
   const scroller = useScrolledTo(frame && frame.x - PEEK);
 
   return (
@@ -36,6 +40,9 @@ export function SegmentedTabs<T extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.row}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.x > 0)}
+        scrollEventThrottle={16}
       >
         <TabList style={styles.row}>
           {options.map((option) => (
@@ -76,6 +83,12 @@ export function SegmentedTabs<T extends string>({
           />
         )}
       </ScrollView>
+      {/* The edge can fall between two words, where nothing else shows that the row scrolls. */}
+      {hasHiddenTabs && !isScrolled && (
+        <View style={styles.scrollHint}>
+          <Icon name="chevron-forward" size={16} tone="idle" />
+        </View>
+      )}
     </View>
   );
 }
@@ -88,6 +101,15 @@ const useStyles = themedStyles(({ colours }) => ({
     justifyContent: 'flex-end',
     paddingBottom: 6,
     paddingHorizontal: 12,
+  },
+  scrollHint: {
+    position: 'absolute',
+    top: 10,
+    right: 0,
+    bottom: 2,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+    backgroundColor: colours.page,
   },
   word: { textTransform: 'uppercase' },
   underline: {

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingTop: SPACE.gutter,
-    paddingBottom: 2,
+    paddingBottom: 6,
   },
   side: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center' },
   mirrored: { flexDirection: 'row-reverse' },

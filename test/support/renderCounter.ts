@@ -1,7 +1,9 @@
 import { performance as nodePerformance } from 'node:perf_hooks';
-import type { RenderCost } from '../support/renderSamples';
+
+// Import this file before React, which looks for the hook below when it loads.
 
 interface Fiber {
+  type: { name?: string } | null;
   flags: number;
   /** The milliseconds spent rendering this subtree for the last commit. */
   actualDuration: number;
@@ -13,16 +15,15 @@ interface Fiber {
 /** React sets this flag on a component whose render function ran. */
 const PERFORMED_WORK = 1;
 
-const total: RenderCost = { componentCount: 0, durationMs: 0 };
+let recording: { componentNames: string[]; durationMs: number } | undefined;
 
-function countRenderedComponents(fiber: Fiber): number {
-  let count = fiber.flags & PERFORMED_WORK;
+function collectRenderedComponents(fiber: Fiber, names: string[]): void {
+  if (fiber.flags & PERFORMED_WORK) names.push(fiber.type?.name ?? '');
   // React reuses the children of a subtree that it skipped, with their old flags.
-  if (fiber.child === fiber.alternate?.child) return count;
+  if (fiber.child === fiber.alternate?.child) return;
   for (let child = fiber.child; child; child = child.sibling) {
-    count += countRenderedComponents(child);
+    collectRenderedComponents(child, names);
   }
-  return count;
 }
 
 // React times renders with `performance.now`, which the presets replace with whole milliseconds.
@@ -34,18 +35,18 @@ Object.assign(globalThis, {
     supportsFiber: true,
     inject: () => 1,
     onCommitFiberRoot(_rendererId: number, root: { current: Fiber }): void {
-      total.componentCount += countRenderedComponents(root.current);
-      total.durationMs += root.current.actualDuration;
+      if (!recording) return;
+      collectRenderedComponents(root.current, recording.componentNames);
+      recording.durationMs += root.current.actualDuration;
     },
   },
 });
 
 /** Sums the commits that happen during `action`. */
-export async function measureRenders(action: () => Promise<unknown>): Promise<RenderCost> {
-  const before = { ...total };
+export async function measureRenders(action: () => Promise<unknown>) {
+  const result = { componentNames: [] as string[], durationMs: 0 };
+  recording = result;
   await action();
-  return {
-    componentCount: total.componentCount - before.componentCount,
-    durationMs: total.durationMs - before.durationMs,
-  };
+  recording = undefined;
+  return result;
 }
