@@ -1,6 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import isEqual from 'lodash/isEqual';
 import omitBy from 'lodash/omitBy';
+import pick from 'lodash/pick';
 import takeWhile from 'lodash/takeWhile';
 import { z } from 'zod';
 import type { Play, PlayerGameLine } from '../model';
@@ -10,6 +11,18 @@ import { applyGameFields, getGameFields } from './gamePatch';
 
 /** Past this, a compressed HTTP reply is smaller than the patch. */
 const MAX_PATCHED_PLAYS = 30;
+
+/** The fields that a play usually shares with the play before it. */
+const INHERITED_PLAY_FIELDS = [
+  'gameId',
+  'period',
+  'clock',
+  'teamId',
+  'possessionTeamId',
+  'homeScore',
+  'awayScore',
+  'isClutch',
+] satisfies (keyof Play)[];
 
 /** A whole `/games/:id` reply, or what a client has merged from several. */
 type GameDetail = Omit<GameReply, 'playsFrom'>;
@@ -25,7 +38,7 @@ export const detailPatchSchema = z.object({
   /** By index in the box score. */
   lines: z.record(z.string(), changedFieldsSchema).optional(),
   playsFrom: z.int().nonnegative().optional(),
-  /** Each play has only the fields in which it differs from the play before it. */
+  /** Each play omits the `INHERITED_PLAY_FIELDS` that equal those of the play before it. */
   plays: z.array(changedFieldsSchema).optional(),
 });
 
@@ -40,12 +53,16 @@ function diffLines(before: PlayerGameLine[], after: PlayerGameLine[]): DetailPat
   return omitBy<ChangedFields>(Object.fromEntries(entries), isEmpty);
 }
 
+function getInheritedFields(previousPlay: ChangedFields = {}): ChangedFields {
+  return pick(previousPlay, INHERITED_PLAY_FIELDS);
+}
+
 function diffPlays(before: Play[], after: Play[]): Pick<DetailPatch, 'playsFrom' | 'plays'> {
   const playsFrom = takeWhile(after, (play, index) => isEqual(play, before[index])).length;
   if (playsFrom === before.length && playsFrom === after.length) return {};
   const plays = after
     .slice(playsFrom)
-    .map((play, offset) => diffFields(after[playsFrom + offset - 1] ?? {}, play));
+    .map((play, offset) => diffFields(getInheritedFields(after[playsFrom + offset - 1]), play));
   return { playsFrom, plays };
 }
 
@@ -72,9 +89,10 @@ export function expandDetailPatch(cached: GameDetail, patch: DetailPatch): GameR
   const { playsFrom = cached.plays.length } = patch;
   const game = applyGameFields(cached.game, patch.revision, patch.game);
 
-  const plays: object[] = [];
+  const plays: ChangedFields[] = [];
   for (const fields of patch.plays ?? []) {
-    plays.push(applyFields(plays.at(-1) ?? cached.plays[playsFrom - 1] ?? {}, fields));
+    const previousPlay = plays.at(-1) ?? cached.plays[playsFrom - 1];
+    plays.push(applyFields(getInheritedFields(previousPlay), fields));
   }
 
   return gameReplySchema.safeParse({

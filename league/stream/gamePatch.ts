@@ -58,6 +58,8 @@ export function createGamePatch(
 
   const fields = diffFields(getSummaryFields(before), getSummaryFields(after));
   if (Object.keys(fields).length === 0) return undefined;
+  // A client can hold a game without its milestones, so they are always sent whole.
+  if (fields.milestones) fields.milestones = after.milestones;
   return [id, revision, fields, revision - before.game.revision];
 }
 

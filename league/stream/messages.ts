@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { instantSchema } from '../model';
-import type { DetailPatch } from './detailPatch';
 import { gamePatchSchema } from './gamePatch';
 import { updatesPatchSchema } from './updatesPatch';
 
@@ -38,15 +37,3 @@ export const leagueMessageSchema = z.object({
 
 export type SyncMessage = z.infer<typeof syncMessageSchema>;
 export type LeagueMessage = z.infer<typeof leagueMessageSchema>;
-
-export interface ServerEvents {
-  sync(message: SyncMessage): void;
-  league(message: LeagueMessage): void;
-  /** Sent only to the clients that watch the game. */
-  game(patch: DetailPatch): void;
-}
-
-export interface ClientEvents {
-  /** Replaces the set of games for which this connection receives `game` events. */
-  watch(gameIds: number[]): void;
-}

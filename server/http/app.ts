@@ -4,7 +4,7 @@ import type { Logger } from 'pino';
 import { SECOND } from '@league/calendar';
 import type { Settings } from '../settings';
 import { createErrorHandler, sendErrorResponse } from './errors';
-import { sendPacked, type PackedReply } from './packedReply';
+import { sendPacked, type RouteReply } from './packedReply';
 import { createRateLimiter } from './rateLimit';
 import { destroySocketsOnClose } from './shutdown';
 
@@ -15,7 +15,7 @@ const SERVER_OPTIONS = { requestTimeout: 30 * SECOND, keepAliveTimeout: 72 * SEC
 export function createApp(
   settings: Settings,
   logger: Logger,
-  getCachedReply?: (path: string) => PackedReply | undefined,
+  getCachedReply?: (path: string) => RouteReply | undefined,
 ): FastifyInstance {
   const countRequest = createRateLimiter(settings);
 

@@ -13,6 +13,7 @@ import {
   SHARED_BRIEFLY,
   UNCHANGED,
   type PackedReply,
+  type RouteReply,
 } from './packedReply';
 import type { Priority } from './priority';
 import { createReplyCache } from './replyCache';
@@ -82,7 +83,7 @@ export class GameReplies {
     this.readQueues = readQueues;
   }
 
-  getCached(gameId: number, query: GameQuery): PackedReply | undefined {
+  getCached(gameId: number, query: GameQuery): RouteReply | undefined {
     const game = this.games.getFresh(String(gameId));
     if (!game) return undefined;
     if (isUnchanged(game, query)) return UNCHANGED;
@@ -93,7 +94,7 @@ export class GameReplies {
     return (await this.loadGame(gameId, priority)).whole;
   }
 
-  async getGame(gameId: number, query: GameQuery, gamePriority: Priority): Promise<PackedReply> {
+  async getGame(gameId: number, query: GameQuery, gamePriority: Priority): Promise<RouteReply> {
     const game = await this.loadGame(gameId, gamePriority);
     if (isUnchanged(game, query)) return UNCHANGED;
 

@@ -7,7 +7,7 @@ import { MAX_DAYS } from '@league/replies';
 import { teamById } from '@league/teams';
 import type { LiveGame } from '../db/read/liveGames';
 import { wholeNumber } from '../wholeNumber';
-import { packNotFound, sendPacked, type PackedReply } from './packedReply';
+import { packNotFound, sendPacked, type RouteReply } from './packedReply';
 import { getDateRangePriority, getGamePriority } from './priority';
 import type { Replies } from './replies';
 
@@ -36,7 +36,7 @@ const PATH_WITH_DIGEST = /^(\/games\?.+)&digest=(\w{1,32})$/;
 
 const packUnknownTeam = once(() => packNotFound('No team has this id.'));
 
-export function findCachedReply({ games, lists }: Replies, path: string): PackedReply | undefined {
+export function findCachedReply({ games, lists }: Replies, path: string): RouteReply | undefined {
   const gameMatch = VALID_GAME_PATH.exec(path);
   if (gameMatch) {
     const [, id, since = 0, generation] = gameMatch;
@@ -46,7 +46,7 @@ export function findCachedReply({ games, lists }: Replies, path: string): Packed
   return lists.getCached(listPath, digest);
 }
 
-async function sendWhenPacked(reply: FastifyReply, packed: Promise<PackedReply>): Promise<void> {
+async function sendWhenPacked(reply: FastifyReply, packed: Promise<RouteReply>): Promise<void> {
   const packedReply = await packed;
   sendPacked(reply.hijack().raw, packedReply);
 }
@@ -58,22 +58,22 @@ export function addLeagueRoutes(
 ): void {
   const { games, lists } = replies;
 
-  function getGames({ date, days, digest }: z.output<typeof gamesQuery>): Promise<PackedReply> {
+  function getGames({ date, days, digest }: z.output<typeof gamesQuery>): Promise<RouteReply> {
     const path = `/games?date=${date}${days ? `&days=${days}` : ''}`;
     const dates = listDates(date, days ?? 1);
     const priority = getDateRangePriority(dates, getLiveGames(), Date.now());
     return lists.getGames(path, dates, priority, digest);
   }
 
-  function getGame(id: number, query: z.output<typeof gameQuery>): Promise<PackedReply> {
+  function getGame(id: number, query: z.output<typeof gameQuery>): Promise<RouteReply> {
     return games.getGame(id, query, getGamePriority(id, getLiveGames()));
   }
 
-  function getPreview(id: number): Promise<PackedReply> {
+  function getPreview(id: number): Promise<RouteReply> {
     return lists.getPreview(id, getGamePriority(id, getLiveGames()));
   }
 
-  function getTeam(id: number): Promise<PackedReply> {
+  function getTeam(id: number): Promise<RouteReply> {
     const team = teamById(id);
     return team ? lists.getTeam(team) : packUnknownTeam();
   }

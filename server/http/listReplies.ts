@@ -15,6 +15,7 @@ import {
   packReply,
   UNCHANGED,
   type PackedReply,
+  type RouteReply,
 } from './packedReply';
 import type { Priority } from './priority';
 import { createReplyCache } from './replyCache';
@@ -26,7 +27,7 @@ interface ListReply extends PackedReply {
   digest?: string;
 }
 
-function skipIfUnchanged(reply: ListReply, clientDigest: string | undefined): PackedReply {
+function skipIfUnchanged(reply: ListReply, clientDigest: string | undefined): RouteReply {
   return clientDigest !== undefined && clientDigest === reply.digest ? UNCHANGED : reply;
 }
 
@@ -42,7 +43,7 @@ export class ListReplies {
     this.readQueues = readQueues;
   }
 
-  getCached(path: string, digest?: string): PackedReply | undefined {
+  getCached(path: string, digest?: string): RouteReply | undefined {
     const reply = this.replies.getFresh(path);
     return reply && skipIfUnchanged(reply, digest);
   }
@@ -52,7 +53,7 @@ export class ListReplies {
     dates: string[],
     priority: Priority,
     digest?: string,
-  ): Promise<PackedReply> {
+  ): Promise<RouteReply> {
     const request = { key: path, sources: dates.map(dateTopic), priority };
     const reply = await this.loadReply(request, async () => {
       const games = await this.readSnapshot((snapshot) => readGames(snapshot, dates));

@@ -7,13 +7,15 @@ export const SHARED_BRIEFLY = 'public, max-age=0, s-maxage=1, must-revalidate';
 export const ALWAYS_REVALIDATED = 'public, no-cache';
 
 /** Any page may read a reply, and its date: the app measures age on this server's clock. */
-const CORS_HEADERS = {
+export const CORS_HEADERS = {
   'access-control-allow-origin': '*',
   'access-control-expose-headers': 'Date',
 };
 
-/** The headers of an error, a 204, /health or /status. */
-export const UNCACHED = { ...CORS_HEADERS, 'cache-control': 'no-store' };
+const NO_STORE = { 'cache-control': 'no-store' };
+
+/** The headers of an error, /health or /status. */
+export const UNCACHED = { ...CORS_HEADERS, ...NO_STORE };
 
 interface Variant {
   status: number;
@@ -57,17 +59,10 @@ export function packNotFound(message: string, generation?: string): Promise<Pack
   return packReply({ generation, message }, ALWAYS_REVALIDATED, 404);
 }
 
-const NO_CONTENT: Variant = { status: 204, headers: UNCACHED };
-
 /** The answer to a poll from a client that is up to date. */
-export const UNCHANGED: PackedReply = {
-  etag: '',
-  bytes: 0,
-  identity: NO_CONTENT,
-  gzip: NO_CONTENT,
-  br: NO_CONTENT,
-  notModified: NO_CONTENT,
-};
+export const UNCHANGED = 'unchanged';
+
+export type RouteReply = PackedReply | typeof UNCHANGED;
 
 function selectVariant(request: IncomingMessage, packed: PackedReply): Variant {
   const { 'if-none-match': ifNoneMatch, 'accept-encoding': acceptEncoding } = request.headers;
@@ -76,7 +71,15 @@ function selectVariant(request: IncomingMessage, packed: PackedReply): Variant {
   return packed[selectEncoding(acceptEncoding)];
 }
 
-export function sendPacked(response: ServerResponse, packed: PackedReply): void {
+/** Headers are all that a poll costs, so a 204 has only those that its client needs. */
+function sendNoContent(response: ServerResponse): void {
+  // An HTTP/1.1 connection stays open without it. Node then omits `Keep-Alive` as well.
+  response.removeHeader('connection');
+  response.writeHead(204, response.req.headers.origin ? UNCACHED : NO_STORE).end();
+}
+
+export function sendPacked(response: ServerResponse, packed: RouteReply): void {
+  if (packed === UNCHANGED) return sendNoContent(response);
   const { status, headers, body } = selectVariant(response.req, packed);
   response.writeHead(status, headers).end(body);
 }

@@ -2,7 +2,13 @@ import type { FastifyInstance } from 'fastify';
 import chunk from 'lodash/chunk';
 import { Server } from 'socket.io';
 import { MINUTE } from '@league/calendar';
-import type { ClientEvents, LeagueMessage, ServerEvents } from '@league/stream/messages';
+import {
+  encodeLeagueMessage,
+  EVENTS,
+  type ClientEvents,
+  type ServerEvents,
+} from '@league/stream/events';
+import type { LeagueMessage } from '@league/stream/messages';
 import type { ChangeBatch } from '../db/read/changeBatch';
 import type { Settings } from '../settings';
 import { LeagueEncoder, type LeagueChanges, type StreamBaseline } from './LeagueEncoder';
@@ -29,8 +35,9 @@ async function broadcastMessage(
   io: Server<ClientEvents, ServerEvents>,
   message: LeagueMessage,
 ): Promise<void> {
+  const args = encodeLeagueMessage(message);
   for (const socketIds of chunk([...io.of('/').sockets.keys()], BROADCAST_CHUNK_SIZE)) {
-    io.to(socketIds).emit('league', message);
+    io.to(socketIds).emit(EVENTS.league, ...args);
     // No I/O or timer runs between ticks, so no later message can overtake this one.
     await new Promise((resolve) => process.nextTick(resolve));
   }
@@ -52,7 +59,7 @@ export function attachStream(
   let encoder = new LeagueEncoder(baseline);
   const watchedGames = new WatchedGames(io, loadGame);
   io.on('connection', (socket) => {
-    socket.emit('sync', encoder.createSyncMessage());
+    socket.emit(EVENTS.sync, encoder.createSyncMessage());
     handleWatchEvents(socket);
   });
 
@@ -76,7 +83,7 @@ export function attachStream(
     if (batch.kind === 'newGeneration') {
       encoder = new LeagueEncoder(batch.baseline);
       watchedGames.clear();
-      io.emit('sync', encoder.createSyncMessage());
+      io.emit(EVENTS.sync, encoder.createSyncMessage());
     } else if (batch.kind === 'changed') {
       void broadcastChanges(batch);
     }

@@ -2,8 +2,14 @@ import type { Server, Socket } from 'socket.io';
 import { z } from 'zod';
 import type { Game } from '@league/model';
 import type { GameReply } from '@league/replies';
-import { createDetailPatch } from '@league/stream/detailPatch';
-import { MAX_WATCHED_GAMES, type ClientEvents, type ServerEvents } from '@league/stream/messages';
+import { createDetailPatch, type DetailPatch } from '@league/stream/detailPatch';
+import {
+  encodeDetailPatch,
+  EVENTS,
+  type ClientEvents,
+  type ServerEvents,
+} from '@league/stream/events';
+import { MAX_WATCHED_GAMES } from '@league/stream/messages';
 
 const gameIdsSchema = z.array(z.int32()).max(MAX_WATCHED_GAMES);
 
@@ -37,12 +43,11 @@ export class WatchedGames {
 
   async sendChanges({ id, revision }: Game): Promise<void> {
     if (!this.isWatched(id)) return;
-    const watchers = this.io.to(String(id));
     const game = await this.loadGame(id).catch(() => null);
     if (!this.isWatched(id)) return;
     // With no stats yet, or after a failed read, clients request the game or its preview themselves.
     if (!game || game.game.revision < revision) {
-      watchers.emit('game', { id, revision });
+      this.sendPatch({ id, revision });
       return;
     }
 
@@ -50,12 +55,16 @@ export class WatchedGames {
     // Loads can finish out of order.
     if (previous && previous.game.revision >= game.game.revision) return;
     this.lastSent.set(id, game);
-    watchers.emit('game', createDetailPatch(previous, game));
+    this.sendPatch(createDetailPatch(previous, game));
   }
 
   /** Call this at a new generation, whose revisions are not comparable with the previous one's. */
   clear(): void {
     this.lastSent.clear();
+  }
+
+  private sendPatch(patch: DetailPatch): void {
+    this.io.to(String(patch.id)).emit(EVENTS.game, ...encodeDetailPatch(patch));
   }
 
   private isWatched(gameId: number): boolean {

@@ -1,8 +1,11 @@
 import { io } from 'socket.io-client';
-import type { z } from 'zod';
 import { SECOND } from '@league/calendar';
-import { detailPatchSchema } from '@league/stream/detailPatch';
-import { leagueMessageSchema, syncMessageSchema } from '@league/stream/messages';
+import {
+  decodeDetailPatch,
+  decodeLeagueMessage,
+  decodeSyncMessage,
+  EVENTS,
+} from '@league/stream/events';
 import type { LeagueStream, StreamListener } from './LeagueApi';
 
 const CONNECT_TIMEOUT = 8 * SECOND;
@@ -18,17 +21,21 @@ export function openSocketStream(baseURL: string, listener: StreamListener): Lea
     forceNew: true,
   });
 
-  function addHandler<T>(event: string, schema: z.ZodType<T>, handle: (message: T) => void): void {
-    socket.on(event, (message: unknown) => {
-      const { data } = schema.safeParse(message);
-      if (data) handle(data);
+  function addHandler<T>(
+    event: string,
+    decode: (args: unknown[]) => T | undefined,
+    handle: (message: T) => void,
+  ): void {
+    socket.on(event, (...args: unknown[]) => {
+      const message = decode(args);
+      if (message) handle(message);
       else listener.onUnreadable();
     });
   }
 
-  addHandler('sync', syncMessageSchema, (message) => listener.onSync(message));
-  addHandler('league', leagueMessageSchema, (message) => listener.onLeague(message));
-  addHandler('game', detailPatchSchema, (patch) => listener.onGame(patch));
+  addHandler(EVENTS.sync, decodeSyncMessage, (message) => listener.onSync(message));
+  addHandler(EVENTS.league, decodeLeagueMessage, (message) => listener.onLeague(message));
+  addHandler(EVENTS.game, decodeDetailPatch, (patch) => listener.onGame(patch));
   socket.on('disconnect', () => listener.onDisconnect());
   return {
     watch: (gameIds) => socket.emit('watch', gameIds),

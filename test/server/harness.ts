@@ -2,14 +2,15 @@ import omit from 'lodash/omit';
 import { io } from 'socket.io-client';
 import { httpLeagueApi } from '@/services/httpLeagueApi';
 import type { LeagueFile } from '@dev/league/feed';
-import { detailPatchSchema, type DetailPatch } from '@league/stream/detailPatch';
-import { applyGamePatch, type GameSummary } from '@league/stream/gamePatch';
+import type { DetailPatch } from '@league/stream/detailPatch';
 import {
-  leagueMessageSchema,
-  syncMessageSchema,
-  type LeagueMessage,
-  type SyncMessage,
-} from '@league/stream/messages';
+  decodeDetailPatch,
+  decodeLeagueMessage,
+  decodeSyncMessage,
+  EVENTS,
+} from '@league/stream/events';
+import { applyGamePatch, type GameSummary } from '@league/stream/gamePatch';
+import type { LeagueMessage, SyncMessage } from '@league/stream/messages';
 import { startServer } from '@server/http/startServer';
 import { createLogger } from '@server/logger';
 import type { Settings } from '@server/settings';
@@ -56,13 +57,13 @@ export async function connectStreamClient(url: string) {
   const summaries = new Map<number, GameSummary | undefined>();
   let lastGameId = 0;
 
-  socket.on('sync', (message) => {
-    syncs.push(syncMessageSchema.parse(message));
+  socket.on(EVENTS.sync, (...args) => {
+    syncs.push(decodeSyncMessage(args)!);
     summaries.clear();
   });
-  socket.on('game', (patch) => detailPatches.push(detailPatchSchema.parse(patch)));
-  socket.on('league', (payload) => {
-    const message = leagueMessageSchema.parse(payload);
+  socket.on(EVENTS.game, (...args) => detailPatches.push(decodeDetailPatch(args)!));
+  socket.on(EVENTS.league, (...args) => {
+    const message = decodeLeagueMessage(args)!;
     const isHeartbeat = Object.keys(message).length === 1;
     if (!isHeartbeat) messages.push(message);
     for (const patch of message.games ?? []) {

@@ -1,9 +1,10 @@
+import { Agent } from 'node:http';
 import { gameFiles } from '@dev/league/files/json';
 import { getGamesDigest } from '@league/stream/gamePatch';
 import { resync } from '@server/repair/resync';
 import { waitUntil } from '@test/support/waitUntil';
 import { rawReply } from '@test/support/wire';
-import { aServer } from './harness';
+import { afterTest, aServer } from './harness';
 import { boxFile, GAME, GAME_ID, TONIGHT } from './night';
 
 describe('a poll of /games with a digest', () => {
@@ -15,11 +16,29 @@ describe('a poll of /games with a digest', () => {
 
   it('gets an empty, uncacheable 204 if nothing changed', async () => {
     const { server, path } = await startPolling();
-    expect(await rawReply(server.url, path)).toMatchObject({
+    expect(await rawReply(server.url, path)).toEqual({
       status: 204,
       headers: { 'cache-control': 'no-store', date: expect.any(String) },
       body: Buffer.alloc(0),
     });
+  });
+
+  it('gets CORS headers with its 204 if it names an origin', async () => {
+    const { server, path } = await startPolling();
+    const { headers } = await rawReply(server.url, path, { headers: { origin: 'http://app' } });
+    expect(headers).toMatchObject({
+      'access-control-allow-origin': '*',
+      'access-control-expose-headers': 'Date',
+    });
+  });
+
+  it('keeps its connection after a 204', async () => {
+    const { server, path } = await startPolling();
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    afterTest(() => agent.destroy());
+    const createConnection = jest.spyOn(agent, 'createConnection');
+    await Promise.all([1, 2, 3].map(() => rawReply(server.url, path, { agent })));
+    expect(createConnection).toHaveBeenCalledTimes(1);
   });
 
   it('gets 204 after a change to plays alone', async () => {

@@ -6,6 +6,7 @@ import { DAY } from '@league/calendar';
 import type { Game } from '@league/model';
 import type { LeagueMessage } from '@league/stream/messages';
 import { applyUpdatesPatch } from '@league/stream/updatesPatch';
+import { EVENTS } from '@league/stream/events';
 import { anInjuryReport, aScoreboard } from '@test/fixtures/leagueFiles';
 import { aLiveGame, BOS, TIP } from '@test/fixtures/model';
 import { waitUntil } from '@test/support/waitUntil';
@@ -142,7 +143,7 @@ it('never names a revision that the routes cannot yet give', async () => {
   const client = await connectStreamClient(server.url);
   const { revision: since } = (await server.game(GAME_ID)).game;
   const leads: Promise<number>[] = [];
-  client.socket.on('league', ({ games = [] }: LeagueMessage) => {
+  client.socket.on(EVENTS.league, (_seq, games) => {
     for (const [, revision] of games) {
       leads.push(
         server.game(GAME_ID, since).then(({ game }) => game.revision - revision),
@@ -164,7 +165,7 @@ it('passes on nothing that a client sends, and drops one that sends anything lar
   const bystander = await connectStreamClient(server.url);
   const dropped = new Promise((resolve) => sender.socket.once('disconnect', resolve));
 
-  sender.socket.emit('league', { seq: 9, games: [] });
+  sender.socket.emit(EVENTS.league, 9, []);
   sender.socket.emit('error', 'small');
   sender.socket.emit('watch', 'x'.repeat(2000));
   expect(await dropped).toBe('transport close');

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { fastify } from 'fastify';
 import times from 'lodash/times';
+import { EVENTS } from '@league/stream/events';
 import { DEFAULT_SETTINGS } from '@server/settings';
 import { attachStream } from '@server/stream/attachStream';
 import { anUpdate, NOW } from '@test/fixtures/model';
@@ -78,7 +79,7 @@ it('drops only the client that sends heartbeats but never reads', async () => {
 
   // Each message is 7 kB, and the kernel's buffers take the first few megabytes.
   for (let messageCount = 1; messageCount <= 5000 && !nonReader.socket.destroyed; messageCount++) {
-    const received = once(reader.socket, 'league');
+    const received = once(reader.socket, EVENTS.league);
     broadcastBatch({
       kind: 'changed',
       version,

@@ -1,5 +1,6 @@
 import { createServer } from 'node:http';
 import { Server as StreamServer } from 'socket.io';
+import { encodeDetailPatch, encodeLeagueMessage, EVENTS } from '@league/stream/events';
 import { listen } from '@test/support/listen';
 import type { FixedLeague } from './FixedLeague';
 
@@ -38,9 +39,9 @@ export async function serveLeague(league: FixedLeague) {
   });
   stream.on('connection', (socket) => {
     const { watch, close } = league.openStream({
-      onSync: (message) => socket.emit('sync', message),
-      onLeague: (message) => socket.emit('league', message),
-      onGame: (patch) => socket.emit('game', patch),
+      onSync: (message) => socket.emit(EVENTS.sync, message),
+      onLeague: (message) => socket.emit(EVENTS.league, ...encodeLeagueMessage(message)),
+      onGame: (patch) => socket.emit(EVENTS.game, ...encodeDetailPatch(patch)),
       onUnreadable() {},
       onDisconnect: () => socket.conn.close(),
     });

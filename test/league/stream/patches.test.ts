@@ -15,6 +15,7 @@ import {
   NOW,
   TIP,
 } from '@test/fixtures/model';
+import { TEAM_STATS } from '@test/importer/detailedSamples';
 
 const OPTIONS = { seed: 11, numRuns: 300 };
 
@@ -28,6 +29,7 @@ const createSummary = (revision: number, homeScore: number) => ({
   milestones: [],
 });
 
+const arbitraryScores = fc.array(fc.nat(1), { maxLength: 2 });
 const arbitraryGame = (revision: number) =>
   fc
     .record({
@@ -36,6 +38,7 @@ const arbitraryGame = (revision: number) =>
       endedAt: fc.constantFrom(NOW, null),
       statusNote: fc.constantFrom('Suspended' as const, undefined),
       homeScore: fc.nat(2),
+      periodScores: fc.record({ away: arbitraryScores, home: arbitraryScores }),
     })
     .map((fields) => roundTripJson(aGame({ ...fields, ...createVersion(revision) })));
 const arbitraryBadges = fc.subarray([aBadge(), aBadge({ playerId: 102 })]);
@@ -50,6 +53,12 @@ describe('a game patch', () => {
       expect(applyGamePatch(before, roundTripJson(patch))).toEqual(after);
     });
     fc.assert(property, OPTIONS);
+  });
+
+  it('gives changed milestones to a copy that lacks them', () => {
+    const before = { ...createSummary(10, 50), milestones: [aBadge({ label: '40 points' })] };
+    const after = { ...createSummary(20, 52), milestones: [aBadge({ label: '42 points' })] };
+    expect(applyGamePatch(createSummary(10, 50), createGamePatch(before, after)!)).toEqual(after);
   });
 
   it('is not created for a new revision alone', () => {
@@ -77,14 +86,22 @@ describe('a game patch', () => {
 describe('a detail patch', () => {
   const arbitraryLine = fc.record({ pts: fc.nat(2), pf: fc.constantFrom(1, undefined) }).map(aLine);
   const arbitraryPlay = fc
-    .record({ seq: fc.nat(2), teamId: fc.constantFrom(BOS, undefined) })
+    .record({
+      seq: fc.nat(2),
+      teamId: fc.constantFrom(BOS, undefined),
+      shot: fc.constantFrom({ made: true, points: 2 }, undefined),
+    })
     .map(aPlay);
+  const arbitraryTeamStats = fc.constantFrom(TEAM_STATS, { ...TEAM_STATS, pts: 73, pf: undefined });
   const arbitraryDetail = (revision: number) =>
     fc
       .record({
         updatedAt: fc.constant(createVersion(revision).updatedAt),
         game: arbitraryGame(revision),
         boxScoreAt: fc.constantFrom({ period: 1, clock: '8:00', final: false }, undefined),
+        teamStats: fc.option(fc.record({ away: arbitraryTeamStats, home: arbitraryTeamStats }), {
+          nil: undefined,
+        }),
         players: fc.subarray([aPlayer()]),
         lines: fc.array(arbitraryLine, { minLength: 3, maxLength: 3 }),
         badges: arbitraryBadges,
@@ -99,6 +116,13 @@ describe('a detail patch', () => {
       expect({ ...reply, plays: [...before.plays.slice(0, playsFrom), ...plays] }).toEqual(after);
     });
     fc.assert(property, OPTIONS);
+  });
+
+  it('has only the changed members of teamStats', () => {
+    const [detail] = fc.sample(arbitraryDetail(10), OPTIONS);
+    const before = { ...detail, teamStats: { away: TEAM_STATS, home: TEAM_STATS } };
+    const after = { ...detail, teamStats: { away: TEAM_STATS, home: { ...TEAM_STATS, reb: 39 } } };
+    expect(createDetailPatch(before, after).reply).toEqual({ teamStats: { home: { reb: 39 } } });
   });
 
   it('does not apply to another revision than its base', () => {
