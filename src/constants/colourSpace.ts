@@ -23,6 +23,10 @@ function getDotProduct(weights: readonly number[], values: readonly number[]): n
   return weights.reduce((sum, weight, index) => sum + weight * values[index]!, 0);
 }
 
+function getLuminance(rgb: LinearRgb): number {
+  return getDotProduct(LUMINANCE_WEIGHTS, rgb);
+}
+
 function parseHex(hex: string): LinearRgb {
   return [1, 3, 5].map((offset) => {
     const encoded = parseInt(hex.slice(offset, offset + 2), 16) / 255;
@@ -53,10 +57,17 @@ export function getColourDistance(firstHex: string, secondHex: string): number {
   );
 }
 
+/** Returns the WCAG contrast ratio of two `#rrggbb` colours. */
+export function getContrastRatio(firstHex: string, secondHex: string): number {
+  const ratio =
+    (getLuminance(parseHex(firstHex)) + 0.05) / (getLuminance(parseHex(secondHex)) + 0.05);
+  return Math.max(ratio, 1 / ratio);
+}
+
 /** Returns the colour with the hue of `hex`, which is not black, and a relative `luminance`. */
 export function setLuminance(hex: string, luminance: number): string {
   const rgb = parseHex(hex);
-  const current = getDotProduct(LUMINANCE_WEIGHTS, rgb);
+  const current = getLuminance(rgb);
   const scale = Math.min(luminance / current, 1 / Math.max(...rgb));
   // Once a channel is saturated, white supplies the remaining luminance.
   const whiteShare = (luminance - current * scale) / (1 - current * scale);

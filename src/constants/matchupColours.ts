@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
 import type { Game, Side } from '@league/model';
-import { getColourDistance, setLuminance } from './colourSpace';
+import { getColourDistance, getContrastRatio, setLuminance } from './colourSpace';
 import { teamColours } from './teamColours';
-import type { Theme } from './theme';
+import type { ColourRole, Theme } from './theme';
 
 /** The least `getColourDistance` at which two small marks are easy to tell apart. */
 const MIN_DISTANCE = 0.16;
@@ -35,4 +35,11 @@ export function getMatchupColours(
     (pair) => getColourDistance(pair.away, pair.home) >= MIN_DISTANCE,
   )!;
   return { away, home };
+}
+
+/** Returns the tone for text on `fill`, a colour from `getMatchupColours`. */
+export function getLabelTone(fill: string, { colours }: Theme): ColourRole {
+  return getContrastRatio(fill, colours.page) >= getContrastRatio(fill, colours.ink)
+    ? 'page'
+    : 'ink';
 }

@@ -54,6 +54,7 @@ export const SCREENS: Record<string, Screen> = {
   },
   Flow: { path: GAME_PATH, control: ['tab', 'Flow'], readyText: /largest lead/i },
   Insights: { path: GAME_PATH, control: ['tab', 'Insights'], readyText: /true shooting/i },
+  Shots: { path: GAME_PATH, control: ['tab', 'Shots'], readyText: 'By Zone' },
   Teams: { path: '/teams', readyText: 'Atlanta Hawks' },
   'Team games': { path: TEAM_PATH, readyText: 'Knicks' },
   'Team roster': { path: TEAM_PATH, control: ['tab', 'Roster'], readyText: '#44' },

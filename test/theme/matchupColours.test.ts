@@ -1,4 +1,4 @@
-import { getMatchupColours } from '@/constants/matchupColours';
+import { getLabelTone, getMatchupColours } from '@/constants/matchupColours';
 import { TEAM_COLOURS } from '@/constants/teamColours';
 import { THEMES } from '@/constants/theme';
 import { TEAMS } from '@league/teams';
@@ -29,6 +29,12 @@ describe.each(Object.values(THEMES))('every matchup in the $scheme theme', (them
   test.each(['page', 'card'])('reaches 3:1 on the %s', (background) => {
     const isFaint = (colour) => getContrast(colour, theme.colours[background]) < 3;
     expect(results.filter(({ away, home }) => isFaint(away) || isFaint(home))).toEqual([]);
+  });
+
+  test('has a label tone that reaches 4.5:1 on each colour', () => {
+    const fills = results.flatMap(({ away, home }) => [away, home]);
+    const isFaint = (fill) => getContrast(fill, theme.colours[getLabelTone(fill, theme)]) < 4.5;
+    expect(fills.filter(isFaint)).toEqual([]);
   });
 
   test('keeps a colour of its own for the home team', () => {

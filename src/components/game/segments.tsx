@@ -9,6 +9,7 @@ import { PeriodJump } from './plays/PeriodJump';
 import { PlayFilters } from './plays/PlayFilters';
 import { getPlayRows } from './plays/playRows';
 import type { Segment } from './segmentTypes';
+import { Shots } from './shots/Shots';
 import { StatsPlaceholder } from './StatsPlaceholder';
 import { Summary, SummaryPlaceholder } from './summary/Summary';
 
@@ -51,6 +52,12 @@ export const SEGMENTS: readonly [Segment, ...Segment[]] = [
     Overlay: NewPlaysButton,
     Body: PlayFilters,
     getRows: getPlayRows,
+  },
+  {
+    ...DEFAULTS,
+    title: 'Shots',
+    hasContent: hasPlays,
+    Body: Shots,
   },
   {
     ...DEFAULTS,

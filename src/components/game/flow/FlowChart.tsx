@@ -1,42 +1,44 @@
 import clamp from 'lodash/clamp';
-import { Fragment, useId, type ReactNode } from 'react';
-import { Circle, ClipPath, Defs, G, Line, Path, Rect, Svg, Text } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { Circle, Text } from 'react-native-svg';
 import { getMatchupColours } from '@/constants/matchupColours';
 import { FONT_FAMILIES } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import type { Flow } from '@league/flow';
+import type { Flow, FlowPoint } from '@league/flow';
 import { SIDES } from '@league/game';
-import type { Game, Side } from '@league/model';
-import { CHART_HEIGHT, plotFlow, type Plot } from './plot';
+import type { Game } from '@league/model';
+import { MarginChart } from './MarginChart';
+import { plotFlow, type Plot } from './plot';
 
-function Grid({ plot }: { plot: Plot }): ReactNode {
+export const CHART_HEIGHT = 250;
+/** Leaves room over the largest lead for its label. */
+const HEADROOM = 1.2;
+
+function LargestLead({
+  plot,
+  point,
+  colour,
+}: {
+  plot: Plot;
+  point: FlowPoint;
+  colour: string;
+}): ReactNode {
   const { colours } = useTheme();
-  const { y, left, right, top, bottom } = plot;
-  const label = { fill: colours.secondary, fontFamily: FONT_FAMILIES[400], fontSize: 11 };
+  const x = plot.x(point.seconds);
+  const y = plot.y(point.margin);
   return (
     <>
-      {plot.periods.map(({ name, middle, end }) => (
-        <Fragment key={name}>
-          <Line x1={end} x2={end} y1={top} y2={bottom} stroke={colours.rule} />
-          <Text {...label} x={middle} y={bottom + 16} textAnchor="middle">
-            {name}
-          </Text>
-        </Fragment>
-      ))}
-      {plot.ticks.map((margin) => (
-        <Fragment key={margin}>
-          <Line
-            x1={left}
-            x2={right}
-            y1={y(margin)}
-            y2={y(margin)}
-            stroke={margin === 0 ? colours.outline : colours.rowRule}
-          />
-          <Text {...label} x={left - 6} y={y(margin) + 4} textAnchor="end">
-            {String(Math.abs(margin))}
-          </Text>
-        </Fragment>
-      ))}
+      <Circle cx={x} cy={y} r={4} fill={colour} />
+      <Text
+        x={clamp(x, plot.left + 12, plot.right - 12)}
+        y={y < plot.y(0) ? y - 8 : y + 18}
+        fill={colours.ink}
+        fontFamily={FONT_FAMILIES[600]}
+        fontSize={12}
+        textAnchor="middle"
+      >
+        {`+${Math.abs(point.margin)}`}
+      </Text>
     </>
   );
 }
@@ -47,65 +49,35 @@ interface Props {
   width: number;
 }
 
-/** One team's half of the chart, with a mark on its largest lead. */
-function Leads({ game, flow, width, plot, side }: Props & { plot: Plot; side: Side }): ReactNode {
+export function FlowChart({ game, flow, width }: Props): ReactNode {
   const theme = useTheme();
-  const half = useId();
-  const colour = getMatchupColours(game, theme)[side];
-  const { x, y, left, right } = plot;
-  const largest = flow.largestLeads[side];
-
+  const teamColours = getMatchupColours(game, theme);
+  // The away team is always listed first.
+  const plot = plotFlow(flow, {
+    width,
+    height: CHART_HEIGHT,
+    upperSide: 'away',
+    headroom: HEADROOM,
+  });
   return (
-    <>
-      <Defs>
-        <ClipPath id={half}>
-          <Rect y={side === 'away' ? 0 : y(0)} width={width} height={y(0)} />
-        </ClipPath>
-      </Defs>
-      <G clipPath={`url(#${half})`}>
-        <Path d={plot.area} fill={colour} fillOpacity={0.3} />
-        <Path d={plot.line} fill="none" stroke={colour} strokeWidth={1.5} strokeLinejoin="round" />
-      </G>
-      {largest && (
-        <>
-          <Circle cx={x(largest.seconds)} cy={y(largest.margin)} r={4} fill={colour} />
-          <Text
-            x={clamp(x(largest.seconds), left + 12, right - 12)}
-            y={y(largest.margin) + (side === 'away' ? -8 : 18)}
-            fill={theme.colours.ink}
-            fontFamily={FONT_FAMILIES[600]}
-            fontSize={12}
-            textAnchor="middle"
-          >
-            {`+${Math.abs(largest.margin)}`}
-          </Text>
-        </>
-      )}
-    </>
-  );
-}
-
-export function FlowChart(props: Props): ReactNode {
-  const { colours } = useTheme();
-  const { flow, width } = props;
-  const plot = plotFlow(flow, width);
-  return (
-    <Svg width={width} height={CHART_HEIGHT}>
-      <Grid plot={plot} />
-      {SIDES.map((side) => (
-        <Leads key={side} {...props} plot={plot} side={side} />
-      ))}
+    <MarginChart plot={plot} teamColours={teamColours}>
+      {SIDES.map((side) => {
+        const point = flow.largestLeads[side];
+        return (
+          point && <LargestLead key={side} plot={plot} point={point} colour={teamColours[side]} />
+        );
+      })}
       {flow.leadChanges.map(({ play, seconds }) => (
         <Circle
           key={play.seq}
           cx={plot.x(seconds)}
           cy={plot.y(0)}
           r={3}
-          fill={colours.page}
-          stroke={colours.ink}
+          fill={theme.colours.page}
+          stroke={theme.colours.ink}
           strokeWidth={1.5}
         />
       ))}
-    </Svg>
+    </MarginChart>
   );
 }

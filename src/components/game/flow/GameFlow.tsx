@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { css, useReducedMotion } from 'react-native-reanimated';
-import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { DURATION, SPACE } from '@/constants/theme';
 import { formatGameTime, formatScore, NO_FIGURE } from '@/format/stats';
@@ -12,8 +11,8 @@ import type { Game, Play } from '@league/model';
 import { clubOf } from '@league/teams';
 import { FigureCards } from '../FigureCards';
 import { useSize } from '../useSize';
-import { FlowChart } from './FlowChart';
-import { CHART_HEIGHT } from './plot';
+import { CHART_HEIGHT, FlowChart } from './FlowChart';
+import { LeadKey } from './LeadKey';
 
 const motion = css.create({
   reveal: {
@@ -28,10 +27,7 @@ function Legend({ game }: { game: Game }): ReactNode {
   return (
     <View style={styles.legend}>
       {SIDES.map((side) => (
-        <View key={side} style={styles.key}>
-          <Icon name={side === 'away' ? 'caret-up' : 'caret-down'} size={14} />
-          <Text size={13}>{clubOf(game, side).name} lead</Text>
-        </View>
+        <LeadKey key={side} game={game} side={side} direction={side === 'away' ? 'up' : 'down'} />
       ))}
       <View style={styles.key}>
         <View style={styles.ring} />

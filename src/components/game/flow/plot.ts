@@ -1,15 +1,22 @@
 import range from 'lodash/range';
 import { elapsedSeconds, periodName, periodSeconds } from '@league/clock';
 import type { Flow } from '@league/flow';
+import type { Side } from '@league/model';
 
-export const CHART_HEIGHT = 250;
-const INSET = { left: 22, right: 6, top: 6, bottom: 22 };
+export const PLOT_INSET = { left: 22, right: 6, top: 6, bottom: 22 };
 const GRID_STEP = 5;
-/** Leaves room over the largest lead for its label. */
-const HEADROOM = 1.2;
 
-/** A game's flow in chart coordinates. Away leads go up, as the away team is always listed first. */
-export interface Plot {
+export interface PlotLayout {
+  width: number;
+  height: number;
+  /** The team whose leads go up. */
+  upperSide: Side;
+  /** The margin axis reaches at least this multiple of the largest lead. */
+  headroom: number;
+}
+
+/** A game's flow in chart coordinates. */
+export interface Plot extends PlotLayout {
   x(seconds: number): number;
   y(margin: number): number;
   left: number;
@@ -24,14 +31,17 @@ export interface Plot {
   area: string;
 }
 
-export function plotFlow(flow: Flow, width: number): Plot {
-  const { left, top } = INSET;
-  const [right, bottom] = [width - INSET.right, CHART_HEIGHT - INSET.bottom];
+export function plotFlow(flow: Flow, layout: PlotLayout): Plot {
+  const { left, top } = PLOT_INSET;
+  const right = layout.width - PLOT_INSET.right;
+  const bottom = layout.height - PLOT_INSET.bottom;
+  const direction = layout.upperSide === 'away' ? 1 : -1;
   const largest = Math.max(1, ...flow.points.map(({ margin }) => Math.abs(margin)));
-  const step = Math.ceil((largest * HEADROOM) / 2 / GRID_STEP) * GRID_STEP;
+  const step = Math.ceil((largest * layout.headroom) / 2 / GRID_STEP) * GRID_STEP;
 
   const x = (seconds: number): number => left + ((right - left) * seconds) / flow.totalSeconds;
-  const y = (margin: number): number => top + ((bottom - top) * (margin + 2 * step)) / (4 * step);
+  const y = (margin: number): number =>
+    top + ((bottom - top) * (direction * margin + 2 * step)) / (4 * step);
   const steps = flow.points.map(({ seconds, margin }) => `H${x(seconds)}V${y(margin)}`);
   const line = `M${left},${y(0)}${steps.join('')}H${x(flow.playedSeconds)}`;
 
@@ -40,5 +50,6 @@ export function plotFlow(flow: Flow, width: number): Plot {
     return { name: periodName(period), middle: x(end - periodSeconds(period) / 2), end: x(end) };
   });
   const ticks = range(-2, 3).map((steps) => steps * step);
-  return { x, y, left, right, top, bottom, ticks, periods, line, area: `${line}V${y(0)}Z` };
+  const area = `${line}V${y(0)}Z`;
+  return { ...layout, x, y, left, right, top, bottom, ticks, periods, line, area };
 }

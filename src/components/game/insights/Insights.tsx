@@ -13,13 +13,14 @@ import {
   SHORTEST_RUN,
   trueShooting,
 } from '@league/insights';
-import type { Side } from '@league/model';
+import type { Game, Side } from '@league/model';
 import { FigureCards } from '../FigureCards';
 import { TeamComparison, type Measure } from '../TeamComparison';
+import { Lineups } from './Lineups';
 import { ScoringRuns } from './ScoringRuns';
 
-export function Insights({ detail }: { detail: GameDetail }): ReactNode {
-  const { game, lines, plays } = detail;
+export function Insights({ game, detail }: { game: Game; detail: GameDetail }): ReactNode {
+  const { lines, plays } = detail;
   const totals = {
     away: teamTotals(lines, game.awayTeamId),
     home: teamTotals(lines, game.homeTeamId),
@@ -74,6 +75,7 @@ export function Insights({ detail }: { detail: GameDetail }): ReactNode {
         />
       </View>
       {hasPlays && <ScoringRuns game={game} runs={runs} />}
+      <Lineups game={game} detail={detail} />
     </>
   );
 }
