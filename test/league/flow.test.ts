@@ -60,7 +60,8 @@ test('every point falls inside the chart, with away leads above the line', () =>
   fc.assert(
     fc.property(anyPoints, fc.integer({ min: 296, max: 496 }), (points, width) => {
       const flow = flowOf(playsScoring(points));
-      const { x, y, left, right, top, bottom, area } = plotFlow(flow, width);
+      const layout = { width, height: 250, upperSide: 'away', headroom: 1.2 };
+      const { x, y, left, right, top, bottom, area } = plotFlow(flow, layout);
       expect(area).not.toMatch(/NaN|Infinity/);
       expect(y(-1)).toBeLessThan(y(0));
       return flow.points.every(
