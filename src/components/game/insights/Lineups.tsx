@@ -15,14 +15,15 @@ export function Lineups({ game, detail }: { game: Game; detail: GameDetail }): R
   const [side, setSide] = useState(useFanSide(game));
   if (!canDeriveLineups(game, lines, plays)) return null;
 
-  const spans = getLineupSpans(game[`${side}TeamId`], lines, plays);
+  const teamId = game[`${side}TeamId`];
+  const spans = getLineupSpans(teamId, lines, plays);
   const playerStints = getPlayerStints(spans);
   const units = getUnits(spans);
   // No time has run off the clock yet.
   if (units.length === 0) return null;
 
   const teammates = players.filter(({ id }) =>
-    playerStints.some(({ playerId }) => playerId === id),
+    lines.some((line) => line.playerId === id && line.teamId === teamId),
   );
   return (
     <Section title="Lineups">

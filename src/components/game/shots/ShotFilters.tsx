@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -20,14 +20,15 @@ interface ChipRowProps {
   options: { value?: number; label: string; spokenLabel: string }[];
   selected: number | undefined;
   onSelect(value: number | undefined): void;
+  maxChipWidth?: DimensionValue;
 }
 
-function ChipRow({ label, options, selected, onSelect }: ChipRowProps): ReactNode {
+function ChipRow({ label, options, selected, onSelect, maxChipWidth }: ChipRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.row, styles.grow]}>
       {options.map(({ value, ...labels }) => (
-        <View key={String(value)} style={styles.grow}>
+        <View key={String(value)} style={[styles.grow, { maxWidth: maxChipWidth }]}>
           <Chip
             role="radio"
             {...labels}
@@ -99,6 +100,8 @@ export function ShotFilters(props: ShotFilterProps): ReactNode {
       {periodOptions.length > 1 && (
         <ChipRow
           label="Period"
+          // Keeps a chip that wraps, such as OT2, from filling its row.
+          maxChipWidth="33%"
           options={[{ label: 'All', spokenLabel: 'All periods' }, ...periodOptions]}
           selected={filter.period}
           onSelect={(period) => onChange({ ...filter, period })}

@@ -40,20 +40,15 @@ export function ShotInspector({ teams, shots, latestSeq }: Props): ReactNode {
 
   return (
     <>
-      <GestureDetector gesture={tapGesture} touchAction="manipulation">
-        <View collapsable={false} onLayout={measure}>
-          <ShotChart teams={teams} shots={shots} highlightedSeq={highlighted?.seq} />
-        </View>
-      </GestureDetector>
-      <View accessible style={styles.caption}>
+      <View style={styles.caption}>
         {highlighted ? (
-          <>
-            <Text size={12} tone="secondary">
+          <Text>
+            <Text tone="secondary">
               {tapped ? '' : 'Latest shot · '}
               {formatGameTime(highlighted)}
             </Text>
-            <Text>{formatPlayText(highlighted.text)}</Text>
-          </>
+            {` ${formatPlayText(highlighted.text)}`}
+          </Text>
         ) : (
           <Text tone="secondary" align="center">
             {shots.length > 0
@@ -62,6 +57,11 @@ export function ShotInspector({ teams, shots, latestSeq }: Props): ReactNode {
           </Text>
         )}
       </View>
+      <GestureDetector gesture={tapGesture} touchAction="manipulation">
+        <View collapsable={false} onLayout={measure}>
+          <ShotChart teams={teams} shots={shots} highlightedSeq={highlighted?.seq} />
+        </View>
+      </GestureDetector>
       <ShotLegend teams={teams} />
     </>
   );
@@ -70,10 +70,11 @@ export function ShotInspector({ teams, shots, latestSeq }: Props): ReactNode {
 const useStyles = themedStyles(({ colours }) => ({
   caption: {
     justifyContent: 'center',
-    minHeight: 52,
+    // Holds two lines, so that a tap does not move the court.
+    minHeight: 56,
     paddingVertical: 8,
     paddingHorizontal: SPACE.gutter,
     borderBottomWidth: 1,
-    borderColor: colours.rowRule,
+    borderColor: colours.rule,
   },
 }));

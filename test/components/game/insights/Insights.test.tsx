@@ -2,7 +2,7 @@ import { fireEvent, render, screen, within } from '@testing-library/react-native
 import { MarginChart } from '@/components/game/flow/MarginChart';
 import { Insights } from '@/components/game/insights/Insights';
 import { useFanSide } from '@/components/game/useFanSide';
-import { buildLiveGame, buildPlays } from '@test/fixtures/fullGame';
+import { buildLiveGame, buildPlays, PLAYERS } from '@test/fixtures/fullGame';
 import { aPlay } from '@test/fixtures/model';
 
 jest.mock('@/components/game/useFanSide', () => ({ useFanSide: jest.fn() }));
@@ -86,6 +86,14 @@ describe('stints', () => {
     expect(within(getStintRow('Lomax')).getByTestId('stint')).toHaveStyle({
       left: plot.x(5 * 60) - plot.left,
     });
+  });
+
+  test('distinguish a player from a namesake who has not played', () => {
+    const players = PLAYERS.map((player) =>
+      player.id === 107 ? { ...player, lastName: 'Quill' } : player,
+    );
+    renderWithLayout(createInsights(PLAY_LINES, { detailFields: { players } }));
+    expect(getStintRow('M. Quill')).toBeOnTheScreen();
   });
 
   test("start on the fan's team", () => {

@@ -108,7 +108,7 @@ describe('the chart', () => {
   test('shows the play of a tapped shot', async () => {
     render(createShots());
     await tapCourt(-140, 230);
-    expect(screen.getByText('M. Quill three')).toBeOnTheScreen();
+    expect(screen.getByText('Q1 11:20 M. Quill three')).toBeOnTheScreen();
   });
 
   test('returns to the latest shot on a tap away from any shot', async () => {
