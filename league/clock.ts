@@ -29,8 +29,10 @@ export function formatClock(seconds: number): string {
 
 /** Reads a clock or a player's minutes. An empty clock is 0. */
 export function clockSeconds(clock: string): number {
-  const [minutes = 0, seconds = 0] = clock.split(':').map(Number);
-  return minutes * 60 + seconds;
+  // Not `split`, which is several times slower, and this runs for every play of a rebuild.
+  const colonIndex = clock.indexOf(':');
+  if (colonIndex < 0) return Number(clock) * 60;
+  return Number(clock.slice(0, colonIndex)) * 60 + Number(clock.slice(colonIndex + 1));
 }
 
 export interface GameTime {
