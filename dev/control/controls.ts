@@ -36,8 +36,11 @@ function raiseMilestone(target: Target): string {
     (_, index) => (soFar[index]?.statistics.points ?? 0) < MILESTONE_POINTS,
   );
   const scorer = maxBy(hopefuls, ({ statistics }) => statistics.points);
-  const hotHand = scorer?.personId ?? 0;
-  if (!scorer || !skipTo(broadcast, pointsReached(hotHand, MILESTONE_POINTS), now, { hotHand })) {
+  const hotHandId = scorer?.personId ?? 0;
+  if (
+    !scorer ||
+    !skipTo(broadcast, pointsReached(hotHandId, MILESTONE_POINTS), now, { hotHandId })
+  ) {
     throw new Refusal(`Nobody there will reach ${MILESTONE_POINTS} points. Pick another game.`);
   }
   return `${nameOf(scorer)} has reached ${MILESTONE_POINTS} points.`;

@@ -124,12 +124,9 @@ function getRoster({ teamId, players }: SheetTeam): RosterEntry[] {
   }));
 }
 
-/** Returns the league's box score after `actions`, which are a game's first ones. */
-export function buildBox(sheet: ScoreSheet, actions: readonly Action[]): Box {
-  const book = new Scorebook(sheet);
-  for (const action of actions) book.record(action);
-
-  const { gameId, gameCode, gameTimeUTC, attendance, arena, officials, awayTeam, homeTeam } = sheet;
+export function buildBoxFromScorebook(book: Scorebook): Box {
+  const { gameId, gameCode, gameTimeUTC, attendance, arena, officials, awayTeam, homeTeam } =
+    book.sheet;
   const game = { id: Number(gameId), awayTeamId: awayTeam.teamId, homeTeamId: homeTeam.teamId };
   const rebuilt = rebuildBoxScore(game, [awayTeam, homeTeam].flatMap(getRoster), book.plays);
   return {
@@ -139,10 +136,17 @@ export function buildBox(sheet: ScoreSheet, actions: readonly Action[]): Box {
     ...getStatus(book),
     period: book.time.period,
     gameClock: formatDuration(clockSeconds(book.time.clock)),
-    attendance: actions.length > 0 ? attendance : 0,
+    attendance: book.plays.length > 0 ? attendance : 0,
     arena,
     officials,
     awayTeam: buildTeam(book, rebuilt, 'away'),
     homeTeam: buildTeam(book, rebuilt, 'home'),
   };
+}
+
+/** Returns the league's box score after `actions`, which are a game's first ones. */
+export function buildBox(sheet: ScoreSheet, actions: readonly Action[]): Box {
+  const book = new Scorebook(sheet);
+  for (const action of actions) book.record(action);
+  return buildBoxFromScorebook(book);
 }

@@ -114,6 +114,6 @@ export function formatDuration(seconds: number): string {
 
 /** Returns the seconds of a duration such as `PT04M12.00S`. */
 export function parseDuration(duration: string): number {
-  const [, minutes = 0, seconds = 0] = /PT(\d+)M([\d.]+)?/.exec(duration) ?? [];
-  return Number(minutes) * 60 + Number(seconds);
+  const minutesEnd = duration.indexOf('M');
+  return Number(duration.slice(2, minutesEnd)) * 60 + Number(duration.slice(minutesEnd + 1, -1));
 }

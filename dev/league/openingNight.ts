@@ -32,15 +32,15 @@ import { Random } from './random';
 import type { GamePlan, SimulatedGame } from './simulator/plan';
 import { drawResults } from './simulator/results';
 import { drawMatchups, evening } from './simulator/season';
-import { retake, simulateGame } from './simulator/simulateGame';
+import { simulateGame, simulateUntil } from './simulator/simulateGame';
 import { cued, listedAt, tipOf } from './timeline';
 
-const WEEK = 7;
+const WEEK_DAYS = 7;
 const HALF_HOUR = HOUR / 2;
 const EVENING_HOUR = 19;
 
-/** Where a game stands as the league opens. */
-interface Scene {
+/** A game's state when the league starts. */
+interface InitialState {
   moment: Moment;
   minutesAgo?: number;
   close?: boolean;
@@ -49,7 +49,7 @@ interface Scene {
 const overtimeBuzzer: Moment = (book, action) =>
   isOvertime(action.period) && finalBuzzer(book, action);
 
-const SCENES: Scene[] = [
+const INITIAL_STATES: InitialState[] = [
   { moment: closeWithin(5), close: true },
   { moment: minutesPlayed(30) },
   { moment: halftime, minutesAgo: 8 },
@@ -57,29 +57,33 @@ const SCENES: Scene[] = [
   { moment: overtimeBuzzer, minutesAgo: 15, close: true },
   { moment: finalBuzzer, minutesAgo: 40 },
 ];
-const ABOUT_TO_TIP = SCENES.length;
-const POSTPONED = ABOUT_TO_TIP + 1;
+const ABOUT_TO_TIP_INDEX = INITIAL_STATES.length;
+const POSTPONED_INDEX = ABOUT_TO_TIP_INDEX + 1;
 
 /** Keeps an instant on today's page of the app, also in the minutes around midnight. */
-function today(instant: number, now: number): number {
+function clampToToday(instant: number, now: number): number {
   const day = dayjs(now);
   return clamp(instant, +day.startOf('day'), +day.endOf('day').startOf('minute'));
 }
 
-function stage(
+function simulateToState(
   plan: GamePlan,
-  { moment, minutesAgo = 0, close }: Scene,
+  { moment, minutesAgo = 0, close }: InitialState,
   now: number,
 ): SimulatedGame {
-  const whole = retake(plan, { from: 0, close }, (take) => !!actionsUntil(take, moment));
-  const count = whole && actionsUntil(whole, moment);
+  const simulated = simulateUntil(
+    plan,
+    { fromIndex: 0, close },
+    (game) => !!actionsUntil(game, moment),
+  );
+  const count = simulated && actionsUntil(simulated, moment);
   if (!count) throw new Error('The simulator could not stage the opening night: start it again.');
-  const game = cued(whole, count, today(now - minutesAgo * MINUTE, now));
-  return listedAt(game, today(+dayjs(game.actions[0]?.timeActual).startOf('minute'), now));
+  const game = cued(simulated, count, clampToToday(now - minutesAgo * MINUTE, now));
+  return listedAt(game, clampToToday(+dayjs(game.actions[0]?.timeActual).startOf('minute'), now));
 }
 
 /** All 30 teams play. The games still to come tip an hour apart, so one is live for hours. */
-function tonight(now: number, random: Random, nextId: () => string): SimulatedGame[] {
+function simulateTonight(now: number, random: Random, nextId: () => string): SimulatedGame[] {
   const firstLateTip = Math.round(now / HALF_HOUR + 1) * HALF_HOUR;
   return drawMatchups(random).map((matchup, index) => {
     const plan = {
@@ -87,11 +91,13 @@ function tonight(now: number, random: Random, nextId: () => string): SimulatedGa
       gameId: nextId(),
       tip: +dayjs(now).add(3, 'minute').startOf('minute'),
     };
-    const scene = SCENES[index];
-    if (scene) return stage(plan, scene, now);
-    if (index === ABOUT_TO_TIP) return listedAt(simulateGame(plan), today(plan.tip, now));
-    if (index === POSTPONED) return simulateGame({ ...plan, tip: today(firstLateTip, now) });
-    return simulateGame({ ...plan, tip: firstLateTip + (index - POSTPONED - 1) * HOUR });
+    const initialState = INITIAL_STATES[index];
+    if (initialState) return simulateToState(plan, initialState, now);
+    if (index === ABOUT_TO_TIP_INDEX)
+      return listedAt(simulateGame(plan), clampToToday(plan.tip, now));
+    if (index === POSTPONED_INDEX)
+      return simulateGame({ ...plan, tip: clampToToday(firstLateTip, now) });
+    return simulateGame({ ...plan, tip: firstLateTip + (index - POSTPONED_INDEX - 1) * HOUR });
   });
 }
 
@@ -105,9 +111,9 @@ function suspendInThirdQuarter(league: LiveLeague, broadcast: Broadcast): void {
 export function openingNight(now: number): LiveLeague {
   const random = new Random(now);
   const nextId = freshGameIds(now);
-  const games = tonight(now, random, nextId);
+  const games = simulateTonight(now, random, nextId);
 
-  const dayOfGames = (daysAway: number): SimulatedGame[] => {
+  const simulateDay = (daysAway: number): SimulatedGame[] => {
     const firstTip = dayjs(now).add(daysAway, 'day').hour(EVENING_HOUR).startOf('hour');
     // Tonight's last games may tip after midnight, and no team plays twice in a day.
     const rested = games
@@ -116,8 +122,8 @@ export function openingNight(now: number): LiveLeague {
     const matchups = drawMatchups(random, rested).slice(0, random.whole(5, 9));
     return evening(matchups, +firstTip).map((each) => simulateGame({ ...each, gameId: nextId() }));
   };
-  const lastWeek = range(-WEEK, 0).flatMap(dayOfGames);
-  const nextWeek = range(1, WEEK + 1).flatMap(dayOfGames);
+  const lastWeek = range(-WEEK_DAYS, 0).flatMap(simulateDay);
+  const nextWeek = range(1, WEEK_DAYS + 1).flatMap(simulateDay);
 
   const league: LiveLeague = {
     broadcasts: [...lastWeek, ...games, ...nextWeek].map(createBroadcast),
@@ -126,14 +132,14 @@ export function openingNight(now: number): LiveLeague {
     outbox: [
       rostersFile(),
       depthChartsFile(),
-      resultsFile(drawResults(now, WEEK + 2)),
+      resultsFile(drawResults(now, WEEK_DAYS + 2)),
       scheduleFile([...games, ...nextWeek]),
       ...recentInjuryFiles(now),
       newsFile(now),
     ],
   };
-  const calledOff = league.broadcasts.find(({ game }) => game === games[POSTPONED]);
-  if (calledOff) postpone(league, calledOff);
+  const postponed = league.broadcasts.find(({ game }) => game === games[POSTPONED_INDEX]);
+  if (postponed) postpone(league, postponed);
   // Yesterday's last two games, because all of tonight's are needed to keep one live.
   postpone(league, league.broadcasts[lastWeek.length - 1]!, 'Cancelled');
   suspendInThirdQuarter(league, league.broadcasts[lastWeek.length - 2]!);

@@ -21,14 +21,14 @@ describe('the controls, through the importer and the server,', () => {
   afterAll(() => backend.stop());
 
   const lastGame = async (status) =>
-    (await backend.fortnight()).games.findLast((game) => game.status === status)!;
+    (await backend.getGames()).games.findLast((game) => game.status === status)!;
   const post = (body) => server.inject({ method: 'POST', url: '/orders', body });
 
   /** Gives the order, and returns the game as fans then get it. */
   async function order(control, { id }, side = 'home') {
     expect((await post({ id, control, side })).statusCode).toBe(200);
     await backend.moveTo(Date.now());
-    return (await backend.fortnight()).games.find((game) => game.id === id)!;
+    return (await backend.getGames()).games.find((game) => game.id === id)!;
   }
 
   it('tip a later day’s game off now', async () => {
@@ -63,7 +63,7 @@ describe('the controls, through the importer and the server,', () => {
 
   it('raise a milestone for the side that was asked for', async () => {
     const game = await order('milestone', await lastGame('Scheduled'), 'away');
-    expect((await backend.fortnight()).milestones).toContainEqual(
+    expect((await backend.getGames()).milestones).toContainEqual(
       expect.objectContaining({ gameId: game.id, teamId: game.awayTeamId, stat: 'PTS' }),
     );
   });

@@ -26,7 +26,7 @@ export async function startDevBackend(league: LiveLeague, now: number) {
   return {
     moveTo,
     get,
-    fortnight: async () =>
+    getGames: async () =>
       gamesReplySchema.parse(
         await get(`/games?date=${addDays(leagueDate(now), -8)}&days=${MAX_DAYS}`),
       ),

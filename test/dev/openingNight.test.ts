@@ -2,12 +2,14 @@ import dayjs from 'dayjs';
 import fc from 'fast-check';
 import countBy from 'lodash/countBy';
 import intersection from 'lodash/intersection';
+import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import { openingNight } from '@dev/league/openingNight';
 import { actionsBy, tipOf } from '@dev/league/timeline';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { isInLastMinutes } from '@league/clock';
-import { homeMargin } from '@league/game';
+import { homeMargin, involvesAny } from '@league/game';
+import { teamStatsSchema } from '@league/model';
 import { BOS, NOW } from '@test/fixtures/model';
 import { startDevBackend, type DevBackend } from './devBackend';
 
@@ -25,7 +27,7 @@ describe.each([
   afterAll(() => backend.stop());
 
   async function gamesOn(daysAway: number) {
-    const { games } = await backend.fortnight();
+    const { games } = await backend.getGames();
     return games.filter(
       ({ tipTime }) => tipTime && dayjs(now).add(daysAway, 'day').isSame(tipTime, 'day'),
     );
@@ -58,6 +60,57 @@ describe.each([
       expect(lines.filter(({ starter }) => starter)).toHaveLength(10);
       expect(plays.length).toBeGreaterThan(400);
     }
+  });
+
+  async function getNextPreview() {
+    const scheduled = (await gamesOn(0)).filter(({ status }) => status === 'Scheduled');
+    return backend.get(`/games/${minBy(scheduled, 'tipTime').id}/preview`);
+  }
+
+  it('has a full preview of the game that is about to tip', async () => {
+    const { starters, officials, arena } = await getNextPreview();
+    expect([starters.length, officials.length]).toEqual([10, 3]);
+    expect(arena).toEqual({ name: expect.any(String), city: expect.any(String) });
+  });
+
+  it('lists as inactive the players that the injury report rules out', async () => {
+    const { game, inactive } = await getNextPreview();
+    const { updates } = await backend.get('/updates');
+    const ruledOut = updates.filter(
+      ({ teamId, severity }) =>
+        involvesAny(game, [teamId]) && ['Out', 'Doubtful'].includes(severity),
+    );
+    expect(inactive.length).toBeGreaterThanOrEqual(2);
+    expect(inactive.map(({ id }) => id).sort()).toEqual(
+      ruledOut.map(({ playerId }) => playerId).sort(),
+    );
+  });
+
+  it('has the situation of a live game', async () => {
+    const { id } = (await gamesOn(0)).find(({ status }) => status === 'Live');
+    const { situation, teamStats, lines, game } = await backend.get(`/games/${id}`);
+    expect(situation.home).toEqual({
+      timeoutsLeft: expect.any(Number),
+      inBonus: expect.any(Boolean),
+    });
+    expect(teamStats.home.pts).toBe(game.homeScore);
+    expect(lines.filter(({ onCourt }) => onCourt)).toHaveLength(10);
+  });
+
+  it('has every team stat and the attendance of a final', async () => {
+    const { id } = (await gamesOn(0)).find(({ status }) => status === 'Final');
+    const { teamStats, attendance } = await backend.get(`/games/${id}`);
+    expect(Object.keys(teamStats.away).sort()).toEqual(Object.keys(teamStatsSchema.shape).sort());
+    expect(attendance).toBeGreaterThan(10_000);
+  });
+
+  it.each(['broadcaster', 'label'])('has a %s for some scheduled games', async (field) => {
+    const scheduled = (await backend.getGames()).games.filter(
+      ({ status }) => status === 'Scheduled',
+    );
+    const count = scheduled.filter((game) => game[field]).length;
+    expect(count).toBeGreaterThan(0);
+    expect(count).toBeLessThan(scheduled.length / 2);
   });
 
   it('has a cancelled and a suspended game yesterday', async () => {

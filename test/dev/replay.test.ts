@@ -5,7 +5,7 @@ import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import { gameFiles } from '@dev/league/files/json';
 import { writeFiles } from '@dev/league/files/write';
-import { readRecordedNight } from '@dev/league/recordings';
+import { readRecordedGames, readRecordedNight } from '@dev/league/recordings';
 import { REPLAY_LEAD, replayNight } from '@dev/league/replay';
 import { simulateSeason } from '@dev/league/simulator/season';
 import { leagueDate, MINUTE, SECOND } from '@league/calendar';
@@ -65,13 +65,39 @@ describe('a replay', () => {
     await expect(readRecordedNight(__dirname)).rejects.toThrow('has no finished game');
   });
 
+  it('previews a game with its recorded arena and officials', async () => {
+    const [recorded] = await readRecordedNight(folder, '2024-03-03');
+    backend = await startDevBackend(replayNight([recorded], now, 30), now);
+    const [{ id }] = (await backend.getGames()).games;
+    expect(await backend.get(`/games/${id}/preview`)).toMatchObject({
+      arena: { name: recorded.box.arena.arenaName },
+      officials: recorded.box.officials.map(({ name }) => name),
+    });
+  });
+
+  it('names no TV channel', async () => {
+    const { outbox } = replayNight(await readRecordedGames(folder), now, 30);
+    const { leagueSchedule } = JSON.parse(outbox.find(({ name }) => name === 'schedule.json').text);
+    const listed = leagueSchedule.gameDates.flatMap((day) => day.games);
+    expect(listed.map(({ broadcasters }) => broadcasters.nationalTvBroadcasters)).toEqual([
+      [],
+      [],
+      [],
+      [],
+    ]);
+  });
+
+  it('divides the lead of a pre-game box score by its speed', () => {
+    expect(replayNight(games, now, 30).pregameLeadMs).toBe(MINUTE);
+  });
+
   it('plays a game as tonight’s, under a new id, from Scheduled to its recorded Final', async () => {
     const [recorded] = await readRecordedNight(folder, '2024-03-03');
     backend = await startDevBackend(replayNight([recorded], now, 30), now);
     const seen = [];
     for (const instant of range(now, now + 6 * MINUTE, 20 * SECOND)) {
       await backend.moveTo(instant);
-      seen.push(...(await backend.fortnight()).games);
+      seen.push(...(await backend.getGames()).games);
     }
 
     const [first] = seen;
@@ -94,7 +120,7 @@ describeRecorded('the replay of 5 February 2025', () => {
   it('knows its players before the tip, and ends with Cleveland’s buzzer-beater and the recorded boxes', async () => {
     const night = await readRecordedNight(recordedPath('games'), '2025-02-05');
     backend = await startDevBackend(replayNight(night, now, 30), now);
-    const statuses = async () => (await backend!.fortnight()).games.map(({ status }) => status);
+    const statuses = async () => (await backend!.getGames()).games.map(({ status }) => status);
     expect(await statuses()).toEqual(Array(11).fill('Scheduled'));
     expect((await backend.get('/players')).players.length).toBeGreaterThan(22 * 14);
 
@@ -103,7 +129,7 @@ describeRecorded('the replay of 5 February 2025', () => {
     await backend.moveTo(now + 12 * MINUTE);
     expect(await statuses()).toEqual(Array(11).fill('Final'));
 
-    const { games } = await backend.fortnight();
+    const { games } = await backend.getGames();
     const hostedBy = (id) =>
       backend!.get(`/games/${games.find((game) => game.homeTeamId === id)!.id}`);
     for (const { box } of night)

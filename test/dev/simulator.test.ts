@@ -3,12 +3,18 @@ import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
 import { buildBox } from '@dev/league/boxScore';
 import { parseDuration } from '@dev/league/feed';
+import { gameFiles } from '@dev/league/files/json';
+import { drawResults } from '@dev/league/simulator/results';
 import { isActive, ROSTERS } from '@dev/league/simulator/rosters';
 import { simulateNight, simulateSeason } from '@dev/league/simulator/season';
 import { simulateGame } from '@dev/league/simulator/simulateGame';
 import { elapsedSeconds } from '@league/clock';
 import { fullName } from '@league/names';
+import { playByPlayFile } from '@server/feed/playByPlay';
 import { TIP } from '@test/fixtures/model';
+
+/** Where the three-point line's straight part meets its arc, in tenths of a foot. */
+const CORNER_END_Y = 89.5;
 
 const tip = Date.parse(TIP);
 const athletes = ROSTERS.flatMap((roster) => roster.athletes);
@@ -21,11 +27,9 @@ const plans = fc
   .map(([id, [away, home]]) => ({ gameId: `00${id}`, away, home, tip }));
 
 const runs = { seed: 24, numRuns: 40 };
-const inEveryGame = (check) =>
-  fc.assert(
-    fc.property(plans, (plan) => check(simulateGame(plan))),
-    runs,
-  );
+const sampleGames = fc.sample(plans, runs).map(simulateGame);
+const sampleIndexes = fc.nat(sampleGames.length - 1);
+const inEveryGame = (check) => sampleGames.forEach((game) => check(game));
 const teamsOf = ({ box }) => [box.awayTeam, box.homeTeam];
 const total = (team, stat) => sumBy(team.players, `statistics.${stat}`);
 const secondsPlayed = ({ statistics }) => parseDuration(statistics.minutes);
@@ -124,8 +128,8 @@ describe('a simulated game', () => {
   });
 
   it('has, after any action, the score that the action shows', () => {
-    const check = (plan, count) => {
-      const { box, actions } = simulateGame(plan);
+    const check = (index, count) => {
+      const { box, actions } = sampleGames[index];
       const { period, scoreAway, scoreHome } = actions[count - 1];
       expect(buildBox(box, actions.slice(0, count))).toMatchObject({
         gameStatus: 2,
@@ -134,18 +138,77 @@ describe('a simulated game', () => {
         homeTeam: { score: Number(scoreHome) },
       });
     };
-    fc.assert(fc.property(plans, fc.integer({ min: 1, max: 400 }), check), runs);
+    fc.assert(fc.property(sampleIndexes, fc.integer({ min: 1, max: 400 }), check), runs);
   });
 
-  it('keeps what was played before a twist', () => {
-    const check = (plan, from) => {
-      const twists = [{ from, take: 1, close: true, hotHand: plan.home.athletes[0].id }];
-      const { actions } = simulateGame(plan);
-      const twisted = simulateGame({ ...plan, twists }).actions;
-      expect(JSON.stringify(twisted.slice(0, from))).toBe(JSON.stringify(actions.slice(0, from)));
-      expect(twisted).not.toEqual(actions);
+  it('keeps what was played before an override', () => {
+    const check = (index, fromIndex) => {
+      const { plan, actions } = sampleGames[index];
+      const overrides = [
+        { fromIndex, attempt: 1, close: true, hotHandId: plan.home.athletes[0].id },
+      ];
+      const overridden = simulateGame({ ...plan, overrides }).actions;
+      expect(JSON.stringify(overridden.slice(0, fromIndex))).toBe(
+        JSON.stringify(actions.slice(0, fromIndex)),
+      );
+      expect(overridden).not.toEqual(actions);
     };
-    fc.assert(fc.property(plans, fc.nat(380), check), runs);
+    fc.assert(fc.property(sampleIndexes, fc.nat(380), check), runs);
+  });
+});
+
+describe('a simulated play-by-play, as the importer reads it,', () => {
+  const playsByGame = sampleGames
+    .slice(0, 10)
+    .map((game) => playByPlayFile.parse(JSON.parse(gameFiles(game)[1].text)).plays);
+  const plays = playsByGame.flat();
+  const shotPlays = plays.filter(({ shot }) => shot);
+  const getFeet = ({ x, y }) => Math.hypot(x, y) / 10;
+
+  it('has every shot inside the half court', () => {
+    const isInBounds = ({ x, y }) => Math.abs(x) < 250 && y > -52 && y < 417;
+    expect(shotPlays.length).toBeGreaterThan(1500);
+    expect(shotPlays.filter(({ shot }) => !isInBounds(shot))).toEqual([]);
+  });
+
+  it('counts three points only from behind the line', () => {
+    const isBehindLine = (shot) =>
+      shot.y < CORNER_END_Y ? Math.abs(shot.x) > 220 : getFeet(shot) > 23.75;
+    expect(shotPlays.filter(({ shot }) => isBehindLine(shot) !== (shot.points === 3))).toEqual([]);
+  });
+
+  it('describes each shot by the distance of its location', () => {
+    const mismatches = shotPlays.filter(({ text, shot }) =>
+      /Layup|DUNK/.test(text)
+        ? getFeet(shot) >= 5
+        : !text.includes(` ${Math.floor(getFeet(shot))}' `),
+    );
+    expect(mismatches).toEqual([]);
+  });
+
+  it('counts paint points only from the paint', () => {
+    const isInPaint = ({ x, y }) => Math.abs(x) <= 80 && y <= 137.5;
+    const mismatches = shotPlays.filter(
+      ({ shot, categories = [] }) => shot.made && isInPaint(shot) !== categories.includes('paint'),
+    );
+    expect(mismatches).toEqual([]);
+  });
+
+  it('gives shots, free throws and turnovers only to the team in possession', () => {
+    const mismatches = plays.filter(
+      ({ type, teamId }, index) =>
+        ['2pt', '3pt', 'freethrow', 'turnover'].includes(type) &&
+        plays[index - 1].possessionTeamId !== teamId,
+    );
+    expect(mismatches).toEqual([]);
+  });
+
+  it('lists all outgoing players of a stoppage before the incoming ones', () => {
+    const sequence = plays
+      .map(({ type, subType }) => (type === 'substitution' ? subType : '-'))
+      .join(' ');
+    expect(sequence).toContain('out out in in');
+    expect(sequence).not.toContain('in out');
   });
 });
 
@@ -153,6 +216,8 @@ describe('the simulated league', () => {
   const games = [...simulateSeason(150, tip)];
   const teams = games.flatMap(teamsOf);
   const lines = teams.flatMap((team) => team.players.map(({ statistics }) => statistics));
+  const actions = games.flatMap((game) => game.actions);
+  const isCornerThree = ({ actionType, yLegacy }) => actionType === '3pt' && yLegacy < CORNER_END_Y;
   const perGame = (list, test) => list.filter(test).length / games.length;
   const tens = (line) =>
     [line.points, line.reboundsTotal, line.assists].filter((n) => n >= 10).length;
@@ -163,18 +228,39 @@ describe('the simulated league', () => {
     ['rebounds a team', meanBy(teams, (team) => total(team, 'reboundsTotal')), 40, 48],
     ['assists a team', meanBy(teams, (team) => total(team, 'assists')), 23, 29],
     ['turnovers a team', meanBy(teams, (team) => total(team, 'turnovers')), 11, 16],
+    ['paint points a team', meanBy(teams, 'statistics.pointsInThePaint'), 44, 56],
+    ['fast-break points a team', meanBy(teams, 'statistics.pointsFastBreak'), 10, 18],
+    ['second-chance points a team', meanBy(teams, 'statistics.pointsSecondChance'), 10, 17],
+    ['bench points a team', meanBy(teams, 'statistics.benchPoints'), 25, 42],
+    ['team rebounds a team', meanBy(teams, 'statistics.reboundsTeam'), 4, 11],
+    ['team turnovers a team', meanBy(teams, 'statistics.turnoversTeam'), 0.3, 1.2],
+    ['timeouts a game', perGame(actions, ({ actionType }) => actionType === 'timeout'), 8, 12],
+    ['corner threes a game', perGame(actions, isCornerThree), 14, 24],
     ['double-doubles a game', perGame(lines, (line) => tens(line) >= 2), 1, 2.5],
     ['40-point nights a game', perGame(lines, (line) => line.points >= 40), 0.02, 0.2],
     ['overtimes a game', perGame(games, ({ box }) => box.period > 4), 0.01, 0.12],
-  ])('has believable %s', (_, mean, least, most) => {
-    expect(mean).toBeGreaterThan(least);
-    expect(mean).toBeLessThan(most);
+  ])('has believable %s', (_, mean, min, max) => {
+    expect(mean).toBeGreaterThan(min);
+    expect(mean).toBeLessThan(max);
   });
 
   it('gives every player a name, an id and a shirt of his own', () => {
     for (const key of [fullName, ({ id }) => id, ({ teamId, jersey }) => `${teamId} ${jersey}`]) {
       expect(new Set(athletes.map(key)).size).toBe(450);
     }
+  });
+
+  it('has a result between every two teams', () => {
+    const pairs = drawResults(tip, 1).map(({ away, home }) =>
+      [away.team.id, home.team.id].sort().join(),
+    );
+    expect(new Set(pairs).size).toBe(435);
+  });
+
+  it('has one arena for each team', () => {
+    const homeCourts = games.map(({ box }) => `${box.homeTeam.teamId} ${box.arena.arenaName}`);
+    expect(new Set(homeCourts).size).toBe(30);
+    expect(new Set(games.map(({ box }) => box.arena.arenaName)).size).toBe(30);
   });
 
   it('has all 30 teams play on a full night', () => {

@@ -1,35 +1,48 @@
 import { SECOND } from '@league/calendar';
 import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
-import { formatDuration, type Action, type ScoreSheet } from '../feed';
+import { formatDuration, type Action } from '../feed';
 import { Random } from '../random';
 import { Scorebook } from '../scorebook';
 import { listing } from '../timeline';
-import type { GamePlan, Twist } from './plan';
-import { playText, type Call } from './playText';
-import { dressSquad, sheetTeam, type Squad } from './squad';
+import { inventSheetDetails } from './gameDetails';
+import type { GamePlan, SimulationOverride } from './plan';
+import { formatPlayText, type ActionInput } from './playText';
+import { buildSheetTeam, createSquad, type Squad } from './squad';
+
+function formatShotResult(made: boolean | undefined): string | undefined {
+  if (made === undefined) return undefined;
+  return made ? 'Made' : 'Missed';
+}
 
 /** A simulated game in progress: its clocks, its squads and its actions so far. */
 export class Court {
   readonly actions: Action[] = [];
   readonly away: Squad;
   readonly home: Squad;
-  readonly sheet: ScoreSheet;
   readonly book: Scorebook;
   random: Random;
-  twist?: Twist;
+  override?: SimulationOverride;
   period = 0;
   /** Seconds left in the period. */
   clock = 0;
+  /** Undefined before a jump ball and after the game. */
+  possession?: Squad;
+  /** The league's qualifiers for every shot and free throw of the current possession. */
+  possessionQualifiers: string[] = [];
   private instant: number;
 
   constructor(private readonly plan: GamePlan) {
     this.instant = plan.tip;
     this.random = new Random(Number(plan.gameId));
-    this.away = dressSquad(plan.away, 'away', this.random);
-    this.home = dressSquad(plan.home, 'home', this.random);
-    const teams = { awayTeam: sheetTeam(this.away), homeTeam: sheetTeam(this.home) };
-    this.sheet = { gameId: plan.gameId, ...listing(teams, plan.tip), ...teams };
-    this.book = new Scorebook(this.sheet);
+    this.away = createSquad(plan.away, 'away', this.random);
+    this.home = createSquad(plan.home, 'home', this.random);
+    const teams = { awayTeam: buildSheetTeam(this.away), homeTeam: buildSheetTeam(this.home) };
+    this.book = new Scorebook({
+      gameId: plan.gameId,
+      ...listing(teams, plan.tip),
+      ...inventSheetDetails(plan.home.team, this.random),
+      ...teams,
+    });
   }
 
   /** Seconds until the game can end. */
@@ -37,21 +50,21 @@ export class Court {
     return Math.max(REGULATION_PERIODS - this.period, 0) * periodSeconds(this.period) + this.clock;
   }
 
-  opponentOf(squad: Squad): Squad {
+  getOpponent(squad: Squad): Squad {
     return squad === this.home ? this.away : this.home;
   }
 
-  /** Negative when the squad trails. */
-  leadOf(squad: Squad): number {
-    return this.book.score[squad.side] - this.book.score[this.opponentOf(squad).side];
+  /** Negative when `squad` trails. */
+  getLead(squad: Squad): number {
+    return this.book.score[squad.side] - this.book.score[this.getOpponent(squad).side];
   }
 
-  /** Takes up the latest twist that is due. */
-  followPlan(): void {
-    const twist = this.plan.twists?.findLast(({ from }) => from <= this.actions.length);
-    if (!twist || twist === this.twist) return;
-    this.twist = twist;
-    this.random = new Random(this.random.whole(0, 1e9) + twist.take);
+  /** Activates the plan's latest override that is due, and reseeds `random` for it. */
+  applyDueOverride(): void {
+    const due = this.plan.overrides?.findLast(({ fromIndex }) => fromIndex <= this.actions.length);
+    if (!due || due === this.override) return;
+    this.override = due;
+    this.random = new Random(this.random.whole(0, 1e9) + due.attempt);
   }
 
   runClock(seconds: number): void {
@@ -60,32 +73,38 @@ export class Court {
     this.clock = left < 60 ? Math.round(left * 10) / 10 : Math.round(left);
   }
 
-  /** Time passes in the arena with the game clock stopped. */
+  /** Advances the wall clock while the game clock is stopped. */
   wait(seconds: number): void {
     this.instant += seconds * SECOND;
   }
 
-  log(call: Call): void {
-    const { actionType, subType, squad, by, passer, made } = call;
+  addAction(input: ActionInput): void {
+    const { actionType, subType, qualifiers, squad, athlete, passer, made, location } = input;
     const action: Action = {
       actionNumber: this.actions.length + 1,
       orderNumber: (this.actions.length + 1) * 10_000,
       period: this.period,
       clock: formatDuration(this.clock),
       timeActual: new Date(this.instant).toISOString(),
-      teamId: by?.teamId ?? squad?.team.id,
-      personId: by?.id ?? 0,
+      teamId: athlete?.teamId ?? squad?.team.id,
+      personId: athlete?.id ?? 0,
+      possession: this.possession?.team.id ?? 0,
       actionType,
       subType,
-      shotResult: made === undefined ? undefined : made ? 'Made' : 'Missed',
+      qualifiers,
+      xLegacy: location?.x,
+      yLegacy: location?.y,
+      shotResult: formatShotResult(made),
       assistPersonId: passer?.id,
       scoreAway: '',
       scoreHome: '',
+      description: '',
     };
     this.book.record(action);
+    // These three show running totals that include the action itself.
     action.scoreAway = String(this.book.score.away);
     action.scoreHome = String(this.book.score.home);
-    action.description = playText(call, this.book);
+    action.description = formatPlayText(input, this.book);
     this.actions.push(action);
   }
 }

@@ -2,22 +2,22 @@ import type { Side } from '@league/model';
 import type { LeagueGame } from '../feed';
 import type { Roster } from './rosters';
 
-/** Steers a game after its first `from` actions, which stay exactly as they were. */
-export interface Twist {
-  from: number;
-  /** Another take is another roll of the dice. */
-  take: number;
-  /** The trailing team fights back. */
+/** Biases a game from the action at `fromIndex` on. Earlier actions do not change. */
+export interface SimulationOverride {
+  fromIndex: number;
+  /** Part of the seed, so that each attempt gives a different game. */
+  attempt: number;
+  /** Favours the trailing team. */
   close?: boolean;
-  /** The id of a player who is fed the ball until he has a milestone's points. */
-  hotHand?: number;
+  /** A player who takes most shots until he has a milestone's points. */
+  hotHandId?: number;
 }
 
 /** Everything that decides a simulated game. Its id is its seed. */
 export interface GamePlan extends Record<Side, Roster> {
   gameId: string;
   tip: number;
-  twists?: Twist[];
+  overrides?: SimulationOverride[];
 }
 
 export interface SimulatedGame extends LeagueGame {

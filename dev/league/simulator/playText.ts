@@ -2,38 +2,41 @@ import { shortName } from '@league/names';
 import type { Counts } from '@league/playCounts';
 import type { Scorebook } from '../scorebook';
 import type { Athlete } from './rosters';
+import type { ShotLocation } from './shots';
 import type { Squad } from './squad';
 
-/** What the simulator calls out to the scorer's table. */
-export interface Call {
+export interface ActionInput {
   actionType: string;
   subType?: string;
+  qualifiers?: string[];
   /** What happened, without the player's name or his running total. */
   text: string;
-  by?: Athlete;
-  /** Whose action it is, when it is no one player's. */
+  athlete?: Athlete;
+  /** The team of an action that has no `athlete`. */
   squad?: Squad;
   made?: boolean;
   passer?: Athlete;
+  location?: ShotLocation;
 }
 
-const RUNNING_TOTALS: Record<string, (stats: Counts) => string> = {
-  rebound: (stats) => `Off:${stats.oreb} Def:${stats.dreb}`,
-  steal: (stats) => `${stats.stl} STL`,
-  block: (stats) => `${stats.blk} BLK`,
-  turnover: (stats) => `${stats.tov} TO`,
-  foul: (stats) => `${stats.pf} PF`,
+const TOTAL_FORMATTERS: Record<string, (counts: Counts) => string> = {
+  rebound: ({ oreb, dreb }) => `Off:${oreb} Def:${dreb}`,
+  steal: ({ stl }) => `${stl} STL`,
+  block: ({ blk }) => `${blk} BLK`,
+  turnover: ({ tov }) => `${tov} TO`,
+  foul: ({ pf }) => `${pf} PF`,
 };
 
-/** Words a call that the book has recorded, in the league's manner. */
-export function playText({ actionType, text, by, made, passer }: Call, book: Scorebook): string {
-  if (!by) return text;
-  if (actionType === 'substitution' || actionType === 'jumpball') return `${text} ${shortName(by)}`;
+/** Returns the league's description of an action that `book` has already recorded. */
+export function formatPlayText(input: ActionInput, book: Scorebook): string {
+  const { actionType, text, athlete, made, passer } = input;
+  if (!athlete) return text;
+  const name = shortName(athlete);
+  if (actionType === 'substitution' || actionType === 'jumpball') return `${text} ${name}`;
+  if (made === false) return `MISS ${name} ${text}`;
 
-  const stats = book.getCounts(by.id);
-  const total = made ? `${stats.pts} PTS` : RUNNING_TOTALS[actionType]?.(stats);
-  const assist = passer && `(${shortName(passer)} ${book.getCounts(passer.id).ast} AST)`;
-  return [made === false && 'MISS', shortName(by), text, total && `(${total})`, assist]
-    .filter(Boolean)
-    .join(' ');
+  const counts = book.getCounts(athlete.id);
+  const total = TOTAL_FORMATTERS[actionType]?.(counts) ?? `${counts.pts} PTS`;
+  const assist = passer ? ` (${shortName(passer)} ${book.getCounts(passer.id).ast} AST)` : '';
+  return `${name} ${text} (${total})${assist}`;
 }

@@ -63,16 +63,18 @@ function inventRoster(team: Team, teamIndex: number): Roster {
   const quality = random.between(-0.035, 0.035);
   const star = random.pick(ROLES);
   const jerseys = random.shuffle(range(46));
-  const places = range(1, DEPTH + 1).flatMap((order) => ROLES.map((usual) => ({ order, usual })));
+  const slots = range(1, DEPTH + 1).flatMap((order) => ROLES.map((usual) => ({ order, usual })));
   // Fewer injuries than a role has players, so someone can always fill it.
-  const injured = random.shuffle(places).slice(0, random.whole(1, DEPTH - 1));
+  const injured = random.shuffle(slots).slice(0, random.whole(1, DEPTH - 1));
 
-  const athletes = places.map((place, index): Athlete => {
-    const { order, usual } = place;
+  const athletes = slots.map((slot, index): Athlete => {
+    const { order, usual } = slot;
     const isStar = order === 1 && usual === star;
     const allRound = isStar ? random.between(0, 1) : 0;
-    const leagueIndex = teamIndex * places.length + index;
+    const leagueIndex = teamIndex * slots.length + index;
     const injury = { severity: random.pick(SEVERITIES), ailment: inventAilment(random) };
+    // Every box score has an inactive player for each team.
+    if (slot === injured[0]) injury.severity = 'Out';
     return {
       ...usual,
       ...inventName(leagueIndex),
@@ -86,7 +88,7 @@ function inventRoster(team: Team, teamIndex: number): Roster {
       threes: usual.threes * random.between(0.6, 1.4),
       touch: quality + random.between(-0.02, 0.02) - (order - 1) * 0.02,
       freeThrows: random.between(0.68, 0.9),
-      injury: injured.includes(place) ? injury : undefined,
+      injury: injured.includes(slot) ? injury : undefined,
     };
   });
   return { team, athletes };

@@ -7,35 +7,39 @@ import type { Squad } from './squad';
 export const [{ bigNight: MILESTONE_POINTS }] = MILESTONES;
 export const CRUNCH_MINUTES = 3;
 
-const HOME_EDGE = 0.012;
+const HOME_ADVANTAGE = 0.012;
 
-/** The player whom a twist has chosen, until he has his milestone. */
-export function hotHandOf(court: Court, athletes: readonly Athlete[]): Athlete | undefined {
-  const chosen = athletes.find(({ id }) => id === court.twist?.hotHand);
-  return chosen && court.book.getCounts(chosen.id).pts < MILESTONE_POINTS ? chosen : undefined;
+/** Returns the override's player if he is among `athletes` and has not reached the milestone. */
+export function findHotHand(court: Court, athletes: readonly Athlete[]): Athlete | undefined {
+  const hotHandId = court.override?.hotHandId;
+  if (!hotHandId || court.book.getCounts(hotHandId).pts >= MILESTONE_POINTS) return undefined;
+  return athletes.find(({ id }) => id === hotHandId);
 }
 
-/** The share of his team's shots that a hot hand must take to get there in time. */
-export function hungerOf(court: Court, hotHand: Athlete): number {
-  const needed = MILESTONE_POINTS - court.book.getCounts(hotHand.id).pts;
-  return clamp((needed * 24) / Math.max(court.secondsLeft, 1), 0.3, 1);
+/** The share of his team's shots that `hotHand` must take to reach the milestone in time. */
+export function getRequiredShotShare(court: Court, hotHand: Athlete): number {
+  const pointsNeeded = MILESTONE_POINTS - court.book.getCounts(hotHand.id).pts;
+  return clamp((pointsNeeded * 24) / Math.max(court.secondsLeft, 1), 0.3, 1);
 }
 
-/** How hard a twist pulls the score level, from -1 (this squad cannot score) to 1. */
-function pullOf(court: Court, squad: Squad): number {
-  if (!court.twist?.close) return 0;
+/** The accuracy that a `close` override adds, from -1 (`squad` cannot score) to 1. */
+function getComebackBias(court: Court, squad: Squad): number {
+  if (!court.override?.close) return 0;
   const seconds = Math.max(court.secondsLeft - CRUNCH_MINUTES * 60, 120);
-  return clamp((-court.leadOf(squad) * 12) / seconds, -1, 1);
+  return clamp((-court.getLead(squad) * 12) / seconds, -1, 1);
 }
 
-/** What is added to a squad's chance on a shot. Even with no twist, a team well ahead eases off. */
-export function edgeOf(court: Court, squad: Squad): number {
-  const atHome = squad.side === 'home' ? HOME_EDGE : 0;
-  return atHome - court.leadOf(squad) * 0.001 + pullOf(court, squad);
+/** Added to the chance of each shot by `squad`. It falls with the lead even with no override. */
+export function getAccuracyAdjustment(court: Court, squad: Squad): number {
+  const homeAdvantage = squad.side === 'home' ? HOME_ADVANTAGE : 0;
+  return homeAdvantage - court.getLead(squad) * 0.001 + getComebackBias(court, squad);
 }
 
-/** Whether a twist needs more possessions than the clock would give it at the usual pace. */
-export function isHurried(court: Court): boolean {
-  const hotHand = hotHandOf(court, [...court.away.five, ...court.home.five]);
-  return Math.abs(hotHand ? hungerOf(court, hotHand) : pullOf(court, court.home)) === 1;
+/** Whether the override needs more possessions than are left at the usual pace. */
+export function needsFasterPace(court: Court): boolean {
+  const hotHand = findHotHand(court, court.away.five) ?? findHotHand(court, court.home.five);
+  const urgency = hotHand
+    ? getRequiredShotShare(court, hotHand)
+    : getComebackBias(court, court.home);
+  return Math.abs(urgency) === 1;
 }
