@@ -8,6 +8,7 @@ import { formatClock } from '@league/clock';
 import { isClutch, swingsOf } from '@league/clutch';
 import { SCORE_CATEGORIES, type Play, type ScoreCategory, type Shot } from '@league/model';
 import {
+  blankOr,
   duration,
   id,
   ignoreIfInvalid,
@@ -35,7 +36,7 @@ export const leagueAction = z.object({
   subType: shortText.nullish(),
   descriptor: ignoreIfInvalid(shortText),
   qualifiers: ignoreIfInvalid(listOf(z.string(), 20)),
-  shotResult: z.string().nullish(),
+  shotResult: blankOr(z.enum(['Made', 'Missed'], 'is neither Made nor Missed')).nullish(),
   xLegacy: ignoreIfInvalid(coordinate),
   yLegacy: ignoreIfInvalid(coordinate),
   description: textUpTo(1000).nullish(),

@@ -58,6 +58,10 @@ it('does not count a heave as a shot', () => {
   expect(convertFields({ actionType: 'heave', xLegacy: 3, yLegacy: 600 }).shot).toBeUndefined();
 });
 
+it('rejects a shot result in another spelling', () => {
+  expect(() => parseAction({ shotResult: 'MADE' })).toThrow('is neither Made nor Missed');
+});
+
 it('keeps a shot whose location is invalid', () => {
   const { shot } = convertFields({ shotResult: 'Missed', xLegacy: 'left', yLegacy: null });
   expect(shot).toStrictEqual({ made: false, points: 2 });
