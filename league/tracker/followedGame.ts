@@ -1,10 +1,10 @@
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
-import { DAY, HOUR } from '../calendar';
+import { HOUR } from '../calendar';
+import { estimateTipTime, getEarliestEndTime } from '../endTime';
 import { hasTippedOff, involvesAny, isInPlay } from '../game';
 import type { Game } from '../model';
 
-const SHORTEST_GAME = 2 * HOUR;
 /** A game still listed as Scheduled this long after its tip was never reported on. */
 const OVERDUE = 12 * HOUR;
 
@@ -18,15 +18,6 @@ export interface Following {
   isListed(gameId: number): boolean | undefined;
 }
 
-/** With no tip time, the evening of the league date. */
-function startOf({ tipTime, date }: Game): number {
-  return tipTime ? Date.parse(tipTime) : Date.parse(date) + DAY;
-}
-
-export function endOf(game: Game): number {
-  return game.endedAt ? Date.parse(game.endedAt) : startOf(game) + SHORTEST_GAME;
-}
-
 function isHis(game: Game, { teamId, firstTeamId, isListed }: Following): boolean {
   if (!involvesAny(game, [teamId, firstTeamId])) return false;
   if (teamId === firstTeamId) return true;
@@ -38,10 +29,10 @@ function isHis(game: Game, { teamId, firstTeamId, isListed }: Following): boolea
 export function followedGame(games: Game[], following: Following, now: number): Game | undefined {
   const playerGames = games.filter((game) => isHis(game, following));
   // Tip time sorts before status, so a game stuck at Live does not hide later games.
-  const latest = sortBy(playerGames.filter(hasTippedOff), startOf, isInPlay).at(-1);
-  if (latest && (isInPlay(latest) || endOf(latest) > following.madeAt)) return latest;
+  const latest = sortBy(playerGames.filter(hasTippedOff), estimateTipTime, isInPlay).at(-1);
+  if (latest && (isInPlay(latest) || getEarliestEndTime(latest) > following.madeAt)) return latest;
   const upcoming = playerGames.filter(
-    (game) => game.status === 'Scheduled' && startOf(game) > now - OVERDUE,
+    (game) => game.status === 'Scheduled' && estimateTipTime(game) > now - OVERDUE,
   );
-  return minBy(upcoming, startOf);
+  return minBy(upcoming, estimateTipTime);
 }

@@ -12,9 +12,9 @@ import { selectTrackedGames } from '@/store/trackedGames';
 import { readingOf } from '@/store/trackerReading';
 import { useTrackers, type Tracker } from '@/store/trackers';
 import { HOUR } from '@league/calendar';
+import { getEarliestEndTime } from '@league/endTime';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
-import { endOf } from '@league/tracker/followedGame';
 import type { TrackerTarget } from './plannerInput';
 
 /** How long after a game's end its box score is still requested for "Target reached". */
@@ -40,7 +40,7 @@ export function readTargets(): TrackerTarget[] {
 
 function isCurrent(game: Game): boolean {
   if (isInPlay(game)) return true;
-  return game.status === 'Final' && getServerTime() - endOf(game) < MAX_FINAL_AGE;
+  return game.status === 'Final' && getServerTime() - getEarliestEndTime(game) < MAX_FINAL_AGE;
 }
 
 function listTargetGameIds(): number[] {

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import min from 'lodash/min';
+import { getEarliestEndTime } from '@league/endTime';
 import { involvesAny } from '@league/game';
-import { endOf } from '@league/tracker/followedGame';
 import { getCachedGames } from './scoreboard';
 import {
   CLOCK_TOLERANCE,
@@ -22,7 +22,7 @@ export function estimateCreationTime(teamId: number): Pick<Tracker, 'createdAt' 
   );
   const { serverTime = 0, offset = 0 } = getClockSample() ?? {};
   const deviceTime = Date.now();
-  const lowerBound = Math.max(serverTime, ...finals.map(endOf));
+  const lowerBound = Math.max(serverTime, ...finals.map(getEarliestEndTime));
   return {
     createdAt: new Date(Math.max(deviceTime + offset, lowerBound)).toISOString(),
     clockEstimate: { deviceTime, offset, lowerBound },

@@ -128,6 +128,15 @@ describe.each([0, -DAY, DAY])('with a device clock skew of %d ms', (skewMs) => {
   });
 });
 
+test('a new tracker skips a final with no endedAt that is corrected later', async () => {
+  const fields = { tipTime: addTime(NOW, -2.5 * HOUR), endedAt: null };
+  league.putGame(aFinalGame(fields), buildStats(10)).putGame(aGame(THURSDAY));
+  const tracker = await addTracker();
+  league.now += 10 * MINUTE;
+  league.putGame(aFinalGame(fields), buildStats(12));
+  expect(await fetchReading(tracker)).toMatchObject({ matchup: THURSDAY });
+});
+
 test('a Final status gives no outcome until the final box score arrives', async () => {
   league.putGame(aLiveGame(), buildStats(24));
   await fetchReading();

@@ -1,6 +1,7 @@
 import type { AlertEvent } from '@/store/alertEvent';
 import type { Ledger, PendingAlert } from '@/store/ledger';
-import { HOUR, MINUTE } from '@league/calendar';
+import { MINUTE } from '@league/calendar';
+import { getLatestEndTime, MAX_GAME_DURATION } from '@league/endTime';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
 import { getSentAlert } from '../history';
@@ -17,7 +18,6 @@ import {
 // A closed app cannot see a game end. So a reminder with no score is scheduled under the end alert's
 // id, and the result replaces it if the app sees the Final first.
 
-const MAX_GAME_DURATION = 3 * HOUR;
 /** How far ahead the reminder stays while the game is confirmed to be in play. */
 const MIN_REMINDER_DELAY = 45 * MINUTE;
 
@@ -42,13 +42,11 @@ function getCurrentId(game: Game, ledger: Ledger): string {
   return wasWithdrawn || resumed in ledger.history ? resumed : original;
 }
 
-/** `endedAt` is null after a gap in the feed, and for a game that was imported long after it. */
+/** With no `endedAt`, an awaited result counts from its report, so that it is not dropped as old. */
 function getEndTime(game: Game, input: PlannerInput, isAwaited: boolean): number | undefined {
-  if (game.endedAt) return toDeviceTime(game.endedAt, input);
-  const reportedAt = toDeviceTime(game.updatedAt, input);
-  if (isAwaited) return reportedAt;
-  if (!game.tipTime) return undefined;
-  return Math.min(reportedAt, Date.parse(game.tipTime) + MAX_GAME_DURATION);
+  if (isAwaited && !game.endedAt) return toDeviceTime(game.updatedAt, input);
+  const endTime = getLatestEndTime(game);
+  return endTime === undefined ? undefined : toDeviceTime(new Date(endTime).toISOString(), input);
 }
 
 /** Zero if there is no tip time and the game has not been seen in play. */

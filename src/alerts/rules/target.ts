@@ -1,4 +1,4 @@
-import { endOf } from '@league/tracker/followedGame';
+import { getEarliestEndTime } from '@league/endTime';
 import { toDeviceTime } from '../plannerInput';
 import { getTargetKey } from '../subscriptions';
 import { getGameFields, type AlertCandidate, type Rule } from './candidate';
@@ -8,9 +8,9 @@ export const targetRule: Rule = (input) =>
     const { playerId, playerName, teamId, stat, target, hit } = trackerTarget;
     const game = hit && input.games.byId[hit.gameId];
     if (!game) return [];
-    // A box score does not say when a total was reached, so this is the latest possible time.
+    // A box score does not say when a total was reached, so use the game's end or last change.
     const reachedAt =
-      game.status === 'Final' ? new Date(endOf(game)).toISOString() : game.updatedAt;
+      game.status === 'Final' ? new Date(getEarliestEndTime(game)).toISOString() : game.updatedAt;
     const eventFields = { playerName, stat, target, value: hit.value };
     return [
       {
