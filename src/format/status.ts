@@ -28,13 +28,18 @@ export function formatStatus(game: Game, localClock: LocalClock, isOverdue = fal
   }
 }
 
+/** The status on one line, as `Live Q3 4:12`. */
+export function formatStatusText(game: Game, localClock: LocalClock, isOverdue = false): string {
+  const { label, gameClock } = formatStatus(game, localClock, isOverdue);
+  return gameClock ? `${label} ${gameClock}` : label;
+}
+
 /** A game in one sentence, for screen readers. */
 export function describeGame(game: Game, localClock: LocalClock, isOverdue = false): string {
   const [away, home] = [clubOf(game, 'away').name, clubOf(game, 'home').name];
-  const { label, gameClock = '' } = formatStatus(game, localClock, isOverdue);
   const matchup = hasScore(game)
     ? `${away} ${game.awayScore} at ${home} ${game.homeScore}`
     : `${away} at ${home}`;
-  const summary = `${matchup}, ${label} ${gameClock}`.trim();
+  const summary = `${matchup}, ${formatStatusText(game, localClock, isOverdue)}`;
   return game.ifNecessary ? `${summary}, if necessary` : summary;
 }

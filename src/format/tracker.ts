@@ -1,6 +1,8 @@
 import type { Matchup } from '@/store/trackerReading';
 import type { Tracker } from '@/store/trackers';
 import { wallTime } from '@league/calendar';
+import { isInPlay } from '@league/game';
+import type { PlayerStatus } from '@league/tracker/playerStatus';
 import type { Progress } from '@league/tracker/progress';
 import { formatDay, formatWallTime, type LocalClock } from './time';
 
@@ -14,16 +16,29 @@ export function formatTrackerName(tracker: Tracker): string {
   return `${tracker.playerName} ${formatLine(tracker)}`;
 }
 
-/** `at NYK · Tue, Jan 12 · Live`, with the tip time for a game still to come. */
+/** `at NYK · Tue, Jan 12`, followed by the tip time or the status unless the game is in play. */
 export function formatMatchup(matchup: Matchup, clock: LocalClock, today: string): string {
   const { atHome, opponent, date, tipTime, status } = matchup;
   const tip = tipTime ? wallTime(Date.parse(tipTime), clock.zone) : undefined;
   const tipLabel = tip ? formatWallTime(tip.time, clock) : 'Time TBD';
-  return [
-    `${atHome ? 'vs' : 'at'} ${opponent}`,
-    formatDay(tip?.date ?? date, today),
-    status === 'Scheduled' ? tipLabel : status,
-  ].join(' · ');
+  const opponentAndDay = `${atHome ? 'vs' : 'at'} ${opponent} · ${formatDay(tip?.date ?? date, today)}`;
+  if (isInPlay(matchup)) return opponentAndDay;
+  return `${opponentAndDay} · ${status === 'Scheduled' ? tipLabel : status}`;
+}
+
+const PLAYER_STATUS_LABELS = {
+  OnCourt: 'On court',
+  OnBench: 'On the bench',
+  FouledOut: 'Fouled out',
+  Inactive: 'Inactive',
+};
+
+export function formatPlayerStatus(status: PlayerStatus): string {
+  const label = PLAYER_STATUS_LABELS[status.kind];
+  // `reason` is `Inactive` if the league gives none.
+  return status.kind === 'Inactive' && status.reason !== label
+    ? `${label} · ${status.reason}`
+    : label;
 }
 
 export function formatOutcome({ outcome, satOut }: Progress): string | undefined {

@@ -6,6 +6,7 @@ import { hasTippedOff } from '@league/game';
 import type { Game, PlayerGameLine } from '@league/model';
 import { clubOf } from '@league/teams';
 import { followedGame } from '@league/tracker/followedGame';
+import { getPlayerStatus, type PlayerStatus } from '@league/tracker/playerStatus';
 import { progressOf, type Progress } from '@league/tracker/progress';
 import { gameResource, selectGameDetail } from './gameDetail';
 import { getEntry, type Replies } from './replies';
@@ -24,11 +25,12 @@ export interface Reading {
   teamId: number;
   matchup?: Matchup;
   progress?: Progress;
+  playerStatus?: PlayerStatus;
   /** The box score's time, while it trails the game. */
   statsAsOf?: GameTime;
   badges: Feat[];
   /** Why there is no progress. */
-  gap?: 'loading' | 'failed' | 'noGame' | 'noStats';
+  gap?: 'loading' | 'failed' | 'noGame' | 'noStats' | 'inactive';
 }
 
 export function getCurrentTeamId({ playerId, teamId }: Tracker, replies: Replies): number {
@@ -76,9 +78,15 @@ function read(tracker: Tracker, replies: Replies): Reading {
   if (!hasTippedOff(game)) return { ...known, progress: progressOf(tracker, undefined, false) };
   if (box === undefined) return { ...known, gap: failureCount ? 'failed' : 'loading' };
   if (!box?.lines.length) return { ...known, gap: 'noStats' };
+
+  const isFinal = isBoxScoreFinal(box, game);
+  const playerStatus = line && getPlayerStatus(line, box, game);
+  if (playerStatus?.kind === 'Inactive' && !isFinal)
+    return { ...known, playerStatus, gap: 'inactive' };
   return {
     ...known,
-    progress: progressOf(tracker, line, isBoxScoreFinal(box, game)),
+    playerStatus,
+    progress: progressOf(tracker, line, isFinal),
     statsAsOf: getTrailingTime(box, game),
     badges: box.badges.filter(isHis).map(({ kind, stat, label }) => ({ kind, stat, label })),
   };

@@ -113,6 +113,18 @@ describe('addTracker with a player', () => {
     expect(screen.queryByTestId('snackbar')).toBeNull();
   });
 
+  test('opens the list from a second confirmation', async () => {
+    const app = await openForm();
+    await pressButton('Save tracker');
+    await pressButton('View');
+    await pressControl('tab', 'Standings');
+    act(() => addTracker({ ...TEO, playerId: 202 }));
+    await pass();
+    await pressButton('Save tracker');
+    await pressButton('View');
+    expect(app.getPathname()).toBe('/tracker');
+  });
+
   test('leaves an untouched form without a question', async () => {
     const app = await openForm();
     await pressButton('Back');

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, FlatList, StyleSheet } from 'react-native';
+import * as trackerCard from '@/components/tracker/TrackerCard';
 import { SIZE } from '@/constants/theme';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { aTracker } from '@test/fixtures/fan';
@@ -21,6 +22,7 @@ import { enterText, pressButton, pressControl } from '@test/support/userEvents';
 import { buildSavedTrackers, putLiveGame, TEO, THREE_FREE_TRACKERS } from './fixtures';
 
 const PTS_25 = aTracker({ target: 25 });
+const INJURED = { pts: 0, played: false, onCourt: false, inactiveReason: 'Right Knee; Soreness' };
 const POLL_INTERVAL = 15 * SECOND;
 const BETTING_TERMS = /\b(bets?|betting|odds|over|under|payouts?|wagers?|stakes?|parlay)\b|http/i;
 
@@ -34,7 +36,44 @@ async function readStoredTrackers() {
 describe('a row', () => {
   test('shows the opponent, date and status', async () => {
     await renderTracker(putLiveGame());
-    expect(screen.getByText('at NYK · Tue, Jan 12 · Live')).toBeOnTheScreen();
+    expect(screen.getByText('at NYK · Tue, Jan 12')).toBeOnTheScreen();
+    expect(screen.getByText('Live Q3 4:12')).toBeOnTheScreen();
+  });
+
+  test('updates its clock without re-rendering the card', async () => {
+    const league = putLiveGame(new FixedLeague(), { onCourt: true });
+    const renderCard = jest.spyOn(trackerCard, 'LiveTracker');
+    await renderTracker(league);
+    expect(renderCard).toHaveBeenCalled();
+    renderCard.mockClear();
+
+    league.putGame(aLiveGame({ clock: '3:50' }));
+    await pass();
+    expect(screen.getByText('Live Q3 3:50')).toBeOnTheScreen();
+    expect(renderCard).not.toHaveBeenCalled();
+    screen.unmount();
+    renderCard.mockRestore();
+  });
+
+  test.each([
+    ['On court', { onCourt: true }],
+    ['On the bench', { onCourt: false }],
+    ['Fouled out', { onCourt: false, pf: 6 }],
+    ['Inactive · Right Knee; Soreness', INJURED],
+    ['Inactive', { ...INJURED, inactiveReason: 'Inactive' }],
+  ])('shows "%s"', async (expected, lineFields) => {
+    await renderTracker(putLiveGame(new FixedLeague(), lineFields));
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('shows no progress for an inactive player during the game', async () => {
+    await renderTracker(putLiveGame(new FixedLeague(), INJURED));
+    expect(screen.getByTestId('tracker')).toHaveTextContent(/SorenessPTS 25Out for this game$/);
+  });
+
+  test('shows "Missed · did not play" for an inactive player at Final', async () => {
+    await renderTracker(putLiveGame(new FixedLeague(), INJURED).putGame(aFinalGame()));
+    expect(screen.getByTestId('tracker')).toHaveTextContent(/Soreness.*Missed · did not play/);
   });
 
   test('shows the value, target, outcome and percentage', async () => {

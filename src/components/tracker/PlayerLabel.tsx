@@ -2,18 +2,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
-import { SPACE, type ColourRole } from '@/constants/theme';
+import { SPACE } from '@/constants/theme';
 
 interface Props {
   name: string;
   teamId: number;
   caption?: string;
-  captionTone?: ColourRole;
   trailing?: ReactNode;
 }
 
-export function PlayerLabel(props: Props): ReactNode {
-  const { name, teamId, caption, captionTone = 'secondary', trailing } = props;
+export function PlayerLabel({ name, teamId, caption, trailing }: Props): ReactNode {
   return (
     <View style={styles.label}>
       <Crest teamId={teamId} size={40} />
@@ -22,7 +20,7 @@ export function PlayerLabel(props: Props): ReactNode {
           {name}
         </Text>
         {caption ? (
-          <Text size={13} tone={captionTone}>
+          <Text size={13} tone="secondary">
             {caption}
           </Text>
         ) : null}

@@ -11,14 +11,15 @@ import { useDevice, useLocalClock } from '@/store/device';
 import { useReplies } from '@/store/replies';
 import { readingOf } from '@/store/trackerReading';
 import type { Tracker } from '@/store/trackers';
-import { isInPlay } from '@league/game';
 import { PlayerLabel } from './PlayerLabel';
 import { TrackerProgress } from './TrackerProgress';
+import { TrackerStatus } from './TrackerStatus';
 
 const GAPS = {
   failed: 'Stats not loaded',
   noGame: 'No game in the next week',
   noStats: 'Stats not yet available',
+  inactive: 'Out for this game',
 };
 
 interface Props {
@@ -30,16 +31,16 @@ export function LiveTracker({ tracker, menu }: Props): ReactNode {
   const clock = useLocalClock();
   const today = useDevice((device) => device.today);
   const reading = useReplies((replies) => readingOf(tracker, replies));
-  const { teamId, matchup, progress, statsAsOf, badges, gap } = reading;
+  const { teamId, matchup, progress, playerStatus, statsAsOf, badges, gap } = reading;
   return (
     <>
       <PlayerLabel
         name={tracker.playerName}
         teamId={teamId}
         caption={matchup && formatMatchup(matchup, clock, today)}
-        captionTone={matchup && isInPlay(matchup) ? 'red' : 'secondary'}
         trailing={menu}
       />
+      {matchup && <TrackerStatus matchup={matchup} playerStatus={playerStatus} />}
       {progress && <TrackerProgress tracker={tracker} progress={progress} />}
       {statsAsOf && <Text tone="secondary">{formatStatsAsOf(statsAsOf)}</Text>}
       {gap === 'loading' && (
