@@ -1,9 +1,28 @@
-import { isInLastMinutes, type GameTime } from './clock';
+import { clockSeconds, isInLastMinutes, type GameTime } from './clock';
 import { homeMargin, leader } from './game';
-import type { Score, Side } from './model';
+import type { Game, Score, Side } from './model';
 
-const CLUTCH_MINUTES = 5;
-const CLUTCH_MARGIN = 5;
+interface ClutchLimits {
+  margin: number;
+  minutes: number;
+}
+
+export const CLUTCH_LIMITS = { margin: 5, minutes: 5 } as const;
+
+/** Whether `score` is within `margin` points in the last `minutes` of Q4 or an overtime. */
+export function isLateAndClose(
+  time: GameTime,
+  score: Score,
+  { margin, minutes }: ClutchLimits = CLUTCH_LIMITS,
+): boolean {
+  return isInLastMinutes(time, minutes) && Math.abs(homeMargin(score)) <= margin;
+}
+
+/** Whether `game` is late, close and undecided. At 0:00 only a tie is undecided. */
+export function isInClutchTime(game: Game): boolean {
+  const isUndecided = clockSeconds(game.clock) > 0 || leader(game) === null;
+  return game.status === 'Live' && isUndecided && isLateAndClose(game, game);
+}
 
 /** What one play did to the contest. */
 export interface Swing {
@@ -20,11 +39,10 @@ export function swingsOf(plays: readonly (GameTime & Score)[]): Swing[] {
 
   return plays.map((play) => {
     const scored = play.homeScore > before.homeScore || play.awayScore > before.awayScore;
-    const wasClose = Math.abs(homeMargin(before)) <= CLUTCH_MARGIN;
     const leading = leader(play);
     const swing = {
       scored,
-      lateAndClose: scored && wasClose && isInLastMinutes(play, CLUTCH_MINUTES),
+      lateAndClose: scored && isLateAndClose(play, before),
       tie: scored && leading === null,
       leadChange: scored && leading !== null && lastLeader !== null && leading !== lastLeader,
     };

@@ -1,6 +1,6 @@
 import max from 'lodash/max';
 import { addDays, leagueDate } from './calendar';
-import { isInPlay, isOverdue } from './game';
+import { involvesAny, isInPlay, isOverdue } from './game';
 import { seasonOf } from './gameId';
 import type { Game } from './model';
 
@@ -44,4 +44,39 @@ export function getScheduleAround(oldestFirst: readonly Game[], now: number): Te
     upcoming: oldestFirst.filter(isUpcoming).slice(0, MAX_UPCOMING_GAMES),
     recent: oldestFirst.filter(isRecent).slice(-MAX_RECENT_GAMES).reverse(),
   };
+}
+
+export interface NearestGames {
+  live: Game[];
+  /** Latest first. */
+  last: Game[];
+  /** Soonest first. */
+  next: Game[];
+  /** The teams with no game in `live` or `next`. */
+  unscheduledTeamIds: number[];
+}
+
+/** Returns the first game of each team, without duplicates and in the order of `games`. */
+function selectFirstGames(games: readonly Game[], teamIds: readonly number[]): Game[] {
+  const firstGames = teamIds.map((teamId) => games.find((game) => involvesAny(game, [teamId])));
+  return games.filter((game) => firstGames.includes(game));
+}
+
+/** Returns each team's game in play, last result and next game. */
+export function getNearestGames(
+  oldestFirst: readonly Game[],
+  teamIds: readonly number[],
+  now: number,
+): NearestGames {
+  const finals = oldestFirst.filter(({ status }) => status === 'Final').reverse();
+  const scheduled = oldestFirst.filter(
+    (game) => game.status === 'Scheduled' && !isOverdue(game, now),
+  );
+  const live = selectFirstGames(getScheduleAround(oldestFirst, now).live, teamIds);
+  const last = selectFirstGames(finals, teamIds);
+  const next = selectFirstGames(scheduled, teamIds);
+  const unscheduledTeamIds = teamIds.filter(
+    (teamId) => ![...live, ...next].some((game) => involvesAny(game, [teamId])),
+  );
+  return { live, last, next, unscheduledTeamIds };
 }

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { TEAM_ALERT_TYPES } from '@/services/PushGateway';
+import { CLUTCH_LIMITS } from '@league/clutch';
 import { savedStore } from './savedStore';
 
 export const START_LEADS = [0, 5, 15, 30] as const;
 
 /** The premium options, as they act for a fan without premium. */
-export const PREMIUM_DEFAULTS = { closeMargin: 5, closeMinutes: 5, startLeadMinutes: 0 } as const;
+export const PREMIUM_DEFAULTS = {
+  closeMargin: CLUTCH_LIMITS.margin,
+  closeMinutes: CLUTCH_LIMITS.minutes,
+  startLeadMinutes: 0,
+} as const;
 
 const on = z.boolean().default(true);
 const timeOfDay = z.iso.time({ precision: -1 });

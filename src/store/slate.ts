@@ -1,8 +1,10 @@
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
-import { addDays, HOUR, MINUTE, wallTime } from '@league/calendar';
+import { addDays, daysBetween, wallTime } from '@league/calendar';
+import { getLatestEndTime } from '@league/endTime';
 import { involvesAny, isInPlay } from '@league/game';
 import type { Game, GameStatus } from '@league/model';
+import { getNearestGames, type NearestGames } from '@league/teamSchedule';
 import { hasLoaded, type Games } from './games';
 
 const STATUS_ORDER: Record<GameStatus, number> = {
@@ -13,8 +15,8 @@ const STATUS_ORDER: Record<GameStatus, number> = {
   Postponed: 3,
 };
 
-const USUAL_GAME_DURATION = 2 * HOUR + 15 * MINUTE;
-const MAX_GAME_DURATION = 4 * HOUR;
+/** The date strip has this many days on each side of today. */
+export const MAX_DAY_OFFSET = 7;
 
 // Every stream message sorts the scoreboard into days, and Intl is slow on phones.
 const getLocalDate = memoize(
@@ -27,17 +29,8 @@ export function localDay({ tipTime, date }: Game, zone: string): string {
   return tipTime ? getLocalDate(Date.parse(tipTime), zone) : date;
 }
 
-/** With no `endedAt`, a Final ended at its last change, unless that came too long after the tip. */
-function estimateEndTime({ status, endedAt, tipTime, updatedAt }: Game): number | undefined {
-  if (status !== 'Final') return undefined;
-  if (endedAt) return Date.parse(endedAt);
-  if (!tipTime) return undefined;
-  const [tip, lastChange] = [Date.parse(tipTime), Date.parse(updatedAt)];
-  return lastChange - tip <= MAX_GAME_DURATION ? lastChange : tip + USUAL_GAME_DURATION;
-}
-
 function hasEndedOn(game: Game, day: string, zone: string): boolean {
-  const endTime = estimateEndTime(game);
+  const endTime = game.status === 'Final' ? getLatestEndTime(game) : undefined;
   return endTime !== undefined && getLocalDate(endTime, zone) === day;
 }
 
@@ -63,4 +56,25 @@ export function slateOf(games: Games, { day, today, zone, favourites }: Viewpoin
     (game) => STATUS_ORDER[game.status],
     (game) => game.tipTime,
   );
+}
+
+export function hasGamesInStrip({ byId }: Games, today: string, zone: string): boolean {
+  return Object.values(byId).some(
+    (game) => Math.abs(daysBetween(today, localDay(game, zone))) <= MAX_DAY_OFFSET,
+  );
+}
+
+/**
+ * Reads only the league-wide dates, because a request for a team's schedule would disclose a
+ * favourite. Cached games outside those dates may not be a team's nearest.
+ */
+export function getFavouriteGames(
+  games: Games,
+  favourites: readonly number[],
+  now: number,
+): NearestGames {
+  const loadedGames = Object.values(games.byId).filter(
+    (game) => involvesAny(game, favourites) && hasLoaded(games, game.date),
+  );
+  return getNearestGames(sortBy(loadedGames, 'date', 'tipTime'), favourites, now);
 }

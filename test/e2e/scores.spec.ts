@@ -46,6 +46,31 @@ test('the stream updates a card with no request', async ({ page, league, openApp
   }).toPass();
 });
 
+test.describe('at 320 wide', () => {
+  test.use({ viewport: { width: 320, height: 640 } });
+
+  test('the clutch mark does not move or resize a card', async ({ page, league, openApp }) => {
+    league.putGame(aLiveGame({ period: 4, clock: '5:01' }));
+    await openApp('/', { favourites: [BOS] });
+    const card = page.getByTestId('game-card');
+    const expected = await card.boundingBox();
+
+    league.putGame(aLiveGame({ period: 4, clock: '4:50' }));
+    await page.clock.fastForward(15_000);
+    await expect(card).toContainText('Clutch time');
+    expect(await card.boundingBox()).toEqual(expected);
+  });
+
+  test('a long label and broadcaster fit', async ({ page, league, openApp }) => {
+    const label = 'West Conference Semifinals';
+    const broadcaster = 'NBC, Peacock, Telemundo';
+    league.putGame(aLiveGame({ label, broadcaster }));
+    await openApp();
+    await expect(page.getByText(label)).toBeInViewport({ ratio: 1 });
+    await expect(page.getByText(broadcaster)).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test('cached scores show under the banner after a restart with the server down', async ({
   page,
   league,

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { isClutch, swingsOf } from '@league/clutch';
+import { isClutch, isInClutchTime, swingsOf } from '@league/clutch';
 import { buildPlayLog, getPlayEntries, PLAY_FILTERS } from '@league/playLog';
 import { aLiveGame } from '@test/fixtures/model';
 import { anyPoints, playsOf, playsScoring } from '@test/fixtures/plays';
@@ -79,3 +79,23 @@ describe('the log', () => {
     );
   });
 });
+
+test.each([
+  ['Live', 4, '5:00', 5, true],
+  ['Live', 4, '5:00', -5, true],
+  ['Live', 4, '5:01', 0, false],
+  ['Live', 4, '2:00', 6, false],
+  ['Live', 3, '1:00', 0, false],
+  ['Live', 6, '5:00', 0, true],
+  ['Live', 4, '0:00.4', 3, true],
+  ['Live', 4, '0:00', 3, false],
+  ['Live', 4, '0:00', 0, true],
+  ['Final', 4, '', 1, false],
+  ['Postponed', 4, '', 0, false],
+] as const)(
+  '%s in period %d at "%s" with a margin of %d is clutch time: %s',
+  (status, period, clock, margin, expected) => {
+    const game = aLiveGame({ status, period, clock, awayScore: 90, homeScore: 90 + margin });
+    expect(isInClutchTime(game)).toBe(expected);
+  },
+);

@@ -1,8 +1,8 @@
 import range from 'lodash/range';
 import { addDays, HOUR } from '@league/calendar';
 import type { Game, GameStatus } from '@league/model';
-import { getScheduleAround } from '@league/teamSchedule';
-import { aGame, NOW } from '@test/fixtures/model';
+import { getNearestGames, getScheduleAround } from '@league/teamSchedule';
+import { aGame, BOS, DEN, LAL, NOW, NYK } from '@test/fixtures/model';
 
 const TODAY = '2027-01-12';
 
@@ -58,4 +58,57 @@ test('a postponed game shows until its date has passed', () => {
     [0],
     [],
   ]);
+});
+
+describe('getNearestGames', () => {
+  function getNearestIds(games: Game[], teamIds = [BOS]) {
+    const { live, last, next } = getNearestGames(games, teamIds, Date.parse(NOW));
+    return [live, last, next].map((section) => section.map(({ id }) => id));
+  }
+
+  const createDenverGame = (dayOffset: number, status: GameStatus) => ({
+    ...createGame(dayOffset, status),
+    awayTeamId: LAL,
+    homeTeamId: DEN,
+  });
+
+  test("returns a team's game in play, last result and next game", () => {
+    const games = [
+      createGame(-3, 'Final'),
+      createGame(-2, 'Final'),
+      createGame(0, 'Live'),
+      createGame(2, 'Scheduled'),
+      createGame(3, 'Scheduled'),
+    ];
+    expect(getNearestIds(games)).toEqual([[0], [-2], [2]]);
+  });
+
+  test("orders several teams' games nearest first", () => {
+    const games = [
+      createGame(-3, 'Final'),
+      createDenverGame(-2, 'Final'),
+      createDenverGame(2, 'Scheduled'),
+      createGame(3, 'Scheduled'),
+    ];
+    expect(getNearestIds(games, [BOS, DEN])).toEqual([[], [-2, -3], [2, 3]]);
+  });
+
+  test('lists a game between two of the teams once', () => {
+    const games = [createGame(-1, 'Final'), createGame(1, 'Scheduled')];
+    expect(getNearestIds(games, [BOS, NYK])).toEqual([[], [-1], [1]]);
+  });
+
+  test.each([
+    ['postponed', createGame(1, 'Postponed')],
+    ['overdue', createGame(-1, 'Scheduled')],
+    ['stuck at Live', createGame(-2, 'Live')],
+  ])('skips a game that is %s', (_name, game) => {
+    const games = [createGame(-3, 'Final'), game, createGame(3, 'Scheduled')];
+    expect(getNearestIds(games)).toEqual([[], [-3], [3]]);
+  });
+
+  test('lists the teams with no game to come', () => {
+    const games = [createGame(-1, 'Final'), createDenverGame(1, 'Scheduled')];
+    expect(getNearestGames(games, [BOS, DEN], Date.parse(NOW)).unscheduledTeamIds).toEqual([BOS]);
+  });
 });

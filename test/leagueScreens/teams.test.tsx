@@ -106,12 +106,12 @@ describe('a team', () => {
     expect(screen.getByText('27-11 · 1st in the East in 2026-27')).toBeOnTheScreen();
     expect(labelsOf('game-card')).toEqual([
       'Celtics 71 at Knicks 68, Live Q3 4:12',
-      'Celtics at Nuggets, Time TBD',
-      'Celtics 102 at Lakers 99, Final, won',
+      'Celtics at Nuggets, Time TBD, Sat, Feb 20',
+      'Celtics 102 at Lakers 99, Final, won, Dec 25, 2026',
     ]);
 
     await pressControl('tab', 'Dec');
-    expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final, won']);
+    expect(labelsOf('game-card')).toEqual(['Celtics 102 at Lakers 99, Final, won, Dec 25, 2026']);
   });
 
   test('shows the year of a game in another year', async () => {
@@ -139,7 +139,7 @@ describe('a team', () => {
     const game = aGame({ date: '2027-01-11', tipTime: '2027-01-12T00:30:00.000Z' });
     await renderApp(`/team/${BOS}`, { league: new FixedLeague().putGame(game) });
     expect(screen.queryByText('Upcoming')).toBeNull();
-    expect(labelsOf('game-card')).toEqual(['Celtics at Knicks, No result']);
+    expect(labelsOf('game-card')).toEqual(['Celtics at Knicks, No result, Mon, Jan 11']);
   });
 
   test('lists a trade in which it is the other team', async () => {
@@ -160,7 +160,7 @@ describe('a team', () => {
     league.putGame(aFinalGame());
     await pass(15 * SECOND);
     expect(screen.queryByText('Live')).toBeNull();
-    expect(labelsOf('game-card')[1]).toBe('Celtics 102 at Knicks 99, Final, won');
+    expect(labelsOf('game-card')[1]).toBe('Celtics 102 at Knicks 99, Final, won, Tue, Jan 12');
   });
 
   test('marks its scores as old while polls fail, and no longer', async () => {

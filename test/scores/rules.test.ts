@@ -3,7 +3,7 @@ import { formatStatus } from '@/format/status';
 import { formatMoment } from '@/format/time';
 import { getStalledSince } from '@/store/dataAge';
 import { mergeGames, NO_GAMES } from '@/store/games';
-import { localDay, slateOf } from '@/store/slate';
+import { getFavouriteGames, localDay, slateOf } from '@/store/slate';
 import { addDays, MINUTE } from '@league/calendar';
 import type { Game } from '@league/model';
 import {
@@ -11,6 +11,7 @@ import {
   aFinalGame,
   aGame,
   aLiveGame,
+  BOS,
   buildCancelledGame,
   buildSuspendedGame,
   GAME_ID,
@@ -83,6 +84,13 @@ describe('Today in Berlin, for a Final that tipped the evening before,', () => {
       true,
     ],
     [
+      'keeps a game that may have ended after midnight through a correction',
+      '12T21:30',
+      null,
+      '13T09:00',
+      true,
+    ],
+    [
       'lacks an early game with no end time that was imported the next morning',
       '12T20:00',
       null,
@@ -121,6 +129,11 @@ test.each([
   ['Suspended', buildSuspendedGame()],
 ])('the chip reads %s', (chip, game) => {
   expect(Object.values(formatStatus(game, NEW_YORK)).join(' ')).toBe(chip);
+});
+
+test("a favourite's last result is not a cached game outside the loaded dates", () => {
+  const games = holding(aFinalGame({ date: '2026-12-25' }));
+  expect(getFavouriteGames(games, [BOS], Date.parse(NOW)).last).toEqual([]);
 });
 
 describe('merging', () => {

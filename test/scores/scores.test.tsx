@@ -1,20 +1,25 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { THEMES } from '@/constants/theme';
+import * as statusFormat from '@/format/status';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import {
   aFinalGame,
   aGame,
   aLiveGame,
   aStanding,
+  BOS,
   buildCancelledGame,
   buildSuspendedGame,
   DEN,
   GAME_ID,
   NOW,
+  NYK,
+  teamId,
 } from '@test/fixtures/model';
-import { putSlate } from '@test/fixtures/slate';
+import { putSlate, SLATE } from '@test/fixtures/slate';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
-import { getAllTabs } from '@test/support/userEvents';
+import { getAllTabs, pressButton, pressTab } from '@test/support/userEvents';
 
 const cards = () =>
   screen.queryAllByTestId('game-card').map(({ props }) => props.accessibilityLabel);
@@ -29,7 +34,7 @@ test('lists favourites, then live, scheduled, final and postponed games, each wi
     'Celtics 71 at Knicks 68, Live Q3 4:12',
     'Bulls 71 at Bucks 68, Halftime',
     'Warriors 71 at Suns 68, End Q3',
-    'Timberwolves 108 at Trail Blazers 106, Live OT1 3:10',
+    'Timberwolves 108 at Trail Blazers 106, Live OT1 3:10, clutch time',
     'Magic 102 at Heat 99, Final',
     'Cavaliers 128 at Pistons 130, Final OT',
     'Grizzlies at Pelicans, Postponed',
@@ -69,6 +74,124 @@ test.each([
   await renderApp('/', { league: new FixedLeague().putGame(game) });
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(cards()).toEqual([expectedLabel]);
+});
+
+test('a game that enters clutch time is marked at the same index', async () => {
+  const league = putSlate(new FixedLeague());
+  await renderApp('/', { league });
+  const game = SLATE.find(({ awayTeamId }) => awayTeamId === teamId('GSW'));
+  league.putGame({ ...game, period: 4, clock: '5:00' });
+  await pass();
+  expect(screen.getAllByTestId('game-card')[2]).toHaveTextContent(/Warriors.*Clutch time/);
+});
+
+test('a score change re-renders only its own card', async () => {
+  const league = putSlate(new FixedLeague());
+  await renderApp('/', { league });
+  const describeGame = jest.spyOn(statusFormat, 'describeGame');
+  league.putGame(aLiveGame({ awayScore: 73 }));
+  await pass();
+  expect(describeGame.mock.calls.map(([{ id }]) => id)).toEqual([GAME_ID]);
+  describeGame.mockRestore();
+});
+
+describe('a card with a label and a broadcaster', () => {
+  const FIELDS = { label: 'Cup Semifinal', broadcaster: 'NBC, Peacock' };
+  const renderGame = (game) => renderApp('/', { league: new FixedLeague().putGame(game) });
+
+  test.each([
+    ['scheduled', aGame(FIELDS)],
+    ['live', aLiveGame(FIELDS)],
+  ])('shows both while %s', async (_name, game) => {
+    await renderGame(game);
+    expect(screen.getByTestId('game-card')).toHaveTextContent(/Cup Semifinal.*NBC, Peacock$/);
+    expect(cards()[0]).toMatch(/, Cup Semifinal, on NBC, Peacock$/);
+  });
+
+  test.each([
+    ['final', aFinalGame(FIELDS)],
+    ['postponed', aGame({ ...FIELDS, status: 'Postponed' })],
+    ['overdue', aGame({ ...FIELDS, tipTime: '2027-01-12T17:00:00.000Z' })],
+  ])('shows only the label once %s', async (_name, game) => {
+    await renderGame(game);
+    expect(screen.getByTestId('game-card')).toHaveTextContent(/Cup Semifinal$/);
+    expect(cards()[0]).toMatch(/, Cup Semifinal$/);
+  });
+});
+
+describe("a Final in the day's list", () => {
+  beforeEach(() => renderApp('/', { league: new FixedLeague().putGame(aFinalGame()) }));
+
+  test('is in ink', () => {
+    expect(screen.getByText('Final')).toHaveStyle({ color: THEMES.light.colours.ink });
+  });
+
+  test('has no date', () => {
+    expect(screen.getByTestId('game-card')).not.toHaveTextContent(/Jan 12/);
+  });
+});
+
+describe('an empty day', () => {
+  const buildLeague = () =>
+    new FixedLeague()
+      .putGame(aFinalGame({ id: GAME_ID - 1, date: '2027-01-10', tipTime: null }))
+      .putGame(aGame({ id: GAME_ID + 1, date: '2027-01-15', tipTime: '2027-01-16T00:30:00.000Z' }));
+
+  test("shows a favourite's last result and next game with their dates", async () => {
+    await renderApp('/', { league: buildLeague(), favourites: [BOS] });
+    expect(screen.getByTestId('slate')).toHaveTextContent(
+      /No games scheduled.*Last Result.*Sun, Jan 10.*Next Game.*Fri, Jan 15/,
+    );
+    expect(cards()).toEqual([
+      'Celtics 102 at Knicks 99, Final, won, Sun, Jan 10, favourite',
+      'Celtics at Knicks, 7:30 PM, Fri, Jan 15, favourite',
+    ]);
+  });
+
+  test('marks no win or loss in a game between two favourites', async () => {
+    await renderApp('/', { league: buildLeague(), favourites: [BOS, NYK] });
+    expect(cards()[0]).toBe('Celtics 102 at Knicks 99, Final, Sun, Jan 10, favourite');
+  });
+
+  test('shows no card without favourites', async () => {
+    await renderApp('/', { league: buildLeague() });
+    expect(screen.getByText('Days with games are marked with a dot.')).toBeOnTheScreen();
+    expect(cards()).toEqual([]);
+  });
+
+  test("keeps a favourite's live game current without the stream", async () => {
+    const league = buildLeague().putGame(aLiveGame());
+    league.streaming = false;
+    await renderApp('/', { league, favourites: [BOS] });
+    await pressTab('Wed, Jan 13');
+    league.putGame(aLiveGame({ awayScore: 73 }));
+    await pass(15 * SECOND);
+    expect(cards()[0]).toBe('Celtics 73 at Knicks 68, Live Q3 4:12, favourite');
+  });
+
+  test('sends the same requests with and without favourites', async () => {
+    async function recordRequests(favourites: number[]) {
+      const league = buildLeague().putGame(aLiveGame());
+      await renderApp('/', { league, favourites });
+      await pressTab('Wed, Jan 13');
+      await pass(MINUTE);
+      screen.unmount();
+      return league.requests;
+    }
+
+    expect(await recordRequests([BOS, DEN])).toEqual(await recordRequests([]));
+  });
+
+  test('in the off-season mentions no dots', async () => {
+    await renderApp('/');
+    expect(screen.getByText('There are none within a week of today.')).toBeOnTheScreen();
+  });
+
+  test("in the off-season links to a favourite's schedule", async () => {
+    const app = await renderApp('/', { favourites: [BOS] });
+    await pressButton(/Celtics/);
+    expect(app.getPathname()).toBe(`/team/${BOS}`);
+  });
 });
 
 test("on opening night a card shows 0-0, not last season's record", async () => {

@@ -1,15 +1,12 @@
-import { clockSeconds, isInLastMinutes } from '@league/clock';
-import { homeMargin } from '@league/game';
+import { clockSeconds } from '@league/clock';
+import { isLateAndClose } from '@league/clutch';
 import { hasChangedRecently, toDeviceTime } from '../plannerInput';
 import { defineGameRule, getScoreFields } from './candidate';
 
 export const closeRule = defineGameRule('close', (game, input) => {
-  const { closeMargin, closeMinutes } = input.prefs;
+  const limits = { margin: input.prefs.closeMargin, minutes: input.prefs.closeMinutes };
   const isClose =
-    game.status === 'Live' &&
-    isInLastMinutes(game, closeMinutes) &&
-    clockSeconds(game.clock) > 0 &&
-    Math.abs(homeMargin(game)) <= closeMargin;
+    game.status === 'Live' && clockSeconds(game.clock) > 0 && isLateAndClose(game, game, limits);
   if (!isClose || !hasChangedRecently(game, input)) return undefined;
   return {
     id: `close:${game.id}`,

@@ -11,10 +11,9 @@ import { useScrolledTo } from '@/hooks/useScrolledTo';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
 import { useGames } from '@/store/scoreboard';
-import { localDay } from '@/store/slate';
+import { localDay, MAX_DAY_OFFSET } from '@/store/slate';
 import { addDays, daysBetween } from '@league/calendar';
 
-const REACH = 7;
 const DAY_WIDTH = 58;
 
 interface Props {
@@ -31,14 +30,14 @@ export function DateStrip({ today, selected, onSelect }: Props): ReactNode {
   );
 
   const [width, setWidth] = useState(0);
-  const middle = SPACE.gutter + (daysBetween(today, selected) + REACH + 0.5) * DAY_WIDTH;
+  const middle = SPACE.gutter + (daysBetween(today, selected) + MAX_DAY_OFFSET + 0.5) * DAY_WIDTH;
   const scroller = useScrolledTo(width > 0 ? middle - width / 2 : undefined);
 
   return (
     <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       <ScrollView ref={scroller} horizontal showsHorizontalScrollIndicator={false}>
         <TabList aria-label="Days" style={styles.days}>
-          {range(-REACH, REACH + 1).map((offset) => {
+          {range(-MAX_DAY_OFFSET, MAX_DAY_OFFSET + 1).map((offset) => {
             const day = addDays(today, offset);
             const label = formatDay(day, today);
             const active = day === selected;

@@ -9,14 +9,26 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { describeGame } from '@/format/status';
+import { formatDay } from '@/format/time';
 import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useRecord } from '@/hooks/useStandings';
 import { themedStyles } from '@/hooks/useTheme';
-import { useLocalClock } from '@/store/device';
+import { useDevice, useLocalClock } from '@/store/device';
 import { favouriteIds, useFavourites, useIsFavourite } from '@/store/favourites';
-import { getTeamResult, hasScore, involvesAny, winner, type TeamResult } from '@league/game';
+import { localDay } from '@/store/slate';
+import { isInClutchTime } from '@league/clutch';
+import {
+  getTeamResult,
+  hasScore,
+  involvesAny,
+  isInPlay,
+  winner,
+  type TeamResult,
+} from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
+import { ClutchTag } from './ClutchTag';
+import { GameCardFooter } from './GameCardFooter';
 import { StatusChip } from './StatusChip';
 
 function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
@@ -67,26 +79,48 @@ interface Props {
   game: Game;
   /** The team whose win or loss a finished game is marked with. */
   teamId?: number;
+  /** False in a list of one day's games. */
+  showDate?: boolean;
 }
 
-export const GameCard = memo(function GameCard({ game, teamId }: Props): ReactNode {
+export const GameCard = memo(function GameCard(props: Props): ReactNode {
+  const { game, teamId, showDate = true } = props;
   const styles = useStyles();
-  const summary = describeGame(game, useLocalClock(), useIsOverdue(game));
-  const result = teamId === undefined ? undefined : getTeamResult(game, teamId);
+  const localClock = useLocalClock();
+  const today = useDevice((device) => device.today);
+  const isOverdue = useIsOverdue(game);
   const followed = useFavourites((state) => involvesAny(game, favouriteIds(state)));
+  const result = teamId === undefined ? undefined : getTeamResult(game, teamId);
+  const isClutchTime = isInClutchTime(game);
+  const isWatchable = isInPlay(game) || (game.status === 'Scheduled' && !isOverdue);
+  const broadcaster = isWatchable ? game.broadcaster : undefined;
+  const accessibilityLabel = compact([
+    describeGame(game, localClock, isOverdue),
+    isClutchTime && 'clutch time',
+    result,
+    showDate && !isInPlay(game) && formatDay(localDay(game, localClock.zone), today),
+    game.label,
+    broadcaster && `on ${broadcaster}`,
+    followed && 'favourite',
+  ]).join(', ');
+
   return (
     <Touchable
       testID="game-card"
-      aria-label={compact([summary, result, followed && 'favourite']).join(', ')}
+      aria-label={accessibilityLabel}
       onPress={() => router.navigate(`/game/${game.id}`)}
-      style={styles.card}
+      style={[styles.card, isClutchTime && styles.highlighted]}
     >
-      <CardSide game={game} side="away" />
-      <View style={styles.centre}>
-        {result && <ResultLetter result={result} />}
-        <StatusChip game={game} />
+      <View style={styles.matchup}>
+        <CardSide game={game} side="away" />
+        <View style={styles.centre}>
+          {result && <ResultLetter result={result} />}
+          <StatusChip game={game} showDate={showDate} />
+        </View>
+        <CardSide game={game} side="home" />
       </View>
-      <CardSide game={game} side="home" />
+      <GameCardFooter label={game.label} broadcaster={broadcaster} />
+      {isClutchTime && <ClutchTag />}
     </Touchable>
   );
 });
@@ -103,7 +137,7 @@ export function GameCardsSkeleton(): ReactNode {
     </>
   );
   return (
-    <Skeleton count={6} style={styles.card}>
+    <Skeleton count={6} style={[styles.card, styles.matchup]}>
       <View style={styles.side}>{side}</View>
       <View style={[styles.centre, styles.bones]}>
         <Bone width={48} height={14} />
@@ -116,13 +150,13 @@ export function GameCardsSkeleton(): ReactNode {
 
 const useStyles = themedStyles(({ colours }) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingVertical: 14,
     paddingHorizontal: 2,
     borderRadius: RADIUS.card,
     backgroundColor: colours.card,
   },
+  highlighted: { backgroundColor: colours.strongHighlight },
+  matchup: { flexDirection: 'row', alignItems: 'center' },
   side: {
     flexGrow: 1,
     flexBasis: 112,

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Loaded } from '@/components/ui/Loaded';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACE } from '@/constants/theme';
@@ -7,6 +6,7 @@ import { useSelectedDay, useSlate } from '@/hooks/useSlate';
 import { useStandings } from '@/hooks/useStandings';
 import { useDevice } from '@/store/device';
 import { DateStrip } from './DateStrip';
+import { EmptyDay } from './EmptyDay';
 import { FollowInvitation } from './FollowInvitation';
 import { GameCard, GameCardsSkeleton } from './GameCard';
 
@@ -20,7 +20,7 @@ export function ScoresScreen(): ReactNode {
     <>
       <DateStrip today={today} selected={day} onSelect={selectDay} />
       <Loaded from={slate} subject="scores" skeleton={<GameCardsSkeleton />}>
-        {(games) => (
+        {({ games, favouriteGames }) => (
           <ScreenScrollView
             key={day}
             testID="slate"
@@ -29,15 +29,9 @@ export function ScoresScreen(): ReactNode {
           >
             <FollowInvitation />
             {games.map((game) => (
-              <GameCard key={game.id} game={game} />
+              <GameCard key={game.id} game={game} showDate={false} />
             ))}
-            {games.length === 0 && (
-              <EmptyState
-                icon="calendar-clear-outline"
-                title="No games scheduled"
-                message="Days with games are marked with a dot."
-              />
-            )}
+            {favouriteGames && <EmptyDay favouriteGames={favouriteGames} />}
           </ScreenScrollView>
         )}
       </Loaded>

@@ -21,13 +21,14 @@ const CAPTION = {
 interface Props {
   game: Game;
   clockTone?: ColourRole;
+  /** False in a list of one day's games. A game in play never shows its date. */
+  showDate?: boolean;
 }
 
-export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
+export function StatusChip({ game, clockTone = 'red', showDate = true }: Props): ReactNode {
   const localClock = useLocalClock();
   const today = useDevice((device) => device.today);
   const { label, gameClock } = formatStatus(game, localClock, useIsOverdue(game));
-  const settled = game.status === 'Final' || game.status === 'Postponed';
   const isSuspended = game.statusNote === 'Suspended';
 
   return (
@@ -35,7 +36,7 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
       <Text
         size={gameClock || isSuspended ? 14 : 16}
         weight={500}
-        tone={settled ? 'red' : 'ink'}
+        tone={game.status === 'Postponed' ? 'red' : 'ink'}
         align="center"
         maxFontSizeMultiplier={1.2}
       >
@@ -45,7 +46,7 @@ export function StatusChip({ game, clockTone = 'red' }: Props): ReactNode {
         )}
       </Text>
       {isSuspended && game.period > 0 && <Text {...CAPTION}>in {periodName(game.period)}</Text>}
-      {!isInPlay(game) && (
+      {showDate && !isInPlay(game) && (
         <Text {...CAPTION}>{formatDay(localDay(game, localClock.zone), today)}</Text>
       )}
       {game.ifNecessary && (

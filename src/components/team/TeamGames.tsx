@@ -1,8 +1,8 @@
 import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
-import { GameCard, GameCardsSkeleton } from '@/components/scores/GameCard';
+import { GameCardsSkeleton } from '@/components/scores/GameCard';
+import { GameSection } from '@/components/scores/GameSection';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 import { useFetchStatus } from '@/hooks/useResource';
 import { useSubscription } from '@/hooks/useSubscription';
 import { useTeamGames } from '@/hooks/useTeamGames';
@@ -11,27 +11,9 @@ import { teamResource } from '@/store/resources';
 import { scoreboard } from '@/store/scoreboard';
 import { getServerTime } from '@/store/serverClock';
 import { localDay } from '@/store/slate';
-import type { Game } from '@league/model';
 import { getScheduleAround } from '@league/teamSchedule';
 import { MonthStrip } from './MonthStrip';
 import { TeamPage, type FetchedTeam } from './TeamPage';
-
-interface CardsProps {
-  title?: string;
-  games: readonly Game[];
-  teamId: number;
-}
-
-function Cards({ title, games, teamId }: CardsProps): ReactNode {
-  return (
-    <>
-      {title && games.length > 0 && <SectionHeading title={title} />}
-      {games.map((game) => (
-        <GameCard key={game.id} game={game} teamId={teamId} />
-      ))}
-    </>
-  );
-}
 
 export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam }): ReactNode {
   const { zone } = useLocalClock();
@@ -57,12 +39,12 @@ export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam 
             <MonthStrip months={Object.keys(byMonth)} selected={month} onSelect={setMonth} />
           )}
           {month ? (
-            <Cards games={shown} teamId={teamId} />
+            <GameSection games={shown} teamIds={[teamId]} />
           ) : (
             <>
-              <Cards title="Live" games={live} teamId={teamId} />
-              <Cards title="Upcoming" games={upcoming} teamId={teamId} />
-              <Cards title="Recent" games={recent} teamId={teamId} />
+              <GameSection title="Live" games={live} teamIds={[teamId]} />
+              <GameSection title="Upcoming" games={upcoming} teamIds={[teamId]} />
+              <GameSection title="Recent" games={recent} teamIds={[teamId]} />
             </>
           )}
           {shown.length === 0 && (
