@@ -52,7 +52,7 @@ export const gameSchema = z.object({
   /** One entry for each started period. A Final lists only periods whose full score is known. */
   periodScores: z.object({ home: z.array(count), away: z.array(count) }),
   endedAt: instantSchema.nullable(),
-  /** Grows, with `updatedAt`, on any change to the game, its lines or its plays. */
+  /** Grows, with `updatedAt`, on any change to the game, its preview, box score or plays. */
   revision: count,
   updatedAt: instantSchema,
 });

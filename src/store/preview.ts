@@ -4,6 +4,9 @@ import { FALLBACK_INTERVAL } from './polling';
 import { isStreamLive, mergeReply, type Resource } from './replies';
 import { getCachedGames, getPreviewKey, scoreboard } from './scoreboard';
 
+/** `game` events are not numbered, so only a poll reveals a missed one. */
+export const STREAMED_POLL_INTERVAL = 2 * FALLBACK_INTERVAL;
+
 const storedPreviewSchema = previewReplySchema.nullable();
 
 function mergePreview(
@@ -28,6 +31,7 @@ export function getPreviewResource(id: number): Resource<PreviewReply | null> {
     merge: mergePreview,
     onData: mergeIntoScoreboard,
     usesGame: (game) => game.id === id,
-    selectPollInterval: (state) => (isStreamLive(state) ? undefined : FALLBACK_INTERVAL),
+    selectPollInterval: (state) =>
+      isStreamLive(state) ? STREAMED_POLL_INTERVAL : FALLBACK_INTERVAL,
   };
 }

@@ -1,10 +1,9 @@
 import { flushCache, readCache } from '@/store/deviceCache';
 import { FALLBACK_INTERVAL } from '@/store/polling';
-import { getPreviewResource } from '@/store/preview';
+import { getPreviewResource, STREAMED_POLL_INTERVAL } from '@/store/preview';
 import { EVICTION_DELAY } from '@/store/query/requests';
 import { getEntry, mergeReply } from '@/store/replies';
 import { getCachedGames } from '@/store/scoreboard';
-import { MINUTE } from '@league/calendar';
 import { aGame, aPlayer, GAME_ID } from '@test/fixtures/model';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { advanceTimers, openScreen, startSync } from './harness';
@@ -54,9 +53,11 @@ describe('an open preview', () => {
     expect(getPreview().starters).toEqual(STARTERS);
   });
 
-  test('is not polled while the stream is connected', async () => {
-    await advanceTimers(5 * MINUTE);
-    expect(league.requests.filter((path) => path.endsWith('/preview'))).toHaveLength(1);
+  test('gets a change whose event was lost by polling', async () => {
+    jest.spyOn(league.stream, 'sendGame').mockImplementationOnce(() => {});
+    league.putPreview(GAME, { starters: STARTERS });
+    await advanceTimers(STREAMED_POLL_INTERVAL);
+    expect(getPreview().starters).toEqual(STARTERS);
   });
 
   test('takes the older data of a new generation', async () => {
