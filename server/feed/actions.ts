@@ -8,7 +8,6 @@ import { formatClock } from '@league/clock';
 import { isClutch, swingsOf } from '@league/clutch';
 import { SCORE_CATEGORIES, type Play, type ScoreCategory, type Shot } from '@league/model';
 import {
-  blankOr,
   duration,
   id,
   ignoreIfInvalid,
@@ -20,6 +19,7 @@ import {
 } from './fields';
 
 const score = z.string().regex(/^\d{1,3}$/, 'is not a score');
+const shotResult = z.string().regex(/^(Made|Missed)?$/, 'is neither Made nor Missed');
 /** Tenths of a foot. A court is 94 feet long. */
 const coordinate = z.number().min(-1000).max(1000);
 
@@ -36,7 +36,7 @@ export const leagueAction = z.object({
   subType: shortText.nullish(),
   descriptor: ignoreIfInvalid(shortText),
   qualifiers: ignoreIfInvalid(listOf(z.string(), 20)),
-  shotResult: blankOr(z.enum(['Made', 'Missed'], 'is neither Made nor Missed')).nullish(),
+  shotResult: shotResult.nullish(),
   xLegacy: ignoreIfInvalid(coordinate),
   yLegacy: ignoreIfInvalid(coordinate),
   description: textUpTo(1000).nullish(),
