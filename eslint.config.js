@@ -17,6 +17,24 @@ const layers = SRC_LAYERS.slice(1).map((layer, index) => ({
   from: SRC_LAYERS.slice(0, index + 1).map((above) => `src/${above}`),
 }));
 
+const OTHER_LISTS = {
+  name: 'react-native',
+  importNames: ['FlatList', 'SectionList', 'VirtualizedList'],
+  message: 'Use List.',
+};
+
+/** The stores that hold covered results. */
+const UNMASKED_STORES = [
+  { name: '@/store/replies', importNames: ['useReplies'], message: 'Use useVisibleReplies.' },
+  { name: '@/store/ledger', importNames: ['useLedger'], message: 'Use useVisibleLedger.' },
+];
+
+const UNMASKED_READ = {
+  selector:
+    'CallExpression:matches([callee.name="getEntry"][arguments.length=1], [callee.name="getCachedGames"][arguments.length=0])',
+  message: 'Without a state argument, this reads unmasked data. Use useVisibleReplies.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', '**/expo-env.d.ts', 'test-results/']),
   expo,
@@ -68,6 +86,7 @@ module.exports = defineConfig([
     rules: {
       'no-restricted-syntax': [
         'error',
+        UNMASKED_READ,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colours from the theme.',
@@ -96,16 +115,16 @@ module.exports = defineConfig([
   {
     files: ['src/**'],
     ignores: ['src/components/ui/List.tsx'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        {
-          name: 'react-native',
-          importNames: ['FlatList', 'SectionList', 'VirtualizedList'],
-          message: 'Use List.',
-        },
-      ],
-    },
+    rules: { 'no-restricted-imports': ['error', OTHER_LISTS] },
+  },
+  {
+    files: ['src/{app,components,hooks,format}/**'],
+    ignores: ['src/components/ui/List.tsx', 'src/hooks/unmasked/**'],
+    rules: { 'no-restricted-imports': ['error', OTHER_LISTS, ...UNMASKED_STORES] },
+  },
+  {
+    files: ['src/{hooks,format}/**'],
+    rules: { 'no-restricted-syntax': ['error', UNMASKED_READ] },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -22,9 +22,9 @@ export function isOverdue({ status, tipTime, date }: Game, now: number): boolean
   return tipTime ? now - Date.parse(tipTime) > MAX_START_DELAY : date < leagueDate(now);
 }
 
-/** A suspended game keeps its score, unlike any other postponed game. */
-export function hasScore(game: Pick<Game, 'status' | 'statusNote'>): boolean {
-  return hasTippedOff(game) || game.statusNote === 'Suspended';
+/** A suspended game keeps its score, unlike any other postponed game. A covered game has none. */
+export function hasScore(game: Pick<Game, 'status' | 'statusNote' | 'isCovered'>): boolean {
+  return !game.isCovered && (hasTippedOff(game) || game.statusNote === 'Suspended');
 }
 
 /** Positive when the home team leads. */

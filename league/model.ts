@@ -120,7 +120,7 @@ export const teamStatsSchema = z.object({
 
 export const teamSituationSchema = z.object({
   timeoutsLeft: count,
-  /** True for the team that shoots free throws after the next foul. */
+  /** True for the team whose opponent is over the period's foul limit. */
   inBonus: z.boolean(),
 });
 
@@ -214,7 +214,12 @@ export const updateSchema = z.object({
 
 export type Team = z.infer<typeof teamSchema>;
 export type Player = z.infer<typeof playerSchema>;
-export type Game = z.infer<typeof gameSchema>;
+/** Never sent by the server: the app sets it on data whose result it has masked. */
+export interface Coverable {
+  isCovered?: true;
+}
+
+export type Game = z.infer<typeof gameSchema> & Coverable;
 export type GameStatus = Game['status'];
 export type Score = Pick<Game, 'homeScore' | 'awayScore'>;
 export type Side = 'away' | 'home';

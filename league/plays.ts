@@ -1,4 +1,6 @@
-import type { Play, Score } from './model';
+import findLast from 'lodash/findLast';
+import range from 'lodash/range';
+import type { Game, Play, Score, Side } from './model';
 
 /** What a play did, without the game's running score. */
 export type PlayAction = Omit<Play, 'gameId' | 'homeScore' | 'awayScore' | 'isClutch'>;
@@ -21,4 +23,14 @@ export function isSubstitution({ type }: PlayAction): boolean {
 export function endsAtScore(plays: readonly Play[], score: Score): boolean {
   const lastPlay = plays.at(-1);
   return lastPlay?.homeScore === score.homeScore && lastPlay.awayScore === score.awayScore;
+}
+
+/** The points of each of the first `periodCount` periods. */
+export function getPeriodScores(plays: readonly Play[], periodCount: number): Game['periodScores'] {
+  function getSideScores(side: Side): number[] {
+    const getTotal = (period: number): number =>
+      findLast(plays, (play) => play.period <= period)?.[`${side}Score`] ?? 0;
+    return range(periodCount).map((index) => Math.max(0, getTotal(index + 1) - getTotal(index)));
+  }
+  return { home: getSideScores('home'), away: getSideScores('away') };
 }

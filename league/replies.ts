@@ -14,6 +14,7 @@ import {
   teamSituationSchema,
   teamStatsSchema,
   updateSchema,
+  type Coverable,
 } from './model';
 
 /** The most league dates in one request: enough for 15 local days in any zone. */
@@ -86,7 +87,7 @@ export type Reply = z.infer<typeof reply>;
 export type GamesReply = z.infer<typeof gamesReplySchema>;
 export type GameReply = z.infer<typeof gameReplySchema>;
 export type PreviewReply = z.infer<typeof previewReplySchema>;
-export type StandingsReply = z.infer<typeof standingsReplySchema>;
+export type StandingsReply = z.infer<typeof standingsReplySchema> & Coverable;
 export type TeamReply = z.infer<typeof teamReplySchema>;
 export type UpdatesReply = z.infer<typeof updatesReplySchema>;
 export type PlayersReply = z.infer<typeof playersReplySchema>;

@@ -1,4 +1,4 @@
-import { getTrailingTime } from './boxScoreTime';
+import { getBoxScoreTime, getTrailingTime } from './boxScoreTime';
 import { clockSeconds } from './clock';
 import { getOtherSide, getTeamSide, isInPlay } from './game';
 import { runsOf, type Run } from './insights';
@@ -20,9 +20,13 @@ function isPeriodUnderWay({ status, clock }: Game): boolean {
 }
 
 /** Whether the box score's `onCourt` and `inBonus` hold for `game`, which can be newer. */
-export function isCourtStateCurrent(detail: SituationSource, game: Game): boolean {
-  const isSamePeriod = detail.boxScoreAt?.period === game.period;
-  return isPeriodUnderWay(game) && isSamePeriod && !getTrailingTime(detail, game);
+export function isCourtStateCurrent(
+  detail: Pick<GameReply, 'game' | 'boxScoreAt'>,
+  game: Game,
+): boolean {
+  const { period, clock } = getBoxScoreTime(detail);
+  const isInSamePeriod = period === game.period && clockSeconds(clock) > 0;
+  return isPeriodUnderWay(game) && isInSamePeriod && !getTrailingTime(detail, game);
 }
 
 function getSideWithBall(game: Game, plays: readonly Play[]): Side | undefined {

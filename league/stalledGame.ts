@@ -7,7 +7,11 @@ const MAX_STOPPAGE = 10 * MINUTE;
 const MAX_HALFTIME = 25 * MINUTE;
 
 /** Whether `game` is in play but has been unchanged for longer than any real pause. */
-export function isStalled(game: Pick<Game, 'status' | 'updatedAt'>, now: number): boolean {
-  const maxPause = game.status === 'Halftime' ? MAX_HALFTIME : MAX_STOPPAGE;
+export function isStalled(
+  game: Pick<Game, 'status' | 'updatedAt' | 'isCovered'>,
+  now: number,
+): boolean {
+  const mayBeHalftime = game.status === 'Halftime' || game.isCovered;
+  const maxPause = mayBeHalftime ? MAX_HALFTIME : MAX_STOPPAGE;
   return isInPlay(game) && now - Date.parse(game.updatedAt) >= maxPause;
 }

@@ -1,7 +1,7 @@
 import findLast from 'lodash/findLast';
-import range from 'lodash/range';
 import { z } from 'zod';
-import type { Play, Side } from '@league/model';
+import type { Play } from '@league/model';
+import { getPeriodScores } from '@league/plays';
 import { convertActions, leagueAction, type Action } from './actions';
 import { gameId, listOf } from './fields';
 import { NOT_STARTED, type Progress } from './gameReport';
@@ -14,20 +14,16 @@ export interface PlayByPlay {
   endedAt: string | null;
 }
 
-function progressOf(plays: Play[], latest: Action, ended: boolean): Progress {
-  const scoreAfter = (periods: number, side: Side): number =>
-    findLast(plays, (play) => play.period <= periods)?.[`${side}Score`] ?? 0;
-  const byPeriod = (side: Side): number[] =>
-    range(latest.period).map((n) => Math.max(0, scoreAfter(n + 1, side) - scoreAfter(n, side)));
-  const homeScore = scoreAfter(latest.period, 'home');
-  const awayScore = scoreAfter(latest.period, 'away');
+function getProgress(plays: Play[], latest: Action, ended: boolean): Progress {
+  const lastPlay = findLast(plays, (play) => play.period <= latest.period);
+  const { homeScore, awayScore } = lastPlay ?? NOT_STARTED;
   return {
     period: latest.period,
     final: ended && homeScore !== awayScore,
     secondsLeft: ended ? 0 : latest.clock,
     homeScore,
     awayScore,
-    periodScores: { home: byPeriod('home'), away: byPeriod('away') },
+    periodScores: getPeriodScores(plays, latest.period),
   };
 }
 
@@ -39,7 +35,7 @@ export const playByPlayFile = z
     const last = game.actions.at(-1);
     // A game ended by mistake at a tie goes on into overtime.
     const ended = end !== undefined && end.period >= (last?.period ?? 0);
-    const progress = last ? progressOf(plays, ended ? end : last, ended) : NOT_STARTED;
+    const progress = last ? getProgress(plays, ended ? end : last, ended) : NOT_STARTED;
     const endedAt = progress.final ? (end?.timeActual ?? null) : null;
     return { gameId: game.gameId, plays, progress, endedAt };
   });

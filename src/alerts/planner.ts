@@ -2,6 +2,7 @@ import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 import type { Ledger, PendingAlert } from '@/store/ledger';
 import { HOUR } from '@league/calendar';
+import { isAlertTypeHidden } from './hiddenAlerts';
 import { getSentAlert, toPastAlert, updateHistory } from './history';
 import { collectCopies, mergeCopies } from './ledgerCopies';
 import type { PlannerInput } from './plannerInput';
@@ -66,8 +67,9 @@ function decideDelivery(candidate: AlertCandidate, input: PlannerInput, ledger: 
   if (subscribedAt === undefined) return 'skip';
   const isBacklog = occursAt <= subscribedAt && !isAlreadyPlanned(candidate, ledger);
   const isMuted = game !== undefined && prefs.mutedGameIds.includes(game.id);
+  const isHidden = game !== undefined && isAlertTypeHidden(type, game.id, input.cover);
   // A game that stays close alerts at its next update.
-  if (isBacklog || isMuted) return type === 'close' ? 'skip' : refusal;
+  if (isBacklog || isMuted || isHidden) return type === 'close' ? 'skip' : refusal;
 
   const earliestTime = Math.max(dueAt, now);
   const deliveryTime = afterQuiet(earliestTime, prefs, clock.zone);

@@ -1,6 +1,7 @@
 import type { LocalClock } from '@/format/time';
 import type { Games } from '@/store/games';
 import type { Prefs } from '@/store/prefs';
+import type { Cover } from '@/store/spoilers/cover';
 import { HOUR, MINUTE } from '@league/calendar';
 import { isInPlay } from '@league/game';
 import type { Game, Update } from '@league/model';
@@ -24,6 +25,7 @@ export interface PlannerInput {
   clock: LocalClock;
   /** Without premium, the premium options are at their defaults. */
   prefs: Prefs;
+  cover: Cover;
   favouriteIds: readonly number[];
   trackedPlayerIds: readonly number[];
   targets: readonly TrackerTarget[];

@@ -7,6 +7,8 @@ import { getEntry, useReplies } from '@/store/replies';
 import { updatesResource } from '@/store/resources';
 import { getCachedGames, scoreboard } from '@/store/scoreboard';
 import { getServerTime } from '@/store/serverClock';
+import { useSpoilerChoices } from '@/store/spoilers/choices';
+import { useVisible } from '@/store/spoilers/visible';
 import { trackedPlayerIds, useTrackers } from '@/store/trackers';
 import { usePermission } from './permission';
 import { isRecent, type PlannerInput } from './plannerInput';
@@ -14,7 +16,8 @@ import { readTargets } from './targets';
 
 /** Defaults in place of the fan's own data would cancel or repeat their alerts. */
 export function isFanDataLoaded(): boolean {
-  return [useFavourites, usePrefs, useTrackers, useLedger].every((store) => store.isLoaded());
+  const stores = [useFavourites, usePrefs, useSpoilerChoices, useTrackers, useLedger];
+  return stores.every((store) => store.isLoaded());
 }
 
 export function hasTriedServerRecently(now: number): boolean {
@@ -30,6 +33,7 @@ export function readPlannerInput(now: number): PlannerInput {
     serverNow: getServerTime(now),
     clock: useDevice.getState().clock,
     prefs: premium ? prefs : { ...prefs, ...PREMIUM_DEFAULTS },
+    cover: useVisible.getState().cover,
     favouriteIds: favouriteIds(),
     trackedPlayerIds: trackedPlayerIds(premium),
     targets: readTargets(),

@@ -9,7 +9,7 @@ import { playersResource } from '@/store/resources';
 import { getCachedGames } from '@/store/scoreboard';
 import { getServerTime } from '@/store/serverClock';
 import { selectTrackedGames } from '@/store/trackedGames';
-import { readingOf } from '@/store/trackerReading';
+import { readTracker } from '@/store/trackerReading';
 import { useTrackers, type Tracker } from '@/store/trackers';
 import { HOUR } from '@league/calendar';
 import { getEarliestEndTime } from '@league/endTime';
@@ -31,7 +31,7 @@ function listAlertingTrackers(): TrackerWithTarget[] {
 export function readTargets(): TrackerTarget[] {
   return listAlertingTrackers().map((tracker) => {
     const { playerId, playerName, stat, target } = tracker;
-    const { teamId, matchup, progress } = readingOf(tracker, useReplies.getState());
+    const { teamId, matchup, progress } = readTracker(tracker, useReplies.getState());
     const isHit = matchup && progress?.outcome === 'Hit';
     const hit = isHit ? { gameId: matchup.id, value: progress.value } : undefined;
     return { playerId, playerName, teamId, stat, target, hit };

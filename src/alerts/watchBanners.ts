@@ -1,10 +1,11 @@
 import { useDevice } from '@/store/device';
-import { useReplies } from '@/store/replies';
 import { getCachedGames } from '@/store/scoreboard';
+import { useVisible } from '@/store/spoilers/visible';
 import { SECOND } from '@league/calendar';
 import { clockSeconds } from '@league/clock';
 import type { AlertGroup } from './alertGroups';
 import { dismissAllBanners, dismissBanners, useBanners } from './banners';
+import { isAlertHidden } from './hiddenAlerts';
 import { confirmOutcome, linksTo, markAlertsRead } from './receipts';
 import type { Reconciler } from './reconciler';
 
@@ -17,6 +18,10 @@ function isStale([{ event }, ...others]: AlertGroup): boolean {
   const isOver = game.status === 'Final' || game.status === 'Postponed';
   if (event.kind === 'close') return isOver || clockSeconds(game.clock) === 0;
   return isOver && (event.kind === 'start' || event.kind === 'reminder');
+}
+
+function isHidden(group: AlertGroup): boolean {
+  return group.some((alert) => isAlertHidden(alert, useVisible.getState().cover));
 }
 
 /** Shows the queued banners in turn and records their outcomes, until the result is called. */
@@ -43,7 +48,7 @@ export function watchBanners(reconciler: Reconciler): () => void {
   function advanceQueue(): void {
     const { queue, pathname } = useBanners.getState();
     const redundant = queue.filter((group) => group.every((alert) => linksTo(alert, pathname)));
-    const stale = queue.filter(isStale);
+    const stale = queue.filter((group) => isStale(group) || isHidden(group));
     if (redundant.length > 0) {
       const alerts = redundant.flat();
       void reconciler.updateLedger((ledger) => confirmOutcome(ledger, alerts, 'suppressed'));
@@ -61,7 +66,7 @@ export function watchBanners(reconciler: Reconciler): () => void {
       if (pathname !== previous.pathname) markScreenRead(pathname);
       advanceQueue();
     }),
-    useReplies.subscribe(advanceQueue),
+    useVisible.subscribe(advanceQueue),
     useDevice.subscribe(({ foreground }, previous) => {
       if (!foreground) dismissAllBanners();
       else if (!previous.foreground) markScreenRead(useBanners.getState().pathname);

@@ -3,13 +3,16 @@ import type { AlertLink } from '@/services/PushGateway';
 import type { AlertEvent, GameFields, ScoreFields, UnfinishedStatus } from '@/store/alertEvent';
 import type { LedgerAlert } from '@/store/ledger';
 import type { Prefs } from '@/store/prefs';
+import type { Cover } from '@/store/spoilers/cover';
 import { isOvertime, periodName } from '@league/clock';
 import { teamById } from '@league/teams';
 import { timeOfDay } from './wallClock';
+import { isEventCovered } from './hiddenAlerts';
 
 export interface WordingContext {
   prefs: Prefs;
   clock: LocalClock;
+  cover: Cover;
 }
 
 export interface AlertContent {
@@ -55,7 +58,9 @@ export function formatTitle(event: AlertEvent): string {
   }
 }
 
-function formatBody({ event, teamId }: LedgerAlert, { prefs, clock }: WordingContext): string {
+function formatBody({ event, teamId }: LedgerAlert, context: WordingContext): string {
+  const { prefs, clock, cover } = context;
+  const showsScore = prefs.showScores && !isEventCovered(event, cover);
   switch (event.kind) {
     case 'start':
       return {
@@ -71,15 +76,13 @@ function formatBody({ event, teamId }: LedgerAlert, { prefs, clock }: WordingCon
         : 'Should be over · see the result';
     case 'result': {
       const status = isOvertime(event.period) ? 'Final OT' : 'Final';
-      const result = prefs.showScores
-        ? `${status} · ${formatScore(event)}`
-        : 'Final · see the result';
+      const result = showsScore ? `${status} · ${formatScore(event)}` : 'Final · see the result';
       return event.isCorrection ? `Correction · ${result}` : result;
     }
     case 'resultWithdrawn':
       return `Correction · ${UNFINISHED_PHRASES[event.status]}`;
     case 'close':
-      return prefs.showScores
+      return showsScore
         ? `Close game · ${formatScore(event)} · ${event.clock} left in ${periodName(event.period)}`
         : 'Close game in the last minutes';
     case 'injury':
@@ -89,7 +92,7 @@ function formatBody({ event, teamId }: LedgerAlert, { prefs, clock }: WordingCon
     case 'target':
       return `Target reached · ${event.value}/${event.target} ${event.stat} · ${formatMatchup(event)}`;
     case 'text':
-      return prefs.showScores ? event.body : (event.bodyWithoutScore ?? event.body);
+      return showsScore ? event.body : (event.bodyWithoutScore ?? event.body);
   }
 }
 

@@ -102,7 +102,8 @@ export function formatTeamStanding(
   const { wins, losses, confRank } = standing;
   const suffix = ['st', 'nd', 'rd'][confRank - 1] ?? 'th';
   const rank = `${confRank}${suffix} in the ${team.conference}`;
-  const summary = wins + losses === 0 ? '0-0' : `${wins}-${losses} · ${rank}`;
+  const hasRank = wins + losses > 0 && !reply.isCovered;
+  const summary = hasRank ? `${wins}-${losses} · ${rank}` : `${wins}-${losses}`;
   return season ? `${summary} in ${season}` : summary;
 }
 

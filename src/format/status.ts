@@ -22,6 +22,7 @@ export function formatStatus(game: Game, localClock: LocalClock, isOverdue = fal
         ? { label: `Live ${periodName(period)}`, gameClock: clock }
         : { label: `End ${periodName(period)}` };
     case 'Final':
+      if (game.isCovered) return { label: 'Ended' };
       return { label: isOvertime(period) ? 'Final OT' : 'Final' };
     default:
       return { label: game.statusNote ?? status };

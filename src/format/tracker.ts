@@ -23,6 +23,7 @@ export function formatMatchup(matchup: Matchup, clock: LocalClock, today: string
   const tipLabel = tip ? formatWallTime(tip.time, clock) : 'Time TBD';
   const opponentAndDay = `${atHome ? 'vs' : 'at'} ${opponent} · ${formatDay(tip?.date ?? date, today)}`;
   if (isInPlay(matchup)) return opponentAndDay;
+  if (matchup.isCovered) return `${opponentAndDay} · Ended`;
   return `${opponentAndDay} · ${status === 'Scheduled' ? tipLabel : status}`;
 }
 

@@ -1,8 +1,8 @@
 import { gameResource, selectGameDetail, type GameDetail } from '@/store/gameDetail';
 import { isRemoved } from '@/store/games';
 import { getPreviewResource } from '@/store/preview';
-import { useReplies } from '@/store/replies';
-import { scoreboard, useGame, useGames } from '@/store/scoreboard';
+import { scoreboard } from '@/store/scoreboard';
+import { useGame, useGames, useVisibleReplies } from '@/store/spoilers/visible';
 import type { Game } from '@league/model';
 import { useEntry, useFetchStatus, type Fetched } from './useResource';
 import { useSubscription } from './useSubscription';
@@ -18,7 +18,7 @@ export interface OpenGame extends Fetched<GameDetail | null> {
 export function useGameDetail(id: number): OpenGame {
   const resource = gameResource(id);
   useSubscription([resource]);
-  const data = useReplies((state) => selectGameDetail(id, state));
+  const data = useVisibleReplies((state) => selectGameDetail(id, state));
   const game = useGame(id) ?? data?.game;
   const removed = useGames((games) => (game ? isRemoved(games, game) : id in games.removedAt));
 

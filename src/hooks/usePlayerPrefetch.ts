@@ -2,9 +2,10 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/services/services';
 import { useDevice } from '@/store/device';
 import { subscribeToResource } from '@/store/query/subscriptions';
-import { getEntry, restoreResource, useReplies, type Replies } from '@/store/replies';
+import { getEntry, restoreResource, type Replies } from '@/store/replies';
 import { playersResource } from '@/store/resources';
 import { scoreboard } from '@/store/scoreboard';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import { DAY } from '@league/calendar';
 
 const MAX_AGE = 7 * DAY;
@@ -20,7 +21,7 @@ export function usePlayerPrefetch(): void {
   const { league } = useServices();
   const [isCacheRead, setIsCacheRead] = useState(false);
   const isForeground = useDevice(({ foreground }) => foreground);
-  const isDue = useReplies(selectIsPrefetchDue);
+  const isDue = useVisibleReplies(selectIsPrefetchDue);
   const shouldFetch = isCacheRead && isForeground && isDue;
 
   useEffect(() => {

@@ -1,7 +1,8 @@
 import { useServices } from '@/services/services';
 import { selectStaleSince } from '@/store/dataAge';
 import { refreshResources } from '@/store/query/requests';
-import { getEntry, useReplies, type Entry, type Resource } from '@/store/replies';
+import { getEntry, type Entry, type Resource } from '@/store/replies';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import type { Game } from '@league/model';
 import { useSubscription } from './useSubscription';
 
@@ -20,7 +21,7 @@ export interface Fetched<T> extends FetchStatus {
 
 /** Reads part of an entry, without fetching. */
 export function useEntry<T, R, S>(resource: Resource<T, R>, select: (entry: Entry<T>) => S): S {
-  return useReplies((state) => select(getEntry(resource, state)));
+  return useVisibleReplies((state) => select(getEntry(resource, state)));
 }
 
 /** The status of a screen that shows `games` from `resources`. */
@@ -30,8 +31,10 @@ export function useFetchStatus(
 ): FetchStatus {
   const { league } = useServices();
   return {
-    failed: useReplies((state) => resources.some((each) => getEntry(each, state).failureCount > 0)),
-    staleSince: useReplies((state) => selectStaleSince(state, resources, games)),
+    failed: useVisibleReplies((state) =>
+      resources.some((each) => getEntry(each, state).failureCount > 0),
+    ),
+    staleSince: useVisibleReplies((state) => selectStaleSince(state, resources, games)),
     refresh: () => refreshResources(league, resources),
   };
 }

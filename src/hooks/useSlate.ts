@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDevice, useLocalClock } from '@/store/device';
 import { useFavouriteIds } from '@/store/favourites';
 import { hasLoaded } from '@/store/games';
-import { useReplies } from '@/store/replies';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import { getCachedGames, scoreboard } from '@/store/scoreboard';
 import { getServerTime } from '@/store/serverClock';
 import { getFavouriteGames, slateOf } from '@/store/slate';
@@ -32,7 +32,7 @@ export function useSlate(day: string): Fetched<Slate> {
   const today = useDevice((device) => device.today);
   const { zone } = useLocalClock();
   const favourites = useFavouriteIds();
-  const games = useReplies(getCachedGames);
+  const games = useVisibleReplies(getCachedGames);
   const slate = slateOf(games, { day, today, zone, favourites });
   // Only an empty day subscribes to the time.
   const serverTime = useDevice(({ now }) => (slate.length === 0 ? getServerTime(now) : undefined));

@@ -1,7 +1,7 @@
 import { formatRecord, formatTeamStanding } from '@/format/standings';
 import { getCurrentSeason } from '@/store/games';
 import { standingsResource } from '@/store/resources';
-import { useGames } from '@/store/scoreboard';
+import { useGames } from '@/store/spoilers/visible';
 import type { Team } from '@league/model';
 import type { StandingsReply } from '@league/replies';
 import { useEntry, useResource, type Fetched } from './useResource';

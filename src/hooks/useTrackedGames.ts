@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { gameResource } from '@/store/gameDetail';
-import { useReplies } from '@/store/replies';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import { scoreboard } from '@/store/scoreboard';
 import { selectGamesToPoll, selectTrackedGames, selectTradeGameIds } from '@/store/trackedGames';
 import type { Tracker } from '@/store/trackers';
@@ -9,9 +9,11 @@ import { useSubscription } from './useSubscription';
 
 /** Keeps the games that `trackers` follow current while the screen is visible. */
 export function useTrackedGames(trackers: Tracker[]): FetchStatus {
-  const games = useReplies(useShallow((state) => selectTrackedGames(trackers, state)));
-  const polledGames = useReplies(useShallow((state) => selectGamesToPoll(trackers, state)));
-  const tradeGameIds = useReplies(useShallow((state) => selectTradeGameIds(trackers, state)));
+  const games = useVisibleReplies(useShallow((state) => selectTrackedGames(trackers, state)));
+  const polledGames = useVisibleReplies(useShallow((state) => selectGamesToPoll(trackers, state)));
+  const tradeGameIds = useVisibleReplies(
+    useShallow((state) => selectTradeGameIds(trackers, state)),
+  );
   const boxScores = games.map(({ id }) => gameResource(id));
 
   useSubscription([scoreboard], { polledGames });

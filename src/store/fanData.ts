@@ -3,10 +3,18 @@ import { useFavourites } from './favourites';
 import { useLedger } from './ledger';
 import { useOnboarding } from './onboarding';
 import { usePrefs } from './prefs';
+import { useSpoilerChoices } from './spoilers/choices';
 import { confirmCreationTimes } from './trackerCreationTime';
 import { useTrackers } from './trackers';
 
-const SAVED_STORES = [useOnboarding, useFavourites, usePrefs, useTrackers, useLedger];
+const SAVED_STORES = [
+  useOnboarding,
+  useFavourites,
+  usePrefs,
+  useSpoilerChoices,
+  useTrackers,
+  useLedger,
+];
 
 /** Safe to repeat: it retries only what could not be read or written before. */
 export async function loadFanData(): Promise<void> {

@@ -8,6 +8,7 @@ import {
   teamReplySchema,
   updatesReplySchema,
   type Reply,
+  type StandingsReply,
 } from '@league/replies';
 import type { StreamTopic } from '@league/stream/messages';
 import { FALLBACK_INTERVAL } from './polling';
@@ -42,7 +43,7 @@ function defineTopicResource<T extends Reply>(
   return resource;
 }
 
-export const standingsResource = defineTopicResource(
+export const standingsResource = defineTopicResource<StandingsReply>(
   'standings',
   standingsReplySchema,
   (api, { signal }) => api.getStandings({ signal }),

@@ -89,11 +89,3 @@ export const scoreboard: Resource<Games, GamesUpdate> = {
 export function getCachedGames(state = useReplies.getState()): Games {
   return getEntry(scoreboard, state).data ?? NO_GAMES;
 }
-
-export function useGames<T>(select: (games: Games) => T): T {
-  return useReplies((state) => select(getCachedGames(state)));
-}
-
-export function useGame(id: number): Game | undefined {
-  return useGames(({ byId }) => byId[id]);
-}

@@ -15,7 +15,7 @@ import { getCachedGames, scoreboard } from './scoreboard';
 import { getServerTime } from './serverClock';
 import type { Tracker } from './trackers';
 
-export interface Matchup extends Pick<Game, 'id' | 'date' | 'tipTime' | 'status'> {
+export interface Matchup extends Pick<Game, 'id' | 'date' | 'tipTime' | 'status' | 'isCovered'> {
   atHome: boolean;
   opponent: string;
 }
@@ -30,12 +30,18 @@ export interface Reading {
   statsAsOf?: GameTime;
   badges: Feat[];
   /** Why there is no progress. */
-  gap?: 'loading' | 'failed' | 'noGame' | 'noStats' | 'inactive';
+  gap?: 'loading' | 'failed' | 'noGame' | 'noStats' | 'inactive' | 'covered';
 }
 
 export function getCurrentTeamId({ playerId, teamId }: Tracker, replies: Replies): number {
   const players = getEntry(playersResource, replies).data?.players;
   return players?.find(({ id }) => id === playerId)?.teamId ?? teamId;
+}
+
+/** Undefined if the game has no lines, as when it is covered. */
+function isInBoxScore(playerId: number, gameId: number, replies: Replies): boolean | undefined {
+  const lines = getEntry(gameResource(gameId), replies).data?.lines ?? [];
+  return lines.length > 0 ? lines.some((line) => line.playerId === playerId) : undefined;
 }
 
 export function gameOf(tracker: Tracker, replies: Replies): Game | undefined {
@@ -45,23 +51,20 @@ export function gameOf(tracker: Tracker, replies: Replies): Game | undefined {
       teamId: getCurrentTeamId(tracker, replies),
       firstTeamId: tracker.teamId,
       madeAt: Date.parse(tracker.createdAt),
-      isListed: (id) =>
-        getEntry(gameResource(id), replies).data?.lines.some(
-          ({ playerId }) => playerId === tracker.playerId,
-        ),
+      isListed: (gameId) => isInBoxScore(tracker.playerId, gameId, replies),
     },
     getServerTime(),
   );
 }
 
 function matchupOf(game: Game, teamId: number): Matchup {
-  const { id, date, tipTime, status } = game;
+  const { id, date, tipTime, status, isCovered } = game;
   const atHome = game.homeTeamId === teamId;
   const opponent = clubOf(game, atHome ? 'away' : 'home').abbreviation;
-  return { id, date, tipTime, status, atHome, opponent };
+  return { id, date, tipTime, status, isCovered, atHome, opponent };
 }
 
-function read(tracker: Tracker, replies: Replies): Reading {
+export function readTracker(tracker: Tracker, replies: Replies): Reading {
   const blank = { teamId: getCurrentTeamId(tracker, replies), badges: [] };
   const game = gameOf(tracker, replies);
   if (!game) {
@@ -75,6 +78,7 @@ function read(tracker: Tracker, replies: Replies): Reading {
   const { failureCount } = getEntry(gameResource(game.id), replies);
   const line = box?.lines.find(isHis);
   const known = { ...blank, matchup: matchupOf(game, line?.teamId ?? blank.teamId) };
+  if (game.isCovered) return { ...known, gap: 'covered' };
   if (!hasTippedOff(game)) return { ...known, progress: progressOf(tracker, undefined, false) };
   if (box === undefined) return { ...known, gap: failureCount ? 'failed' : 'loading' };
   if (!box?.lines.length) return { ...known, gap: 'noStats' };
@@ -96,7 +100,7 @@ const lastReadings = new WeakMap<Tracker, Reading>();
 
 /** Keeps its identity until something in it changes, so only that tracker is drawn again. */
 export function readingOf(tracker: Tracker, replies: Replies): Reading {
-  const [last, fresh] = [lastReadings.get(tracker), read(tracker, replies)];
+  const [last, fresh] = [lastReadings.get(tracker), readTracker(tracker, replies)];
   if (last && isEqual(last, fresh)) return last;
   lastReadings.set(tracker, fresh);
   return fresh;

@@ -29,6 +29,8 @@ const FINAL_GAME_ID = GAME_ID - 100;
 const SCHEDULED_GAME_ID = GAME_ID + 100;
 const GAME_PATH = `/game/${GAME_ID}`;
 const TEAM_PATH = `/team/${BOS}`;
+const HIDING_FAN = { saved: { spoilers: { hideScores: true } } };
+const WATCHING_FAN = { saved: { spoilers: { watchAlongs: { [GAME_ID]: { seq: 30, time: 0 } } } } };
 const FRESH_INSTALL = { onboarded: false };
 
 /** Every screen, segment, sheet and dialog of the app. */
@@ -55,6 +57,20 @@ export const SCREENS: Record<string, Screen> = {
   Flow: { path: GAME_PATH, control: ['tab', 'Flow'], readyText: /largest lead/i },
   Insights: { path: GAME_PATH, control: ['tab', 'Insights'], readyText: /true shooting/i },
   Shots: { path: GAME_PATH, control: ['tab', 'Shots'], readyText: 'By Zone' },
+  'Covered scores': {
+    path: '/',
+    fan: HIDING_FAN,
+    control: ['button', /worth watching/],
+    readyText: 'Worth watching',
+  },
+  'Covered game': { path: GAME_PATH, fan: HIDING_FAN, readyText: 'in step with your replay' },
+  'Watch along': { path: GAME_PATH, fan: WATCHING_FAN, readyText: 'On Court' },
+  'Watch along clock': {
+    path: GAME_PATH,
+    fan: WATCHING_FAN,
+    control: ['button', 'Set clock'],
+    readyText: 'Seconds',
+  },
   Teams: { path: '/teams', readyText: 'Atlanta Hawks' },
   'Team games': { path: TEAM_PATH, readyText: 'Knicks' },
   'Team roster': { path: TEAM_PATH, control: ['tab', 'Roster'], readyText: '#44' },

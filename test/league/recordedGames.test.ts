@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import omit from 'lodash/omit';
 import { formatRecap } from '@/format/recap';
 import { teamTotals } from '@league/boxScore';
@@ -9,7 +8,7 @@ import { effectiveFieldGoals, runsOf, SHORTEST_RUN, trueShooting } from '@league
 import { getPlayEntries } from '@league/playLog';
 import { rebuildBoxScore } from '@league/rebuildBoxScore';
 import { getRecap } from '@league/recap';
-import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
+import { describeArchived, describeRecorded, recordedPath } from '@test/fixtures/recorded';
 import { readRecordedGame, readRecordedGames } from '@test/fixtures/recordedGames';
 
 function getTeams({ game, lines, official }) {
@@ -128,11 +127,13 @@ describeRecorded('in every recorded game', () => {
   });
 });
 
-const ARCHIVED_GAME_PATH = recordedPath('../league-archive/games/boxscore_0022400762.json');
-const testArchived = existsSync(ARCHIVED_GAME_PATH) ? test : test.skip;
-
-testArchived('the recap of 0022400762 has the comeback and the winning shot', () => {
-  expect(getRecapText(readRecordedGame(ARCHIVED_GAME_PATH))).toMatch(
-    /^Sacramento came from 12 down.* DeRozan won it with 2\.1 seconds left in overtime\./,
-  );
+describeArchived('0022400762', () => {
+  test('has a recap with the comeback and the winning shot', () => {
+    const detail = readRecordedGame(
+      recordedPath('../league-archive/games/boxscore_0022400762.json'),
+    );
+    expect(getRecapText(detail)).toMatch(
+      /^Sacramento came from 12 down.* DeRozan won it with 2\.1 seconds left in overtime\./,
+    );
+  });
 });

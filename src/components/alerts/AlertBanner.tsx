@@ -15,8 +15,7 @@ import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 import { useServices } from '@/services/services';
-import { useLocalClock } from '@/store/device';
-import { usePrefs } from '@/store/prefs';
+import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { AlertText } from './AlertText';
 import { openAlertLink } from './openAlertLink';
 
@@ -46,7 +45,7 @@ interface BannerProps {
 function Banner({ group, queuedGroups }: BannerProps): ReactNode {
   const styles = useStyles();
   const services = useServices();
-  const { title, body, link } = formatGroup(group, { prefs: usePrefs(), clock: useLocalClock() });
+  const { title, body, link } = formatGroup(group, useWordingContext());
   const top = useSafeAreaInsets().top + SIZE.header;
   const animated = !useReducedMotion();
   const teamId = group.length === 1 ? group[0].teamId : undefined;

@@ -9,7 +9,7 @@ import { formatDay, formatWallTime } from '@/format/time';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice, useLocalClock } from '@/store/device';
 import type { PastAlert, PendingAlert } from '@/store/ledger';
-import { usePrefs } from '@/store/prefs';
+import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { daysBetween, wallTime } from '@league/calendar';
 import { AlertText } from './AlertText';
 
@@ -28,7 +28,7 @@ export function AlertRow({ alert }: { alert: PendingAlert | PastAlert }): ReactN
   const styles = useStyles();
   const clock = useLocalClock();
   const today = useDevice((device) => device.today);
-  const { title, body, link } = formatAlert(alert, { prefs: usePrefs(), clock });
+  const { title, body, link } = formatAlert(alert, useWordingContext());
   const { date, time } = wallTime(alert.at, clock.zone);
   const state = getRowState(alert);
   const timeTone = state === 'held' || state === 'missed' ? 'orange' : 'ink';

@@ -5,13 +5,13 @@ import { countUnreadAlerts } from '@/alerts/receipts';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/hooks/useTheme';
-import { useLedger } from '@/store/ledger';
+import { useVisibleLedger } from '@/hooks/unmasked/useVisibleAlerts';
 
 const MAX_BADGE_COUNT = 9;
 
 export function AlertsButton(): ReactNode {
   const styles = useStyles();
-  const unreadCount = useLedger(countUnreadAlerts);
+  const unreadCount = countUnreadAlerts(useVisibleLedger());
   return (
     <View>
       <IconButton

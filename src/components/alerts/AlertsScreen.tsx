@@ -11,7 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useServices } from '@/services/services';
 import { useFavouriteIds } from '@/store/favourites';
-import { useLedger } from '@/store/ledger';
+import { useVisibleLedger } from '@/hooks/unmasked/useVisibleAlerts';
 import { buildAlertListItems, type AlertListItem } from './alertListItems';
 import { AlertRow } from './AlertRow';
 import { DeliveryNotice } from './DeliveryNotice';
@@ -39,7 +39,7 @@ function NoAlerts(): ReactNode {
 
 export function AlertsScreen(): ReactNode {
   const [upcomingLimit, setUpcomingLimit] = useState(INITIAL_UPCOMING_LIMIT);
-  const items = buildAlertListItems(useLedger(), upcomingLimit);
+  const items = buildAlertListItems(useVisibleLedger(), upcomingLimit);
   const reconciler = getReconciler(useServices());
 
   // On unmount, so that the Unread section stays for the whole visit.

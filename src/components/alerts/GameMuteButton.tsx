@@ -5,7 +5,7 @@ import { lightTap } from '@/services/haptics';
 import { getEnabledTypes, toggleGameMuted } from '@/store/alertChoices';
 import { useFavouriteIds } from '@/store/favourites';
 import { usePrefs } from '@/store/prefs';
-import { useReplies } from '@/store/replies';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import { getCurrentTeamId } from '@/store/trackerReading';
 import { useTrackers } from '@/store/trackers';
 import { involvesAny } from '@league/game';
@@ -15,7 +15,7 @@ function useCanAlert(game: Game): boolean {
   const prefs = usePrefs();
   const teamIds = useFavouriteIds().filter((id) => getEnabledTypes(prefs, id).length > 0);
   const { trackers } = useTrackers();
-  const hasTrackedPlayer = useReplies((replies) =>
+  const hasTrackedPlayer = useVisibleReplies((replies) =>
     trackers.some((tracker) => involvesAny(game, [getCurrentTeamId(tracker, replies)])),
   );
   return game.status !== 'Final' && (involvesAny(game, teamIds) || hasTrackedPlayer);

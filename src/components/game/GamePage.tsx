@@ -17,6 +17,7 @@ import type { PageRow, Segment } from './segmentTypes';
 import { useGameView } from './useGameView';
 import { usePageScroll } from './usePageScroll';
 import { useSize } from './useSize';
+import { WATCH_ALONG_BAR_HEIGHT } from './watchAlong/WatchAlongBar';
 
 /** The segment bar's. */
 const STICKY_ROW_INDICES = [1];
@@ -24,10 +25,12 @@ const STICKY_ROW_INDICES = [1];
 interface Props {
   game: Game;
   fetched: Fetched<GameDetail | null>;
+  /** The watch-along bar, which floats above the tab bar. */
+  controls?: ReactNode;
 }
 
 /** One list holds the whole page, so the scoreboard scrolls away and leaves the screen to the segment. */
-export function GamePage({ game, fetched }: Props): ReactNode {
+export function GamePage({ game, fetched, controls }: Props): ReactNode {
   const detail = fetched.data;
   const [segment, setSegment] = useState(SEGMENTS[0]);
   const [page, measurePage] = useSize();
@@ -97,12 +100,14 @@ export function GamePage({ game, fetched }: Props): ReactNode {
           onScroll={onScroll}
           onRefresh={fetched.refresh}
           gutter={0}
+          ListFooterComponent={controls ? <View style={styles.controlsSpace} /> : null}
           contentContainerStyle={{
             paddingTop: 0,
             // A short segment must not pull the scoreboard back down.
             minHeight: detail ? page.height + scoreboard.height : undefined,
           }}
         />
+        {controls}
       </View>
       {detail && view.openPlayerId !== undefined && (
         <PlayerSheet
@@ -118,5 +123,6 @@ export function GamePage({ game, fetched }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  controlsSpace: { height: WATCH_ALONG_BAR_HEIGHT },
   overlay: { position: 'absolute', zIndex: 1, alignSelf: 'center' },
 });

@@ -11,7 +11,7 @@ import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice, useLocalClock } from '@/store/device';
 import { useFavouriteIds } from '@/store/favourites';
-import { useGames } from '@/store/scoreboard';
+import { useGames } from '@/store/spoilers/visible';
 import { hasGamesInStrip } from '@/store/slate';
 import { teamById } from '@league/teams';
 import type { NearestGames } from '@league/teamSchedule';

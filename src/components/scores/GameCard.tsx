@@ -27,7 +27,7 @@ import {
 } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
-import { ClutchTag } from './ClutchTag';
+import { CardTag } from './CardTag';
 import { GameCardFooter } from './GameCardFooter';
 import { StatusChip } from './StatusChip';
 
@@ -52,11 +52,13 @@ function CardSide({ game, side }: { game: Game; side: Side }): ReactNode {
         )}
       </View>
       <View style={styles.figure}>
-        {hasScore(game) ? (
+        {game.isCovered && <Icon name="eye-off-outline" size={20} tone="outline" />}
+        {hasScore(game) && (
           <Text size={28} weight={700} tone={lost ? 'idle' : 'ink'} maxFontSizeMultiplier={1.1}>
             {game[`${side}Score`]}
           </Text>
-        ) : (
+        )}
+        {!hasScore(game) && !game.isCovered && (
           <Text size={16} weight={700} tone="secondary" maxFontSizeMultiplier={1.1}>
             {record}
           </Text>
@@ -81,22 +83,23 @@ interface Props {
   teamId?: number;
   /** False in a list of one day's games. */
   showDate?: boolean;
+  isWorthWatching?: boolean;
 }
 
 export const GameCard = memo(function GameCard(props: Props): ReactNode {
-  const { game, teamId, showDate = true } = props;
+  const { game, teamId, showDate = true, isWorthWatching } = props;
   const styles = useStyles();
   const localClock = useLocalClock();
   const today = useDevice((device) => device.today);
   const isOverdue = useIsOverdue(game);
   const followed = useFavourites((state) => involvesAny(game, favouriteIds(state)));
   const result = teamId === undefined ? undefined : getTeamResult(game, teamId);
-  const isClutchTime = isInClutchTime(game);
+  const tag = isInClutchTime(game) ? 'Clutch time' : isWorthWatching && 'Worth watching';
   const isWatchable = isInPlay(game) || (game.status === 'Scheduled' && !isOverdue);
   const broadcaster = isWatchable ? game.broadcaster : undefined;
   const accessibilityLabel = compact([
     describeGame(game, localClock, isOverdue),
-    isClutchTime && 'clutch time',
+    tag && tag.toLowerCase(),
     result,
     showDate && !isInPlay(game) && formatDay(localDay(game, localClock.zone), today),
     game.label,
@@ -109,7 +112,7 @@ export const GameCard = memo(function GameCard(props: Props): ReactNode {
       testID="game-card"
       aria-label={accessibilityLabel}
       onPress={() => router.navigate(`/game/${game.id}`)}
-      style={[styles.card, isClutchTime && styles.highlighted]}
+      style={[styles.card, tag && styles.highlighted]}
     >
       <View style={styles.matchup}>
         <CardSide game={game} side="away" />
@@ -120,7 +123,7 @@ export const GameCard = memo(function GameCard(props: Props): ReactNode {
         <CardSide game={game} side="home" />
       </View>
       <GameCardFooter label={game.label} broadcaster={broadcaster} />
-      {isClutchTime && <ClutchTag />}
+      {tag && <CardTag label={tag} />}
     </Touchable>
   );
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { AlertsButton } from '@/components/alerts/AlertsButton';
 import { Header, SettingsButton } from '@/components/navigation/Header';
+import { HideScoresButton } from '@/components/spoilers/HideScoresButton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/services/services';
 
@@ -11,17 +12,20 @@ export function ScoresHeader(): ReactNode {
     <Header
       title="Scores"
       left={
-        gamesLabel && (
-          <Text
-            size={12}
-            weight={500}
-            tone="orange"
-            maxFontSizeMultiplier={1.2}
-            style={styles.label}
-          >
-            {gamesLabel}
-          </Text>
-        )
+        <>
+          <HideScoresButton />
+          {gamesLabel && (
+            <Text
+              size={12}
+              weight={500}
+              tone="orange"
+              maxFontSizeMultiplier={1.2}
+              style={styles.label}
+            >
+              {gamesLabel}
+            </Text>
+          )}
+        </>
       }
       right={
         <>
@@ -33,4 +37,4 @@ export function ScoresHeader(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ label: { marginLeft: 10 } });
+const styles = StyleSheet.create({ label: { flexShrink: 1 } });

@@ -6,9 +6,10 @@ import { useSelectedDay, useSlate } from '@/hooks/useSlate';
 import { useStandings } from '@/hooks/useStandings';
 import { useDevice } from '@/store/device';
 import { DateStrip } from './DateStrip';
+import { DayGames } from './DayGames';
 import { EmptyDay } from './EmptyDay';
 import { FollowInvitation } from './FollowInvitation';
-import { GameCard, GameCardsSkeleton } from './GameCard';
+import { GameCardsSkeleton } from './GameCard';
 
 export function ScoresScreen(): ReactNode {
   const today = useDevice((device) => device.today);
@@ -28,9 +29,7 @@ export function ScoresScreen(): ReactNode {
             onRefresh={() => Promise.all([slate.refresh(), standings.refresh()])}
           >
             <FollowInvitation />
-            {games.map((game) => (
-              <GameCard key={game.id} game={game} showDate={false} />
-            ))}
+            <DayGames games={games} />
             {favouriteGames && <EmptyDay favouriteGames={favouriteGames} />}
           </ScreenScrollView>
         )}

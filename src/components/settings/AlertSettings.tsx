@@ -11,7 +11,7 @@ import { ALERT_TYPE_NAMES } from '@/constants/alertTypes';
 import { SPACE } from '@/constants/theme';
 import { TEAM_ALERT_TYPES } from '@/services/PushGateway';
 import { useServices } from '@/services/services';
-import { useLedger } from '@/store/ledger';
+import { useVisibleLedger } from '@/hooks/unmasked/useVisibleAlerts';
 import { savePrefs, usePrefs } from '@/store/prefs';
 import { QuietHoursSettings } from './QuietHoursSettings';
 import { TestAlertRow } from './TestAlertRow';
@@ -19,9 +19,7 @@ import { TestAlertRow } from './TestAlertRow';
 export function AlertSettings(): ReactNode {
   const services = useServices();
   const { alerts, showScores } = usePrefs();
-  const heldCount = useLedger(
-    ({ pending }) => Object.values(pending).filter(({ isHeld }) => isHeld).length,
-  );
+  const heldCount = Object.values(useVisibleLedger().pending).filter(({ isHeld }) => isHeld).length;
 
   return (
     <View>

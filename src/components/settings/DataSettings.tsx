@@ -10,6 +10,7 @@ import { useServices, type Services } from '@/services/services';
 import { useFavourites } from '@/store/favourites';
 import { usePrefs } from '@/store/prefs';
 import { clearLeagueData } from '@/store/query/eviction';
+import { useSpoilerChoices } from '@/store/spoilers/choices';
 import { useTrackers } from '@/store/trackers';
 
 const RESULTS = {
@@ -20,7 +21,8 @@ const RESULTS = {
 /** Leaves the trial and the unlock alone. */
 async function clearAllData(services: Services): Promise<boolean> {
   // The fan's choices go first, or the alerts would be planned again from them.
-  const saved = await Promise.all([useFavourites.reset(), useTrackers.reset(), usePrefs.reset()]);
+  const stores = [useFavourites, useTrackers, usePrefs, useSpoilerChoices];
+  const saved = await Promise.all(stores.map((store) => store.reset()));
   await Promise.all([clearLeagueData(), clearAlerts(services)]);
   return saved.every(Boolean);
 }

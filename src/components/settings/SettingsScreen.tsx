@@ -1,5 +1,6 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { SpoilerSettings } from '@/components/spoilers/SpoilerSettings';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
@@ -13,6 +14,7 @@ export function SettingsScreen(): ReactNode {
   const { SettingsPanel } = useServices();
   return (
     <ScreenScrollView gutter={SPACE.form} gap={SPACE.section}>
+      <SpoilerSettings />
       <AlertSettings />
       <PremiumAlertOptions />
       <PremiumSettings />

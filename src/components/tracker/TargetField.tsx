@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { NumberInput } from '@/components/ui/NumberInput';
 import { Text } from '@/components/ui/Text';
-import { FONT_FAMILIES, RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
 
 const HINT = 'Whole or half numbers, such as 25 or 8.5.';
 
@@ -14,7 +13,6 @@ interface Props {
 }
 
 export function TargetField({ text, problem, onChange, onSubmit }: Props): ReactNode {
-  const styles = useStyles();
   return (
     <View style={styles.field}>
       <Text size={16} weight={500}>
@@ -28,33 +26,19 @@ export function TargetField({ text, problem, onChange, onSubmit }: Props): React
       ) : (
         <Text tone="secondary">{HINT}</Text>
       )}
-      <TextInput
+      <NumberInput
         aria-label="Target"
         accessibilityHint={problem ?? HINT}
         inputMode="decimal"
-        enterKeyHint="done"
         autoFocus={text === ''}
         maxLength={12}
-        maxFontSizeMultiplier={2}
         value={text}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
-        style={[styles.input, problem !== undefined && styles.refused]}
+        isInvalid={problem !== undefined}
       />
     </View>
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  field: { gap: 8 },
-  input: {
-    padding: SPACE.gutter,
-    borderWidth: 1,
-    borderColor: colours.outline,
-    borderRadius: RADIUS.card,
-    fontFamily: FONT_FAMILIES[500],
-    fontSize: 20,
-    color: colours.ink,
-  },
-  refused: { borderColor: colours.red },
-}));
+const styles = StyleSheet.create({ field: { gap: 8 } });

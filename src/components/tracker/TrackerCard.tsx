@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { formatStatsAsOf } from '@/format/stats';
 import { formatLine, formatMatchup } from '@/format/tracker';
 import { useDevice, useLocalClock } from '@/store/device';
-import { useReplies } from '@/store/replies';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import { readingOf } from '@/store/trackerReading';
 import type { Tracker } from '@/store/trackers';
 import { PlayerLabel } from './PlayerLabel';
@@ -16,6 +16,7 @@ import { TrackerProgress } from './TrackerProgress';
 import { TrackerStatus } from './TrackerStatus';
 
 const GAPS = {
+  covered: 'Hidden until you reveal the game',
   failed: 'Stats not loaded',
   noGame: 'No game in the next week',
   noStats: 'Stats not yet available',
@@ -30,7 +31,7 @@ interface Props {
 export function LiveTracker({ tracker, menu }: Props): ReactNode {
   const clock = useLocalClock();
   const today = useDevice((device) => device.today);
-  const reading = useReplies((replies) => readingOf(tracker, replies));
+  const reading = useVisibleReplies((replies) => readingOf(tracker, replies));
   const { teamId, matchup, progress, playerStatus, statsAsOf, badges, gap } = reading;
   return (
     <>

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { formatStatusText } from '@/format/status';
 import { formatPlayerStatus } from '@/format/tracker';
 import { useLocalClock } from '@/store/device';
-import { useGames } from '@/store/scoreboard';
+import { useGames } from '@/store/spoilers/visible';
 import type { Matchup } from '@/store/trackerReading';
 import { isInPlay } from '@league/game';
 import type { PlayerStatus } from '@league/tracker/playerStatus';

@@ -12,12 +12,14 @@ import { Text } from './Text';
 
 interface Props {
   title: string;
+  /** Moves the card to the top of the screen, clear of the keyboard. */
+  hasTextInput?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 /** A card that floats over the screen for as long as it is mounted. */
-export function Dialog({ title, onClose, children }: Props): ReactNode {
+export function Dialog({ title, hasTextInput, onClose, children }: Props): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
 
@@ -33,11 +35,21 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { paddingTop: top + 16, paddingBottom: bottom + 16 }]}>
+      <View
+        style={[
+          styles.scrim,
+          hasTextInput && styles.atTop,
+          { paddingTop: top + 16, paddingBottom: bottom + 16 },
+        ]}
+      >
         <DismissArea onDismiss={onClose} />
         <View onAccessibilityEscape={onClose} style={styles.card}>
           <Frost />
-          <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             <Text role="heading" size={28} weight={700} align="center">
               {title}
             </Text>
@@ -49,7 +61,7 @@ export function Dialog({ title, onClose, children }: Props): ReactNode {
   );
 }
 
-interface ConfirmProps extends Omit<Props, 'children'> {
+interface ConfirmProps extends Pick<Props, 'title' | 'onClose'> {
   message: string;
   confirmLabel: string;
   onConfirm(): unknown;
@@ -82,6 +94,7 @@ const useStyles = themedStyles(({ colours }) => ({
     paddingHorizontal: 16,
     backgroundColor: colours.scrim,
   },
+  atTop: { justifyContent: 'flex-start' },
   card: {
     flexShrink: 1,
     width: '100%',

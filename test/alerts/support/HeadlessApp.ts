@@ -17,6 +17,7 @@ import { savePrefs, usePrefs, type Prefs } from '@/store/prefs';
 import { clearLeagueData } from '@/store/query/eviction';
 import { useSaveStatus } from '@/store/savedStore';
 import { setServerTime } from '@/store/serverClock';
+import { useSpoilerChoices } from '@/store/spoilers/choices';
 import { refreshLeague, restoreLeague, startLeagueSync } from '@/store/sync';
 import { useTrackers } from '@/store/trackers';
 import { secureStorageOf, storageOf, type Fan } from '@test/fixtures/fan';
@@ -29,6 +30,7 @@ const STORES = [
   useDevice,
   useFavourites,
   usePrefs,
+  useSpoilerChoices,
   useTrackers,
   useLedger,
   useBanners,

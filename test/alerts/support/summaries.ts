@@ -3,10 +3,15 @@ import type { Alert } from '@/services/PushGateway';
 import { useDevice } from '@/store/device';
 import { useLedger, type LedgerAlert } from '@/store/ledger';
 import { usePrefs } from '@/store/prefs';
+import { useVisible } from '@/store/spoilers/visible';
 import type { RecordedAlert } from '@test/standIns/RecordingGateway';
 
 export function getWordingContext() {
-  return { prefs: usePrefs.getState(), clock: useDevice.getState().clock };
+  return {
+    prefs: usePrefs.getState(),
+    clock: useDevice.getState().clock,
+    cover: useVisible.getState().cover,
+  };
 }
 
 export function describeAlert(alert: LedgerAlert) {

@@ -12,6 +12,7 @@ import { hasScore, winner } from '@league/game';
 import type { Game, Side } from '@league/model';
 import { getSituation } from '@league/situation';
 import { clubOf, teamById, type Club } from '@league/teams';
+import { WatchAlongLink } from '../watchAlong/WatchAlongLink';
 import { LineScore } from './LineScore';
 import { BonusMark, PossessionMark, TimeoutMarks } from './SituationMarks';
 
@@ -85,7 +86,10 @@ export function Scoreboard({
       )}
       <View style={styles.matchup}>
         <ScoreboardSide game={game} detail={detail} side="away" />
-        <StatusChip game={game} clockTone="orange" />
+        <View>
+          <StatusChip game={game} clockTone="orange" />
+          {detail && detail.plays.length > 0 && <WatchAlongLink gameId={game.id} />}
+        </View>
         <ScoreboardSide game={game} detail={detail} side="home" />
       </View>
       {hasScore(game) && <LineScore game={game} />}

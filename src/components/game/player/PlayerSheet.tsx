@@ -15,6 +15,7 @@ import { isSubstitution } from '@league/plays';
 import { getClubs, teamById } from '@league/teams';
 import { PlayLogRow } from '../plays/PlayLogRow';
 import { Section } from '../Section';
+import { PlayerShots } from '../shots/PlayerShots';
 import { StatGrid } from './StatGrid';
 
 interface Props {
@@ -73,6 +74,7 @@ export function PlayerSheet({ onClose, ...props }: Props & { onClose(): void }):
         </View>
       )}
       {line.played ? <StatGrid line={line} /> : <Text align="center">Has not played yet.</Text>}
+      <PlayerShots game={game} plays={detail.plays} playerId={playerId} />
       <PlayerPlays {...props} />
     </Sheet>
   );

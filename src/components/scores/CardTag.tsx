@@ -5,13 +5,13 @@ import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
 /** Positioned over a game card's top padding, so that it does not change the card's height. */
-export function ClutchTag(): ReactNode {
+export function CardTag({ label }: { label: string }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.overlay}>
       <View style={styles.tag}>
         <Text size={12} weight={600} tone="page" maxFontSizeMultiplier={1.2}>
-          Clutch time
+          {label}
         </Text>
       </View>
     </View>
