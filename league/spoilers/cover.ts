@@ -39,16 +39,23 @@ export function maskGame(game: Game): Game {
 }
 
 /** The Cup's quarterfinals and semifinals have regular-season ids. */
-function isKnockout({ id, label = '' }: Game): boolean {
+export function isKnockout({ id, label = '' }: Game): boolean {
   const type = gameTypeOf(id);
   return type === 'Playoffs' || type === 'PlayIn' || CUP_KNOCKOUT_LABEL.test(label);
 }
 
 /** Whether the fact that `game` is listed tells the result of one of `coveredGames`. */
-export function revealsCoveredResult(game: Game, coveredGames: readonly Game[], openGames: readonly Game[]): boolean {
+export function revealsCoveredResult(
+  game: Game,
+  coveredGames: readonly Game[],
+  openGames: readonly Game[],
+): boolean {
   if (!isKnockout(game)) return false;
   const earlierGames = coveredGames.filter(
-    (other) => other.date < game.date && isKnockout(other) && involvesAny(other, [game.awayTeamId, game.homeTeamId]),
+    (other) =>
+      other.date < game.date &&
+      isKnockout(other) &&
+      involvesAny(other, [game.awayTeamId, game.homeTeamId]),
   );
   if (earlierGames.length === 0) return false;
 

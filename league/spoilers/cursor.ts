@@ -18,15 +18,23 @@ export const cursorSchema = z.object({
 
 export type Cursor = z.infer<typeof cursorSchema>;
 
+/** Playback needs the times twice a second, and parsing a game's worth takes milliseconds. */
+const playTimesCache = new WeakMap<readonly Play[], number[]>();
+
 /** Never decreasing. Plays with no `occurredAt` are timed by the game clock. */
 function getPlayTimes(plays: readonly Play[]): number[] {
+  const cached = playTimesCache.get(plays);
+  if (cached) return cached;
+
   const hasWallClock = plays[0]?.occurredAt !== undefined;
   let latestTime = 0;
-  return plays.map((play) => {
+  const times = plays.map((play) => {
     const time = hasWallClock ? Date.parse(play.occurredAt ?? '') : elapsedSeconds(play) * SECOND;
     if (time > latestTime) latestTime = time;
     return latestTime;
   });
+  playTimesCache.set(plays, times);
+  return times;
 }
 
 /** An `index` of -1 is before the first play. */

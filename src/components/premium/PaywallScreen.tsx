@@ -29,7 +29,7 @@ const FEATURES = [
   {
     icon: 'analytics-outline',
     title: 'Game insights',
-    detail: 'Runs, pace and shooting efficiency',
+    detail: 'Lineups, runs, pace and shooting efficiency',
   },
   {
     icon: 'notifications-outline',

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { UnlistedGamesNotice } from '@/components/spoilers/UnlistedGamesNotice';
 import { Loaded } from '@/components/ui/Loaded';
 import { ScreenScrollView } from '@/components/ui/ScreenScrollView';
 import { SPACE } from '@/constants/theme';
@@ -29,6 +30,7 @@ export function ScoresScreen(): ReactNode {
             onRefresh={() => Promise.all([slate.refresh(), standings.refresh()])}
           >
             <FollowInvitation />
+            <UnlistedGamesNotice />
             <DayGames games={games} />
             {favouriteGames && <EmptyDay favouriteGames={favouriteGames} />}
           </ScreenScrollView>

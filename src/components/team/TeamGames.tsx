@@ -2,6 +2,7 @@ import groupBy from 'lodash/groupBy';
 import { useState, type ReactNode } from 'react';
 import { GameCardsSkeleton } from '@/components/scores/GameCard';
 import { GameSection } from '@/components/scores/GameSection';
+import { UnlistedGamesNotice } from '@/components/spoilers/UnlistedGamesNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useFetchStatus } from '@/hooks/useResource';
 import { useSubscription } from '@/hooks/useSubscription';
@@ -38,6 +39,7 @@ export function TeamGames({ teamId, from }: { teamId: number; from: FetchedTeam 
           {games.length > 0 && (
             <MonthStrip months={Object.keys(byMonth)} selected={month} onSelect={setMonth} />
           )}
+          <UnlistedGamesNotice />
           {month ? (
             <GameSection games={shown} teamIds={[teamId]} />
           ) : (

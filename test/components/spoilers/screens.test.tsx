@@ -209,6 +209,12 @@ describe('Scores', () => {
     expect(getCardLabels()).toEqual(['Celtics at Knicks, Ended', 'Lakers at Nuggets, Ended']);
   });
 
+  test('warns of unlisted games after a covered playoff game, even if there are none', async () => {
+    const league = new FixedLeague().putGame(aFinalGame({ id: 42600104 }));
+    await renderApp('/', { league, ...HIDING });
+    expect(screen.getByText(/would give away a hidden result/)).toBeOnTheScreen();
+  });
+
   test("reveals the day's games", async () => {
     await openScores();
     await pressButton('Reveal all');
@@ -238,6 +244,17 @@ describe('Scores', () => {
     await pressButton('Which are worth watching?');
     expect(league.requests).toEqual([`/games/${GAME_ID}`, `/games/${BLOWOUT.id}`]);
   });
+});
+
+test("a rematch's preview has no result or series score for a covered game", async () => {
+  const rematch = aGame({ id: REMATCH_ID, date: '2027-01-14', tipTime: null });
+  await renderApp(`/game/${REMATCH_ID}`, {
+    league: new FixedLeague().putGames([aFinalGame(), rematch]),
+    ...HIDING,
+  });
+  await pass();
+  expect(screen.getByTestId('section Last Five')).toHaveTextContent(/@ NYKEnded$/);
+  expect(screen.getByTestId('section Season Series')).toHaveTextContent(/score hidden.*Ended$/);
 });
 
 test('the standings are covered again after a visit to another tab', async () => {

@@ -18,16 +18,16 @@ const HEADING = { size: 12, weight: 500, tone: 'secondary', maxFontSizeMultiplie
 function ResultRow({ game, teamId }: { game: Game; teamId: number }): ReactNode {
   const side = game.homeTeamId === teamId ? 'home' : 'away';
   const opponent = clubOf(game, getOtherSide(side));
+  const rowProps = {
+    game,
+    club: opponent,
+    matchup: `${side === 'home' ? 'vs' : '@'} ${opponent.abbreviation}`,
+  };
+  if (game.isCovered) return <GameLinkRow {...rowProps} result="Ended" resultTone="secondary" />;
+
   const won = getTeamResult(game, teamId) === 'won';
-  return (
-    <GameLinkRow
-      game={game}
-      club={opponent}
-      matchup={`${side === 'home' ? 'vs' : '@'} ${opponent.abbreviation}`}
-      result={`${won ? 'W' : 'L'} ${formatScoreFor(game, side)}`}
-      resultTone={won ? 'green' : 'red'}
-    />
-  );
+  const result = `${won ? 'W' : 'L'} ${formatScoreFor(game, side)}`;
+  return <GameLinkRow {...rowProps} result={result} resultTone={won ? 'green' : 'red'} />;
 }
 
 export function LastFive({

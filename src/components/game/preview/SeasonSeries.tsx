@@ -43,14 +43,15 @@ export function SeasonSeries({
   homeTeamGames: Game[];
 }): ReactNode {
   const { games, wins } = getSeasonSeries(game, homeTeamGames);
-  if (wins.away + wins.home === 0) return null;
+  const isCovered = games.some((meeting) => meeting.isCovered);
+  if (wins.away + wins.home === 0 && !isCovered) return null;
 
   const isOver = games.every(({ status }) => status === 'Final');
   const otherMeetings = games.filter(({ id }) => id !== game.id);
   return (
     <Section title="Season Series">
       <Text size={18} weight={700} align="center" style={styles.score}>
-        {formatSeriesScore(game, wins, isOver)}
+        {isCovered ? 'Series score hidden' : formatSeriesScore(game, wins, isOver)}
       </Text>
       {otherMeetings.map((meeting) => (
         <MeetingRow key={meeting.id} game={meeting} />
