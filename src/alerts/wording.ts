@@ -6,8 +6,8 @@ import type { Prefs } from '@/store/prefs';
 import type { Cover } from '@/store/spoilers/cover';
 import { isOvertime, periodName } from '@league/clock';
 import { teamById } from '@league/teams';
-import { timeOfDay } from './wallClock';
 import { isEventCovered } from './hiddenAlerts';
+import { timeOfDay } from './wallClock';
 
 export interface WordingContext {
   prefs: Prefs;

@@ -1,7 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { gameResource } from '@/store/gameDetail';
-import { useVisibleReplies } from '@/store/spoilers/visible';
 import { scoreboard } from '@/store/scoreboard';
+import { useVisibleReplies } from '@/store/spoilers/visible';
 import { selectGamesToPoll, selectTrackedGames, selectTradeGameIds } from '@/store/trackedGames';
 import type { Tracker } from '@/store/trackers';
 import { useFetchStatus, type FetchStatus } from './useResource';

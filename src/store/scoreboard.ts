@@ -1,7 +1,6 @@
 import max from 'lodash/max';
 import type { ApiResponse, LeagueApi } from '@/services/LeagueApi';
 import { addDays, daysBetween, leagueDate } from '@league/calendar';
-import type { Game } from '@league/model';
 import { MAX_DAYS, type GamesReply } from '@league/replies';
 import { getGamesDigest } from '@league/stream/gamePatch';
 import {

@@ -1,14 +1,14 @@
+// eslint-disable-next-line import/order -- It must load before React.
 import { measureRenders } from '@test/support/renderCounter';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import countBy from 'lodash/countBy';
 import pick from 'lodash/pick';
-import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { FlatList } from 'react-native';
 import { GameScreen } from '@/components/game/GameScreen';
 import { HOUR, MINUTE, SECOND } from '@league/calendar';
 import { buildLiveGame, buildPlays, OPENING_PLAYS, PLAYERS } from '@test/fixtures/fullGame';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import {
-  aBadge,
   aFinalGame,
   aGame,
   aLine,

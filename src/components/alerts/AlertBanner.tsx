@@ -12,10 +12,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
 import { useServices } from '@/services/services';
-import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { AlertText } from './AlertText';
 import { openAlertLink } from './openAlertLink';
 

@@ -6,10 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { formatDay, formatWallTime } from '@/format/time';
+import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice, useLocalClock } from '@/store/device';
 import type { PastAlert, PendingAlert } from '@/store/ledger';
-import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { daysBetween, wallTime } from '@league/calendar';
 import { AlertText } from './AlertText';
 

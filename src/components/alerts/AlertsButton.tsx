@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { countUnreadAlerts } from '@/alerts/receipts';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { themedStyles } from '@/hooks/useTheme';
 import { useVisibleLedger } from '@/hooks/unmasked/useVisibleAlerts';
+import { themedStyles } from '@/hooks/useTheme';
 
 const MAX_BADGE_COUNT = 9;
 

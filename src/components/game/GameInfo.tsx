@@ -1,5 +1,5 @@
-import isEqual from 'lodash/isEqual';
 import compact from 'lodash/compact';
+import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';

@@ -10,8 +10,8 @@ import { formatDay } from '@/format/time';
 import { useScrolledTo } from '@/hooks/useScrolledTo';
 import { themedStyles } from '@/hooks/useTheme';
 import { useLocalClock } from '@/store/device';
-import { useGames } from '@/store/spoilers/visible';
 import { localDay, MAX_DAY_OFFSET } from '@/store/slate';
+import { useGames } from '@/store/spoilers/visible';
 import { addDays, daysBetween } from '@league/calendar';
 
 const DAY_WIDTH = 58;
