@@ -31,5 +31,9 @@ export function isAlertHidden({ type, event }: LedgerAlert, cover: Cover): boole
 
 export function omitHiddenAlerts(ledger: Ledger, cover: Cover): Ledger {
   const isHidden = (alert: LedgerAlert): boolean => isAlertHidden(alert, cover);
-  return { ...ledger, pending: omitBy(ledger.pending, isHidden), history: omitBy(ledger.history, isHidden) };
+  return {
+    ...ledger,
+    pending: omitBy(ledger.pending, isHidden),
+    history: omitBy(ledger.history, isHidden),
+  };
 }

@@ -13,7 +13,10 @@ import { Scoreboard } from './header/Scoreboard';
 import { TeamBanner } from './header/TeamBanner';
 import type { PlaceholderProps } from './segmentTypes';
 
-function describeWatchAlong(canWatchAlong: boolean, { data, failed }: PlaceholderProps['fetched']): string {
+function describeWatchAlong(
+  canWatchAlong: boolean,
+  { data, failed }: PlaceholderProps['fetched'],
+): string {
   if (canWatchAlong) return 'Follow it play by play, in step with your replay or stream.';
   if (failed) return "Couldn't load the plays. Pull down to try again.";
   return data === undefined ? 'Loading the plays…' : 'There are no plays to follow yet.';
@@ -24,15 +27,28 @@ export function CoveredGame({ game, fetched }: PlaceholderProps): ReactNode {
   return (
     <>
       <Stack.Screen options={{ header: () => <TeamBanner game={game} showsScore={false} /> }} />
-      {fetched.staleSince !== undefined && <LastUpdated at={fetched.staleSince} onRetry={fetched.refresh} />}
+      {fetched.staleSince !== undefined && (
+        <LastUpdated at={fetched.staleSince} onRetry={fetched.refresh} />
+      )}
       <ScreenScrollView gutter={0} gap={SPACE.section} onRefresh={fetched.refresh}>
         <Scoreboard game={game} detail={undefined} />
         <View style={styles.choices}>
-          <Text role="heading" aria-level={2} size={20} weight={300} tone="secondary" align="center">
+          <Text
+            role="heading"
+            aria-level={2}
+            size={20}
+            weight={300}
+            tone="secondary"
+            align="center"
+          >
             The score is hidden
           </Text>
           <Button label="Reveal" variant="secondary" onPress={() => revealGames([game.id])} />
-          <Button label="Watch along" disabled={!canWatchAlong} onPress={() => startWatchAlong(game.id)} />
+          <Button
+            label="Watch along"
+            disabled={!canWatchAlong}
+            onPress={() => startWatchAlong(game.id)}
+          />
           <Text tone="secondary" align="center">
             {describeWatchAlong(canWatchAlong, fetched)}
           </Text>

@@ -49,9 +49,14 @@ export function CoveredDayPanel({ dayGames, ratings, onRequestRatings }: Props):
   return (
     <View style={styles.panel}>
       {!hasEndedGame && <Text style={styles.message}>Scores are hidden.</Text>}
-      {hasEndedGame && ratings.length === 0 && <PanelAction label="Which are worth watching?" onPress={onRequestRatings} />}
+      {hasEndedGame && ratings.length === 0 && (
+        <PanelAction label="Which are worth watching?" onPress={onRequestRatings} />
+      )}
       {ratings.length > 0 && <LiveText style={styles.message}>{describeRatings(ratings)}</LiveText>}
-      <PanelAction label="Reveal all" onPress={() => revealGames(coveredGames.map(({ id }) => id))} />
+      <PanelAction
+        label="Reveal all"
+        onPress={() => revealGames(coveredGames.map(({ id }) => id))}
+      />
     </View>
   );
 }

@@ -20,7 +20,11 @@ export function SpoilerSettings(): ReactNode {
       {hideScores && (
         <ToggleRow
           label="Only my teams"
-          caption={hasFavourites ? 'Other games show their scores' : 'Hides nothing until you follow a team'}
+          caption={
+            hasFavourites
+              ? 'Other games show their scores'
+              : 'Hides nothing until you follow a team'
+          }
           on={onlyMyTeams}
           onChange={(on) => saveSpoilerChoices({ onlyMyTeams: on })}
         />

@@ -3,9 +3,19 @@ import { TextInput, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 
-export function NumberInput({ isInvalid, ...rest }: TextInputProps & { isInvalid: boolean }): ReactNode {
+export function NumberInput({
+  isInvalid,
+  ...rest
+}: TextInputProps & { isInvalid: boolean }): ReactNode {
   const styles = useStyles();
-  return <TextInput enterKeyHint="done" maxFontSizeMultiplier={2} {...rest} style={[styles.input, isInvalid && styles.invalid]} />;
+  return (
+    <TextInput
+      enterKeyHint="done"
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[styles.input, isInvalid && styles.invalid]}
+    />
+  );
 }
 
 const useStyles = themedStyles(({ colours }) => ({

@@ -13,7 +13,10 @@ export function useUncoverable<T, R>(resource: Resource<T, R>): Fetched<T> & { u
 
   const isForeground = useDevice(({ foreground }) => foreground);
   if (isUncovered && !isForeground) setIsUncovered(false);
-  useEffect(() => navigation.getParent()?.addListener('blur', () => setIsUncovered(false)), [navigation]);
+  useEffect(
+    () => navigation.getParent()?.addListener('blur', () => setIsUncovered(false)),
+    [navigation],
+  );
 
   const data = isUncovered ? unmaskedData : fetched.data;
   return { ...fetched, data, uncover: () => setIsUncovered(true) };

@@ -17,12 +17,17 @@ function selectRating(gameId: number, replies: Replies): Rating {
 }
 
 /** By game id, the rating of each covered Final of `dayGames`. Empty until `isRequested`. */
-export function useWorthWatching(dayGames: readonly Game[], isRequested: boolean): Record<number, Rating> {
+export function useWorthWatching(
+  dayGames: readonly Game[],
+  isRequested: boolean,
+): Record<number, Rating> {
   const finals = isRequested ? dayGames.filter(({ status }) => status === 'Final') : [];
   // Every Final is requested, because the covered ones alone could name the fan's teams.
   useSubscription(finals.map(({ id }) => gameResource(id)));
   const coveredIds = finals.filter(({ isCovered }) => isCovered).map(({ id }) => id);
   return useReplies(
-    useShallow((replies) => Object.fromEntries(coveredIds.map((id) => [id, selectRating(id, replies)]))),
+    useShallow((replies) =>
+      Object.fromEntries(coveredIds.map((id) => [id, selectRating(id, replies)])),
+    ),
   );
 }

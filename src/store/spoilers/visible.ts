@@ -19,7 +19,10 @@ interface Visible {
 function deriveVisible(previous?: Visible): Visible {
   const replies = useReplies.getState();
   const choices = useSpoilerChoices.getState();
-  const cover = unlessSame(previous?.cover, computeCover(getCachedGames(replies), choices, favouriteIds(), getServerTime()));
+  const cover = unlessSame(
+    previous?.cover,
+    computeCover(getCachedGames(replies), choices, favouriteIds(), getServerTime()),
+  );
   return { cover, replies: maskReplies(replies, cover) };
 }
 

@@ -47,7 +47,11 @@ function advanceToNow({ game, plays }: GameDetail, watchAlong: WatchAlong): Watc
 /** `update` returns undefined to save nothing. */
 function updateWatchAlong(
   gameId: number,
-  update: (current: WatchAlong, plays: readonly Play[], saved: WatchAlong) => WatchAlong | undefined,
+  update: (
+    current: WatchAlong,
+    plays: readonly Play[],
+    saved: WatchAlong,
+  ) => WatchAlong | undefined,
 ): void {
   const detail = getDetail(gameId);
   const saved = useSpoilerChoices.getState().watchAlongs[gameId];
@@ -63,7 +67,10 @@ export function startWatchAlong(gameId: number): void {
 }
 
 /** Playback carries on from the new position. */
-export function moveCursor(gameId: number, move: (plays: readonly Play[], cursor: Cursor) => Cursor): void {
+export function moveCursor(
+  gameId: number,
+  move: (plays: readonly Play[], cursor: Cursor) => Cursor,
+): void {
   updateWatchAlong(gameId, ({ playingAt, ...cursor }, plays) => ({
     ...move(plays, cursor),
     playingAt: playingAt === undefined ? undefined : Date.now(),
@@ -71,7 +78,10 @@ export function moveCursor(gameId: number, move: (plays: readonly Play[], cursor
 }
 
 export function setPlaying(gameId: number, isPlaying: boolean): void {
-  updateWatchAlong(gameId, (current) => ({ ...current, playingAt: isPlaying ? Date.now() : undefined }));
+  updateWatchAlong(gameId, (current) => ({
+    ...current,
+    playingAt: isPlaying ? Date.now() : undefined,
+  }));
 }
 
 /** Shows the plays that have fallen due. Call it regularly while the game is playing on screen. */

@@ -16,7 +16,10 @@ interface Props {
   onClose(): void;
 }
 
-function ClockField({ label, ...inputProps }: TextInputProps & { label: string; isInvalid: boolean }): ReactNode {
+function ClockField({
+  label,
+  ...inputProps
+}: TextInputProps & { label: string; isInvalid: boolean }): ReactNode {
   return (
     <View style={styles.field}>
       <Text size={12}>{label}</Text>
@@ -44,14 +47,38 @@ export function ClockDialog({ initialPeriod, onSubmit, onClose }: Props): ReactN
     <Dialog title="Match your screen" hasTextInput onClose={onClose}>
       <View role="radiogroup" aria-label="Period" style={styles.periods}>
         {periods.map((each) => (
-          <Chip key={each} role="radio" label={periodName(each)} selected={each === period} onPress={() => setPeriod(each)} />
+          <Chip
+            key={each}
+            role="radio"
+            label={periodName(each)}
+            selected={each === period}
+            onPress={() => setPeriod(each)}
+          />
         ))}
       </View>
       <View style={styles.fields}>
-        <ClockField label="Minutes" inputMode="numeric" maxLength={2} value={minutesText} onChangeText={setMinutesText} {...fieldProps} />
-        <ClockField label="Seconds" inputMode="decimal" maxLength={4} value={secondsText} onChangeText={setSecondsText} {...fieldProps} />
+        <ClockField
+          label="Minutes"
+          inputMode="numeric"
+          maxLength={2}
+          value={minutesText}
+          onChangeText={setMinutesText}
+          {...fieldProps}
+        />
+        <ClockField
+          label="Seconds"
+          inputMode="decimal"
+          maxLength={4}
+          value={secondsText}
+          onChangeText={setSecondsText}
+          {...fieldProps}
+        />
       </View>
-      {problem && <LiveText weight={600} align="center">{problem}</LiveText>}
+      {problem && (
+        <LiveText weight={600} align="center">
+          {problem}
+        </LiveText>
+      )}
       <Button label="Set" onPress={submitClock} />
       <Button label="Cancel" variant="secondary" onPress={onClose} />
     </Dialog>

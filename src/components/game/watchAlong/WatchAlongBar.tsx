@@ -64,12 +64,36 @@ export function WatchAlongBar({ detail: { game, plays }, isLive }: Props): React
   return (
     <View role="toolbar" aria-label="Watch along" style={[styles.bar, { bottom }]}>
       <Control icon="time-outline" label="Set clock" onPress={() => setDialog('clock')} />
-      <Control repeatable icon="play-skip-back" label="Previous" aria-label="Previous play" onPress={() => moveCursor(id, stepBack)} />
-      <Control repeatable icon={isPlaying ? 'pause' : 'play'} label={isPlaying ? 'Pause' : 'Play'} onPress={() => setPlaying(id, !isPlaying)} />
-      <Control repeatable icon="play-skip-forward" label="Next" aria-label="Next play" onPress={() => moveCursor(id, stepForward)} />
-      <Control icon="play-forward" label="Skip break" disabled={!isAtBreak(plays)} onPress={resumeAfterBreak} />
+      <Control
+        repeatable
+        icon="play-skip-back"
+        label="Previous"
+        aria-label="Previous play"
+        onPress={() => moveCursor(id, stepBack)}
+      />
+      <Control
+        repeatable
+        icon={isPlaying ? 'pause' : 'play'}
+        label={isPlaying ? 'Pause' : 'Play'}
+        onPress={() => setPlaying(id, !isPlaying)}
+      />
+      <Control
+        repeatable
+        icon="play-skip-forward"
+        label="Next"
+        aria-label="Next play"
+        onPress={() => moveCursor(id, stepForward)}
+      />
+      <Control
+        icon="play-forward"
+        label="Skip break"
+        disabled={!isAtBreak(plays)}
+        onPress={resumeAfterBreak}
+      />
       <Control icon="eye-outline" label="Reveal" onPress={() => setDialog('reveal')} />
-      {dialog === 'clock' && <ClockDialog initialPeriod={game.period} onSubmit={setClock} onClose={closeDialog} />}
+      {dialog === 'clock' && (
+        <ClockDialog initialPeriod={game.period} onSubmit={setClock} onClose={closeDialog} />
+      )}
       {dialog === 'reveal' && (
         <ConfirmDialog
           title="Stop watching along?"

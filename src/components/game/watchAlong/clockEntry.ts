@@ -20,6 +20,7 @@ export function parseClockEntry(entry: ClockEntry): { clock: string } | { proble
 
   const seconds = Number(minutesText) * 60 + Number(`0${secondsText.replace(',', '.')}`);
   const maxSeconds = periodSeconds(period);
-  if (seconds > maxSeconds) return { problem: `${periodName(period)} starts at ${formatClock(maxSeconds)}.` };
+  if (seconds > maxSeconds)
+    return { problem: `${periodName(period)} starts at ${formatClock(maxSeconds)}.` };
   return { clock: formatClock(seconds) };
 }
