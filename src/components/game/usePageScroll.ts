@@ -46,7 +46,9 @@ export function usePageScroll<Row>(
   useEffect(() => {
     if (!focused || previousSegmentRef.current === segmentTitle) return;
     previousSegmentRef.current = segmentTitle;
-    if (offsetRef.current > scoreboardHeight) scrollToSegment();
+    // Also when already there, because a toolbar of another height can shift the offset.
+    const isBarPinned = Math.ceil(offsetRef.current) >= Math.floor(scoreboardHeight);
+    if (isBarPinned) scrollToSegment();
   });
 
   return { listRef, onScroll, scoreHidden, atTop, scrollToSegment };

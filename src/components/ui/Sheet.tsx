@@ -142,7 +142,7 @@ export function Sheet({ title, caption, action, onClose, children }: Props): Rea
               <HeaderAction label="Done" onPress={closeSheet} />
             </View>
           </View>
-          <BottomSheetScrollView>
+          <BottomSheetScrollView tabIndex={0}>
             <View style={[styles.content, { paddingBottom: SPACE.form + bottom }]}>{children}</View>
           </BottomSheetScrollView>
         </BottomSheet>

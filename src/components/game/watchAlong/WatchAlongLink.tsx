@@ -6,10 +6,16 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useSpoilerChoices } from '@/store/spoilers/choices';
 import { startWatchAlong } from '@/store/spoilers/watchAlong';
 
-/** Starts a watch-along of a game whose score is showing. */
+/** Starts a watch-along. During one, it says that the status above it is not the real game's. */
 export function WatchAlongLink({ gameId }: { gameId: number }): ReactNode {
   const isWatching = useSpoilerChoices(({ watchAlongs }) => gameId in watchAlongs);
-  if (isWatching) return null;
+  if (isWatching) {
+    return (
+      <Text size={10} tone="secondary" align="center" maxFontSizeMultiplier={1.2}>
+        At your pace
+      </Text>
+    );
+  }
   return (
     <Touchable onPress={() => startWatchAlong(gameId)} style={styles.link}>
       <Icon name="play-circle-outline" size={18} tone="secondary" />
