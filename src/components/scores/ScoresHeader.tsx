@@ -37,4 +37,4 @@ export function ScoresHeader(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ label: { flexShrink: 1 } });
+const styles = StyleSheet.create({ label: { flexShrink: 1, alignSelf: 'center' } });

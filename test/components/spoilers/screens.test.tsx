@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { router } from 'expo-router';
 import { act, fireEvent, getMockConfig, screen, within } from 'expo-router/testing-library';
 import fc from 'fast-check';
@@ -206,6 +207,23 @@ describe('Scores', () => {
   test('hides scores with the eye', async () => {
     await openScores({});
     await pressControl('switch', 'Hide scores');
+    expect(getCardLabels()).toEqual(['Celtics at Knicks, Ended', 'Lakers at Nuggets, Ended']);
+  });
+
+  test("shows no cached result at launch while the fan's choices are being read", async () => {
+    const league = await openScores();
+    const multiGet = jest.mocked(AsyncStorage.multiGet);
+    const readStorage = multiGet.getMockImplementation()!;
+    multiGet.mockImplementation(async (keys) => {
+      const isChoicesRead = keys.every((key) => key.startsWith('fan:spoilers'));
+      if (isChoicesRead) await new Promise((resolve) => setTimeout(resolve, SECOND));
+      return readStorage(keys);
+    });
+    await relaunchApp('/', { league });
+    multiGet.mockImplementation(readStorage);
+    expect(screen.queryAllByTestId('game-card')).toEqual([]);
+
+    await pass(SECOND);
     expect(getCardLabels()).toEqual(['Celtics at Knicks, Ended', 'Lakers at Nuggets, Ended']);
   });
 

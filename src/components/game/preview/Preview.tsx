@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Loaded } from '@/components/ui/Loaded';
+import { Notice } from '@/components/ui/Notice';
 import { formatTipTime } from '@/format/time';
 import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useMatchup } from '@/hooks/useMatchup';
@@ -15,7 +15,7 @@ import { SeasonSeries } from './SeasonSeries';
 
 /** The Summary before the tip. */
 export function Preview({ game }: { game: Game }): ReactNode {
-  const matchup = useMatchup(game);
+  const { data: matchup, failed, refresh } = useMatchup(game);
   const localClock = useLocalClock();
   const today = useDevice((device) => device.today);
   const isOverdue = useIsOverdue(game);
@@ -26,23 +26,24 @@ export function Preview({ game }: { game: Game }): ReactNode {
       <GameInfo
         tipTime={formatTipTime(game, localClock, today)}
         broadcaster={game.broadcaster}
-        arena={matchup.data?.preview?.arena}
-        officials={matchup.data?.preview?.officials}
+        arena={matchup?.preview?.arena}
+        officials={matchup?.preview?.officials}
       />
-      {/* The page shows the age of the data where it cannot scroll away. */}
-      <Loaded
-        from={{ ...matchup, staleSince: undefined }}
-        subject="the matchup"
-        skeleton={<StatsSkeleton />}
-      >
-        {({ preview, updates, teamGames }) => (
-          <>
-            <Availability game={game} preview={preview} updates={updates} />
-            <LastFive game={game} teamGames={teamGames} />
-            <SeasonSeries game={game} homeTeamGames={teamGames.home} />
-          </>
-        )}
-      </Loaded>
+      {matchup && (
+        <>
+          <Availability game={game} preview={matchup.preview} updates={matchup.updates} />
+          <LastFive game={game} teamGames={matchup.teamGames} />
+          <SeasonSeries game={game} homeTeamGames={matchup.teamGames.home} />
+        </>
+      )}
+      {!matchup && !failed && <StatsSkeleton />}
+      {!matchup && failed && (
+        <Notice
+          icon="cloud-offline-outline"
+          message="Couldn't load the matchup"
+          action={{ label: 'Retry', onPress: refresh }}
+        />
+      )}
     </Sections>
   );
 }
