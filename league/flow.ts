@@ -28,12 +28,13 @@ export interface Flow {
 /** How the margin moved, given a game's plays from the tip, oldest first. */
 export function flowOf(plays: readonly Play[]): Flow {
   let playedSeconds = 0;
-  const points = swingsOf(plays).flatMap((swing, index): FlowPoint[] => {
+  const points: FlowPoint[] = [];
+  swingsOf(plays).forEach((swing, index) => {
     const play = plays[index]!;
     // Officials put time back on the clock, but the chart only runs forwards.
     playedSeconds = Math.max(playedSeconds, elapsedSeconds(play));
-    if (!swing.scored) return [];
-    return [{ ...swing, play, seconds: playedSeconds, margin: homeMargin(play) }];
+    if (swing.scored)
+      points.push({ play, seconds: playedSeconds, margin: homeMargin(play), ...swing });
   });
 
   function largestLead(side: Side): FlowPoint | undefined {

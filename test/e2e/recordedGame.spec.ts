@@ -3,7 +3,7 @@ import path from 'node:path';
 import { startBackend, type Backend } from '@test/support/backend';
 import { expect, test } from './fixtures';
 
-const { LEAGUE_DATA } = process.env;
+const LEAGUE_DATA = process.env.LEAGUE_DATA;
 
 let backend: Backend;
 
