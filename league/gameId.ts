@@ -30,6 +30,18 @@ export function getRegularSeasonIdRange(season?: number): [first: number, last: 
   return [gameIdOf('Regular', season ?? 0, 0), gameIdOf('Regular', season ?? 99, SERIALS - 1)];
 }
 
+/** A playoff id ends in round, series and game: 42300163 is round 1, series 6, game 3. */
+const PLAYOFF_SERIAL = /00([1-4])([0-7])[1-7]$/;
+
+/** Returns undefined unless `gameId` is a game of a playoff series. */
+export function parsePlayoffId(
+  gameId: number,
+): { roundNumber: number; seriesIndex: number } | undefined {
+  const match = PLAYOFF_SERIAL.exec(String(gameId));
+  if (gameTypeOf(gameId) !== 'Playoffs' || !match) return undefined;
+  return { roundNumber: Number(match[1]), seriesIndex: Number(match[2]) };
+}
+
 /** The id as the league's files spell it: `0022400740`. */
 export function formatGameId(gameId: number): string {
   return String(gameId).padStart(10, '0');

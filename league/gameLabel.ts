@@ -1,7 +1,4 @@
-import { gameTypeOf } from './gameId';
-
-/** A playoff id ends in round, series and game: 42300163 is round 1, series 6, game 3. */
-const PLAYOFF_ID = /00([1-4])([0-7])[1-7]$/;
+import { gameTypeOf, parsePlayoffId } from './gameId';
 
 /** In each round, the East's series are numbered before the West's. */
 const CONFERENCE_ROUNDS = [
@@ -11,11 +8,11 @@ const CONFERENCE_ROUNDS = [
 ];
 
 function formatPlayoffRound(gameId: number): string {
-  const [, roundNumber, seriesIndex] = PLAYOFF_ID.exec(String(gameId)) ?? [];
-  if (!roundNumber) return 'Playoffs';
-  const round = CONFERENCE_ROUNDS[Number(roundNumber) - 1];
+  const playoffId = parsePlayoffId(gameId);
+  if (!playoffId) return 'Playoffs';
+  const round = CONFERENCE_ROUNDS[playoffId.roundNumber - 1];
   if (!round) return 'Finals';
-  return `${Number(seriesIndex) < round.seriesPerConference ? 'East' : 'West'} ${round.name}`;
+  return `${playoffId.seriesIndex < round.seriesPerConference ? 'East' : 'West'} ${round.name}`;
 }
 
 function formatCupStage(cupStage: string): string {

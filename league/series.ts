@@ -1,14 +1,11 @@
 import countBy from 'lodash/countBy';
 import range from 'lodash/range';
 import { leader } from './game';
-import { gameTypeOf } from './gameId';
+import { parsePlayoffId } from './gameId';
 import type { Game, Score } from './model';
 
 const WINS_NEEDED = 4;
 const MAX_GAMES = 2 * WINS_NEEDED - 1;
-
-/** A playoff id ends in round, series and game: 42300163 is round 1, series 6, game 3. */
-const SERIES_GAME_ID = /00[1-4][0-7][1-7]$/;
 
 type SeriesGame = Score & Pick<Game, 'status' | 'homeTeamId' | 'awayTeamId'>;
 
@@ -20,7 +17,7 @@ function getGameNumber(gameId: number): number {
 
 /** Returns the ids of all seven games in the series of `gameId`, or none outside the playoffs. */
 export function getSeriesGameIds(gameId: number): number[] {
-  if (gameTypeOf(gameId) !== 'Playoffs' || !SERIES_GAME_ID.test(String(gameId))) return [];
+  if (!parsePlayoffId(gameId)) return [];
   const firstGameId = gameId - getGameNumber(gameId) + 1;
   return range(firstGameId, firstGameId + MAX_GAMES);
 }
