@@ -1,5 +1,6 @@
 import countBy from 'lodash/countBy';
 import uniq from 'lodash/uniq';
+import { formatCount } from '@/format/stats';
 import type { AlertEvent } from '@/store/alertEvent';
 import type { LedgerAlert } from '@/store/ledger';
 import { isQuiet, spansNight } from './quietHours';
@@ -53,9 +54,7 @@ export function formatGroup(group: AlertGroup, context: WordingContext): AlertCo
   if (group.length === 1) return formatAlert(group[0], context);
 
   const countsByNoun = countBy(group, ({ event }) => NOUNS[event.kind]);
-  const counts = Object.entries(countsByNoun).map(
-    ([noun, count]) => `${count} ${noun}${count === 1 ? '' : 's'}`,
-  );
+  const counts = Object.entries(countsByNoun).map(([noun, count]) => formatCount(count, noun));
   const suffix = formatQuietSuffix(group[0].at, context);
   return counts.length === 1
     ? { title: counts[0] + suffix, body: listTitles(group), link: '/alerts' }

@@ -4,6 +4,7 @@ import { foldName } from '@league/names';
 import { teamById } from '@league/teams';
 import type { UpdateFilter } from '@league/updateFilter';
 import { getAilment, getUpdateCategory, hasPublishedTime } from '@league/updates';
+import { formatCount } from './stats';
 import { formatDay, formatMoment, formatWallTime, type LocalClock } from './time';
 
 const MOST_TEAMS_NAMED = 3;
@@ -38,7 +39,7 @@ export function formatAbsenceReason(update: Update): string {
 }
 
 export function countUpdates({ length }: readonly Update[]): string {
-  return `${length} ${length === 1 ? 'update' : 'updates'}`;
+  return formatCount(length, 'update');
 }
 
 /** As in `Injury · Out, Doubtful · Celtics`. */

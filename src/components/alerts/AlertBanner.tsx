@@ -12,6 +12,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { formatCount } from '@/format/stats';
 import { useWordingContext } from '@/hooks/unmasked/useVisibleAlerts';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { themedStyles } from '@/hooks/useTheme';
@@ -86,7 +87,7 @@ function Banner({ group, queuedGroups }: BannerProps): ReactNode {
       {queuedAlerts.length > 0 && (
         <Touchable onPress={openQueuedAlerts} style={styles.more}>
           <Text weight={500} align="center">
-            {queuedAlerts.length === 1 ? '1 more alert' : `${queuedAlerts.length} more alerts`}
+            {formatCount(queuedAlerts.length, 'more alert')}
           </Text>
         </Touchable>
       )}

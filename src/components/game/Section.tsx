@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+
+export function Panel({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
+  return <View style={[useStyles().panel, style]}>{children}</View>;
+}
 
 /** A heading over an outlined panel. */
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -10,7 +14,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
   return (
     <View testID={`section ${title}`} style={styles.section}>
       <SectionHeading title={title} />
-      <View style={styles.panel}>{children}</View>
+      <Panel>{children}</Panel>
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { NearMatchNotice } from '@/components/ui/NearMatchNotice';
 import { SearchField } from '@/components/ui/SearchField';
+import { formatCount } from '@/format/stats';
 import { useFavouriteIds } from '@/store/favourites';
 import { searchTeams } from '@league/search';
 import { Step } from './Step';
@@ -11,7 +12,7 @@ import { TeamTile, TILE_GAP } from './TeamTile';
 
 function continueLabel(count: number): string {
   if (count === 0) return 'Continue without teams';
-  return `Continue with ${count} ${count === 1 ? 'team' : 'teams'}`;
+  return `Continue with ${formatCount(count, 'team')}`;
 }
 
 export function TeamsStep({ onDone }: { onDone(): void }): ReactNode {

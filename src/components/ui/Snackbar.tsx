@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useOffsetAboveTabBar } from '@/hooks/useOffsetAboveTabBar';
 import { themedStyles } from '@/hooks/useTheme';
 import { SECOND } from '@league/calendar';
 import { IconButton } from './IconButton';
@@ -29,7 +29,6 @@ interface Props {
 /** A brief message with one action, above the tab bar. A new `key` restarts its timeout. */
 export function Snackbar({ message, action, onDismiss }: Props): ReactNode {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const [timeoutMs, setTimeoutMs] = useState(DEFAULT_TIMEOUT);
   const handleTimeout = useEffectEvent(onDismiss);
   useAnnouncement(`${message} ${action.label} is available.`);
@@ -43,7 +42,7 @@ export function Snackbar({ message, action, onDismiss }: Props): ReactNode {
     return () => clearTimeout(timer);
   }, [timeoutMs]);
 
-  const bottom = SIZE.tabBar + Math.max(insets.bottom, SPACE.gutter);
+  const bottom = useOffsetAboveTabBar();
   return (
     <View testID="snackbar" role="status" style={[styles.snackbar, { bottom }]}>
       <Text tone="page" maxFontSizeMultiplier={1.5} style={styles.message}>

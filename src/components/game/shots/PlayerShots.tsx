@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Game, Play } from '@league/model';
 import { filterShots, getShotPlays, type ShotPlay } from '@league/shots';
+import { Panel } from '../Section';
 import { ShotChart } from './ShotChart';
 import { ShotLegend } from './ShotLegend';
 import { useShotTeams, type ShotTeam } from './useShotTeams';
@@ -19,13 +19,13 @@ interface PanelProps {
 const PlayerShotsPanel = memo(function PlayerShotsPanel({ teams, shots }: PanelProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={styles.panel}>
+    <Panel style={styles.panel}>
       <ShotChart teams={teams} shots={shots} />
       <View style={styles.legend}>
         <ShotLegend teams={teams} />
       </View>
       <ZoneTable teams={teams} shots={shots} />
-    </View>
+    </Panel>
   );
 }, isEqual);
 
@@ -44,10 +44,6 @@ export function PlayerShots({ game, plays, playerId }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colours }) => ({
   panel: {
-    borderWidth: 1,
-    borderColor: colours.outline,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
     // Opaque, so that contrast does not depend on what is behind a frosted sheet.
     backgroundColor: colours.page,
   },

@@ -1,14 +1,13 @@
 import isEqual from 'lodash/isEqual';
 import { memo, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/useTheme';
+import { SPACE } from '@/constants/theme';
 import type { GameDetail } from '@/store/gameDetail';
 import type { Game } from '@league/model';
 import { hasTypedPlays } from '@league/plays';
 import { filterShots, getShotPlays, normalizeShotFilter, type ShotFilter } from '@league/shots';
-import { Section } from '../Section';
+import { Panel, Section } from '../Section';
 import type { ShotFilterProps } from './ShooterSheet';
 import { ShotFilters } from './ShotFilters';
 import { ShotInspector } from './ShotInspector';
@@ -22,7 +21,6 @@ interface FilteredShotsProps extends Pick<ShotFilterProps, 'teams' | 'players' |
 // Compared by value, so that a play that is not a shot renders nothing here.
 const FilteredShots = memo(function FilteredShots(props: FilteredShotsProps): ReactNode {
   const { teams, players, shots, isLive } = props;
-  const styles = useStyles();
   const [selectedFilter, setSelectedFilter] = useState<ShotFilter>({});
   const filter = normalizeShotFilter(shots, selectedFilter);
   const visibleShots = filterShots(shots, filter);
@@ -40,13 +38,13 @@ const FilteredShots = memo(function FilteredShots(props: FilteredShotsProps): Re
           filter={filter}
           onChange={setSelectedFilter}
         />
-        <View style={styles.panel}>
+        <Panel>
           <ShotInspector
             teams={visibleTeams}
             shots={visibleShots}
             latestSeq={isLive ? shots.at(-1)?.seq : undefined}
           />
-        </View>
+        </Panel>
       </View>
       <Section title="By Zone">
         <ZoneTable teams={visibleTeams} shots={visibleShots} />
@@ -82,12 +80,4 @@ export function Shots({ game, detail }: { game: Game; detail: GameDetail }): Rea
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  chart: { gap: SPACE.gutter },
-  panel: {
-    borderWidth: 1,
-    borderColor: colours.outline,
-    borderRadius: RADIUS.card,
-    overflow: 'hidden',
-  },
-}));
+const styles = StyleSheet.create({ chart: { gap: SPACE.gutter } });

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConfirmDialog } from '@/components/ui/Dialog';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE } from '@/constants/theme';
 import { useIsPlaying } from '@/hooks/unmasked/useWatchAlong';
+import { useOffsetAboveTabBar } from '@/hooks/useOffsetAboveTabBar';
 import { themedStyles } from '@/hooks/useTheme';
 import type { GameDetail } from '@/store/gameDetail';
 import { revealGames } from '@/store/spoilers/choices';
@@ -46,7 +46,7 @@ export function WatchAlongBar({ detail: { game, plays }, isLive }: Props): React
   const styles = useStyles();
   const isPlaying = useIsPlaying(id);
   const [dialog, setDialog] = useState<'clock' | 'reveal'>();
-  const bottom = SIZE.tabBar + Math.max(useSafeAreaInsets().bottom, SPACE.gutter);
+  const bottom = useOffsetAboveTabBar();
   const closeDialog = (): void => setDialog(undefined);
 
   function setClock(time: GameTime): void {
