@@ -25,9 +25,9 @@ export function gameIdOf(type: GameType, season: number, serial: number): number
   return ((GAME_TYPES.indexOf(type) + 1) * 100 + (season % 100)) * SERIALS + serial;
 }
 
-/** Returns the inclusive range of regular-season ids in `season`, or in all seasons if omitted. */
-export function getRegularSeasonIdRange(season?: number): [first: number, last: number] {
-  return [gameIdOf('Regular', season ?? 0, 0), gameIdOf('Regular', season ?? 99, SERIALS - 1)];
+/** Returns the inclusive range of the ids of `type` in `season`, or in all seasons if omitted. */
+export function getGameIdRange(type: GameType, season?: number): [first: number, last: number] {
+  return [gameIdOf(type, season ?? 0, 0), gameIdOf(type, season ?? 99, SERIALS - 1)];
 }
 
 /** A playoff id ends in round, series and game: 42300163 is round 1, series 6, game 3. */

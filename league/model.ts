@@ -34,6 +34,8 @@ export const gameSchema = z.object({
   ifNecessary: z.boolean().optional(),
   /** The round, Cup stage or exhibition. Absent for an ordinary regular-season game. */
   label: z.string().optional(),
+  /** Each side's wins in the playoff series up to and including this game, if all are stored. */
+  seriesWins: z.object({ away: count, home: count }).optional(),
   /** The names of its national TV channels, as `ABC, ESPN`. */
   broadcaster: z.string().optional(),
   /** 0 before the tip; 5 is the first overtime. */
@@ -210,6 +212,8 @@ export const updateSchema = z.object({
   headline: z.string(),
   body: z.string(),
   publishedAt: instantSchema,
+  /** True for an item derived from box scores; otherwise absent. */
+  derived: z.boolean().optional(),
 });
 
 export type Team = z.infer<typeof teamSchema>;

@@ -16,6 +16,15 @@ import {
   updateSchema,
   type Coverable,
 } from './model';
+import {
+  gameLogEntrySchema,
+  LEADER_STATS,
+  leaderSchema,
+  playInGameSchema,
+  rosterAveragesSchema,
+  seasonAveragesSchema,
+  seriesSchema,
+} from './season/model';
 
 /** The most league dates in one request: enough for 15 local days in any zone. */
 export const MAX_DAYS = 17;
@@ -76,6 +85,10 @@ export const teamReplySchema = reply.extend({
   team: teamSchema,
   roster: readableItems(playerSchema),
   depthChart: readableItems(depthEntrySchema),
+  /** True if `depthChart` is derived from box scores; otherwise absent. */
+  depthChartDerived: z.boolean().optional(),
+  /** Regular-season averages of the roster. Absent if none of its players has any in `season`. */
+  averages: z.object({ season: z.string(), players: z.array(rosterAveragesSchema) }).optional(),
   games: readableItems(gameSchema),
 });
 
@@ -83,14 +96,41 @@ export const updatesReplySchema = reply.extend({ updates: readableItems(updateSc
 
 export const playersReplySchema = reply.extend({ players: readableItems(playerSchema) });
 
+export const playerReplySchema = reply.extend({
+  /** If `onRoster` is false, `teamId` is his last team. */
+  player: playerSchema.extend({ onRoster: z.boolean() }),
+  /** Newest first, so a season's playoffs come before its regular season. */
+  seasons: readableItems(seasonAveragesSchema),
+  /** Newest first: the Finals that he played in his latest season, and at least his last ten. */
+  games: readableItems(gameLogEntrySchema),
+});
+
+export const leadersReplySchema = reply.extend({
+  /** The season of the standings. Absent until a regular-season game is Final. */
+  season: z.string().optional(),
+  /** At most ten for each stat, highest first. */
+  leaders: z.looseRecord(z.enum(LEADER_STATS), z.array(leaderSchema)),
+});
+
+export const playoffsReplySchema = reply.extend({
+  /** The latest season with a play-in or playoff game. Absent if there is none. */
+  season: z.string().optional(),
+  /** In the order of the game ids, as is `series`. */
+  playIn: readableItems(playInGameSchema),
+  series: readableItems(seriesSchema),
+});
+
 export type Reply = z.infer<typeof reply>;
 export type GamesReply = z.infer<typeof gamesReplySchema>;
 export type GameReply = z.infer<typeof gameReplySchema>;
 export type PreviewReply = z.infer<typeof previewReplySchema>;
 export type StandingsReply = z.infer<typeof standingsReplySchema> & Coverable;
-export type TeamReply = z.infer<typeof teamReplySchema>;
+export type TeamReply = z.infer<typeof teamReplySchema> & Coverable;
 export type UpdatesReply = z.infer<typeof updatesReplySchema>;
 export type PlayersReply = z.infer<typeof playersReplySchema>;
+export type PlayerReply = z.infer<typeof playerReplySchema> & Coverable;
+export type LeadersReply = z.infer<typeof leadersReplySchema> & Coverable;
+export type PlayoffsReply = z.infer<typeof playoffsReplySchema> & Coverable;
 
 export function isNewer(a: Reply, b: Reply): boolean {
   return Date.parse(a.updatedAt) > Date.parse(b.updatedAt);

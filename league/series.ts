@@ -4,14 +4,14 @@ import { leader } from './game';
 import { parsePlayoffId } from './gameId';
 import type { Game, Score } from './model';
 
-const WINS_NEEDED = 4;
+export const WINS_NEEDED = 4;
 const MAX_GAMES = 2 * WINS_NEEDED - 1;
 
 type SeriesGame = Score & Pick<Game, 'status' | 'homeTeamId' | 'awayTeamId'>;
 
 export type Necessity = 'certain' | 'ifNecessary' | 'unnecessary';
 
-function getGameNumber(gameId: number): number {
+export function getGameNumber(gameId: number): number {
   return gameId % 10;
 }
 

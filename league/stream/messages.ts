@@ -6,8 +6,19 @@ import { updatesPatchSchema } from './updatesPatch';
 /** Two full nights of games. */
 export const MAX_WATCHED_GAMES = 30;
 
-/** A group of routes. `teams` stands for rosters and depth charts, and not for the teams' games. */
-export const STREAM_TOPICS = ['games', 'standings', 'updates', 'players', 'teams'] as const;
+/**
+ * A group of routes. `teams` stands for rosters and depth charts, and not for the teams' games.
+ * `averages` stands for the lines of final box scores. `playoffs` ignores live scores.
+ */
+export const STREAM_TOPICS = [
+  'games',
+  'standings',
+  'updates',
+  'players',
+  'teams',
+  'averages',
+  'playoffs',
+] as const;
 
 export type StreamTopic = (typeof STREAM_TOPICS)[number];
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 export const CHANGES_CHANNEL = 'rimlight_changes';
 
 const topicSchema = z.union([
-  z.enum(['standings', 'updates', 'players', 'teams']),
+  z.enum(['standings', 'updates', 'players', 'teams', 'averages', 'playoffs']),
   z.templateLiteral(['date:', z.string()]),
   z.templateLiteral(['team:', z.number()]),
 ]);

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import maxBy from 'lodash/maxBy';
 import { leagueDate } from '@league/calendar';
 import { involvesAny, leader, SIDES } from '@league/game';
-import { getRegularSeasonIdRange, seasonOf } from '@league/gameId';
+import { getGameIdRange, seasonOf } from '@league/gameId';
 import type { Game, Team } from '@league/model';
 import type { Result } from '@league/standings/record';
 import { fullTeamName, teamById, TEAMS } from '@league/teams';
@@ -29,12 +29,12 @@ async function readLatestSeasonIds(snapshot: Snapshot, today: string): Promise<I
   const latest = await snapshot
     .selectFrom('games')
     .select('id')
-    .where((eb) => eb.between('id', ...getRegularSeasonIdRange()))
+    .where((eb) => eb.between('id', ...getGameIdRange('Regular')))
     .where('date', '<=', today)
     .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return latest ? getRegularSeasonIdRange(seasonOf(latest.id)) : null;
+  return latest ? getGameIdRange('Regular', seasonOf(latest.id)) : null;
 }
 
 async function readRecentReports(

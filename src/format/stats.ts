@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { isOvertime, periodName, REGULATION_PERIODS, type GameTime } from '@league/clock';
 import { getFoulStatus } from '@league/fouls';
 import { getOtherSide } from '@league/game';
@@ -6,7 +7,8 @@ import type { Score, Side } from '@league/model';
 export const NO_FIGURE = '–';
 
 export function formatTenths(figure: number | null): string {
-  return figure === null ? NO_FIGURE : figure.toFixed(1);
+  // `toFixed` alone takes some exact halves down, such as 1.15.
+  return figure === null ? NO_FIGURE : round(figure, 1).toFixed(1);
 }
 
 /** `0.5212` as `52.1%`. */

@@ -1,7 +1,10 @@
 import type {
   GameReply,
   GamesReply,
+  LeadersReply,
+  PlayerReply,
   PlayersReply,
+  PlayoffsReply,
   PreviewReply,
   StandingsReply,
   TeamReply,
@@ -66,6 +69,10 @@ export interface LeagueApi {
   getTeam(id: number, options?: RequestOptions): Promise<ApiResponse<TeamDetail>>;
   getUpdates(options?: RequestOptions): Promise<ApiResponse<UpdatesReply>>;
   getPlayers(options?: RequestOptions): Promise<ApiResponse<PlayersReply>>;
+  /** `body` is null if the server has no such player. */
+  getPlayer(id: number, options?: RequestOptions): Promise<ApiResponse<PlayerReply | null>>;
+  getLeaders(options?: RequestOptions): Promise<ApiResponse<LeadersReply>>;
+  getPlayoffs(options?: RequestOptions): Promise<ApiResponse<PlayoffsReply>>;
   /** Never calls `listener` before it returns, or after `close`. */
   openStream(listener: StreamListener): LeagueStream;
 }

@@ -4,7 +4,10 @@ import { SECOND } from '@league/calendar';
 import {
   gameReplySchema,
   gamesReplySchema,
+  leadersReplySchema,
+  playerReplySchema,
   playersReplySchema,
+  playoffsReplySchema,
   previewReplySchema,
   standingsReplySchema,
   teamReplySchema,
@@ -30,7 +33,7 @@ const teamDetailSchema = rawGamesSchema.transform((sent): TeamDetail => {
   return { ...reply, partial: reply.games.length < sent.games.length };
 });
 
-/** A 404 that names no generation comes from a proxy, and says nothing about the game. */
+/** A 404 that names no generation comes from a proxy, and says nothing about the game or player. */
 const notFoundSchema = z.object({ generation: z.string() });
 
 type HttpResponse = AxiosResponse<unknown>;
@@ -102,6 +105,14 @@ export function httpLeagueApi(baseURL: string): LeagueApi {
       parseReply(await get(`/teams/${id}`, options), teamDetailSchema),
     getUpdates: async (options) => parseReply(await get('/updates', options), updatesReplySchema),
     getPlayers: async (options) => parseReply(await get('/players', options), playersReplySchema),
+    async getPlayer(id, options) {
+      const response = await get(`/players/${id}`, options);
+      if (response.status === 404) return parseNotFound(response);
+      return parseReply(response, playerReplySchema);
+    },
+    getLeaders: async (options) => parseReply(await get('/leaders', options), leadersReplySchema),
+    getPlayoffs: async (options) =>
+      parseReply(await get('/playoffs', options), playoffsReplySchema),
     openStream: (listener) => openSocketStream(baseURL, listener),
   };
 }

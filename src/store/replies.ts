@@ -21,7 +21,7 @@ export interface FetchContext<T> {
 export interface Resource<T = unknown, R = T> {
   key: string;
   schema: z.ZodType<T>;
-  /** True for a game, preview or team: kept current and in memory only while a screen uses it. */
+  /** True for a route with an id: kept current and in memory only while a screen uses it. */
   isTransient?: boolean;
   /** A `body` of undefined confirms `cached`. */
   fetch(api: LeagueApi, context: FetchContext<T>): Promise<ApiResponse<R | undefined>>;

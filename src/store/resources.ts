@@ -3,32 +3,40 @@ import type { TeamDetail } from '@/services/LeagueApi';
 import { involvesAny } from '@league/game';
 import {
   isNewer,
+  leadersReplySchema,
+  playerReplySchema,
   playersReplySchema,
+  playoffsReplySchema,
   standingsReplySchema,
   teamReplySchema,
   updatesReplySchema,
+  type LeadersReply,
+  type PlayerReply,
+  type PlayoffsReply,
   type Reply,
   type StandingsReply,
 } from '@league/replies';
 import type { StreamTopic } from '@league/stream/messages';
 import { FALLBACK_INTERVAL } from './polling';
-import { getEntry, isStreamLive, mergeReply, type Resource } from './replies';
+import { getEntry, isStreamLive, mergeReply, type Replies, type Resource } from './replies';
 import { scoreboard } from './scoreboard';
 
 const teamDetailSchema = teamReplySchema.extend({ partial: z.boolean().optional() });
+const storedPlayerSchema = playerReplySchema.nullable();
 
 function pickNewer<T extends Reply>(cached: T | undefined, reply: T): T {
   return cached && !isNewer(reply, cached) ? cached : reply;
 }
 
-/** A route whose `updatedAt` is the time of `topic`. */
+/** A route whose `updatedAt` is never earlier than the time of `topic`. */
 function defineTopicResource<T extends Reply>(
   topic: StreamTopic,
   schema: z.ZodType<T>,
   fetch: Resource<T>['fetch'],
+  key: string = topic,
 ): Resource<T> {
   const resource: Resource<T> = {
-    key: topic,
+    key,
     schema,
     fetch,
     merge: pickNewer,
@@ -61,6 +69,23 @@ export const playersResource = defineTopicResource(
   (api, { signal }) => api.getPlayers({ signal }),
 );
 
+export const leadersResource = defineTopicResource<LeadersReply>(
+  'averages',
+  leadersReplySchema,
+  (api, { signal }) => api.getLeaders({ signal }),
+  'leaders',
+);
+
+export const playoffsResource = defineTopicResource<PlayoffsReply>(
+  'playoffs',
+  playoffsReplySchema,
+  (api, { signal }) => api.getPlayoffs({ signal }),
+);
+
+function selectFallbackInterval(state: Replies): number | undefined {
+  return isStreamLive(state) ? undefined : FALLBACK_INTERVAL;
+}
+
 export function teamResource(id: number): Resource<TeamDetail> {
   return {
     key: `team/${id}`,
@@ -70,6 +95,18 @@ export function teamResource(id: number): Resource<TeamDetail> {
     merge: pickNewer,
     onData: (team) => mergeReply(scoreboard, { ...team, teamId: id }),
     usesGame: (game) => involvesAny(game, [id]),
-    selectPollInterval: (state) => (isStreamLive(state) ? undefined : FALLBACK_INTERVAL),
+    selectPollInterval: selectFallbackInterval,
+  };
+}
+
+/** Its data is null if the server has no such player. */
+export function getPlayerResource(id: number): Resource<PlayerReply | null> {
+  return {
+    key: `player/${id}`,
+    schema: storedPlayerSchema,
+    isTransient: true,
+    fetch: (api, { signal }) => api.getPlayer(id, { signal }),
+    merge: (cached, reply) => reply && pickNewer(cached ?? undefined, reply),
+    selectPollInterval: selectFallbackInterval,
   };
 }

@@ -13,7 +13,13 @@ import type {
   Standing,
   Update,
 } from '@league/model';
-import type { GameReply, PreviewReply } from '@league/replies';
+import type {
+  GameReply,
+  LeadersReply,
+  PlayerReply,
+  PlayoffsReply,
+  PreviewReply,
+} from '@league/replies';
 import { getGamesDigest } from '@league/stream/gamePatch';
 import { sortUpdates } from '@league/stream/updatesPatch';
 import { teamById } from '@league/teams';
@@ -40,6 +46,19 @@ export type Preview = Pick<PreviewReply, 'arena' | 'officials' | 'starters' | 'i
 
 const EMPTY_PREVIEW: Preview = { officials: [], starters: [], inactive: [] };
 
+type Career = Pick<PlayerReply, 'seasons' | 'games'> & { onRoster: boolean };
+type Bracket = Pick<PlayoffsReply, 'playIn' | 'series'>;
+
+const EMPTY_CAREER: Career = { seasons: [], games: [], onRoster: true };
+const NO_LEADERS: LeadersReply['leaders'] = {
+  pts: [],
+  reb: [],
+  ast: [],
+  stl: [],
+  blk: [],
+  tpm: [],
+};
+
 function getGameTopics(game: Game | undefined): Topic[] {
   return game ? [dateTopic(game.date), teamTopic(game.homeTeamId), teamTopic(game.awayTeamId)] : [];
 }
@@ -47,7 +66,7 @@ function getGameTopics(game: Game | undefined): Topic[] {
 /** A league that answers with whatever a test put in it, and streams every change. */
 export class FixedLeague implements LeagueApi {
   generation = 'generation0';
-  /** The season of `standings`. */
+  /** The season of `standings`, `leaders`, `playoffs` and the rosters' averages. */
   season = '2026-27';
   /** The server's clock. */
   now = Date.parse(NOW);
@@ -55,18 +74,22 @@ export class FixedLeague implements LeagueApi {
   isHttpDown = false;
   /** How many milliseconds a reply takes to arrive. Its content is that of the request's time. */
   latency = 0;
+  depthChartDerived: true | undefined;
   readonly requests: string[] = [];
   readonly stream: FixedStream;
 
   private readonly games = new Map<number, Game>();
   private readonly stats = new Map<number, Stats>();
   private readonly previews = new Map<number, Partial<Preview>>();
+  private readonly careers = new Map<number, Career>();
   private readonly topicTimes = new Map<Topic, number>();
   private readonly lists = {
     standings: [] as Standing[],
     players: [] as Player[],
     depthChart: [] as DepthEntry[],
     updates: [] as Update[],
+    leaders: NO_LEADERS,
+    playoffs: { playIn: [], series: [] } as Bracket & { season?: string },
   };
   private isDown = false;
   private isStreaming = true;
@@ -115,6 +138,23 @@ export class FixedLeague implements LeagueApi {
   set depthChart(depthChart: DepthEntry[]) {
     this.lists.depthChart = depthChart;
     this.publish({ topics: { teams: this.change('teams') } });
+  }
+
+  set leaders(leaders: Partial<LeadersReply['leaders']>) {
+    this.lists.leaders = { ...NO_LEADERS, ...leaders };
+    this.publish({ topics: { averages: this.change('averages') } });
+  }
+
+  set playoffs(bracket: Bracket) {
+    this.lists.playoffs = { season: this.season, ...bracket };
+    this.publish({ topics: { playoffs: this.change('playoffs') } });
+  }
+
+  /** Sets the averages and game log of one of `players`. */
+  putCareer(playerId: number, career: Partial<Career>) {
+    this.careers.set(playerId, { ...EMPTY_CAREER, ...career });
+    this.publish({ topics: { averages: this.change('averages') } });
+    return this;
   }
 
   /** Adds or changes a game as an import would: with a new revision, told to the stream. */
@@ -212,10 +252,13 @@ export class FixedLeague implements LeagueApi {
   }
 
   getTeam(id: number) {
+    const roster = this.lists.players.filter(({ teamId }) => teamId === id);
     return this.respond(`/teams/${id}`, {
-      ...this.getVersion(['teams', teamTopic(id)]),
+      ...this.getVersion(['teams', 'averages', teamTopic(id)]),
       team: teamById(id)!,
-      roster: this.lists.players.filter(({ teamId }) => teamId === id),
+      roster,
+      averages: this.buildRosterAverages(roster),
+      depthChartDerived: this.depthChartDerived,
       depthChart: this.lists.depthChart.filter(({ teamId }) => teamId === id),
       games: [...this.games.values()].filter((game) => involvesAny(game, [id])),
     });
@@ -228,6 +271,24 @@ export class FixedLeague implements LeagueApi {
   getPlayers() {
     const { players } = this.lists;
     return this.respond('/players', { ...this.getVersion(['players']), players });
+  }
+
+  getPlayer(id: number) {
+    const player = this.lists.players.find((each) => each.id === id);
+    const { onRoster, ...career } = this.careers.get(id) ?? EMPTY_CAREER;
+    const version = this.getVersion(['players', 'averages']);
+    const reply = player ? { ...version, player: { ...player, onRoster }, ...career } : null;
+    return this.respond(`/players/${id}`, reply);
+  }
+
+  getLeaders() {
+    const version = this.getVersion(['averages', 'players', 'standings']);
+    const { leaders } = this.lists;
+    return this.respond('/leaders', { ...version, season: this.season, leaders });
+  }
+
+  getPlayoffs() {
+    return this.respond('/playoffs', { ...this.getVersion(['playoffs']), ...this.lists.playoffs });
   }
 
   openStream(listener: StreamListener) {
@@ -249,6 +310,8 @@ export class FixedLeague implements LeagueApi {
       updates: getTime('updates'),
       players: getTime('players'),
       teams: getTime('teams'),
+      averages: getTime('averages'),
+      playoffs: getTime('playoffs'),
     };
     return { generation: this.generation, topics, updates: this.buildUpdatesReply() };
   }
@@ -266,6 +329,15 @@ export class FixedLeague implements LeagueApi {
     const badges = games.flatMap(({ id }) => this.stats.get(id)?.badges ?? []);
     const milestones = badges.filter(({ kind }) => kind === 'Milestone');
     return { ...this.getVersion(topics), games, milestones };
+  }
+
+  private buildRosterAverages(roster: Player[]) {
+    const players = roster.flatMap(({ id }) =>
+      (this.careers.get(id)?.seasons ?? [])
+        .filter(({ season, gameType }) => season === this.season && gameType === 'Regular')
+        .map(({ gamesPlayed, perGame }) => ({ playerId: id, gamesPlayed, perGame })),
+    );
+    return players.length > 0 ? { season: this.season, players } : undefined;
   }
 
   private buildUpdatesReply() {

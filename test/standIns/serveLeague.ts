@@ -13,6 +13,9 @@ function routeRequest(league: FixedLeague, { pathname, searchParams: query }: UR
   }
   if (route === 'games') return league.getGames(date!, Number(days), { digest });
   if (route === 'teams') return league.getTeam(Number(id));
+  if (route === 'players' && id) return league.getPlayer(Number(id));
+  if (route === 'leaders') return league.getLeaders();
+  if (route === 'playoffs') return league.getPlayoffs();
   if (route === 'standings') return league.getStandings();
   return route === 'updates' ? league.getUpdates() : league.getPlayers();
 }

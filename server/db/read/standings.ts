@@ -1,4 +1,4 @@
-import { formatSeason, getRegularSeasonIdRange, seasonOf } from '@league/gameId';
+import { formatSeason, getGameIdRange, seasonOf } from '@league/gameId';
 import type { StandingsReply } from '@league/replies';
 import { standingsOf } from '@league/standings/table';
 import type { Snapshot } from './snapshot';
@@ -10,7 +10,7 @@ export async function readStandings(snapshot: Snapshot): Promise<StandingsReply>
 
   const latest = await finals
     .select('id')
-    .where((eb) => eb.between('id', ...getRegularSeasonIdRange()))
+    .where((eb) => eb.between('id', ...getGameIdRange('Regular')))
     .orderBy('date', 'desc')
     .limit(1)
     .executeTakeFirst();
@@ -19,7 +19,7 @@ export async function readStandings(snapshot: Snapshot): Promise<StandingsReply>
   const season = seasonOf(latest.id);
   const results = await finals
     .select(['homeTeamId', 'awayTeamId', 'homeScore', 'awayScore'])
-    .where((eb) => eb.between('id', ...getRegularSeasonIdRange(season)))
+    .where((eb) => eb.between('id', ...getGameIdRange('Regular', season)))
     .orderBy('date')
     .orderBy('id')
     .execute();

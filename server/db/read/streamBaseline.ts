@@ -7,7 +7,7 @@ import { readUpdates } from './updates';
 import { readVersion, type Version } from './version';
 
 /** The stored topics whose changes the stream announces by name alone. */
-const NAMED_TOPICS = ['standings', 'players', 'teams'] as const;
+const NAMED_TOPICS = ['standings', 'players', 'teams', 'averages', 'playoffs'] as const;
 
 export function toTopicTimes(rows: Tables['topics'][]): TopicTimes {
   const namedRows = rows.filter(({ topic }) => NAMED_TOPICS.some((name) => name === topic));

@@ -10,7 +10,7 @@ import { StandingsList } from './StandingsList';
 
 export function StandingsScreen(): ReactNode {
   const [grouping, setGrouping] = useState<Grouping>('Conference');
-  const { uncover, ...fetched } = useUncoverable(standingsResource);
+  const { uncover, ...fetched } = useUncoverable(standingsResource, (reply) => reply);
 
   return (
     <>

@@ -4,8 +4,14 @@ import { useDevice } from '@/store/device';
 import { getEntry, useReplies, type Resource } from '@/store/replies';
 import { useResource, type Fetched } from '../useResource';
 
-/** `useResource` for a tab's root screen. `uncover` lifts the mask until the fan leaves the tab or the app. */
-export function useUncoverable<T, R>(resource: Resource<T, R>): Fetched<T> & { uncover(): void } {
+/**
+ * The part of `resource` that `select` returns. `uncover` lifts its mask until the fan leaves the
+ * tab or the app, or closes the screen.
+ */
+export function useUncoverable<T, R, Selected>(
+  resource: Resource<T, R>,
+  select: (data: T) => Selected,
+): Fetched<Selected> & { uncover(): void } {
   const navigation = useNavigation();
   const fetched = useResource(resource);
   const [isUncovered, setIsUncovered] = useState(false);
@@ -19,5 +25,6 @@ export function useUncoverable<T, R>(resource: Resource<T, R>): Fetched<T> & { u
   );
 
   const data = isUncovered ? unmaskedData : fetched.data;
-  return { ...fetched, data, uncover: () => setIsUncovered(true) };
+  const selected = data === undefined ? undefined : select(data);
+  return { ...fetched, data: selected, uncover: () => setIsUncovered(true) };
 }

@@ -42,8 +42,8 @@ export function findResources(filters?: QueryFilters): Resource[] {
   return queries.flatMap(({ meta }) => meta?.resource ?? []);
 }
 
-/** The ids of the games, previews or teams that a visible screen shows in detail. */
-export function findOpenIds(kind: 'game' | 'preview' | 'team'): number[] {
+/** The ids of the games, previews, teams or players that a visible screen shows in detail. */
+export function findOpenIds(kind: 'game' | 'preview' | 'team' | 'player'): number[] {
   const queries = queryClient.getQueryCache().findAll({ queryKey: [kind], type: 'active' });
   return queries.map(({ queryKey }) => Number(queryKey[1]));
 }

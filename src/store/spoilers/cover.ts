@@ -14,6 +14,8 @@ export interface Cover {
   isCoveredByGameId: Partial<Record<number, boolean>>;
   /** For a game that the app does not have, but that an alert can still name. */
   coversUnknownGames: boolean;
+  /** True until the recent games have loaded. Data that counts them can arrive first. */
+  mayLackGames: boolean;
   /** Games that are not listed, because their existence tells a covered result. */
   concealedGameIds: number[];
   /** Teams whose record may include a covered game. */
@@ -23,6 +25,7 @@ export interface Cover {
 export const NO_COVER: Cover = {
   isCoveredByGameId: {},
   coversUnknownGames: false,
+  mayLackGames: false,
   concealedGameIds: [],
   coveredTeamIds: [],
 };
@@ -58,7 +61,6 @@ export function computeCover(
   const coveredTeamIds = coveredGames
     .filter(({ id }) => gameTypeOf(id) === 'Regular')
     .flatMap(({ awayTeamId, homeTeamId }) => [awayTeamId, homeTeamId]);
-  // The standings can arrive before the games that they count.
   const mayLackGames = hideScores && !hasLoaded(games, leagueDate(now));
 
   return {
@@ -67,6 +69,7 @@ export function computeCover(
       ...Object.fromEntries(allGames.map((game) => [game.id, isGameCovered(game)])),
     },
     coversUnknownGames: hideScores,
+    mayLackGames,
     concealedGameIds: concealedGames.map(({ id }) => id),
     coveredTeamIds: mayLackGames ? TEAMS.map(({ id }) => id) : uniq(coveredTeamIds),
   };

@@ -1,38 +1,16 @@
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import type { TeamDetail } from '@/services/LeagueApi';
-import { hasScore } from '@league/game';
-import type { Game } from '@league/model';
 import type { PreviewReply, StandingsReply } from '@league/replies';
-import { hasTippedRecently, maskGame } from '@league/spoilers/cover';
 import type { GameDetail } from '../gameDetail';
 import type { Games } from '../games';
 import type { Replies } from '../replies';
-import { getServerTime } from '../serverClock';
 import { isCovered, NO_COVER, type Cover } from './cover';
+import { maskLeaders, maskPlayer, maskPlayoffs } from './seasonMasks';
+import { getVisibleGame, getVisibleGames, isGameCovered } from './visibleGames';
 
-// Both caches keep the identity of unchanged data, so that screens do not re-render.
-const maskedGames = new WeakMap<Game, Game>();
+// Keeps the identity of unchanged data, so that screens do not re-render.
 const maskedData = new WeakMap<object, { cover: Cover; data: unknown }>();
-
-/** A team's season has old games that the scoreboard, and so `cover`, does not. */
-function isGameCovered(game: Game, cover: Cover): boolean {
-  const isKnown = game.id in cover.isCoveredByGameId;
-  return isCovered(cover, game.id) && (isKnown || hasTippedRecently(game, getServerTime()));
-}
-
-function getVisibleGame(game: Game, cover: Cover): Game {
-  if (!hasScore(game) || !isGameCovered(game, cover)) return game;
-  const masked = maskedGames.get(game) ?? maskGame(game);
-  maskedGames.set(game, masked);
-  return masked;
-}
-
-function getVisibleGames(games: readonly Game[], cover: Cover): Game[] {
-  return games
-    .filter(({ id }) => !cover.concealedGameIds.includes(id))
-    .map((game) => getVisibleGame(game, cover));
-}
 
 function maskScoreboard(games: Games, cover: Cover): Games {
   return {
@@ -43,8 +21,9 @@ function maskScoreboard(games: Games, cover: Cover): Games {
 }
 
 function maskGameDetail(detail: GameDetail, cover: Cover): GameDetail {
-  if (!isGameCovered(detail.game, cover)) return detail;
   const game = getVisibleGame(detail.game, cover);
+  if (!isGameCovered(detail.game, cover))
+    return game === detail.game ? detail : { ...detail, game };
   return { updatedAt: detail.updatedAt, game, players: [], lines: [], badges: [], plays: [] };
 }
 
@@ -52,8 +31,11 @@ function maskPreview(preview: PreviewReply, cover: Cover): PreviewReply {
   return { ...preview, game: getVisibleGame(preview.game, cover) };
 }
 
+/** The roster's averages can include any team's game, because of trades. */
 function maskTeam(team: TeamDetail, cover: Cover): TeamDetail {
-  return { ...team, games: getVisibleGames(team.games, cover) };
+  const masked = { ...team, games: getVisibleGames(team.games, cover) };
+  if (!team.averages || cover.coveredTeamIds.length === 0) return masked;
+  return { ...masked, isCovered: true, averages: undefined };
 }
 
 /** One result can move every team's rank, so only the other teams' own records remain. */
@@ -72,6 +54,9 @@ const MASKS: Partial<Record<string, (data: never, cover: Cover) => unknown>> = {
   preview: maskPreview,
   team: maskTeam,
   standings: maskStandings,
+  player: maskPlayer,
+  leaders: maskLeaders,
+  playoffs: maskPlayoffs,
   updates: (reply) => reply,
   players: (reply) => reply,
 };

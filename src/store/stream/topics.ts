@@ -4,7 +4,15 @@ import { getListedAt } from '../games';
 import { findOpenIds, findQuery } from '../query/client';
 import { invalidateResource } from '../query/invalidation';
 import { getEntry, useReplies, type Resource } from '../replies';
-import { playersResource, standingsResource, teamResource, updatesResource } from '../resources';
+import {
+  getPlayerResource,
+  leadersResource,
+  playersResource,
+  playoffsResource,
+  standingsResource,
+  teamResource,
+  updatesResource,
+} from '../resources';
 import { getCachedGames, scoreboard } from '../scoreboard';
 
 export interface TopicChange {
@@ -18,18 +26,22 @@ interface TopicMember {
   getUpdatedAt(): string | undefined;
 }
 
-function toMember(resource: Resource<Reply>): TopicMember {
+function toMember(resource: Resource<Reply | null>): TopicMember {
   return { resource, getUpdatedAt: () => getEntry(resource).data?.updatedAt };
 }
 
 function getMembers(topic: StreamTopic): TopicMember[] {
   const teams = findOpenIds('team').map((id) => toMember(teamResource(id)));
+  const players = findOpenIds('player').map((id) => toMember(getPlayerResource(id)));
+  const leaders = toMember(leadersResource);
   return {
     games: [{ resource: scoreboard, getUpdatedAt: () => getListedAt(getCachedGames()) }, ...teams],
-    standings: [toMember(standingsResource)],
+    standings: [toMember(standingsResource), leaders],
     updates: [toMember(updatesResource)],
-    players: [toMember(playersResource)],
+    players: [toMember(playersResource), leaders, ...players],
     teams,
+    averages: [leaders, ...players, ...teams],
+    playoffs: [toMember(playoffsResource)],
   }[topic];
 }
 
