@@ -1,8 +1,9 @@
-import type { DepthEntry, Game, Player, Team } from '@league/model';
+import type { Game, Player, Team } from '@league/model';
 import type { PlayersReply, TeamReply } from '@league/replies';
 import { TEAMS } from '@league/teams';
 import { selectCurrentSeasonGames } from '@league/teamSchedule';
 import { teamTopic } from '../changes';
+import { readDepthChart } from './depthChart';
 import { toGame } from './rows';
 import type { Snapshot } from './snapshot';
 import { readVersion } from './version';
@@ -24,19 +25,6 @@ function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
     .execute();
 }
 
-function readDepthChart(snapshot: Snapshot, teamId: number): Promise<DepthEntry[]> {
-  return snapshot
-    .selectFrom('depthEntries')
-    .innerJoin('players', 'players.id', 'playerId')
-    .selectAll('depthEntries')
-    .where('depthEntries.teamId', '=', teamId)
-    .where('players.teamId', '=', teamId)
-    .where('onRoster', '=', true)
-    .orderBy('depthEntries.position')
-    .orderBy('order')
-    .execute();
-}
-
 async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]> {
   const latestFirst = await snapshot
     .selectFrom('games')
@@ -55,7 +43,7 @@ export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamRepl
     ...(await readVersion(snapshot, [teamTopic(team.id)])),
     team,
     roster: await readRosters(snapshot, [team.id]),
-    depthChart: await readDepthChart(snapshot, team.id),
+    ...(await readDepthChart(snapshot, team.id)),
     games: await readSchedule(snapshot, team.id),
   };
 }
