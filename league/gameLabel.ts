@@ -1,18 +1,12 @@
+import compact from 'lodash/compact';
 import { gameTypeOf, parsePlayoffId } from './gameId';
 
-/** In each round, the East's series are numbered before the West's. */
-const CONFERENCE_ROUNDS = [
-  { name: 'First Round', seriesPerConference: 4 },
-  { name: 'Semifinals', seriesPerConference: 2 },
-  { name: 'Finals', seriesPerConference: 1 },
-];
+const ROUND_NAMES = ['First Round', 'Semifinals', 'Finals', 'Finals'];
 
 function formatPlayoffRound(gameId: number): string {
-  const playoffId = parsePlayoffId(gameId);
-  if (!playoffId) return 'Playoffs';
-  const round = CONFERENCE_ROUNDS[playoffId.roundNumber - 1];
-  if (!round) return 'Finals';
-  return `${playoffId.seriesIndex < round.seriesPerConference ? 'East' : 'West'} ${round.name}`;
+  const slot = parsePlayoffId(gameId);
+  if (!slot) return 'Playoffs';
+  return compact([slot.conference, ROUND_NAMES[slot.roundNumber - 1]]).join(' ');
 }
 
 function formatCupStage(cupStage: string): string {

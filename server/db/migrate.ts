@@ -3,6 +3,7 @@ import * as league from './migrations/001League';
 import * as retraction from './migrations/002Retraction';
 import * as playerMoves from './migrations/003PlayerMoves';
 import * as gameDetails from './migrations/004GameDetails';
+import * as seriesWins from './migrations/005SeriesWins';
 import type { Database } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -10,6 +11,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-retraction': retraction,
   '003-player-moves': playerMoves,
   '004-game-details': gameDetails,
+  '005-series-wins': seriesWins,
 };
 
 /** Applies pending migrations. Kysely holds a lock meanwhile, so processes may start together. */

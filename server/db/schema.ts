@@ -23,10 +23,11 @@ type OptionalTextField = `${Side}Team${'Name' | 'Code'}` | 'label' | 'broadcaste
 
 export interface GamesTable
   extends
-    Omit<Game, OptionalTextField | 'statusNote' | 'ifNecessary'>,
+    Omit<Game, OptionalTextField | 'statusNote' | 'ifNecessary' | 'seriesWins'>,
     Record<OptionalTextField, string | null> {
   statusNote: NonNullable<Game['statusNote']> | null;
   ifNecessary: boolean;
+  seriesWins: NonNullable<Game['seriesWins']> | null;
   arena: Arena | null;
   /** Null if the game has no lines. */
   boxScoreAt: BoxScoreTime | null;

@@ -96,6 +96,7 @@ export function addLeagueRoutes(
       sendWhenPacked(reply, getTeam(params.id)),
     )
     .get('/standings', (_request, reply) => sendWhenPacked(reply, lists.getStandings()))
+    .get('/playoffs', (_request, reply) => sendWhenPacked(reply, lists.getPlayoffs()))
     .get('/updates', (_request, reply) => sendWhenPacked(reply, lists.getUpdates()))
     .get('/players', (_request, reply) => sendWhenPacked(reply, lists.getPlayers()));
 }

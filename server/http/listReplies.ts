@@ -2,6 +2,7 @@ import type { Team } from '@league/model';
 import { getGamesDigest } from '@league/stream/gamePatch';
 import { dateTopic, teamTopic, type Change, type Topic } from '../db/changes';
 import { readGames } from '../db/read/games';
+import { readPlayoffs } from '../db/read/playoffs';
 import { readPreview } from '../db/read/preview';
 import type { Snapshot, SnapshotReader } from '../db/read/snapshot';
 import { readStandings } from '../db/read/standings';
@@ -81,6 +82,10 @@ export class ListReplies {
 
   getStandings(): Promise<PackedReply> {
     return this.loadTopic('/standings', 'standings', readStandings);
+  }
+
+  getPlayoffs(): Promise<PackedReply> {
+    return this.loadTopic('/playoffs', 'playoffs', readPlayoffs);
   }
 
   getUpdates(): Promise<PackedReply> {

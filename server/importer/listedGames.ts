@@ -1,14 +1,14 @@
 import compact from 'lodash/compact';
-import { getNecessity, getSeriesGameIds, type Necessity } from '@league/series';
-import type { ScheduleSpansTable } from '@server/db/schema';
+import { getNecessity, getSeriesGameIds, getSeriesWins, type Necessity } from '@league/series';
+import type { GamesTable, ScheduleSpansTable } from '@server/db/schema';
 import { getLatestFileTime } from './evidence';
 import type { GameDraft } from './gameDrafts';
 import { deriveGameInfo, type GameInfoColumns } from './gameInfo';
 import { deriveGameState, selectListingReport, type GameState } from './gameState';
 
-export interface ListedGame extends GameState, GameInfoColumns {
-  ifNecessary: boolean;
-}
+export type ListedGame = GameState &
+  GameInfoColumns &
+  Pick<GamesTable, 'ifNecessary' | 'seriesWins'>;
 
 type GameStates = Map<number, GameState | undefined>;
 
@@ -40,7 +40,7 @@ export function deriveListedGames(
   const states: GameStates = new Map(
     drafts.map(({ id, evidence }) => [id, deriveGameState(evidence)]),
   );
-  const listedGames = new Map<number, ListedGame>();
+  const listedGames = new Map<number, Omit<ListedGame, 'seriesWins'>>();
   for (const draft of drafts) {
     const state = states.get(draft.id);
     if (!state) continue;
@@ -52,5 +52,10 @@ export function deriveListedGames(
     const ifNecessary = necessity === 'ifNecessary';
     listedGames.set(draft.id, { ...state, ...deriveGameInfo(draft, state), ifNecessary });
   }
-  return listedGames;
+  return new Map(
+    [...listedGames].map(([id, game]) => [
+      id,
+      { ...game, seriesWins: getSeriesWins(id, listedGames) ?? null },
+    ]),
+  );
 }

@@ -1,6 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
-import { gameTypeOf } from '@league/gameId';
+import { gameTypeOf, isPostseason } from '@league/gameId';
+import type { Game } from '@league/model';
+import { toBracketGame } from '@server/db/read/playoffs';
 import type { GamesTable } from '@server/db/schema';
 import { noteChange } from '@server/db/write/gameChanges';
 import { anyOf, upsert } from '@server/db/write/statements';
@@ -32,11 +34,18 @@ function selectStandingsInput(game: GamesTable | undefined): Partial<GamesTable>
   return pick(game, 'date', 'homeTeamId', 'awayTeamId', 'homeScore', 'awayScore');
 }
 
+function selectBracketInput(game: GamesTable | undefined): Game | undefined {
+  return game && isPostseason(game.id) ? toBracketGame(game) : undefined;
+}
+
 function markTopicsChanged(write: Write, { stored, next }: GameChange): void {
   if (stored) noteChange(write, stored);
   if (next) noteChange(write, next);
   if (!isEqual(selectStandingsInput(stored), selectStandingsInput(next))) {
     write.changedTopics.add('standings');
+  }
+  if (!isEqual(selectBracketInput(stored), selectBracketInput(next))) {
+    write.changedTopics.add('playoffs');
   }
 }
 

@@ -1,5 +1,7 @@
+import fc from 'fast-check';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
+import { removeGame } from '@server/repair/remove';
 import { aResultsFile, aSchedule, aScoreboard } from '@test/fixtures/leagueFiles';
 import { aFinalGame, aGame, aLiveGame } from '@test/fixtures/model';
 import { setNow, setUpLeague } from './harness';
@@ -82,3 +84,102 @@ it.each([
     expect(await listScheduledGames()).toBe(expected);
   },
 );
+
+describe('seriesWins', () => {
+  const createResult = (gameNumber: number, away = 'BOS', home = 'NYK') => {
+    const { id, date } = getListing(gameNumber);
+    return aResultsFile([id, date, away, home, 100, 90]);
+  };
+
+  /** Lists each game's wins as `away-home`, or `none`. */
+  async function listSeriesWins() {
+    return sortBy(await league.rows('games'), 'id')
+      .map(({ seriesWins }) => (seriesWins ? `${seriesWins.away}-${seriesWins.home}` : 'none'))
+      .join(' ');
+  }
+
+  it('counts the Finals up to and including each game', async () => {
+    await league.put(SCHEDULE, createResults('BBN'));
+    expect(await listSeriesWins()).toBe('1-0 2-0 2-1 2-1 2-1 2-1 2-1');
+  });
+
+  it('follows the teams when they change sides', async () => {
+    await league.put(createResults('BB'), createResult(3, 'NYK', 'BOS'));
+    expect(await listSeriesWins()).toBe('1-0 2-0 1-2');
+  });
+
+  it('does not count a game in play', async () => {
+    await league.put(createResults('N'), aScoreboard(aLiveGame(getListing(2))));
+    expect(await listSeriesWins()).toBe('0-1 0-1');
+  });
+
+  it('is absent outside the playoffs', async () => {
+    await league.put(aScoreboard(aFinalGame()), aScoreboard(aFinalGame({ id: 52600101 })));
+    expect(await listSeriesWins()).toBe('none none');
+  });
+
+  it('is absent after a game that is not stored', async () => {
+    await league.put(createResult(1), createResult(3));
+    expect(await listSeriesWins()).toBe('1-0 none');
+  });
+
+  it('is absent after a played game that is still stored as Scheduled', async () => {
+    await league.put(SCHEDULE, createResult(1), createResult(3));
+    expect(await listSeriesWins()).toBe('1-0 1-0 none none none none none');
+  });
+
+  it('is set on the later games when the missing result arrives', async () => {
+    await league.put(createResult(1), createResult(3), createResult(2));
+    expect(await listSeriesWins()).toBe('1-0 2-0 3-0');
+  });
+
+  it('changes on the later games when a result is corrected', async () => {
+    await league.put(createResults('BBN'), createResults('N'));
+    expect(await listSeriesWins()).toBe('0-1 1-1 1-2');
+  });
+
+  it('changes on the later games when a Final is withdrawn', async () => {
+    const falseFinal = aFinalGame({ ...getListing(2), awayScore: 50, homeScore: 40 });
+    await league.put(SCHEDULE, createResults('B'), aScoreboard(falseFinal));
+    await league.put(aScoreboard(aLiveGame(getListing(2))));
+    expect(await listSeriesWins()).toBe('1-0 1-0 1-0 1-0 1-0 1-0 1-0');
+  });
+
+  it('is deleted from the later games when the operator removes a game', async () => {
+    await league.put(createResults('BBN'));
+    await removeGame(league.db(), getListing(2).id);
+    expect(await listSeriesWins()).toBe('1-0 none');
+  });
+
+  it('is set on a series stored without it when one of its games is read again', async () => {
+    await league.put(createResults('BBN'));
+    await league.db().updateTable('games').set({ seriesWins: null }).execute();
+    await league.put(createResult(1));
+    expect(await listSeriesWins()).toBe('1-0 2-0 2-1');
+  });
+
+  it('does not depend on the import order', async () => {
+    const files = [
+      SCHEDULE,
+      ...[1, 2, 5].map((gameNumber) => createResult(gameNumber)),
+      createResult(3, 'NYK', 'BOS'),
+      aScoreboard(aLiveGame(getListing(4))),
+      aScoreboard(aFinalGame(getListing(4))),
+    ];
+    const importInOrder = async (texts: string[]) => {
+      await league.clear();
+      for (const text of texts) {
+        const modifiedAt = `2027-04-30T12:0${files.indexOf(text)}:00Z`;
+        await league.importFile(text, { modifiedAt });
+      }
+      return league.served();
+    };
+    await fc.assert(
+      fc.asyncProperty(fc.shuffledSubarray(files, { minLength: 4 }), async (shuffled) => {
+        const expected = await importInOrder(files.filter((text) => shuffled.includes(text)));
+        expect(await importInOrder(shuffled)).toEqual(expected);
+      }),
+      { seed: 1, numRuns: 25 },
+    );
+  });
+});

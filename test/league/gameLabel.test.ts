@@ -13,6 +13,7 @@ it.each([
   [42400311, 'West Finals'],
   [42400407, 'Finals'],
   [49600088, 'Playoffs'],
+  [42400271, 'Playoffs'],
   [62400001, 'Cup Final'],
 ])('labels game %i as %s', (gameId, expected) => {
   expect(getGameLabel(gameId)).toBe(expected);

@@ -36,6 +36,7 @@ export function routesAt(url: string) {
     game: async (id: number, since?: number) => (await api.getGame(id, since)).body!,
     preview: async (id: number) => (await api.getPreview(id)).body!,
     standings: async () => (await api.getStandings()).body,
+    playoffs: async () => (await api.getPlayoffs()).body,
     team: async (id: number) => (await api.getTeam(id)).body!,
     updates: async () => (await api.getUpdates()).body,
     players: async () => (await api.getPlayers()).body,
@@ -78,6 +79,7 @@ export async function connectStreamClient(url: string) {
     messages,
     detailPatches,
     lastGame: () => summaries.get(lastGameId)?.game,
+    getGame: (id: number) => summaries.get(id)?.game,
   };
 }
 

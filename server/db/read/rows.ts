@@ -11,6 +11,7 @@ export function toGame({ playersRevision, boxScoreAt, arena, ...row }: GamesTabl
     ...row,
     statusNote: row.statusNote ?? undefined,
     ifNecessary: row.ifNecessary || undefined,
+    seriesWins: row.seriesWins ?? undefined,
     label: row.label ?? undefined,
     broadcaster: row.broadcaster ?? undefined,
     homeTeamCode: row.homeTeamCode ?? undefined,

@@ -2,7 +2,7 @@ import type { Reply } from '@league/replies';
 import type { Topic } from '../changes';
 import type { Snapshot } from './snapshot';
 
-const EPOCH = new Date(0).toISOString();
+export const EPOCH = new Date(0).toISOString();
 
 export type Version = Required<Reply>;
 
