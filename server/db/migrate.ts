@@ -4,6 +4,7 @@ import * as retraction from './migrations/002Retraction';
 import * as playerMoves from './migrations/003PlayerMoves';
 import * as gameDetails from './migrations/004GameDetails';
 import * as seriesWins from './migrations/005SeriesWins';
+import * as playerGames from './migrations/006PlayerGames';
 import type { Database } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -12,6 +13,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '003-player-moves': playerMoves,
   '004-game-details': gameDetails,
   '005-series-wins': seriesWins,
+  '006-player-games': playerGames,
 };
 
 /** Applies pending migrations. Kysely holds a lock meanwhile, so processes may start together. */

@@ -12,6 +12,7 @@ import type {
   Update,
 } from '@league/model';
 import type { GameReply, PreviewReply } from '@league/replies';
+import type { PerGame } from '@league/season/model';
 import type { Evidence } from '@server/importer/evidence';
 import type { Item } from '@server/importer/items';
 import type { Topic } from './changes';
@@ -44,6 +45,10 @@ export interface LinesTable
     Omit<Player, 'id'> {
   /** The place in the box score: the away team first, each team in the league's order. */
   boxOrder: number;
+  /** If true, the file did not give `starter`, `jersey` or `position`, which are false or empty. */
+  fromPlayerGames: boolean;
+  /** The time played in tenths of a second, of which `min` shows the whole seconds. */
+  deciseconds: number;
   oreb: number | null;
   dreb: number | null;
   pf: number | null;
@@ -53,6 +58,28 @@ export interface LinesTable
   statsChangedAt: string;
   /** The stats in which this line beat his imported high and every earlier stored game. */
   careerHighs: Generated<CareerStat[]>;
+}
+
+/** What a player games file gives of a line. It is stored as JSON: a new shape needs a migration. */
+export type PlayerGamesLine = Pick<
+  LinesTable,
+  keyof PerGame | 'playerId' | 'teamId' | 'firstName' | 'lastName' | 'played' | 'deciseconds'
+>;
+
+/** By team id. */
+export type TeamPoints = Record<number, number>;
+
+/**
+ * One game's rows of a player games file, whether or not they are in `lines`. A game has one entry
+ * for each `teamPoints`, so that a file with only some of its rows replaces no complete one.
+ */
+export interface PlayerGamesTable {
+  gameId: number;
+  teamPoints: JSONColumnType<TeamPoints>;
+  lines: JSONColumnType<PlayerGamesLine[]>;
+  /** A hash of `gameId` and `lines`. */
+  digest: string;
+  fileTime: string;
 }
 
 /** What a box score has besides its lines. It is stored as JSON: a new shape needs a migration. */
@@ -152,6 +179,7 @@ export interface Tables {
   /** The files that name each item. */
   itemSources: { item: Item; fileName: string; fileTime: string };
   scheduleSpans: ScheduleSpansTable;
+  playerGames: PlayerGamesTable;
   rosterEntries: RosterEntriesTable;
   injuryEntries: InjuryEntriesTable;
   /** Each team's latest submitted report. */

@@ -50,6 +50,7 @@ const boxPlayer = playerStatus
     starter: player.starter,
     played: player.played,
     min: formatMinutes(stats.minutes),
+    deciseconds: Math.round(stats.minutes * 10),
     ...convertSharedStatistics(stats),
     tov: stats.turnovers,
     plusMinus: stats.plusMinusPoints,
@@ -89,6 +90,7 @@ function readLines(game: BoxGame, { progress }: GameReport): BoxLine[] {
       ...line,
       gameId: game.gameId,
       boxOrder,
+      fromPlayerGames: false,
       // A final box score still marks the last ten players.
       onCourt: line.onCourt && !progress.final,
     }));

@@ -33,6 +33,10 @@ export interface CsvFormat {
   row: z.ZodObject;
   /** An entry of `HEADER_ALIASES`. */
   aliases?: Record<string, string[]>;
+  /** False if these normalized headings rule the format out, whichever of its columns they have. */
+  acceptsHeadings?(headings: string[]): boolean;
+  /** An incomplete header with these columns is of this format, however many others it lacks. */
+  identifyingColumns?: string[];
   /** Matches normalized headings that suggest this format when no format's header is complete. */
   headingHint?: RegExp;
   /** The columns that tell one row from another. */

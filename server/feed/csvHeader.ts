@@ -64,14 +64,25 @@ function scoreSimilarity({ format, headings, columns, missingLabels }: CsvHeader
   return columns.length + HINT_WEIGHT * hintCount - missingLabels.length;
 }
 
+function hasIdentifyingColumns({ format, columns }: CsvHeader): boolean {
+  const names = columns.map(({ column }) => column);
+  return format.identifyingColumns?.every((name) => names.includes(name)) ?? false;
+}
+
 /** Finds the row and delimiter most like the header of one of `formats`. It may be incomplete. */
 export function findHeader(text: string, formats: readonly CsvFormat[]): CsvHeader | undefined {
   const headers = listCandidateRows(text).flatMap((candidate) =>
-    formats.map((format) => matchFormat(candidate, format)),
+    formats
+      .filter((format) => format.acceptsHeadings?.(candidate.headings) ?? true)
+      .map((format) => matchFormat(candidate, format)),
   );
   const complete = headers.filter(({ missingLabels }) => missingLabels.length === 0);
   const similar = headers.filter((header) => scoreSimilarity(header) > 0);
-  return maxBy(complete, ({ columns }) => columns.length) ?? maxBy(similar, scoreSimilarity);
+  return (
+    maxBy(complete, ({ columns }) => columns.length) ??
+    headers.find(hasIdentifyingColumns) ??
+    maxBy(similar, scoreSimilarity)
+  );
 }
 
 export function validateHeader({ format, row, headings, columns, missingLabels }: CsvHeader): void {

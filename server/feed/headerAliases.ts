@@ -1,3 +1,5 @@
+import { squash } from './cells';
+
 /**
  * The headings that each format accepts for a column, in order of preference for a file that has
  * several. A column that is not listed goes by its own name only.
@@ -18,8 +20,37 @@ export const HEADER_ALIASES = {
     last_name: ['PLAYER_LAST_NAME'],
     jersey: ['JERSEY_NUMBER'],
   },
+  playerGames: {
+    player_id: ['PLAYER_ID', 'PERSON_ID'],
+    player_name: ['PLAYER_NAME', 'personName', 'PLAYER', 'familyName'],
+    min: ['MIN', 'minutes'],
+    pts: ['PTS', 'points'],
+    reb: ['REB', 'reboundsTotal'],
+    ast: ['AST', 'assists'],
+    stl: ['STL', 'steals'],
+    blk: ['BLK', 'blocks'],
+    tov: ['TOV', 'TO', 'turnovers'],
+    fgm: ['FGM', 'fieldGoalsMade'],
+    fga: ['FGA', 'fieldGoalsAttempted'],
+    tpm: ['FG3M', 'threePointersMade'],
+    tpa: ['FG3A', 'threePointersAttempted'],
+    ftm: ['FTM', 'freeThrowsMade'],
+    fta: ['FTA', 'freeThrowsAttempted'],
+    oreb: ['OREB', 'reboundsOffensive'],
+    dreb: ['DREB', 'reboundsDefensive'],
+    pf: ['PF', 'foulsPersonal'],
+    plus_minus: ['PLUS_MINUS', 'plusMinusPoints'],
+  },
   injuryReport: {
     player: ['Player Name', 'player'],
     status: ['Current Status', 'status'],
   },
 };
+
+const { player_id, player_name } = HEADER_ALIASES.playerGames;
+const PLAYER_HEADINGS = [...player_id, ...player_name].map(squash);
+
+/** Tells player games from team games, whose other columns are the same. */
+export function hasPlayerHeading(headings: string[]): boolean {
+  return headings.some((heading) => PLAYER_HEADINGS.includes(heading));
+}

@@ -12,12 +12,13 @@ import { INJURY_REPORT, type InjuryRow } from './injuryReport';
 import { createJsonError, parseJson, validateJson } from './json';
 import { NEWS, type NewsRow } from './news';
 import { playByPlayFile, type PlayByPlay } from './playByPlay';
+import { PLAYER_GAMES, readPlayerGames, type GameLines } from './playerGames';
 import { PLAYER_INDEX } from './playerIndex';
 import { RESULTS, type ResultRow } from './results';
 import { ROSTERS, type RosterRow } from './rosters';
 import { scheduleFile, type Schedule } from './schedule';
 import { scoreboardFile } from './scoreboard';
-import { isPlayerGamesHeader, readTeamGames, TEAM_GAMES } from './teamGames';
+import { readTeamGames, TEAM_GAMES } from './teamGames';
 
 type FeedContent =
   | { kind: 'scoreboard'; reports: GameReport[] }
@@ -25,6 +26,7 @@ type FeedContent =
   | { kind: 'boxScore'; boxScore: BoxScore }
   | { kind: 'playByPlay'; playByPlay: PlayByPlay }
   | { kind: 'results'; rows: ResultRow[] }
+  | { kind: 'playerGames'; rows: GameLines[] }
   | { kind: 'rosters'; rows: RosterRow[] }
   | { kind: 'depthCharts'; rows: DepthRow[] }
   | { kind: 'injuryReport'; rows: InjuryRow[] }
@@ -77,18 +79,14 @@ const CSV_READERS = new Map<CsvFormat, (table: CsvTable) => Feed>([
   [NEWS, (table) => createCsvFeed('news', readRows(table, NEWS))],
   [TEAM_GAMES, (table) => createCsvFeed('results', readTeamGames(table))],
   [PLAYER_INDEX, (table) => createCsvFeed('rosters', readRows(table, PLAYER_INDEX))],
+  [PLAYER_GAMES, (table) => createCsvFeed('playerGames', readPlayerGames(table))],
 ]);
 
 function readCsv(text: string, fileTime: number): Feed {
   const header = findHeader(text, [...CSV_READERS.keys()]);
   if (!header) {
     throw new BadFile(
-      'is neither league JSON nor CSV with the header of results, team games, rosters, a player index, depth charts, an injury report or news',
-    );
-  }
-  if (isPlayerGamesHeader(header)) {
-    throw new BadFile(
-      'holds player games (a row for each player in a game), which are not imported: supply team games or box scores',
+      'is neither league JSON nor CSV with the header of results, team games, player games, rosters, a player index, depth charts, an injury report or news',
     );
   }
   const readContent = CSV_READERS.get(header.format)!;

@@ -6,11 +6,11 @@ import { isOtherLeagueGameId } from './otherLeagues';
 interface GameCells {
   gameId?: string;
   teams: (string | undefined)[];
-  scores: (string | undefined)[];
-  isUnfinished: boolean;
+  scores?: (string | undefined)[];
+  isUnfinished?: boolean;
 }
 
-/** Why a row about a game gives no result. Undefined if it gives one, or must fail validation. */
+/** Why a row about a game is skipped. Undefined if it is imported, or must fail validation. */
 export function getGameSkipReason({
   gameId = '',
   teams,
@@ -20,7 +20,7 @@ export function getGameSkipReason({
   if (isOtherLeagueGameId(plainDigits(gameId))) return 'other league';
   const parsedId = gameIdCell.safeParse(gameId);
   if (!parsedId.success) return undefined;
-  if (scores.every(isBlankOrZero)) return 'unplayed game';
+  if (scores?.every(isBlankOrZero)) return 'unplayed game';
   if (isUnfinished) return 'unfinished game';
 
   // Only exhibitions have other teams. In any other game, an unknown team is a typo.

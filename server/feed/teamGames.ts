@@ -11,10 +11,10 @@ import {
   teamCell,
 } from './cells';
 import type { Cells, CsvFormat, SkipReason } from './csvFormat';
-import type { CsvHeader } from './csvHeader';
 import { readRows, type CsvContent, type CsvRow } from './csvRows';
 import type { CsvTable } from './csvTable';
 import { dateCell } from './dates';
+import { hasPlayerHeading } from './headerAliases';
 import type { ResultRow } from './results';
 import { getGameSkipReason } from './skippedGames';
 
@@ -25,7 +25,6 @@ interface Matchup {
 }
 
 const MATCHUP = /^(\w+)(?:\s*(@)\s*|\s+vs?\.?\s+)(\w+)$/i;
-const PLAYER_HEADINGS = ['playerid', 'personid', 'playername', 'player'];
 // Older seasons mark a game's stray extra rows with O or T.
 const UNDECIDED_OUTCOMES = ['', 'O', 'T'];
 
@@ -62,17 +61,13 @@ export const TEAM_GAMES = {
       path: ['team_id'],
       error: 'is neither team of the matchup',
     }),
+  acceptsHeadings: (headings) => !hasPlayerHeading(headings),
   key: ['game_id', 'team_id'],
   dates: { column: 'game_date', type: 'game' },
   getSkipReason,
 } satisfies CsvFormat;
 
 type TeamGame = CsvRow<typeof TEAM_GAMES>;
-
-/** Player games have every column of team games, with one player's points in `PTS`. */
-export function isPlayerGamesHeader({ format, headings }: CsvHeader): boolean {
-  return format === TEAM_GAMES && headings.some((heading) => PLAYER_HEADINGS.includes(heading));
-}
 
 /** A row names its own team first, unless both rows of the game share one matchup. */
 function isHomeRow({ team_id: teamId, matchup }: TeamGame): boolean {

@@ -1,5 +1,6 @@
 import partition from 'lodash/partition';
 import type { Score } from '@league/model';
+import type { TeamPoints } from '@server/db/schema';
 import type { GameReport, Listing, Progress } from '@server/feed/gameReport';
 import { compareGameTimes, compareProgress } from './progress';
 import { isOlderThan, type SourceFile } from './sourceFile';
@@ -31,6 +32,8 @@ export interface Evidence {
   preGameBoxScore?: Observation;
   /** The source of the stored lines and box score details. */
   lines?: Observation;
+  /** The source of the stored lines, in place of `lines`: a row of the `playerGames` table. */
+  playerGames?: { teamPoints: TeamPoints; digest: string };
   /** The source of the stored plays. */
   plays?: Observation & { endedAt: string | null };
 }
@@ -95,6 +98,7 @@ export function capFileTimes(evidence: Evidence, maxTime: number): Evidence {
     return { ...source, fileTime: Math.min(source.fileTime, maxTime) };
   }
   return {
+    ...evidence,
     reports: reports.map(capFileTime),
     postponement: postponement && capFileTime(postponement),
     result: result && capFileTime(result),

@@ -77,7 +77,8 @@ function derivePeriodScores(evidence: Evidence, game: Progress): Game['periodSco
   return mapValues(known.periodScores, (scores) => scores.slice(0, known.period - 1));
 }
 
-function deriveBoxScoreTime({ lines }: Evidence, game: Progress): BoxScoreTime | null {
+function deriveBoxScoreTime({ lines, playerGames }: Evidence, game: Progress): BoxScoreTime | null {
+  if (playerGames) return { period: game.period, clock: '', final: true };
   if (!lines) return null;
   const { period, secondsLeft } = lines.progress;
   // A box score that declared the game over too early trails it like any other.

@@ -11,13 +11,14 @@ import { storeDepthCharts } from './store/depthCharts';
 import { storeInjuryReport } from './store/injuries';
 import { storeNews } from './store/news';
 import { storePlayByPlay } from './store/playByPlay';
+import { storePlayerGames } from './store/playerGames';
 import { storeResults } from './store/results';
 import { storeRosters } from './store/rosters';
 import { storeSchedule } from './store/schedule';
 import { storeScoreboard } from './store/scoreboard';
 
 /** Increment this when the importer stores more from a file, so that every file is read again. */
-const PARSER_VERSION = 4;
+const PARSER_VERSION = 5;
 
 export interface ImportResult {
   outcome: 'imported' | 'unchanged' | 'outdated';
@@ -36,6 +37,8 @@ function storeFeed(write: FileImport, feed: Feed): Promise<StoreResult> {
       return storePlayByPlay(write, feed.playByPlay);
     case 'results':
       return storeResults(write, feed.rows);
+    case 'playerGames':
+      return storePlayerGames(write, feed.rows);
     case 'rosters':
       return storeRosters(write, feed.rows);
     case 'depthCharts':

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import maxBy from 'lodash/maxBy';
@@ -23,22 +24,27 @@ const SERVED_FIELDS = [
 ] as const;
 const TEAM_IDS = TEAMS.map(({ id }) => id);
 
-/** A player as a roster or a box score had him at `seenAt`. */
+/** A player as a game's line had him at `seenAt`. */
 interface Appearance extends Player {
+  fromPlayerGames: boolean;
   seenAt: number;
 }
 
-/** Omits lines for All-Star sides and guest clubs, which move nobody. */
+/**
+ * Returns each player's latest line from a box score, and his latest from player games. Omits lines
+ * for All-Star sides and guest clubs, which move nobody.
+ */
 async function loadLatestLines(db: Database, playerIds: number[]): Promise<Appearance[]> {
   const lines = await db
     .selectFrom('lines')
     .innerJoin('games', 'games.id', 'gameId')
-    .distinctOn('playerId')
+    .distinctOn(['playerId', 'fromPlayerGames'])
     .select(['playerId as id', 'firstName', 'lastName', 'position', 'jersey', 'teamId'])
-    .select(['date', 'tipTime'])
+    .select(['fromPlayerGames', 'date', 'tipTime'])
     .where('playerId', '=', anyOf(playerIds))
     .where('teamId', '=', anyOf(TEAM_IDS))
     .orderBy('playerId')
+    .orderBy('fromPlayerGames')
     .orderBy('date', 'desc')
     .orderBy('gameId', 'desc')
     .execute();
@@ -59,18 +65,23 @@ async function loadRosterTimes(db: Database): Promise<Map<string, number>> {
   return new Map(rosters.map(({ item, fileTime }) => [item, Date.parse(fileTime)]));
 }
 
-/** The later of a roster and a game gives the team and jersey. A roster gives everything else. */
+/**
+ * The later of a roster and a game gives the team and jersey, and a roster gives everything else.
+ * Player games have no jersey or position, so they give only the team of a player already known.
+ */
 function derivePlayer(
   entry: RosterEntriesTable | undefined,
-  line: Appearance | undefined,
+  lines: Appearance[],
   rosterTimes: Map<string, number>,
 ): PlayersTable | undefined {
   const listing = entry && { ...entry, seenAt: Date.parse(entry.fileTime) };
-  const latest = maxBy([listing, line], 'seenAt');
+  const latest = maxBy([listing, ...lines], 'seenAt');
   if (!latest) return undefined;
 
-  const { id, teamId, jersey, seenAt } = latest;
-  const { firstName, lastName, position } = entry ?? latest;
+  const boxScoreLine = lines.find(({ fromPlayerGames }) => !fromPlayerGames);
+  const { id, teamId, seenAt } = latest;
+  const { jersey } = maxBy([listing, boxScoreLine], 'seenAt') ?? latest;
+  const { firstName, lastName, position } = entry ?? boxScoreLine ?? latest;
   const { highPts = null, highReb = null, highAst = null } = entry ?? {};
   const onRoster = seenAt >= (rosterTimes.get(`roster:${teamId}`) ?? 0);
   return { id, firstName, lastName, position, jersey, teamId, onRoster, highPts, highReb, highAst };
@@ -88,12 +99,12 @@ async function refreshPlayerRows(write: Write, playerIds: number[]): Promise<voi
     await entryQuery.orderBy('fileTime').orderBy('importedAt').execute(),
     'id',
   );
-  const latestLines = keyBy(await loadLatestLines(db, ids), 'id');
+  const latestLines = groupBy(await loadLatestLines(db, ids), 'id');
   const rosterTimes = await loadRosterTimes(db);
 
   const changes = ids
     .map((id) => {
-      const next = derivePlayer(latestEntries[id], latestLines[id], rosterTimes);
+      const next = derivePlayer(latestEntries[id], latestLines[id] ?? [], rosterTimes);
       return { id, stored: storedPlayers[id], next };
     })
     .filter(({ stored, next }) => !isEqual(stored, next));

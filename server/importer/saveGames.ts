@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import uniq from 'lodash/uniq';
 import { gameTypeOf, isPostseason } from '@league/gameId';
 import type { Game } from '@league/model';
 import { toBracketGame } from '@server/db/read/playoffs';
@@ -11,6 +12,7 @@ import { reviewCareerHighs } from './careerHighs';
 import { deriveEndTime } from './endTime';
 import type { GameDraft, GameDrafts } from './gameDrafts';
 import { deriveListedGames, type ListedGame } from './listedGames';
+import { applyPlayerGames } from './playerGames';
 import { refreshPlayers } from './players';
 
 interface GameChange extends GameDraft {
@@ -42,7 +44,8 @@ function markTopicsChanged(write: Write, { stored, next }: GameChange): void {
   if (stored) noteChange(write, stored);
   if (next) noteChange(write, next);
   if (!isEqual(selectStandingsInput(stored), selectStandingsInput(next))) {
-    write.changedTopics.add('standings');
+    // Rosters show the averages of the standings' season, which any result can change.
+    write.changedTopics.add('standings').add('averages');
   }
   if (!isEqual(selectBracketInput(stored), selectBracketInput(next))) {
     write.changedTopics.add('playoffs');
@@ -78,13 +81,15 @@ async function findPlayersOfMovedGames({ db }: Write, changes: GameChange[]): Pr
 }
 
 function getAffectedPlayerIds(drafts: GameDraft[]): number[] {
-  return drafts.flatMap(({ affectedPlayerIds }) => affectedPlayerIds ?? []);
+  return uniq(drafts.flatMap(({ affectedPlayerIds }) => affectedPlayerIds ?? []));
 }
 
 /** Stores the drafts' evidence, and everything that is derived from it. */
 export async function saveGameDrafts(write: Write, draftsById: GameDrafts): Promise<void> {
   const { db } = write;
   const drafts = [...draftsById.values()];
+  await applyPlayerGames(db, drafts);
+
   const evidenceRows = drafts
     .filter(({ evidence, storedEvidence }) => evidence !== storedEvidence)
     .map(({ id, evidence }) => ({ gameId: id, evidence: JSON.stringify(evidence) }));

@@ -10,6 +10,7 @@ import { anyOf } from '@server/db/write/statements';
 import { inWrite, type Write } from '@server/db/write/transaction';
 import { loadGameDrafts } from '@server/importer/gameDrafts';
 import type { Item } from '@server/importer/items';
+import { deleteLines } from '@server/importer/lines';
 import { requestRescan } from '@server/importer/rescanRequests';
 import { saveGameDrafts } from '@server/importer/saveGames';
 
@@ -74,12 +75,12 @@ export function removeGame(database: Database, gameId: number): Promise<Removal>
       .where('gameId', '=', gameId)
       .returning('gameId')
       .executeTakeFirst();
-    if (!evidence) throw new Error(`No game ${formatGameId(gameId)} is stored.`);
-    const lines = await db
-      .deleteFrom('lines')
+    const playerGames = await db
+      .deleteFrom('playerGames')
       .where('gameId', '=', gameId)
-      .returning('playerId')
-      .execute();
+      .returning('gameId')
+      .executeTakeFirst();
+    if (!evidence && !playerGames) throw new Error(`No game ${formatGameId(gameId)} is stored.`);
     const playList = await db
       .deleteFrom('playLists')
       .where('gameId', '=', gameId)
@@ -91,12 +92,11 @@ export function removeGame(database: Database, gameId: number): Promise<Removal>
     // With no evidence left, saving deletes the game and derives its series and players again.
     const drafts = await loadGameDrafts(db, [gameId]);
     const draft = drafts.get(gameId)!;
-    draft.playersChanged = true;
-    draft.affectedPlayerIds = lines.map(({ playerId }) => playerId);
+    const lineCount = await deleteLines(db, draft);
     await saveGameDrafts(write, drafts);
 
     const state = draft.stored ? describeGame(draft.stored) : 'not listed';
-    const detail = `lines: ${lines.length}, plays: ${playList?.plays.length ?? 0}`;
+    const detail = `lines: ${lineCount}, plays: ${playList?.plays.length ?? 0}`;
     return [`game ${formatGameId(gameId)} (${state}; ${detail})`];
   });
 }

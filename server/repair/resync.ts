@@ -15,6 +15,7 @@ const CLOCK_COLUMNS = [
   ['refusedFiles', 'refusedAt'],
   ['itemSources', 'fileTime'],
   ['scheduleSpans', 'fileTime'],
+  ['playerGames', 'fileTime'],
   ['rosterEntries', 'fileTime'],
   ['rosterEntries', 'importedAt'],
   ['injuryReports', 'fileTime'],

@@ -130,5 +130,5 @@ it('announces every game of a season, which no single notification could hold', 
   const rows = ids.map((id) => [id, addDays('2024-01-01', id % 500), 'BOS', 'NYK', 100, 90]);
   const notices = await noticesOf(() => league.put(aResultsFile(...rows)));
   expect(notices.flatMap(({ gameIds }) => gameIds)).toEqual(ids);
-  expect(notices.flatMap(({ topics }) => topics)).toHaveLength(500 + TEAMS.length + 1);
+  expect(notices.flatMap(({ topics }) => topics)).toHaveLength(500 + TEAMS.length + 2);
 });

@@ -46,6 +46,7 @@ it('starts with the generation and the time of each topic', async () => {
     updates: (await server.updates()).updatedAt,
     players: (await server.players()).updatedAt,
     teams: (await server.team(BOS)).updatedAt,
+    averages: (await server.standings()).updatedAt,
   };
   expect((await connectStreamClient(server.url)).syncs).toEqual([{ generation, seq: 0, topics }]);
 });
@@ -123,7 +124,7 @@ it.each([
   [
     '600 results',
     resultsFile(drawResults(Date.parse(TIP) - 30 * DAY, 1, 40)),
-    ['games', 'standings'],
+    ['averages', 'games', 'standings'],
   ],
   ['200 news items', createStories(200), ['updates']],
   ['a depth chart', depthRows('BOS,PG,1,101'), ['teams']],

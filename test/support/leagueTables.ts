@@ -20,6 +20,7 @@ const IMPORTER_TABLES = [
   'itemSources',
   'gameEvidence',
   'scheduleSpans',
+  'playerGames',
   'rosterEntries',
   'injuryEntries',
   'injuryReports',

@@ -22,8 +22,18 @@ export function toGame({ playersRevision, boxScoreAt, arena, ...row }: GamesTabl
 }
 
 export function toLine(row: LineRow): PlayerGameLine {
-  const { boxOrder, firstName, lastName, position, jersey, statsChangedAt, careerHighs, ...line } =
-    row;
+  const {
+    boxOrder,
+    firstName,
+    lastName,
+    position,
+    jersey,
+    statsChangedAt,
+    careerHighs,
+    fromPlayerGames,
+    deciseconds,
+    ...line
+  } = row;
   return {
     ...line,
     oreb: row.oreb ?? undefined,

@@ -7,6 +7,7 @@ export function noteChange({ changedGameIds, changedTopics }: Write, game: Games
   changedGameIds.add(game.id);
   changedTopics.add(dateTopic(game.date));
   changedTopics.add(teamTopic(game.homeTeamId)).add(teamTopic(game.awayTeamId));
+  if (game.boxScoreAt?.final) changedTopics.add('averages');
 }
 
 /** Gives a new revision to games whose lines another game's file, or a roster, has changed. */
