@@ -126,5 +126,7 @@ module.exports = defineConfig([
     files: ['src/{hooks,format}/**'],
     rules: { 'no-restricted-syntax': ['error', UNMASKED_READ] },
   },
+  // Nothing imports a test, so none can be in a cycle.
+  { files: ['**/*.{test,spec}.*'], rules: { 'import/no-cycle': 'off' } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -217,6 +217,7 @@ export const updateSchema = z.object({
 });
 
 export type Team = z.infer<typeof teamSchema>;
+export type Conference = Team['conference'];
 export type Player = z.infer<typeof playerSchema>;
 /** Never sent by the server: the app sets it on data whose result it has masked. */
 export interface Coverable {

@@ -18,6 +18,8 @@ const light = {
   danger: '#cc0000',
   /** Text on a team's colour or on `danger`. */
   onColour: '#ffffff',
+  gold: '#f5c542',
+  onGold: '#1d1d1d',
   strongHighlight: '#ffe9d9',
   lightHighlight: '#fff7ef',
   shimmer: 'rgba(255, 255, 255, 0.4)',

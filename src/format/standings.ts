@@ -1,7 +1,10 @@
+import countBy from 'lodash/countBy';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import { formatSeason, seasonOf } from '@league/gameId';
-import type { Standing, Team } from '@league/model';
+import type { Conference, Standing, Team } from '@league/model';
 import type { StandingsReply } from '@league/replies';
+import { getCutoff, type Cutoff } from '@league/standings/cutoffs';
 import { CONFERENCE_OF_DIVISION, fullTeamName, teamById } from '@league/teams';
 import { NO_FIGURE } from './stats';
 
@@ -13,6 +16,8 @@ export type Grouping = (typeof GROUPINGS)[number];
 export interface StandingsRow {
   team: Team;
   rank: number;
+  /** The line to draw under the row. */
+  cutoff: Cutoff | undefined;
   cells: Record<(typeof COLUMNS)[number], string>;
 }
 
@@ -33,11 +38,17 @@ function formatGamesBack(games: number): string {
   return `${games < 0 ? '+' : ''}${Math.abs(games).toFixed(1)}`;
 }
 
-function rowOf(team: Team, standing: Standing, grouping: Grouping): StandingsRow {
+function buildRow(
+  team: Team,
+  standing: Standing,
+  grouping: Grouping,
+  season?: string,
+): StandingsRow {
   const inDivision = grouping === 'Division';
   return {
     team,
     rank: inDivision ? standing.divRank : standing.confRank,
+    cutoff: inDivision ? undefined : getCutoff(standing.confRank, season),
     cells: {
       W: String(standing.wins),
       L: String(standing.losses),
@@ -49,23 +60,38 @@ function rowOf(team: Team, standing: Standing, grouping: Grouping): StandingsRow
   };
 }
 
-export function standingsTables(
-  standings: readonly Standing[],
+export function formatConference(conference: Conference): string {
+  return `${conference}ern Conference`;
+}
+
+/** The conference with more of `favouriteIds` is first or, if equal, that of the first favourite. */
+export function orderConferences(favouriteIds: readonly number[]): Conference[] {
+  const favouriteConferences = favouriteIds.flatMap((id) => teamById(id)?.conference ?? []);
+  const favouriteCounts = countBy(favouriteConferences);
+  return sortBy(
+    union<Conference>(favouriteConferences, ['East', 'West']),
+    (conference) => -(favouriteCounts[conference] ?? 0),
+  );
+}
+
+export function buildStandingsTables(
+  { standings, season }: Pick<StandingsReply, 'standings' | 'season'>,
   grouping: Grouping,
+  conferences: readonly Conference[],
 ): StandingsTable[] {
-  const rows = standings.flatMap((standing) => {
+  const unsortedRows = standings.flatMap((standing) => {
     const team = teamById(standing.teamId);
-    return team ? rowOf(team, standing, grouping) : [];
+    return team ? buildRow(team, standing, grouping, season) : [];
   });
-  const groups = grouping === 'Division' ? Object.keys(CONFERENCE_OF_DIVISION) : ['East', 'West'];
-  return groups
-    .map((group) => ({
-      title: grouping === 'Division' ? group : `${group}ern Conference`,
-      rows: sortBy(rows, 'rank').filter(({ team }) =>
-        [team.conference, team.division].includes(group),
-      ),
-    }))
-    .filter((table) => table.rows.length > 0);
+  const tables = conferences.flatMap((conference) => {
+    const rows = sortBy(unsortedRows, 'rank').filter(({ team }) => team.conference === conference);
+    if (grouping === 'Conference') return { title: formatConference(conference), rows };
+    return Object.keys(CONFERENCE_OF_DIVISION).map((division) => ({
+      title: division,
+      rows: rows.filter(({ team }) => team.division === division),
+    }));
+  });
+  return tables.filter(({ rows }) => rows.length > 0);
 }
 
 /** A row in one sentence, for screen readers. */

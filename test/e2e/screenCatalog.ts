@@ -1,8 +1,11 @@
 import type { Page } from '@playwright/test';
+import { buildBracket } from '@league/season/bracket';
+import { POSTSEASON_GAMES, SERIES_ID } from '@test/fixtures/bracket';
 import { aTracker, type Fan } from '@test/fixtures/fan';
 import { buildLiveGame, buildPlays, OPENING_PLAYS } from '@test/fixtures/fullGame';
 import { GAME_STATS } from '@test/fixtures/gameStats';
 import { aFinalGame, aGame, BOS, GAME_ID, LAL } from '@test/fixtures/model';
+import { buildLeader } from '@test/fixtures/season';
 import { putSlate } from '@test/fixtures/slate';
 import { UPDATES } from '@test/fixtures/updates';
 import type { FixedLeague } from '@test/standIns/FixedLeague';
@@ -81,6 +84,9 @@ export const SCREENS: Record<string, Screen> = {
     readyText: 'Milestones',
   },
   Standings: { path: '/standings', readyText: 'STRK' },
+  Leaders: { path: '/standings', control: ['tab', 'Leaders'], readyText: '38 games' },
+  Playoffs: { path: '/standings', control: ['tab', 'Playoffs'], readyText: 'BOS wins 4-1' },
+  Series: { path: `/series/${SERIES_ID}`, readyText: 'BOS leads 2-1' },
   Updates: { path: '/updates', readyText: 'Marlon Quill' },
   'Update filters': { path: '/updates', control: ['button', 'Filters'], readyText: 'Severity' },
   Update: { path: '/update/trade', readyText: 'second-round picks' },
@@ -115,6 +121,8 @@ export function populateLeague(league: FixedLeague) {
     inactive: [{ ...stats.players[5], reason: 'Rest' }],
   });
   league.players = GAME_STATS.players;
+  league.leaders = { pts: [buildLeader()] };
+  league.playoffs = buildBracket(POSTSEASON_GAMES);
   league.depthChart = [{ teamId: BOS, position: 'PG', order: 1, playerId: 101 }];
 }
 

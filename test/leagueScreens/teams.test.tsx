@@ -221,14 +221,14 @@ describe('a team', () => {
 test('standings show by conference or division, and a row opens its team', async () => {
   const app = await renderApp('/standings', { league: aLeague(), favourites: [NYK] });
   expect(screen.getByText('Western Conference')).toBeOnTheScreen();
-  expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^3DEN.*2711.7114.0W37-3$/);
+  expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^3Nuggets2711.7114.0W37-3$/);
   expect(labelsOf('standings-row')[1]).toBe(
     '2. New York Knicks, won 24, lost 11, .686, 1.5 games back, streak L1, last ten 7-3, favourite',
   );
 
   await pressControl('tab', 'Division');
   expect(screen.getByText('Northwest')).toBeOnTheScreen();
-  expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^1DEN.*2711.711–W37-3$/);
+  expect(screen.getAllByTestId('standings-row')[2]).toHaveTextContent(/^1Nuggets2711.711–W37-3$/);
 
   await pressControl('button', /Denver Nuggets/);
   expect(app.getPathname()).toBe(`/team/${DEN}`);

@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
-import type { StandingsRow, StandingsTable } from '@/format/standings';
-import { TableHeading, TableRow } from './StandingsTable';
+import { buildStandingsTables, type Grouping, type StandingsRow } from '@/format/standings';
+import { useConferenceOrder } from '@/hooks/useConferenceOrder';
+import type { StandingsReply } from '@league/replies';
+import { CutoffLine, TableHeading, TableRow } from './StandingsTable';
 
 /** A string is the title of the table that follows it. */
 type Item = string | StandingsRow;
 
 interface Props {
-  tables: StandingsTable[];
-  season: string | undefined;
+  reply: StandingsReply;
+  grouping: Grouping;
   onRefresh(): Promise<unknown>;
 }
 
-export function StandingsList({ tables, season, onRefresh }: Props): ReactNode {
+export function StandingsList({ reply, grouping, onRefresh }: Props): ReactNode {
+  const tables = buildStandingsTables(reply, grouping, useConferenceOrder());
   const items = tables.flatMap<Item>(({ title, rows }) => [title, ...rows]);
   return (
     <List
@@ -21,9 +24,12 @@ export function StandingsList({ tables, season, onRefresh }: Props): ReactNode {
       keyExtractor={(item) => (typeof item === 'string' ? item : item.team.abbreviation)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <TableHeading title={item} season={season} />
+          <TableHeading title={item} season={reply.season} />
         ) : (
-          <TableRow row={item} />
+          <>
+            <TableRow row={item} />
+            {item.cutoff && <CutoffLine cutoff={item.cutoff} />}
+          </>
         )
       }
       stickyHeaderIndices={tables.map(({ title }) => items.indexOf(title))}

@@ -1,39 +1,59 @@
+import without from 'lodash/without';
 import { useState, type ReactNode } from 'react';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { Loaded } from '@/components/ui/Loaded';
+import { LeaderList } from '@/components/leaders/LeaderList';
+import { Bracket } from '@/components/playoffs/Bracket';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { GROUPINGS, standingsTables, type Grouping } from '@/format/standings';
+import { GROUPINGS } from '@/format/standings';
 import { useUncoverable } from '@/hooks/unmasked/useUncoverable';
-import { standingsResource } from '@/store/resources';
+import { leadersResource, playoffsResource, standingsResource } from '@/store/resources';
+import { CoverablePage } from './CoverablePage';
 import { StandingsList } from './StandingsList';
 
+const SEGMENTS = [...GROUPINGS, 'Leaders', 'Playoffs'] as const;
+
+type Segment = (typeof SEGMENTS)[number];
+
+/** A bracket stays until the next regular season has a result. */
+function isBracketCurrent(playoffsSeason: string | undefined, standingsSeason = ''): boolean {
+  return playoffsSeason !== undefined && playoffsSeason >= standingsSeason;
+}
+
 export function StandingsScreen(): ReactNode {
-  const [grouping, setGrouping] = useState<Grouping>('Conference');
-  const { uncover, ...fetched } = useUncoverable(standingsResource, (reply) => reply);
+  // Called here, so that an uncovered segment stays so while the fan looks at another.
+  const standings = useUncoverable(standingsResource, (reply) => reply);
+  const leaders = useUncoverable(leadersResource, (reply) => reply);
+  const playoffs = useUncoverable(playoffsResource, (reply) => reply);
+
+  const hasBracket = isBracketCurrent(playoffs.data?.season, standings.data?.season);
+  const segments = hasBracket ? SEGMENTS : without(SEGMENTS, 'Playoffs');
+  const [selectedSegment, setSelectedSegment] = useState<Segment>('Conference');
+  const segment = segments.includes(selectedSegment) ? selectedSegment : 'Conference';
 
   return (
     <>
-      <SegmentedTabs<Grouping> options={GROUPINGS} selected={grouping} onSelect={setGrouping} />
-      <Loaded from={fetched} subject="the standings" skeleton={<RowsSkeleton />}>
-        {({ standings, season, isCovered }) =>
-          isCovered ? (
-            <EmptyState
-              icon="eye-off-outline"
-              title="Standings are hidden"
-              message="They count games that you have not revealed."
-              action={{ label: 'Show standings', onPress: uncover }}
-            />
-          ) : (
+      <SegmentedTabs<Segment> options={segments} selected={segment} onSelect={setSelectedSegment} />
+      {(segment === 'Conference' || segment === 'Division') && (
+        <CoverablePage from={standings} subject="standings">
+          {(reply) => (
             <StandingsList
-              key={grouping}
-              tables={standingsTables(standings, grouping)}
-              season={season}
-              onRefresh={fetched.refresh}
+              key={segment}
+              reply={reply}
+              grouping={segment}
+              onRefresh={standings.refresh}
             />
-          )
-        }
-      </Loaded>
+          )}
+        </CoverablePage>
+      )}
+      {segment === 'Leaders' && (
+        <CoverablePage from={leaders} subject="leaders">
+          {(reply) => <LeaderList reply={reply} onRefresh={leaders.refresh} />}
+        </CoverablePage>
+      )}
+      {segment === 'Playoffs' && (
+        <CoverablePage from={playoffs} subject="playoffs">
+          {(reply) => <Bracket reply={reply} onRefresh={playoffs.refresh} />}
+        </CoverablePage>
+      )}
     </>
   );
 }

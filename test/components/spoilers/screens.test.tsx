@@ -7,6 +7,7 @@ import without from 'lodash/without';
 import { SEGMENTS } from '@/components/game/segments';
 import { saveSpoilerChoices } from '@/store/spoilers/choices';
 import { MINUTE, SECOND } from '@league/calendar';
+import { SERIES_ID } from '@test/fixtures/bracket';
 import { anyDivergingGames } from '@test/fixtures/divergingGames';
 import { aTracker } from '@test/fixtures/fan';
 import { buildLiveGame, buildPlays, OPENING_PLAYS } from '@test/fixtures/fullGame';
@@ -71,6 +72,7 @@ describe('a game with distinctive numbers', () => {
   /** The values to visit each dynamic route with. A new one fails the test until it is listed. */
   const ROUTE_PARAMETERS = {
     '/game/:id': [GAME_ID, REMATCH_ID],
+    '/series/:id': [SERIES_ID],
     '/team/:id': [BOS, NYK],
     '/update/:id': ['injury-1'],
   };
