@@ -214,6 +214,8 @@ export const updateSchema = z.object({
   publishedAt: instantSchema,
   /** True for an item derived from box scores; otherwise absent. */
   derived: z.boolean().optional(),
+  /** Only for a derived item: the game whose box score it is from. */
+  gameId: id.optional(),
 });
 
 export type Team = z.infer<typeof teamSchema>;

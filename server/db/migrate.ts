@@ -5,6 +5,7 @@ import * as playerMoves from './migrations/003PlayerMoves';
 import * as gameDetails from './migrations/004GameDetails';
 import * as seriesWins from './migrations/005SeriesWins';
 import * as playerGames from './migrations/006PlayerGames';
+import * as derivedUpdates from './migrations/007DerivedUpdates';
 import type { Database } from './schema';
 
 const MIGRATIONS: Record<string, Migration> = {
@@ -14,6 +15,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-game-details': gameDetails,
   '005-series-wins': seriesWins,
   '006-player-games': playerGames,
+  '007-derived-updates': derivedUpdates,
 };
 
 /** Applies pending migrations. Kysely holds a lock meanwhile, so processes may start together. */

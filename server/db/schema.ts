@@ -117,12 +117,17 @@ export interface RosterEntriesTable extends Player, CareerHighs {
   importedAt: string;
 }
 
-/** News, and the current injuries as derived from `injuryEntries`. */
-export interface UpdatesTable extends Omit<Update, 'playerId' | 'playerName' | 'severity'> {
+/** News, the current injuries from `injuryEntries`, and the updates derived from box scores. */
+export interface UpdatesTable extends Omit<
+  Update,
+  'playerId' | 'playerName' | 'severity' | 'gameId'
+> {
   otherTeamIds: number[];
   playerId: number | null;
   playerName: string | null;
   severity: Severity | null;
+  derived: boolean;
+  gameId: number | null;
 }
 
 /** A player's latest injury, as the reports of `teamId` listed it. `id` is that of its update. */
@@ -174,6 +179,8 @@ export interface Tables {
   // The importer's own records.
   /** Files whose latest version was refused. `name` is an absolute path on the importer's host. */
   refusedFiles: { name: string; refusedAt: string };
+  /** Derived updates that the operator removed, so that they are not derived again. */
+  removedUpdates: { id: string };
   importedFiles: { name: string; digest: string };
   gameEvidence: { gameId: number; evidence: JSONColumnType<Evidence> };
   /** The files that name each item. */

@@ -8,7 +8,7 @@ import type { Write } from '@server/db/write/transaction';
 import { leagueInstant } from '@server/feed/dates';
 import { loadPlayerFinder, type PlayerFinder } from './playerFinder';
 import { loadTeamHistories, type TeamMembership } from './teamHistory';
-import { resolveSubject, saveUpdates } from './updates';
+import { replaceUpdates, resolveSubject } from './updates';
 
 export type TeamReport = Tables['injuryReports'];
 
@@ -89,16 +89,9 @@ function createInjuryUpdate(entry: InjuryEntriesTable, findPlayer: PlayerFinder)
     headline: `${playerName} is ${severity.toLowerCase()}`,
     body: reason,
     publishedAt,
+    derived: false,
+    gameId: null,
   };
-}
-
-async function replaceInjuryUpdates(write: Write, injuries: UpdatesTable[]): Promise<void> {
-  const { db, changedTopics } = write;
-  const stored = await db.selectFrom('updates').selectAll().where('type', '=', 'Injury').execute();
-  const clearedIds = differenceBy(stored, injuries, 'id').map(({ id }) => id);
-  await db.deleteFrom('updates').where('id', '=', anyOf(clearedIds)).execute();
-  if (clearedIds.length > 0) changedTopics.add('updates');
-  await saveUpdates(write, injuries, stored);
 }
 
 /** Stores `entries` in place of `stored`, and derives the injury updates from them. */
@@ -116,7 +109,8 @@ export async function saveInjuries(
   const injuries = entriesWithMoves
     .filter((entry) => !isCleared(entry, reports))
     .map((entry) => createInjuryUpdate(entry, findPlayer));
-  await replaceInjuryUpdates(write, injuries);
+  const injuryQuery = db.selectFrom('updates').selectAll().where('type', '=', 'Injury');
+  await replaceUpdates(write, injuries, await injuryQuery.execute());
 }
 
 /** Derives the injury updates again after a roster or a box score has changed. */

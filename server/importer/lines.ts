@@ -18,6 +18,7 @@ const PLAYER_FIELDS = [
   'lastName',
   'position',
   'jersey',
+  'starter',
 ] as const;
 const LONGEST_GAME = 5 * HOUR;
 

@@ -9,6 +9,7 @@ import { noteChange } from '@server/db/write/gameChanges';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
 import { reviewCareerHighs } from './careerHighs';
+import { affectsDerivedUpdates, refreshDerivedUpdates } from './derivedUpdates';
 import { deriveEndTime } from './endTime';
 import type { GameDraft, GameDrafts } from './gameDrafts';
 import { deriveListedGames, type ListedGame } from './listedGames';
@@ -110,4 +111,7 @@ export async function saveGameDrafts(write: Write, draftsById: GameDrafts): Prom
   const withNewPlayers = drafts.filter(({ playersChanged }) => playersChanged);
   await refreshPlayers(write, [...movedPlayerIds, ...getAffectedPlayerIds(withNewPlayers)]);
   await reviewCareerHighs(write, [...movedPlayerIds, ...getAffectedPlayerIds(drafts)]);
+  if (drafts.some((draft) => affectsDerivedUpdates(write, draft, listedGames.get(draft.id)))) {
+    await refreshDerivedUpdates(write);
+  }
 }

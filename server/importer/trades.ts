@@ -39,12 +39,13 @@ export async function addOtherTeamIds(db: Database, news: NewsItem[]): Promise<U
   });
 }
 
-/** Derives the other teams of these players' trades again. */
+/** Derives the other teams of these players' reported trades again. */
 export async function refreshTrades(write: Write, playerIds: number[]): Promise<void> {
   const stored = await write.db
     .selectFrom('updates')
     .selectAll()
     .where('type', '=', 'Trade')
+    .where('derived', '=', false)
     .where('playerId', '=', anyOf(playerIds))
     .execute();
   await saveUpdates(write, await addOtherTeamIds(write.db, stored), stored);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import { fullName } from '@league/names';
@@ -32,12 +33,27 @@ export async function saveUpdates(
   if (changed.length) changedTopics.add('updates');
 }
 
+/** Saves `updates`, and deletes those of `stored` that are not among them. */
+export async function replaceUpdates(
+  write: Write,
+  updates: UpdatesTable[],
+  stored: UpdatesTable[],
+): Promise<void> {
+  const deletedIds = differenceBy(stored, updates, 'id').map(({ id }) => id);
+  if (deletedIds.length > 0) {
+    await write.db.deleteFrom('updates').where('id', '=', anyOf(deletedIds)).execute();
+    write.changedTopics.add('updates');
+  }
+  await saveUpdates(write, updates, stored);
+}
+
 /** Finds the players of news items that were imported before their roster or box score. */
 export async function linkNewsToPlayers(write: Write): Promise<void> {
   const unlinked = await write.db
     .selectFrom('updates')
     .selectAll()
     .where('type', '!=', 'Injury')
+    .where('derived', '=', false)
     .where('playerId', 'is', null)
     .where('playerName', 'is not', null)
     .execute();

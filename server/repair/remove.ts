@@ -8,6 +8,7 @@ import { toGame } from '@server/db/read/rows';
 import type { Database, GamesTable, UpdatesTable } from '@server/db/schema';
 import { anyOf } from '@server/db/write/statements';
 import { inWrite, type Write } from '@server/db/write/transaction';
+import { refreshDerivedUpdates } from '@server/importer/derivedUpdates';
 import { loadGameDrafts } from '@server/importer/gameDrafts';
 import type { Item } from '@server/importer/items';
 import { deleteLines } from '@server/importer/lines';
@@ -102,7 +103,8 @@ export function removeGame(database: Database, gameId: number): Promise<Removal>
 }
 
 export function removeUpdate(database: Database, updateId: string): Promise<Removal> {
-  return removeItem(database, `update:${updateId}`, async ({ db, changedTopics }) => {
+  return removeItem(database, `update:${updateId}`, async (write) => {
+    const { db, changedTopics } = write;
     const updates = await db
       .deleteFrom('updates')
       .where('id', '=', updateId)
@@ -110,6 +112,10 @@ export function removeUpdate(database: Database, updateId: string): Promise<Remo
       .execute();
     if (updates.length === 0) throw new Error(`No update ${updateId} is stored.`);
     await db.deleteFrom('injuryEntries').where('id', '=', updateId).execute();
+    if (updates.some(({ derived }) => derived)) {
+      await db.insertInto('removedUpdates').values({ id: updateId }).execute();
+    }
+    await refreshDerivedUpdates(write);
     changedTopics.add('updates');
     return updates.map(describeUpdate);
   });

@@ -33,7 +33,7 @@ async function capTimestamps(db: Database, now: string): Promise<void> {
   await db
     .updateTable('updates')
     .set({ publishedAt: now })
-    .where('type', '=', 'Injury')
+    .where((eb) => eb.or({ type: 'Injury', derived: true }))
     .where('publishedAt', '>', now)
     .execute();
 }

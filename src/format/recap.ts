@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 import { clockSeconds, isOvertime, REGULATION_PERIODS } from '@league/clock';
+import { formatList } from '@league/formatList';
 import { getOtherSide, getTeamSide } from '@league/game';
 import type { Game, Play, Player, PlayerGameLine, Side } from '@league/model';
 import { fullName } from '@league/names';
@@ -71,8 +72,7 @@ function formatLineStats(line: PlayerGameLine): string {
     formatCount(line.pts, 'point'),
     ...mentioned.map(({ stat, noun }) => `${line[stat]} ${noun}`),
   ];
-  // Hermes has no `Intl.ListFormat`.
-  return compact([phrases.slice(0, -1).join(', '), phrases.at(-1)]).join(' and ');
+  return formatList(phrases);
 }
 
 /** The result, a late go-ahead score, the best line and, if there is room, the winner's best. */

@@ -15,6 +15,7 @@ const SERVED_TABLES = [
 const IMPORTER_TABLES = [
   'topics',
   'removedGames',
+  'removedUpdates',
   'refusedFiles',
   'importedFiles',
   'itemSources',

@@ -62,5 +62,7 @@ export function toUpdate(row: UpdatesTable): Update {
     playerId: row.playerId ?? undefined,
     playerName: row.playerName ?? undefined,
     severity: row.severity ?? undefined,
+    derived: row.derived || undefined,
+    gameId: row.gameId ?? undefined,
   };
 }

@@ -39,12 +39,14 @@ async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]>
 }
 
 export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamReply> {
+  const roster = await readRosters(snapshot, [team.id]);
+  const games = await readSchedule(snapshot, team.id);
   return {
     ...(await readVersion(snapshot, [teamTopic(team.id)])),
     team,
-    roster: await readRosters(snapshot, [team.id]),
-    ...(await readDepthChart(snapshot, team.id)),
-    games: await readSchedule(snapshot, team.id),
+    roster,
+    ...(await readDepthChart(snapshot, { team, roster, games })),
+    games,
   };
 }
 

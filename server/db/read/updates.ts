@@ -8,13 +8,14 @@ const MAX_NEWS_ITEMS = 500;
 
 export async function readUpdates(snapshot: Snapshot): Promise<UpdatesReply> {
   const updates = snapshot.selectFrom('updates').selectAll();
-  const injuries = await updates.where('type', '=', 'Injury').execute();
+  const uncapped = await updates.where((eb) => eb.or({ type: 'Injury', derived: true })).execute();
   const news = await updates
     .where('type', '!=', 'Injury')
+    .where('derived', '=', false)
     .orderBy('publishedAt', 'desc')
     .orderBy('id')
     .limit(MAX_NEWS_ITEMS)
     .execute();
   const version = await readVersion(snapshot, ['updates']);
-  return { ...version, updates: sortUpdates([...injuries, ...news].map(toUpdate)) };
+  return { ...version, updates: sortUpdates([...uncapped, ...news].map(toUpdate)) };
 }

@@ -1,6 +1,7 @@
 import { leagueDate } from '@league/calendar';
 import { anyOf } from '@server/db/write/statements';
 import type { NewsRow } from '@server/feed/news';
+import { refreshDerivedUpdates } from '../derivedUpdates';
 import { createStoreResult, type FileImport, type StoreResult } from '../fileImport';
 import { rejectFutureRows } from '../futureDates';
 import { selectCurrentRows } from '../itemSources';
@@ -19,11 +20,14 @@ export async function storeNews(write: FileImport, rows: NewsRow[]): Promise<Sto
     headline,
     body,
     publishedAt,
+    derived: false,
+    gameId: null,
   }));
 
   const currentNews = await selectCurrentRows(write, news, ({ id }) => `update:${id}`);
   const ids = anyOf(currentNews.map(({ id }) => id));
   const stored = await write.db.selectFrom('updates').selectAll().where('id', '=', ids).execute();
   await saveUpdates(write, await addOtherTeamIds(write.db, currentNews), stored);
+  await refreshDerivedUpdates(write);
   return createStoreResult(rows.length, currentNews.length);
 }

@@ -5,6 +5,7 @@ import type { Database, RosterEntriesTable } from '@server/db/schema';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { RosterRow } from '@server/feed/rosters';
 import { reviewCareerHighs } from '../careerHighs';
+import { refreshDerivedUpdates } from '../derivedUpdates';
 import { createStoreResult, type FileImport, type StoreResult } from '../fileImport';
 import { selectCurrentRows } from '../itemSources';
 import { refreshPlayers } from '../players';
@@ -75,5 +76,6 @@ export async function storeRosters(write: FileImport, allRows: RosterRow[]): Pro
   const playerIds = [...entries, ...deletedEntries, ...teamPlayers].map(({ id }) => id);
   await refreshPlayers(write, playerIds);
   await reviewCareerHighs(write, playerIds);
+  await refreshDerivedUpdates(write);
   return createStoreResult(allRows.length, rows.length);
 }
