@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
+import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
-import type { DepthEntry, Player } from './model';
+import type { DepthEntry, Player, Update } from './model';
 
 /** From the backcourt to the basket. */
 const POSITION_NAMES = new Map([
@@ -21,6 +22,8 @@ export interface Place {
   /** Absent when the chart names nobody, or a player who has left. */
   player?: Player;
 }
+
+export type InjuriesByPlayerId = Partial<Record<number, Update>>;
 
 interface PositionDepth {
   position: string;
@@ -49,4 +52,12 @@ export function depthByPosition(
     }),
   }));
   return sortBy(positions, ({ position }) => [...POSITIONS, position].indexOf(position));
+}
+
+/** Returns each player's latest injury item. */
+export function getInjuriesByPlayerId(updates: readonly Update[]): InjuriesByPlayerId {
+  const injuries = updates.filter(
+    ({ type, playerId }) => type === 'Injury' && playerId !== undefined,
+  );
+  return keyBy(sortBy(injuries, 'publishedAt'), 'playerId');
 }

@@ -7,6 +7,8 @@ import type { Game } from '../model';
 
 /** A game still listed as Scheduled this long after its tip was never reported on. */
 const OVERDUE = 12 * HOUR;
+/** A player's page shows a Final for this long after its end, and then the next game. */
+const RECENT_FINAL_AGE = 12 * HOUR;
 
 export interface Following {
   /** The player's team now. */
@@ -35,4 +37,14 @@ export function followedGame(games: Game[], following: Following, now: number): 
     (game) => game.status === 'Scheduled' && estimateTipTime(game) > now - OVERDUE,
   );
   return minBy(upcoming, estimateTipTime);
+}
+
+/** The game that a player's page shows: that of a tracker made `RECENT_FINAL_AGE` ago. */
+export function getCurrentGame(games: Game[], teamId: number, now: number): Game | undefined {
+  const madeAt = now - RECENT_FINAL_AGE;
+  return followedGame(
+    games,
+    { teamId, firstTeamId: teamId, madeAt, isListed: () => undefined },
+    now,
+  );
 }

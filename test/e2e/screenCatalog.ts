@@ -4,8 +4,13 @@ import { POSTSEASON_GAMES, SERIES_ID } from '@test/fixtures/bracket';
 import { aTracker, type Fan } from '@test/fixtures/fan';
 import { buildLiveGame, buildPlays, OPENING_PLAYS } from '@test/fixtures/fullGame';
 import { GAME_STATS } from '@test/fixtures/gameStats';
-import { aFinalGame, aGame, BOS, GAME_ID, LAL } from '@test/fixtures/model';
-import { buildLeader } from '@test/fixtures/season';
+import { aBadge, aFinalGame, aGame, BOS, GAME_ID, LAL } from '@test/fixtures/model';
+import {
+  buildLeader,
+  buildLogEntry,
+  buildPastGame,
+  buildSeasonAverages,
+} from '@test/fixtures/season';
 import { putSlate } from '@test/fixtures/slate';
 import { UPDATES } from '@test/fixtures/updates';
 import type { FixedLeague } from '@test/standIns/FixedLeague';
@@ -32,6 +37,7 @@ const FINAL_GAME_ID = GAME_ID - 100;
 const SCHEDULED_GAME_ID = GAME_ID + 100;
 const GAME_PATH = `/game/${GAME_ID}`;
 const TEAM_PATH = `/team/${BOS}`;
+const PLAYER_PATH = '/player/101';
 const HIDING_FAN = { saved: { spoilers: { hideScores: true } } };
 const WATCHING_FAN = { saved: { spoilers: { watchAlongs: { [GAME_ID]: { seq: 30, time: 0 } } } } };
 const FRESH_INSTALL = { onboarded: false };
@@ -83,6 +89,8 @@ export const SCREENS: Record<string, Screen> = {
     control: ['button', /^Celtics alerts/],
     readyText: 'Milestones',
   },
+  Player: { path: PLAYER_PATH, readyText: 'On court' },
+  'Covered player': { path: PLAYER_PATH, fan: HIDING_FAN, readyText: 'Show averages' },
   Standings: { path: '/standings', readyText: 'STRK' },
   Leaders: { path: '/standings', control: ['tab', 'Leaders'], readyText: '38 games' },
   Playoffs: { path: '/standings', control: ['tab', 'Playoffs'], readyText: 'BOS wins 4-1' },
@@ -124,6 +132,16 @@ export function populateLeague(league: FixedLeague) {
   league.leaders = { pts: [buildLeader()] };
   league.playoffs = buildBracket(POSTSEASON_GAMES);
   league.depthChart = [{ teamId: BOS, position: 'PG', order: 1, playerId: 101 }];
+  league.putCareer(101, {
+    seasons: [
+      buildSeasonAverages(),
+      buildSeasonAverages({ season: '2025-26', gameType: 'Playoffs' }),
+    ],
+    games: [
+      buildLogEntry(buildPastGame(2), { pts: 28, reb: 11, badges: [aBadge()] }),
+      buildLogEntry(buildPastGame(9), { pts: 17, reb: 4 }),
+    ],
+  });
 }
 
 /** Expects `page` to be at `screen.path` already. */

@@ -3,11 +3,11 @@ import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import type { GameReply } from '@league/replies';
-import { Section } from './Section';
 
 interface Props extends Pick<GameReply, 'arena' | 'attendance' | 'officials'> {
   /** Already formatted for the fan's clock. */

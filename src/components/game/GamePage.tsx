@@ -5,6 +5,7 @@ import { withPremiumIf } from '@/components/premium/gate';
 import { LastUpdated } from '@/components/ui/LastUpdated';
 import { List } from '@/components/ui/List';
 import type { Fetched } from '@/hooks/useResource';
+import { useSize } from '@/hooks/useSize';
 import type { GameDetail } from '@/store/gameDetail';
 import type { Game } from '@league/model';
 import { Scoreboard } from './header/Scoreboard';
@@ -16,7 +17,6 @@ import { SEGMENTS } from './segments';
 import type { PageRow, Segment } from './segmentTypes';
 import { useGameView } from './useGameView';
 import { usePageScroll } from './usePageScroll';
-import { useSize } from './useSize';
 import { WATCH_ALONG_BAR_HEIGHT } from './watchAlong/WatchAlongBar';
 
 /** The segment bar's. */

@@ -2,12 +2,12 @@ import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Club } from '@league/teams';
 import { PlayerRow, type PlayerItem } from './PlayerRow';
-import { Section } from './Section';
 
 export interface PlayerGroup {
   club: Club;

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { PlayerLabel } from '@/components/player/PlayerLabel';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List, type ListRef } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
@@ -17,7 +18,6 @@ import type { Player } from '@league/model';
 import { fullName } from '@league/names';
 import { createPlayerSearch } from '@league/search';
 import { teamById } from '@league/teams';
-import { PlayerLabel } from './PlayerLabel';
 
 interface Props {
   onPick(player: TrackedPlayer): void;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { PlayerLabel } from '@/components/player/PlayerLabel';
 import { withPremium } from '@/components/premium/gate';
 import { BadgePill } from '@/components/ui/BadgePill';
 import { Notice } from '@/components/ui/Notice';
@@ -11,7 +12,6 @@ import { useDevice, useLocalClock } from '@/store/device';
 import { useVisibleReplies } from '@/store/spoilers/visible';
 import { readingOf } from '@/store/trackerReading';
 import type { Tracker } from '@/store/trackers';
-import { PlayerLabel } from './PlayerLabel';
 import { TrackerProgress } from './TrackerProgress';
 import { TrackerStatus } from './TrackerStatus';
 

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { PlayerLabel } from '@/components/player/PlayerLabel';
 import { withPremiumIf } from '@/components/premium/gate';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
@@ -16,7 +17,6 @@ import { isPremiumStat, useTrackers, type Tracker } from '@/store/trackers';
 import { teamById } from '@league/teams';
 import { STATS } from '@league/tracker/stats';
 import { FormLayout } from './FormLayout';
-import { PlayerLabel } from './PlayerLabel';
 import { TargetField } from './TargetField';
 
 interface Props {

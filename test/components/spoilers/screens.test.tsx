@@ -72,6 +72,7 @@ describe('a game with distinctive numbers', () => {
   /** The values to visit each dynamic route with. A new one fails the test until it is listed. */
   const ROUTE_PARAMETERS = {
     '/game/:id': [GAME_ID, REMATCH_ID],
+    '/player/:id': [aPlayer().id],
     '/series/:id': [SERIES_ID],
     '/team/:id': [BOS, NYK],
     '/update/:id': ['injury-1'],

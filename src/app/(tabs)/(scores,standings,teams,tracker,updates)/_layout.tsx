@@ -4,7 +4,7 @@ import { BackHeader, Header, SettingsButton } from '@/components/navigation/Head
 import { ScoresHeader } from '@/components/scores/ScoresHeader';
 import { TrackerHeader } from '@/components/tracker/TrackerScreen';
 
-// Every tab has its own stack of games, teams and updates, with its list at the bottom.
+// Every tab has its own stack of games, teams, players and updates, with its list at the bottom.
 export const unstable_settings = {
   scores: { anchor: 'index' },
   standings: { anchor: 'standings' },
@@ -19,6 +19,7 @@ const HEADERS: Record<string, ReactNode> = {
   index: <ScoresHeader />,
   standings: <Header title="Standings" right={<SettingsButton />} />,
   tracker: <TrackerHeader />,
+  'player/[id]': <BackHeader title="Player" />,
   'update/[id]': <BackHeader title="Update" />,
 };
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { teamAccent } from '@/constants/teamColours';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { describeShooting, getColumns } from '@/format/columns';
 import { useTheme } from '@/hooks/useTheme';
 import { teamBox } from '@league/boxScore';
 import { isBoxScoreFinal } from '@league/boxScoreTime';
@@ -12,7 +13,6 @@ import { PlayersSection } from '../PlayersSection';
 import type { SegmentProps } from '../segmentTypes';
 import { buildBoxRows } from './boxRows';
 import { BoxTable } from './BoxTable';
-import { describeShooting, getColumns } from './columns';
 import { OnCourtMark } from './OnCourtMark';
 
 export function BoxScore({ game, detail, view }: SegmentProps): ReactNode {

@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { Animated, View } from 'react-native';
+import type { Column } from '@/format/columns';
 import type { BoxRow } from './boxRows';
 import { BoxTableRow } from './BoxTableRow';
-import type { Column } from './columns';
 import { USES_NATIVE_DRIVER } from './pinnedColumn';
 import { useBoxLayout } from './useBoxLayout';
 

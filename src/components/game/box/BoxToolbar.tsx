@@ -3,11 +3,11 @@ import { Animated, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { teamAccent, teamInk } from '@/constants/teamColours';
 import { RADIUS, SPACE } from '@/constants/theme';
+import { getColumns, type Column } from '@/format/columns';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
 import { clubOf, type Club } from '@league/teams';
 import type { SegmentProps } from '../segmentTypes';
 import { TeamTabs } from '../TeamTabs';
-import { getColumns, type Column } from './columns';
 import { MAX_TEXT_SCALE, useBoxLayout } from './useBoxLayout';
 
 interface HeadingsProps {

@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import { getColumns, type Column, type RowStats } from '@/format/columns';
 import { formatFoulStatus } from '@/format/stats';
 import type { GameDetail } from '@/store/gameDetail';
 import type { BoxEntry, TeamBox } from '@league/boxScore';
@@ -7,7 +8,6 @@ import { isInPlay } from '@league/game';
 import type { Badge, Game, TeamStats } from '@league/model';
 import { fullName, getDistinctName } from '@league/names';
 import { isCourtStateCurrent } from '@league/situation';
-import { getColumns, type Column, type RowStats } from './columns';
 
 export interface BoxRow {
   kind: 'heading' | 'player' | 'team' | 'totals';

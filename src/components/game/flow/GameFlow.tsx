@@ -4,13 +4,13 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
 import { DURATION, SPACE } from '@/constants/theme';
 import { formatGameTime, formatScore, NO_FIGURE } from '@/format/stats';
+import { useSize } from '@/hooks/useSize';
 import { themedStyles } from '@/hooks/useTheme';
 import { flowOf } from '@league/flow';
 import { SIDES } from '@league/game';
 import type { Game, Play } from '@league/model';
 import { clubOf } from '@league/teams';
 import { FigureCards } from '../FigureCards';
-import { useSize } from '../useSize';
 import { CHART_HEIGHT, FlowChart } from './FlowChart';
 import { LeadKey } from './LeadKey';
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
+import { Section } from '@/components/ui/Section';
 import type { GameDetail } from '@/store/gameDetail';
 import { flowOf } from '@league/flow';
 import { getLineupSpans } from '@league/lineups';
 import type { Game } from '@league/model';
 import { canDeriveLineups, getPlayerStints, getUnits } from '@league/stints';
-import { Section } from '../Section';
 import { TeamTabs } from '../TeamTabs';
 import { useFanSide } from '../useFanSide';
 import { StintChart } from './StintChart';

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { BadgePill } from '@/components/ui/BadgePill';
+import { BadgeRow } from '@/components/player/BadgeRow';
 import { Crest } from '@/components/ui/Crest';
 import { Portrait } from '@/components/ui/Portrait';
 import { Text } from '@/components/ui/Text';
@@ -46,13 +46,7 @@ export const PerformerRow = memo(function PerformerRow(props: Props): ReactNode 
             </View>
           ))}
         </View>
-        {badges.length > 0 && (
-          <View style={styles.wrap}>
-            {badges.map((badge) => (
-              <BadgePill key={badge.stat ?? badge.kind} badge={badge} />
-            ))}
-          </View>
-        )}
+        <BadgeRow badges={badges} />
       </View>
       <Crest teamId={line.teamId} code={teamCode} size={28} />
     </Touchable>

@@ -1,10 +1,15 @@
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { BadgeRow } from '@/components/player/BadgeRow';
+import { openPlayer } from '@/components/player/openPlayer';
+import { StatGrid } from '@/components/player/StatGrid';
 import { addTracker } from '@/components/tracker/addTracker';
-import { BadgePill } from '@/components/ui/BadgePill';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { PLAYER_COLUMNS } from '@/format/columns';
 import { themedStyles } from '@/hooks/useTheme';
 import type { GameDetail } from '@/store/gameDetail';
 import { getBoxEntry } from '@league/boxScore';
@@ -14,9 +19,7 @@ import { buildPlayLog, getPlayEntries } from '@league/playLog';
 import { isSubstitution } from '@league/plays';
 import { getClubs, teamById } from '@league/teams';
 import { PlayLogRow } from '../plays/PlayLogRow';
-import { Section } from '../Section';
 import { PlayerShots } from '../shots/PlayerShots';
-import { StatGrid } from './StatGrid';
 
 interface Props {
   game: Game;
@@ -44,7 +47,6 @@ function PlayerPlays({ game, detail, playerId }: Props): ReactNode {
 /** One player's game: his whole line, shots and plays. */
 export function PlayerSheet({ onClose, ...props }: Props & { onClose(): void }): ReactNode {
   const { game, detail, playerId } = props;
-  const styles = useStyles();
   const line = detail.lines.find((each) => each.playerId === playerId);
   // A correction can remove him from the box score.
   if (!line) return null;
@@ -59,6 +61,11 @@ export function PlayerSheet({ onClose, ...props }: Props & { onClose(): void }):
     addTracker({ playerId, playerName, teamId });
   }
 
+  function openPlayerPage(): void {
+    onClose();
+    openPlayer(playerId);
+  }
+
   return (
     <Sheet
       title={playerName}
@@ -66,14 +73,13 @@ export function PlayerSheet({ onClose, ...props }: Props & { onClose(): void }):
       action={teamById(teamId) && { label: 'Track', onPress: trackPlayer }}
       onClose={onClose}
     >
-      {badges.length > 0 && (
-        <View style={styles.badges}>
-          {badges.map((badge) => (
-            <BadgePill key={badge.stat ?? badge.kind} badge={badge} />
-          ))}
-        </View>
+      <BadgeRow badges={badges} isCentred />
+      {line.played ? (
+        <StatGrid testID="player-line" stats={line} columns={PLAYER_COLUMNS} />
+      ) : (
+        <Text align="center">Has not played yet.</Text>
       )}
-      {line.played ? <StatGrid line={line} /> : <Text align="center">Has not played yet.</Text>}
+      <Button label="View player page" onPress={openPlayerPage} />
       <PlayerShots game={game} plays={detail.plays} playerId={playerId} />
       <PlayerPlays {...props} />
     </Sheet>
@@ -81,6 +87,5 @@ export function PlayerSheet({ onClose, ...props }: Props & { onClose(): void }):
 }
 
 const useStyles = themedStyles(({ colours }) => ({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 4 },
   plays: { backgroundColor: colours.page },
 }));

@@ -1,6 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { formatScoreFor } from '@/format/stats';
@@ -8,7 +9,6 @@ import { getOtherSide, getTeamResult } from '@league/game';
 import { getRecentResults } from '@league/matchup';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
-import { Section } from '../Section';
 import { TeamTabs } from '../TeamTabs';
 import { useFanSide } from '../useFanSide';
 import { DATE_COLUMN_WIDTH, GameLinkRow } from './GameLinkRow';

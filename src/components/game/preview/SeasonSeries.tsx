@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { formatScoreFor } from '@/format/stats';
@@ -10,7 +11,6 @@ import { getOtherSide, leader, winner } from '@league/game';
 import { getSeasonSeries } from '@league/matchup';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
-import { Section } from '../Section';
 import { GameLinkRow } from './GameLinkRow';
 
 function formatSeriesScore(game: Game, wins: Record<Side, number>, isOver: boolean): string {

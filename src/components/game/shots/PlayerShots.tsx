@@ -1,10 +1,10 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { Panel } from '@/components/ui/Section';
 import { themedStyles } from '@/hooks/useTheme';
 import type { Game, Play } from '@league/model';
 import { filterShots, getShotPlays, type ShotPlay } from '@league/shots';
-import { Panel } from '../Section';
 import { ShotChart } from './ShotChart';
 import { ShotLegend } from './ShotLegend';
 import { useShotTeams, type ShotTeam } from './useShotTeams';

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
 import { Portrait } from '@/components/ui/Portrait';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { formatGameTime, formatPlayText, formatScore } from '@/format/stats';
@@ -12,7 +13,6 @@ import type { Play, Player } from '@league/model';
 import { fullName } from '@league/names';
 import { isSubstitution } from '@league/plays';
 import { getClubs, type Club } from '@league/teams';
-import { Section } from '../Section';
 import type { SegmentProps } from '../segmentTypes';
 
 const PORTRAIT_SIZE = 44;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
 import { formatRecap } from '@/format/recap';
 import { getRecap } from '@league/recap';
-import { Section } from '../Section';
 import type { SegmentProps } from '../segmentTypes';
 
 export function RecapSection({ game, detail }: Omit<SegmentProps, 'view'>): ReactNode {

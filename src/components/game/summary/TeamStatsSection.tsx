@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACE } from '@/constants/theme';
+import { SHOT_STATS } from '@/format/columns';
 import { formatPercentage } from '@/format/stats';
 import { rate } from '@league/boxScore';
 import { SIDES } from '@league/game';
 import type { Game, Side, TeamStats } from '@league/model';
-import { SHOT_STATS } from '../box/columns';
 import { TeamComparison, type Measure } from '../TeamComparison';
 
 const COUNTED_STATS = [

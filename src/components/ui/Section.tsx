@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { SectionHeading } from '@/components/ui/SectionHeading';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/useTheme';
+import { SectionHeading } from './SectionHeading';
 
 export function Panel({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactNode {
   return <View style={[useStyles().panel, style]}>{children}</View>;

@@ -1,18 +1,18 @@
-import { formatPercentage, formatSigned } from '@/format/stats';
 import { rate } from '@league/boxScore';
 import type { PlayerGameLine, TeamStats } from '@league/model';
 import type { Counts } from '@league/playCounts';
+import { formatPercentage, formatSigned } from './stats';
 
 /** A player's line, a team's totals, or its team rebounds and turnovers. */
 export type RowStats = Partial<PlayerGameLine>;
 
-export interface Column {
+export interface Column<Stats = RowStats> {
   label: string;
   /** What a screen reader calls it. */
   name: string;
   width: number;
   /** Undefined if `stats` has no value for the column. */
-  format(stats: RowStats): string | undefined;
+  format(stats: Stats): string | undefined;
 }
 
 const WIDE = 46;
@@ -36,11 +36,15 @@ function createShotColumn({ label, name, made, attempted }: (typeof SHOT_STATS)[
   return { label, name, width: WIDE, format };
 }
 
-const COLUMNS_WITHOUT_FOULS: readonly Column[] = [
+export const GAME_LOG_COLUMNS: readonly Column[] = [
   { label: 'MIN', name: 'minutes', width: WIDE, format: ({ min }) => min },
   createCountColumn('pts', 'points'),
   createCountColumn('reb', 'rebounds'),
   createCountColumn('ast', 'assists'),
+];
+
+const COLUMNS_WITHOUT_FOULS: readonly Column[] = [
+  ...GAME_LOG_COLUMNS,
   createCountColumn('stl', 'steals'),
   createCountColumn('blk', 'blocks'),
   createCountColumn('tov', 'turnovers'),
@@ -53,18 +57,26 @@ const COLUMNS_WITHOUT_FOULS: readonly Column[] = [
   },
 ];
 
-const COLUMNS = [...COLUMNS_WITHOUT_FOULS, createCountColumn('pf', 'fouls')];
+export const BOX_SCORE_COLUMNS = [...COLUMNS_WITHOUT_FOULS, createCountColumn('pf', 'fouls')];
 
 export function getColumns(lines: readonly PlayerGameLine[]): readonly Column[] {
-  return lines.some(({ pf }) => pf !== undefined) ? COLUMNS : COLUMNS_WITHOUT_FOULS;
+  return lines.some(({ pf }) => pf !== undefined) ? BOX_SCORE_COLUMNS : COLUMNS_WITHOUT_FOULS;
 }
 
 /** Every stat of a line, for the player's sheet. */
 export const PLAYER_COLUMNS = [
-  ...COLUMNS,
+  ...BOX_SCORE_COLUMNS,
   createCountColumn('oreb', 'offensive rebounds'),
   createCountColumn('dreb', 'defensive rebounds'),
 ];
+
+/** As in `points 14, rebounds 6`, for screen readers. A column with no value is left out. */
+export function describeStats<Stats>(stats: Stats, columns: readonly Column<Stats>[]): string {
+  return columns
+    .filter(({ format }) => format(stats) !== undefined)
+    .map(({ name, format }) => `${name} ${format(stats)}`)
+    .join(', ');
+}
 
 /** `FG 45.9% · 3P 32.4% · FT 89.3%` */
 export function describeShooting(totals: TeamStats): string {
