@@ -1,7 +1,7 @@
 import type { Team } from './model';
 
 // An id is a type digit, the season's two digits and a five-digit serial: 2 24 00740.
-const SERIALS = 100_000;
+export const SERIALS = 100_000;
 const FIRST_SEASON = 1946;
 
 const GAME_TYPES = ['Preseason', 'Regular', 'AllStar', 'Playoffs', 'PlayIn', 'CupFinal'] as const;

@@ -12,6 +12,7 @@ import type {
   Update,
 } from '@league/model';
 import type { GameReply, PreviewReply } from '@league/replies';
+import type { StatTotals } from '@league/season/averages';
 import type { PerGame } from '@league/season/model';
 import type { Evidence } from '@server/importer/evidence';
 import type { Item } from '@server/importer/items';
@@ -80,6 +81,15 @@ export interface PlayerGamesTable {
   /** A hash of `gameId` and `lines`. */
   digest: string;
   fileTime: string;
+}
+
+/** Derived from a player's played lines with a final box score, in one season and game type. */
+export interface SeasonTotalsTable extends StatTotals {
+  /** The game id with that season and type, and the serial 0. */
+  baseGameId: number;
+  playerId: number;
+  /** His team in the last of those games. */
+  lastTeamId: number;
 }
 
 /** What a box score has besides its lines. It is stored as JSON: a new shape needs a migration. */
@@ -162,6 +172,7 @@ export interface ScheduleSpansTable {
 export interface Tables {
   games: GamesTable;
   lines: LinesTable;
+  seasonTotals: SeasonTotalsTable;
   /** From each game's latest box score, which may be from before the tip. */
   boxScores: { gameId: number; details: JSONColumnType<BoxScoreDetails> };
   playLists: PlayListsTable;

@@ -95,6 +95,10 @@ export function addLeagueRoutes(
     .get('/teams/:id', { schema: { params: idParams } }, ({ params }, reply) =>
       sendWhenPacked(reply, getTeam(params.id)),
     )
+    .get('/players/:id', { schema: { params: idParams } }, ({ params }, reply) =>
+      sendWhenPacked(reply, lists.getPlayer(params.id)),
+    )
+    .get('/leaders', (_request, reply) => sendWhenPacked(reply, lists.getLeaders()))
     .get('/standings', (_request, reply) => sendWhenPacked(reply, lists.getStandings()))
     .get('/playoffs', (_request, reply) => sendWhenPacked(reply, lists.getPlayoffs()))
     .get('/updates', (_request, reply) => sendWhenPacked(reply, lists.getUpdates()))

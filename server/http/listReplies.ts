@@ -1,12 +1,14 @@
 import type { Team } from '@league/model';
 import { getGamesDigest } from '@league/stream/gamePatch';
-import { dateTopic, teamTopic, type Change, type Topic } from '../db/changes';
+import { dateTopic, type Change, type Topic } from '../db/changes';
 import { readGames } from '../db/read/games';
+import { LEADERS_TOPICS, readLeaders } from '../db/read/leaders';
+import { PLAYER_TOPICS, readPlayer } from '../db/read/player';
 import { readPlayoffs } from '../db/read/playoffs';
 import { readPreview } from '../db/read/preview';
 import type { Snapshot, SnapshotReader } from '../db/read/snapshot';
 import { readStandings } from '../db/read/standings';
-import { readPlayers, readTeam } from '../db/read/teams';
+import { getTeamTopics, readPlayers, readTeam } from '../db/read/teams';
 import { readUpdates } from '../db/read/updates';
 import type { CacheRequest } from './cache';
 import type { JobQueues } from './jobQueues';
@@ -77,23 +79,38 @@ export class ListReplies {
 
   getTeam(team: Team): Promise<PackedReply> {
     const { id } = team;
-    return this.loadTopic(`/teams/${id}`, teamTopic(id), (snapshot) => readTeam(snapshot, team));
+    return this.loadTopics(`/teams/${id}`, getTeamTopics(id), (snapshot) =>
+      readTeam(snapshot, team),
+    );
+  }
+
+  /** Clients choose `id`, so these replies are `background`. */
+  getPlayer(id: number): Promise<PackedReply> {
+    const key = `/players/${id}`;
+    return this.loadReply({ key, sources: PLAYER_TOPICS, priority: 'background' }, async () => {
+      const { generation, reply } = await this.readSnapshot((snapshot) => readPlayer(snapshot, id));
+      return reply ? packReply(reply) : packNotFound('No player has this id.', generation);
+    });
+  }
+
+  getLeaders(): Promise<PackedReply> {
+    return this.loadTopics('/leaders', LEADERS_TOPICS, readLeaders);
   }
 
   getStandings(): Promise<PackedReply> {
-    return this.loadTopic('/standings', 'standings', readStandings);
+    return this.loadTopics('/standings', ['standings'], readStandings);
   }
 
   getPlayoffs(): Promise<PackedReply> {
-    return this.loadTopic('/playoffs', 'playoffs', readPlayoffs);
+    return this.loadTopics('/playoffs', ['playoffs'], readPlayoffs);
   }
 
   getUpdates(): Promise<PackedReply> {
-    return this.loadTopic('/updates', 'updates', readUpdates);
+    return this.loadTopics('/updates', ['updates'], readUpdates);
   }
 
   getPlayers(): Promise<PackedReply> {
-    return this.loadTopic('/players', 'players', readPlayers);
+    return this.loadTopics('/players', ['players'], readPlayers);
   }
 
   invalidate(change?: Change): void {
@@ -105,8 +122,8 @@ export class ListReplies {
   }
 
   /** These paths are a fixed set, so all of them are `live`. */
-  private loadTopic(path: string, topic: Topic, query: Query): Promise<PackedReply> {
-    return this.loadReply({ key: path, sources: [topic], priority: 'live' }, () =>
+  private loadTopics(path: string, topics: Topic[], query: Query): Promise<PackedReply> {
+    return this.loadReply({ key: path, sources: topics, priority: 'live' }, () =>
       this.readSnapshot(query).then(packReply),
     );
   }

@@ -15,6 +15,7 @@ import type { GameDraft, GameDrafts } from './gameDrafts';
 import { deriveListedGames, type ListedGame } from './listedGames';
 import { applyPlayerGames } from './playerGames';
 import { refreshPlayers } from './players';
+import { refreshSeasonTotals } from './seasonTotals';
 
 interface GameChange extends GameDraft {
   /** The game's next row, or undefined if the game is not listed. */
@@ -106,6 +107,7 @@ export async function saveGameDrafts(write: Write, draftsById: GameDrafts): Prom
     .filter(({ stored, next }) => next !== stored);
   for (const change of changes) markTopicsChanged(write, change);
   await writeGameRows(write, changes);
+  await refreshSeasonTotals(db, changes);
 
   const movedPlayerIds = await findPlayersOfMovedGames(write, changes);
   const withNewPlayers = drafts.filter(({ playersChanged }) => playersChanged);

@@ -40,6 +40,8 @@ export function routesAt(url: string) {
     team: async (id: number) => (await api.getTeam(id)).body!,
     updates: async () => (await api.getUpdates()).body,
     players: async () => (await api.getPlayers()).body,
+    player: async (id: number) => (await api.getPlayer(id)).body!,
+    leaders: async () => (await api.getLeaders()).body,
     statusOf: async (path: string) => (await rawReply(url, path)).status,
     async getJson(path: string) {
       const { body, ...reply } = await rawReply(url, path);

@@ -5,6 +5,7 @@ import type { Database, Tables } from '@server/db/schema';
 
 const SERVED_TABLES = [
   'lines',
+  'seasonTotals',
   'boxScores',
   'playLists',
   'games',

@@ -1,11 +1,16 @@
+import pick from 'lodash/pick';
+import { formatSeason, gameIdOf } from '@league/gameId';
 import type { Game, Player, Team } from '@league/model';
 import type { PlayersReply, TeamReply } from '@league/replies';
+import { getPerGame } from '@league/season/averages';
 import { TEAMS } from '@league/teams';
 import { selectCurrentSeasonGames } from '@league/teamSchedule';
-import { teamTopic } from '../changes';
+import { teamTopic, type Topic } from '../changes';
+import { anyOf } from '../write/statements';
 import { readDepthChart } from './depthChart';
 import { toGame } from './rows';
 import type { Snapshot } from './snapshot';
+import { readStandingsSeason } from './standings';
 import { readVersion } from './version';
 
 /** Covers two whole seasons, with their preseasons and playoffs. */
@@ -38,15 +43,40 @@ async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]>
   return games.length > MAX_UNTRIMMED_GAMES ? selectCurrentSeasonGames(games) : games;
 }
 
+/** A player's averages include the games that he played for other teams. */
+async function readAverages(snapshot: Snapshot, roster: Player[]): Promise<TeamReply['averages']> {
+  const season = await readStandingsSeason(snapshot);
+  if (season === undefined) return undefined;
+
+  const rows = await snapshot
+    .selectFrom('seasonTotals')
+    .selectAll()
+    .where('baseGameId', '=', gameIdOf('Regular', season, 0))
+    .where('playerId', '=', anyOf(roster.map(({ id }) => id)))
+    .orderBy('playerId')
+    .execute();
+  const players = rows.map((totals) => ({
+    playerId: totals.playerId,
+    gamesPlayed: totals.gamesPlayed,
+    perGame: pick(getPerGame(totals), 'pts', 'reb', 'ast'),
+  }));
+  return players.length > 0 ? { season: formatSeason(season), players } : undefined;
+}
+
+export function getTeamTopics(teamId: number): Topic[] {
+  return [teamTopic(teamId), 'averages'];
+}
+
 export async function readTeam(snapshot: Snapshot, team: Team): Promise<TeamReply> {
   const roster = await readRosters(snapshot, [team.id]);
   const games = await readSchedule(snapshot, team.id);
   return {
-    ...(await readVersion(snapshot, [teamTopic(team.id)])),
+    ...(await readVersion(snapshot, getTeamTopics(team.id))),
     team,
     roster,
     ...(await readDepthChart(snapshot, { team, roster, games })),
     games,
+    averages: await readAverages(snapshot, roster),
   };
 }
 
