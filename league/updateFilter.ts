@@ -7,6 +7,7 @@ export interface UpdateFilter {
   type?: UpdateType;
   severities: readonly Severity[];
   teamIds: readonly number[];
+  onlyMyTeams?: boolean;
 }
 
 export const NO_FILTER: UpdateFilter = { severities: [], teamIds: [] };
@@ -15,15 +16,21 @@ function allows<T>(chosen: readonly T[], value: T): boolean {
   return chosen.length === 0 || chosen.includes(value);
 }
 
-export function applyFilter(updates: readonly Update[], filter: UpdateFilter): Update[] {
+export function applyFilter(
+  updates: readonly Update[],
+  filter: UpdateFilter,
+  favouriteIds: readonly number[],
+): Update[] {
   return updates.filter(
     (update) =>
       update.type === (filter.type ?? update.type) &&
       allows(filter.severities, update.severity) &&
-      getUpdateTeamIds(update).some((teamId) => allows(filter.teamIds, teamId)),
+      getUpdateTeamIds(update).some((teamId) => allows(filter.teamIds, teamId)) &&
+      (!filter.onlyMyTeams || getUpdateTeamIds(update).some((id) => favouriteIds.includes(id))),
   );
 }
 
+/** Ignores `onlyMyTeams`, which has a control of its own. */
 export function isFiltering({ type, teamIds }: UpdateFilter): boolean {
   return type !== undefined || teamIds.length > 0;
 }

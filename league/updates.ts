@@ -24,8 +24,12 @@ export function getAilment({ body }: Pick<Update, 'body'>): string {
     .join('; ');
 }
 
-/** Returns `type` or, for an absence that is not an injury, a category such as `Suspension`. */
+/**
+ * Returns `type` or, for an absence that is not an injury, a category such as `Suspension`. A
+ * derived Trade is a `Move`, since it may have been a signing.
+ */
 export function getUpdateCategory(update: Update): string {
+  if (update.type === 'Trade' && update.derived) return 'Move';
   if (update.type !== 'Injury') return update.type;
   const reason = getAilment(update);
   return ABSENCE_CATEGORIES.find(({ pattern }) => pattern.test(reason))?.category ?? update.type;

@@ -9,6 +9,8 @@ import { formatDay, formatMoment, formatWallTime, type LocalClock } from './time
 
 const MOST_TEAMS_NAMED = 3;
 
+export const DERIVED_LABEL = 'From box scores';
+
 /** An injury's link names the player, so it still leads somewhere once the item has gone. */
 export function updateLink({ id, type, playerName }: Update): `/update/${string}` {
   const query = type === 'Injury' && playerName ? `?player=${encodeURIComponent(playerName)}` : '';
@@ -43,10 +45,12 @@ export function countUpdates({ length }: readonly Update[]): string {
 }
 
 /** As in `Injury · Out, Doubtful · Celtics`. */
-export function describeFilter({ type, severities, teamIds }: UpdateFilter): string {
+export function describeFilter({ type, severities, teamIds, onlyMyTeams }: UpdateFilter): string {
   const teams =
     teamIds.length > MOST_TEAMS_NAMED
       ? `${teamIds.length} teams`
       : teamIds.map((id) => teamById(id)?.name).join(', ');
-  return [type, severities.join(', '), teams].filter(Boolean).join(' · ');
+  return [onlyMyTeams && 'My teams', type, severities.join(', '), teams]
+    .filter(Boolean)
+    .join(' · ');
 }

@@ -15,7 +15,8 @@ import {
   aSchedule,
   aScoreboard,
 } from '@test/fixtures/leagueFiles';
-import { aFinalGame, aGame, aLiveGame, BOS, DEN, GAME_ID, TIP } from '@test/fixtures/model';
+import { aFinalGame, aGame, aLiveGame, BOS, DEN, GAME_ID, NYK, TIP } from '@test/fixtures/model';
+import { buildPlayerGames, buildResults } from '@test/fixtures/playerGames';
 import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
 import { setNow, setUpLeague } from './harness';
 
@@ -137,6 +138,29 @@ describe('an announced starter who is not a stored player', () => {
   it('gets his id when a roster lists him', async () => {
     await league.put(aRosterFile(['BOS', 101, 'Marlon', 'Quill', '7', 'G']));
     expect(await getDerivedUpdates()).toMatchObject([{ playerId: 101 }]);
+  });
+});
+
+describe('a game with lines from a player games file', () => {
+  function importPlayerGames(awayTeamId: number) {
+    const game = aFinalGame({ id: 22600470, date: '2027-01-11', awayTeamId });
+    const lines = buildPlayerGames(
+      { gameId: game.id, teamId: awayTeamId, pts: game.awayScore },
+      { gameId: game.id, teamId: NYK, pts: game.homeScore, playerId: 201 },
+    );
+    return league.put(buildResults(game), lines);
+  }
+
+  it('prevents a lineup change across it', async () => {
+    await importPlayerGames(BOS);
+    await league.put(PREVIOUS_LINEUP, LIVE_LINEUP);
+    expect(await getDerivedUpdates()).toEqual([]);
+  });
+
+  it('dates a move at the start of its league date', async () => {
+    await league.put(OLD_TEAM, NEW_TEAM);
+    await importPlayerGames(DEN);
+    expect(await getDerivedUpdates()).toMatchObject([{ publishedAt: '2027-01-11T05:00:00.000Z' }]);
   });
 });
 

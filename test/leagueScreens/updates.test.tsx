@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { updateLink } from '@/format/updates';
 import { SECOND } from '@league/calendar';
-import { anUpdate, DEN } from '@test/fixtures/model';
-import { UPDATES } from '@test/fixtures/updates';
+import { anUpdate, DEN, NYK } from '@test/fixtures/model';
+import { DERIVED_MOVE, UPDATES } from '@test/fixtures/updates';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp } from '@test/support/renderApp';
 import { pressControl } from '@test/support/userEvents';
@@ -51,6 +51,68 @@ test('a trade links to each of its teams', async () => {
   await renderApp(updateLink(trade), { league: new FixedLeague().putUpdates([trade]) });
   expect(screen.getByLabelText('Boston Celtics')).toBeOnTheScreen();
   expect(screen.getByLabelText('Denver Nuggets')).toBeOnTheScreen();
+});
+
+describe('a derived move', () => {
+  const createLeague = () => new FixedLeague().putUpdates([DERIVED_MOVE]);
+
+  test('is labelled in its row', async () => {
+    await renderApp('/updates', { league: createLeague() });
+    expect(screen.getByText('Celtics · Nuggets · Move · From box scores')).toBeOnTheScreen();
+  });
+
+  test('is labelled in its detail, which never says "trade"', async () => {
+    await renderApp(updateLink(DERIVED_MOVE), { league: createLeague() });
+    expect(screen.getByText('Move · From box scores')).toBeOnTheScreen();
+    expect(screen.queryByText(/trade/i)).toBeNull();
+  });
+});
+
+describe("the player's name in an update", () => {
+  test('opens his page', async () => {
+    const league = new FixedLeague().putUpdates([DERIVED_MOVE]);
+    const app = await renderApp(updateLink(DERIVED_MOVE), { league });
+    await pressControl('button', 'Marlon Quill');
+    expect(app.getPathname()).toBe('/player/101');
+  });
+
+  test('is not a link if he has no id', async () => {
+    await renderApp(updateLink(INJURY), { league: aLeague() });
+    expect(screen.getByText(INJURY.headline)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: INJURY.playerName })).toBeNull();
+  });
+});
+
+describe('"My teams"', () => {
+  async function selectMyTeams(favourites: number[]) {
+    const app = await renderApp('/updates', { league: aLeague(), favourites });
+    await pressControl('checkbox', 'My teams');
+    return app;
+  }
+
+  test('shows only the updates of followed teams', async () => {
+    await selectMyTeams([NYK, DEN]);
+    expect(headlines()).toEqual(['Jean-Luc Ashby-Vale is day-to-day', 'T.J. Quell Jr. is out']);
+  });
+
+  test('combines with the search', async () => {
+    await selectMyTeams([NYK, DEN]);
+    await search('out');
+    expect(headlines()).toEqual(['T.J. Quell Jr. is out']);
+  });
+
+  test('is turned off by "Show all updates"', async () => {
+    await selectMyTeams([NYK]);
+    await search('durovic');
+    await pressControl('button', 'Show all updates');
+    expect(headlines()).toHaveLength(UPDATES.length);
+  });
+
+  test('links to the Teams tab if no team is followed', async () => {
+    const app = await selectMyTeams([]);
+    await pressControl('button', 'Follow teams');
+    expect(app.getPathname()).toBe('/teams');
+  });
 });
 
 test("filters in a sheet that the system's back button closes", async () => {

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Crest } from '@/components/ui/Crest';
@@ -6,7 +7,7 @@ import { Portrait } from '@/components/ui/Portrait';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
-import { formatAbsenceReason, formatPublished, updateLink } from '@/format/updates';
+import { DERIVED_LABEL, formatAbsenceReason, formatPublished, updateLink } from '@/format/updates';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice, useLocalClock } from '@/store/device';
 import type { Update } from '@league/model';
@@ -19,7 +20,11 @@ export function UpdateRow({ update }: { update: Update }): ReactNode {
   const published = formatPublished(update, useLocalClock(), today);
   const { severity, teamId, playerName, headline } = update;
   const teamNames = getUpdateTeamIds(update).flatMap((id) => teamById(id)?.name ?? []);
-  const source = [...teamNames, getUpdateCategory(update)];
+  const source = compact([
+    ...teamNames,
+    getUpdateCategory(update),
+    update.derived && DERIVED_LABEL,
+  ]);
   const reason = formatAbsenceReason(update);
 
   return (

@@ -21,7 +21,7 @@ function MissingUpdate({ player }: { player?: string }): ReactNode {
     <EmptyState
       icon="help-circle-outline"
       title="Update not found"
-      message="It may be an injury that has since been cleared or reported again."
+      message="It may have been cleared, withdrawn or replaced by a newer one."
       action={action}
     />
   );

@@ -1,19 +1,21 @@
+import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { TeamRow } from '@/components/teams/TeamRow';
 import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import { describePublished, formatAbsenceReason } from '@/format/updates';
+import { DERIVED_LABEL, describePublished, formatAbsenceReason } from '@/format/updates';
 import { themedStyles } from '@/hooks/useTheme';
 import { useDevice } from '@/store/device';
 import type { Update } from '@league/model';
 import { teamById } from '@league/teams';
 import { getUpdateCategory, getUpdateTeamIds } from '@league/updates';
+import { PlayerLink } from './PlayerLink';
 
 export function UpdateStory({ update }: { update: Update }): ReactNode {
   const styles = useStyles();
-  const { type, severity, headline } = update;
+  const { type, severity, headline, playerId, playerName, derived } = update;
   const published = useDevice(({ clock, today }) => describePublished(update, clock, today));
   const category = getUpdateCategory(update);
   const teams = getUpdateTeamIds(update).flatMap((id) => teamById(id) ?? []);
@@ -23,7 +25,7 @@ export function UpdateStory({ update }: { update: Update }): ReactNode {
     <>
       <View style={styles.heading}>
         <Text size={16} weight={500} tone={type === 'Injury' ? 'red' : 'orange'}>
-          {severity ? `${category} · ${severity}` : category}
+          {compact([category, severity, derived && DERIVED_LABEL]).join(' · ')}
         </Text>
         <Text role="heading" aria-level={2} size={28} weight={600} maxFontSizeMultiplier={1.4}>
           {headline}
@@ -35,9 +37,14 @@ export function UpdateStory({ update }: { update: Update }): ReactNode {
           {body}
         </Text>
       )}
-      {teams.map((team) => (
-        <TeamRow key={team.id} team={team} />
-      ))}
+      <View style={styles.links}>
+        {playerId !== undefined && playerName !== undefined && (
+          <PlayerLink playerId={playerId} name={playerName} />
+        )}
+        {teams.map((team) => (
+          <TeamRow key={team.id} team={team} />
+        ))}
+      </View>
     </>
   );
 }
@@ -58,5 +65,6 @@ export function UpdateStorySkeleton(): ReactNode {
 const useStyles = themedStyles(({ colours }) => ({
   heading: { gap: 4, paddingBottom: SPACE.gutter, borderBottomWidth: 1, borderColor: colours.rule },
   body: { lineHeight: 28 },
+  links: { gap: SPACE.gutter },
   bones: { flexDirection: 'column', alignItems: 'flex-start', gap: 16, padding: 8 },
 }));

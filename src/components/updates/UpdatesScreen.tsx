@@ -1,7 +1,15 @@
 import { Stack, useIsFocused } from 'expo-router';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import {
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import type { ListRef } from '@/components/ui/List';
@@ -12,11 +20,24 @@ import { SearchField } from '@/components/ui/SearchField';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { SPACE } from '@/constants/theme';
 import { countUpdates, describeFilter } from '@/format/updates';
+import { useOpenTabRoot } from '@/hooks/useOpenTabRoot';
 import { useUpdateFeed } from '@/hooks/useUpdateFeed';
+import { useFavouriteIds } from '@/store/favourites';
 import type { Update } from '@league/model';
 import { isFiltering, NO_FILTER } from '@league/updateFilter';
 import { FilterSheet } from './FilterSheet';
 import { NoUpdates, UpdateList } from './UpdateList';
+
+function NoFavourites(): ReactNode {
+  return (
+    <EmptyState
+      icon="star-outline"
+      title="You don't follow any teams yet"
+      message="Follow a team to see only its injuries, trades and lineup changes."
+      action={{ label: 'Follow teams', onPress: useOpenTabRoot('teams') }}
+    />
+  );
+}
 
 export function UpdatesScreen(): ReactNode {
   const [query, setQuery] = useState('');
@@ -27,6 +48,8 @@ export function UpdatesScreen(): ReactNode {
   const deferredQuery = useDeferredValue(query);
   const feed = useUpdateFeed(deferredQuery, filter);
   const filtering = isFiltering(filter);
+  const { onlyMyTeams = false } = filter;
+  const hasFavourites = useFavouriteIds().length > 0;
 
   const list = useRef<ListRef<Update>>(null);
   useEffect(() => {
@@ -38,14 +61,19 @@ export function UpdatesScreen(): ReactNode {
     setFilter(NO_FILTER);
   }
 
-  const noMatch = (
-    <EmptyState
-      icon="search-outline"
-      title="No matching updates"
-      message={filtering ? 'Try fewer filters.' : 'Try a surname, a team or an injury.'}
-      action={{ label: 'Show all updates', onPress: showAll }}
-    />
-  );
+  function renderEmptyState(): ReactElement {
+    if (onlyMyTeams && !hasFavourites) return <NoFavourites />;
+    const hasFilter = filtering || onlyMyTeams;
+    if (!hasFilter && !query.trim()) return <NoUpdates />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={onlyMyTeams ? 'No matching updates for your teams' : 'No matching updates'}
+        message={hasFilter ? 'Try fewer filters.' : 'Try a surname, a team or an injury.'}
+        action={{ label: 'Show all updates', onPress: showAll }}
+      />
+    );
+  }
 
   const header = (): ReactNode => (
     <Header
@@ -65,7 +93,21 @@ export function UpdatesScreen(): ReactNode {
     <>
       <Stack.Screen options={{ header }} />
       <View style={styles.controls}>
-        <SearchField label="Search player, team or headline" value={query} onChange={setQuery} />
+        <View style={styles.searchRow}>
+          <View style={styles.search}>
+            <SearchField
+              label="Search player, team or headline"
+              value={query}
+              onChange={setQuery}
+            />
+          </View>
+          <Chip
+            role="checkbox"
+            label="My teams"
+            selected={onlyMyTeams}
+            onPress={() => setFilter({ ...filter, onlyMyTeams: !onlyMyTeams })}
+          />
+        </View>
         {filtering && (
           <Notice
             icon="funnel-outline"
@@ -80,7 +122,7 @@ export function UpdatesScreen(): ReactNode {
           <UpdateList
             ref={list}
             updates={updates}
-            empty={filtering || query.trim() ? noMatch : <NoUpdates />}
+            empty={renderEmptyState()}
             onRefresh={feed.refresh}
           />
         )}
@@ -99,4 +141,7 @@ export function UpdatesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { gap: 8, paddingHorizontal: SPACE.gutter, paddingBottom: 2 },
+  searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  // The basis fits the placeholder, so that the chip wraps on a narrow phone.
+  search: { flexGrow: 1, flexBasis: 254 },
 });

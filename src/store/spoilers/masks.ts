@@ -1,7 +1,8 @@
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import type { TeamDetail } from '@/services/LeagueApi';
-import type { PreviewReply, StandingsReply } from '@league/replies';
+import { isPostseason } from '@league/gameId';
+import type { PreviewReply, StandingsReply, UpdatesReply } from '@league/replies';
 import type { GameDetail } from '../gameDetail';
 import type { Games } from '../games';
 import type { Replies } from '../replies';
@@ -47,6 +48,16 @@ function maskStandings(reply: StandingsReply, { coveredTeamIds }: Cover): Standi
   return { ...reply, isCovered: true, standings };
 }
 
+/** A derived update shows that its game exists. */
+function maskUpdates(reply: UpdatesReply, cover: Cover): UpdatesReply {
+  const isConcealed = (gameId: number): boolean =>
+    cover.concealedGameIds.includes(gameId) || (cover.mayLackGames && isPostseason(gameId));
+  const updates = reply.updates.filter(
+    ({ gameId }) => gameId === undefined || !isConcealed(gameId),
+  );
+  return updates.length === reply.updates.length ? reply : { ...reply, updates };
+}
+
 /** By the first segment of a resource's key. A resource with no mask gives screens no data. */
 const MASKS: Partial<Record<string, (data: never, cover: Cover) => unknown>> = {
   games: maskScoreboard,
@@ -57,7 +68,7 @@ const MASKS: Partial<Record<string, (data: never, cover: Cover) => unknown>> = {
   player: maskPlayer,
   leaders: maskLeaders,
   playoffs: maskPlayoffs,
-  updates: (reply) => reply,
+  updates: maskUpdates,
   players: (reply) => reply,
 };
 
