@@ -15,7 +15,7 @@ import {
 
 const STARTER_COUNT = 5;
 /** Starters are announced about this long before the tip. */
-const ANNOUNCEMENT_LEAD_TIME = 30 * MINUTE;
+export const ANNOUNCEMENT_LEAD_TIME = 30 * MINUTE;
 
 export interface StartingLineup {
   game: SourceGame;

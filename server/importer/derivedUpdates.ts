@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import map from 'lodash/map';
 import pick from 'lodash/pick';
 import { DAY, leagueDate } from '@league/calendar';
-import { findLineupChanges } from '@league/derived/lineupChanges';
+import { ANNOUNCEMENT_LEAD_TIME, findLineupChanges } from '@league/derived/lineupChanges';
 import { MAX_GAME_GAP, type DerivedUpdate } from '@league/derived/model';
 import { findMoves, TRADE_REPORT_MARGIN } from '@league/derived/moves';
 import type { Game } from '@league/model';
@@ -11,6 +11,7 @@ import { anyOf } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
 import type { GameDraft } from './gameDrafts';
 import { loadRecentGames } from './recentGames';
+import { estimateTipTime } from './teamHistory';
 import { createUpdateId, replaceUpdates } from './updates';
 
 const MAX_UPDATE_AGE = 7 * DAY;
@@ -76,16 +77,25 @@ function selectUpdateInput(game: GameListing | undefined): object {
   return { ...listing, isPostponed: game?.status === 'Postponed' };
 }
 
+/** Whether a pre-game box score has new details, or replaces the file time that dates its updates. */
+function hasAnnouncementChanged(draft: GameDraft): boolean {
+  const { stored, evidence, storedEvidence, detailChanged } = draft;
+  const previous = storedEvidence.preGameBoxScore;
+  if (evidence.preGameBoxScore === previous) return false;
+  if (detailChanged || !previous || !stored) return true;
+  return previous.fileTime < estimateTipTime(stored) - ANNOUNCEMENT_LEAD_TIME;
+}
+
 /** Whether saving `draft` can change a derived update. `next` is undefined for an unlisted game. */
 export function affectsDerivedUpdates(
   write: Write,
   draft: GameDraft,
   next: GameListing | undefined,
 ): boolean {
-  const { stored, evidence, storedEvidence, playersChanged } = draft;
+  const { stored, playersChanged } = draft;
   const hasChanged =
     playersChanged ||
-    evidence.preGameBoxScore !== storedEvidence.preGameBoxScore ||
+    hasAnnouncementChanged(draft) ||
     !isEqual(selectUpdateInput(stored), selectUpdateInput(next));
   if (!hasChanged) return false;
   // A league date ends less than two days after its UTC midnight.

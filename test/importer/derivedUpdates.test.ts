@@ -255,12 +255,23 @@ it('derives the same updates in a database rebuilt days later, in any import ord
   );
 });
 
-it('does not query the updates for an ordinary basket', async () => {
-  await league.put(PREVIOUS_LINEUP, LIVE_LINEUP);
+it('dates an early lineup change by the latest copy of its pre-game box score', async () => {
+  const modifiedAt = '2027-01-12T23:00:00.000Z';
+  await league.put(PREVIOUS_LINEUP);
+  await league.importFile(ANNOUNCED_LINEUP, { modifiedAt: '2027-01-12T22:00:00Z' });
+  await league.importFile(ANNOUNCED_LINEUP, { modifiedAt });
+  expect(await getDerivedUpdates()).toMatchObject([{ publishedAt: modifiedAt }]);
+});
+
+it.each([
+  ['an ordinary basket', LIVE_LINEUP, NEXT_BASKET],
+  ['another copy of a pre-game box score', ANNOUNCED_LINEUP, ANNOUNCED_LINEUP],
+])('does not query the updates for %s', async (_, storedFile, nextFile) => {
+  await league.put(PREVIOUS_LINEUP, storedFile);
   const query = jest.spyOn(Client.prototype, 'query');
-  await league.put(NEXT_BASKET);
+  await league.put(nextFile);
   const statements = query.mock.calls.map(([statement]) => statement).join('\n');
-  expect(statements).toContain('"lines"');
+  expect(statements).toContain('"box_scores"');
   expect(statements).not.toContain('"updates"');
 });
 
