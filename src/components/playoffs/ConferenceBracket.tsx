@@ -11,7 +11,11 @@ import { PlayInCard } from './PlayInCard';
 import { SeriesCard, UndecidedSeriesCard } from './SeriesCard';
 
 const COLUMN_GAP = 20;
-const COLUMN_INTERVAL = CARD_WIDTH + COLUMN_GAP;
+/** Leaves the edge of the previous column in view. */
+const SCROLL_INSET = 16;
+const COLUMN_OFFSETS = [0, 1, 2, 3].map((columnIndex) =>
+  Math.max(0, columnIndex * (CARD_WIDTH + COLUMN_GAP) - SCROLL_INSET),
+);
 
 interface Props {
   playIn: PlayInGame[];
@@ -49,12 +53,12 @@ function Connector(): ReactNode {
 
 export function ConferenceBracket({ playIn, rounds }: Props): ReactNode {
   const styles = useStyles();
-  const scrollViewRef = useScrolledTo(getCurrentColumnIndex({ playIn, rounds }) * COLUMN_INTERVAL);
+  const scrollViewRef = useScrolledTo(COLUMN_OFFSETS[getCurrentColumnIndex({ playIn, rounds })]);
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
-      snapToInterval={COLUMN_INTERVAL}
+      snapToOffsets={COLUMN_OFFSETS}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.columns}
