@@ -18,7 +18,7 @@ type Sizes = Map<string, number>;
 /** Stored bytes by key, or undefined if storage has to be measured. */
 let knownSizes: Sizes | undefined;
 
-/** Single games and teams are evicted first, then the tabs' lists, then players, and scores last. */
+/** Routes with an id are evicted first, then the tabs' lists, then `players`, and scores last. */
 function getPriority(key: string): number {
   if (key === 'games') return 3;
   if (key === 'players') return 2;

@@ -27,6 +27,12 @@ import {
   NYK,
 } from '@test/fixtures/model';
 import { playsOf } from '@test/fixtures/plays';
+import {
+  buildLeader,
+  buildLogEntry,
+  buildPerGame,
+  buildSeasonAverages,
+} from '@test/fixtures/season';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { RecordingGateway } from '@test/standIns/RecordingGateway';
 import { createLayoutEvent } from '@test/support/listLayout';
@@ -64,6 +70,8 @@ describe('a game with distinctive numbers', () => {
     homeScore: 184,
     lateScore: 173,
     points: 83,
+    average: 47.3,
+    leadingAverage: 52.9,
     wins: 67,
     losses: 79,
     overtime: 'OT',
@@ -135,10 +143,16 @@ describe('a game with distinctive numbers', () => {
     await advanceClocks(league, MINUTE);
     const { awayScore, homeScore, wins, losses } = SECRETS;
     const endedAt = new Date(league.now).toISOString();
-    league.putGame(aFinalGame({ period: 5, awayScore, homeScore, endedAt }), {
+    const finalGame = aFinalGame({ period: 5, awayScore, homeScore, endedAt });
+    league.putGame(finalGame, {
       plays: playsOf(`OT1 0:01 ${awayScore}-${homeScore}`),
     });
     league.standings = [aStanding({ wins }), aStanding({ teamId: NYK, losses })];
+    league.leaders = { pts: [buildLeader({ value: SECRETS.leadingAverage })] };
+    league.putCareer(aPlayer().id, {
+      seasons: [buildSeasonAverages({ perGame: buildPerGame({ pts: SECRETS.average }) })],
+      games: [buildLogEntry(finalGame, { pts: SECRETS.points })],
+    });
     await pass();
     await pass();
     const notificationStrings = [...push.delivered, ...push.pending].flatMap(({ title, body }) => [

@@ -2,7 +2,14 @@ import { onlineManager } from '@tanstack/react-query';
 import times from 'lodash/times';
 import { gameResource } from '@/store/gameDetail';
 import { getEntry } from '@/store/replies';
-import { standingsResource, teamResource, updatesResource } from '@/store/resources';
+import {
+  getPlayerResource,
+  leadersResource,
+  playoffsResource,
+  standingsResource,
+  teamResource,
+  updatesResource,
+} from '@/store/resources';
 import { getCachedGames, scoreboard } from '@/store/scoreboard';
 import { MAX_REFETCH_DELAY } from '@/store/stream/StreamSync';
 import { MINUTE, SECOND } from '@league/calendar';
@@ -11,6 +18,7 @@ import {
   aGame,
   aLiveGame,
   anUpdate,
+  aPlayer,
   aStanding,
   BOS,
   DEN,
@@ -179,6 +187,21 @@ describe('a league message', () => {
     openScreen(league, standingsResource);
     await advanceTimers();
     expect(takeRequests()).toEqual(['/standings']);
+  });
+
+  test('about averages refetches the open player, team and leaders', async () => {
+    league.players = [aPlayer()];
+    await launchApp(getPlayerResource(101), teamResource(BOS), leadersResource, playoffsResource);
+    league.putCareer(101, {});
+    await advanceTimers(MAX_REFETCH_DELAY);
+    expect(takeRequests().sort()).toEqual(['/leaders', '/players/101', `/teams/${BOS}`]);
+  });
+
+  test('about the playoffs refetches only the bracket', async () => {
+    await launchApp(standingsResource, leadersResource, playoffsResource);
+    league.playoffs = { playIn: [], series: [] };
+    await advanceTimers(MAX_REFETCH_DELAY);
+    expect(takeRequests()).toEqual(['/playoffs']);
   });
 
   test('about a game outside the loaded dates is neither stored nor fetched', async () => {
