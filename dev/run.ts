@@ -14,7 +14,7 @@ import { choosePorts } from './launch/ports';
 import { stopRequest } from './launch/stopRequest';
 import { EVERY_NETWORK, formatWelcome } from './launch/welcome';
 import { openingNight } from './league/openingNight';
-import { keepPublishing, publish } from './league/publish';
+import { Publisher } from './league/Publisher';
 import { readRecordedNight } from './league/recordings';
 import { REPLAY_LEAD, replayNight } from './league/replay';
 
@@ -47,10 +47,11 @@ async function run(): Promise<void> {
   // A replay waits for the app, so that its first tip can be watched.
   if (night) await bundled;
   const league = night ? replayNight(night, Date.now(), speed) : openingNight(Date.now());
-  await publish(db, league, Date.now());
+  const publisher = new Publisher(db, league);
+  await publisher.publishUntil(Date.now());
   await startServer(address, settings, createLogger('warn', { write: printLogLine }));
-  await controlServer(league).listen({ host, port: ports.control });
-  void keepPublishing(db, league);
+  await controlServer(publisher).listen({ host, port: ports.control });
+  void publisher.keepPublishing();
 
   await bundled;
   const replayed = `${night?.length} replayed games, which begin in ${REPLAY_LEAD / SECOND} seconds`;

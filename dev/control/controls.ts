@@ -4,9 +4,18 @@ import { fullName } from '@league/names';
 import type { BoxPlayer, BoxTeam } from '../league/feed';
 import { injuryReportFile } from '../league/files/csv';
 import { boxAsOf } from '../league/files/json';
-import { advance, isOpen, postpone, type Broadcast, type LiveLeague } from '../league/liveLeague';
+import {
+  advance,
+  isPlayable,
+  postpone,
+  type Broadcast,
+  type LiveLeague,
+} from '../league/liveLeague';
 import { closeWithin, finalBuzzer, minutesPlayed, pointsReached } from '../league/moments';
+import { createPlayoffNight } from '../league/playoffNight';
+import type { Publisher } from '../league/Publisher';
 import { Random } from '../league/random';
+import { isSimulated } from '../league/simulator/plan';
 import { inventAilment } from '../league/simulator/rosters';
 import { CRUNCH_MINUTES, MILESTONE_POINTS } from '../league/simulator/steering';
 import { ONLY_BEFORE_THE_TIP, type Control, type Order } from './protocol';
@@ -88,12 +97,22 @@ const HANDLERS: Record<Control, (target: Target) => string> = {
 
 export function applyControl(league: LiveLeague, order: Order, now: number): string {
   const { id, control, side } = order;
-  const broadcast = league.broadcasts.filter(isOpen).find(({ game }) => +game.box.gameId === id);
-  if (!broadcast) throw new Refusal('That game is not on. Pick another game.');
+  const broadcast = league.broadcasts.find(({ game }) => +game.box.gameId === id);
+  if (!broadcast || !isPlayable(broadcast, league)) {
+    throw new Refusal('That game is not on. Pick another game.');
+  }
   if (broadcast.actionCount > 0 && ONLY_BEFORE_THE_TIP.includes(control)) {
     throw new Refusal('That game has tipped off.');
   }
   const message = HANDLERS[control]({ league, broadcast, side, now });
   advance(league, now);
   return message;
+}
+
+export async function jumpToPlayoffs(publisher: Publisher, now: number): Promise<string> {
+  if (!publisher.league.broadcasts.every(({ game }) => isSimulated(game))) {
+    throw new Refusal('A replay has no playoffs. Run npm run dev without --replay.');
+  }
+  await publisher.replaceLeague(createPlayoffNight(now), now);
+  return 'The playoffs are in the second round, and a Game 7 is live.';
 }

@@ -1,4 +1,5 @@
 import { MINUTE } from '@league/calendar';
+import { getNecessity, getSeriesGameIds } from '@league/series';
 import type { LeagueFile, LeagueGame } from './feed';
 import type { InjuryRow } from './files/csv';
 import { gameFiles, postponementFile, type PostponementText } from './files/json';
@@ -30,13 +31,37 @@ export function createBroadcast(game: LeagueGame): Broadcast {
 }
 
 /** Whether the game has anything left to play. */
-export function isOpen({ game, actionCount, postponed }: Broadcast): boolean {
+function isOpen({ game, actionCount, postponed }: Broadcast): boolean {
   return !postponed && actionCount < game.actions.length;
 }
 
+/** Whether the game is outside the playoffs, or the published results of its series require it. */
+function isCertain({ box }: LeagueGame, broadcasts: readonly Broadcast[]): boolean {
+  const seriesIds = getSeriesGameIds(Number(box.gameId));
+  if (seriesIds.length === 0) return true;
+  const finals = broadcasts
+    .filter(({ game, actionCount }) => actionCount === game.actions.length)
+    .map(({ game }) => game.box)
+    .filter(({ gameId }) => seriesIds.includes(Number(gameId)))
+    .map(({ awayTeam, homeTeam }) => ({
+      status: 'Final' as const,
+      awayTeamId: awayTeam.teamId,
+      homeTeamId: homeTeam.teamId,
+      awayScore: awayTeam.score,
+      homeScore: homeTeam.score,
+    }));
+  return getNecessity(Number(box.gameId), finals) === 'certain';
+}
+
+export function isPlayable(broadcast: Broadcast, { broadcasts }: LiveLeague): boolean {
+  return isOpen(broadcast) && isCertain(broadcast.game, broadcasts);
+}
+
 /** Queues the files of every game that has a new box score at `now`. */
-export function advance({ broadcasts, pregameLeadMs, outbox }: LiveLeague, now: number): void {
-  for (const broadcast of broadcasts.filter(isOpen)) {
+export function advance(league: LiveLeague, now: number): void {
+  const { broadcasts, pregameLeadMs, outbox } = league;
+  for (const broadcast of broadcasts) {
+    if (!isPlayable(broadcast, league)) continue;
     const dueCount = actionsBy(broadcast.game, now);
     const isPregameBoxDue = !broadcast.hasBoxScore && now >= tipOf(broadcast.game) - pregameLeadMs;
     if (dueCount > broadcast.actionCount || isPregameBoxDue) {

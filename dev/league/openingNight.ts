@@ -1,18 +1,23 @@
 import dayjs from 'dayjs';
-import clamp from 'lodash/clamp';
 import range from 'lodash/range';
-import { HOUR, MINUTE } from '@league/calendar';
+import { HOUR } from '@league/calendar';
 import { isOvertime } from '@league/clock';
 import {
-  depthChartsFile,
+  createSeasonFiles,
+  INJURY_REPORT_DAYS,
   newsFile,
   recentInjuryFiles,
-  resultsFile,
-  rostersFile,
   SIMULATED_INJURIES,
 } from './files/csv';
 import { gameFiles, scheduleFile } from './files/json';
 import { freshGameIds } from './gameIds';
+import {
+  clampToToday,
+  getEveningTip,
+  simulateAboutToTip,
+  simulateToState,
+  type InitialState,
+} from './initialState';
 import {
   createBroadcast,
   postpone,
@@ -29,22 +34,16 @@ import {
   type Moment,
 } from './moments';
 import { Random } from './random';
-import type { GamePlan, SimulatedGame } from './simulator/plan';
+import { EARLIER_ROSTERS } from './simulator/earlierRosters';
+import type { SimulatedGame } from './simulator/plan';
 import { drawResults } from './simulator/results';
+import { ROSTERS } from './simulator/rosters';
 import { drawMatchups, evening } from './simulator/season';
-import { simulateGame, simulateUntil } from './simulator/simulateGame';
-import { cued, listedAt, tipOf } from './timeline';
+import { simulateGame } from './simulator/simulateGame';
+import { tipOf } from './timeline';
 
 const WEEK_DAYS = 7;
 const HALF_HOUR = HOUR / 2;
-const EVENING_HOUR = 19;
-
-/** A game's state when the league starts. */
-interface InitialState {
-  moment: Moment;
-  minutesAgo?: number;
-  close?: boolean;
-}
 
 const overtimeBuzzer: Moment = (book, action) =>
   isOvertime(action.period) && finalBuzzer(book, action);
@@ -60,41 +59,14 @@ const INITIAL_STATES: InitialState[] = [
 const ABOUT_TO_TIP_INDEX = INITIAL_STATES.length;
 const POSTPONED_INDEX = ABOUT_TO_TIP_INDEX + 1;
 
-/** Keeps an instant on today's page of the app, also in the minutes around midnight. */
-function clampToToday(instant: number, now: number): number {
-  const day = dayjs(now);
-  return clamp(instant, +day.startOf('day'), +day.endOf('day').startOf('minute'));
-}
-
-function simulateToState(
-  plan: GamePlan,
-  { moment, minutesAgo = 0, close }: InitialState,
-  now: number,
-): SimulatedGame {
-  const simulated = simulateUntil(
-    plan,
-    { fromIndex: 0, close },
-    (game) => !!actionsUntil(game, moment),
-  );
-  const count = simulated && actionsUntil(simulated, moment);
-  if (!count) throw new Error('The simulator could not stage the opening night: start it again.');
-  const game = cued(simulated, count, clampToToday(now - minutesAgo * MINUTE, now));
-  return listedAt(game, clampToToday(+dayjs(game.actions[0]?.timeActual).startOf('minute'), now));
-}
-
 /** All 30 teams play. The games still to come tip an hour apart, so one is live for hours. */
 function simulateTonight(now: number, random: Random, nextId: () => string): SimulatedGame[] {
   const firstLateTip = Math.round(now / HALF_HOUR + 1) * HALF_HOUR;
   return drawMatchups(random).map((matchup, index) => {
-    const plan = {
-      ...matchup,
-      gameId: nextId(),
-      tip: +dayjs(now).add(3, 'minute').startOf('minute'),
-    };
+    const plan = { ...matchup, gameId: nextId() };
     const initialState = INITIAL_STATES[index];
     if (initialState) return simulateToState(plan, initialState, now);
-    if (index === ABOUT_TO_TIP_INDEX)
-      return listedAt(simulateGame(plan), clampToToday(plan.tip, now));
+    if (index === ABOUT_TO_TIP_INDEX) return simulateAboutToTip(plan, now);
     if (index === POSTPONED_INDEX)
       return simulateGame({ ...plan, tip: clampToToday(firstLateTip, now) });
     return simulateGame({ ...plan, tip: firstLateTip + (index - POSTPONED_INDEX - 1) * HOUR });
@@ -107,20 +79,25 @@ function suspendInThirdQuarter(league: LiveLeague, broadcast: Broadcast): void {
   postpone(league, broadcast);
 }
 
-/** A simulated league in full swing at an instant, whatever the hour or the month. */
-export function openingNight(now: number): LiveLeague {
+/**
+ * Returns a simulated league that is in mid-season at `now`, whatever the hour or the month. Each
+ * team has played `roundCount` games before the last week.
+ */
+export function openingNight(now: number, roundCount?: number): LiveLeague {
   const random = new Random(now);
   const nextId = freshGameIds(now);
   const games = simulateTonight(now, random, nextId);
 
   const simulateDay = (daysAway: number): SimulatedGame[] => {
-    const firstTip = dayjs(now).add(daysAway, 'day').hour(EVENING_HOUR).startOf('hour');
+    const firstTip = getEveningTip(now, daysAway);
+    const rosters = daysAway < -INJURY_REPORT_DAYS ? EARLIER_ROSTERS : ROSTERS;
     // Tonight's last games may tip after midnight, and no team plays twice in a day.
-    const rested = games
-      .filter((game) => !firstTip.isSame(tipOf(game), 'day'))
-      .flatMap(({ plan }) => [plan.away, plan.home]);
+    const busyTeams = games
+      .filter((game) => dayjs(firstTip).isSame(tipOf(game), 'day'))
+      .flatMap(({ plan }) => [plan.away.team, plan.home.team]);
+    const rested = rosters.filter(({ team }) => !busyTeams.includes(team));
     const matchups = drawMatchups(random, rested).slice(0, random.whole(5, 9));
-    return evening(matchups, +firstTip).map((each) => simulateGame({ ...each, gameId: nextId() }));
+    return evening(matchups, firstTip).map((each) => simulateGame({ ...each, gameId: nextId() }));
   };
   const lastWeek = range(-WEEK_DAYS, 0).flatMap(simulateDay);
   const nextWeek = range(1, WEEK_DAYS + 1).flatMap(simulateDay);
@@ -130,9 +107,7 @@ export function openingNight(now: number): LiveLeague {
     pregameLeadMs: PREGAME_LEAD_MS,
     injuries: [...SIMULATED_INJURIES],
     outbox: [
-      rostersFile(),
-      depthChartsFile(),
-      resultsFile(drawResults(now, WEEK_DAYS + 2)),
+      ...createSeasonFiles(drawResults(now, WEEK_DAYS + 2, roundCount)),
       scheduleFile([...games, ...nextWeek]),
       ...recentInjuryFiles(now),
       newsFile(now),

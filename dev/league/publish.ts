@@ -1,5 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { SECOND } from '@league/calendar';
 import type { Database } from '@server/db/schema';
 import { BadFile } from '@server/feed/badFile';
 import { importContent } from '@server/importer/importContent';
@@ -22,15 +20,4 @@ export async function publish(db: Database, league: LiveLeague, now: number): Pr
   await emptyOutbox(db, league);
   advance(league, now);
   await emptyOutbox(db, league);
-}
-
-/** Plays the league in real time, for as long as the process lives. */
-export async function keepPublishing(db: Database, league: LiveLeague): Promise<never> {
-  for (;;) {
-    await sleep(SECOND);
-    await publish(db, league, Date.now()).catch(({ message }: Error) => {
-      console.error(`The games are waiting for the database (${message}).`);
-      return sleep(5 * SECOND);
-    });
-  }
 }

@@ -6,8 +6,8 @@ import { useIsFavourite } from '@/store/favourites';
 import { ONLY_BEFORE_THE_TIP, orderSchema, type Control } from '@dev/control/protocol';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
+import { sendOrder } from './controlClient';
 import { takesOrders } from './nextGames';
-import { sendOrder } from './sendOrder';
 
 const LABELS: Record<Control, string> = {
   tip: 'Tip off',

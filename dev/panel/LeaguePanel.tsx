@@ -15,6 +15,7 @@ import { isInPlay, SIDES } from '@league/game';
 import { clubOf } from '@league/teams';
 import { GameControls } from './GameControls';
 import { nextGames } from './nextGames';
+import { PlayoffsControl } from './PlayoffsControl';
 
 function GameDesk({ byId }: Pick<Games, 'byId'>): ReactNode {
   const favourites = useFavouriteIds();
@@ -83,6 +84,7 @@ export function LeaguePanel(): ReactNode {
       <Loaded from={useResource(scoreboard)} subject="the games" skeleton={<GameCardsSkeleton />}>
         {({ byId }) => <GameDesk byId={byId} />}
       </Loaded>
+      <PlayoffsControl />
     </View>
   );
 }

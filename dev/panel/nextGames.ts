@@ -4,7 +4,7 @@ import type { Game } from '@league/model';
 import { TEAMS } from '@league/teams';
 
 export function takesOrders(game: Game): boolean {
-  return isInPlay(game) || game.status === 'Scheduled';
+  return isInPlay(game) || (game.status === 'Scheduled' && !game.ifNecessary);
 }
 
 /**

@@ -67,6 +67,20 @@ describe('the dev league panel', () => {
     expect(screen.getByText(/Is npm run dev still running/)).toBeOnTheScreen();
   });
 
+  it('does not offer a playoff game that may not be needed', async () => {
+    await openPanel([], [aLiveGame(), { ...lateGame, ifNecessary: true }]);
+    expect(within(screen.getByLabelText('Pick another game')).getAllByRole('radio')).toHaveLength(
+      1,
+    );
+  });
+
+  it('jumps to the playoffs', async () => {
+    await openPanel();
+    await pressControl('button', 'Jump to the playoffs');
+    expect(post.mock.lastCall[0]).toMatch(/\/playoffs$/);
+    expect(screen.getByText('Done.')).toBeOnTheScreen();
+  });
+
   it('says so when every game is over', async () => {
     await openPanel([], [aFinalGame()]);
     expect(screen.getByText(/No game is left to play/)).toBeOnTheScreen();

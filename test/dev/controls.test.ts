@@ -12,17 +12,16 @@ import { NOW } from '@test/fixtures/model';
 import { startDevBackend, type DevBackend } from './devBackend';
 
 describe('the controls, through the importer and the server,', () => {
-  const league = openingNight(Date.now());
-  const server = controlServer(league);
   let backend: DevBackend;
   beforeAll(async () => {
-    backend = await startDevBackend(league, Date.now());
+    backend = await startDevBackend(openingNight(Date.now(), 1), Date.now());
   });
   afterAll(() => backend.stop());
 
   const lastGame = async (status) =>
     (await backend.getGames()).games.findLast((game) => game.status === status)!;
-  const post = (body) => server.inject({ method: 'POST', url: '/orders', body });
+  const post = (body) =>
+    controlServer(backend.publisher).inject({ method: 'POST', url: '/orders', body });
 
   /** Gives the order, and returns the game as fans then get it. */
   async function order(control, { id }, side = 'home') {

@@ -1,5 +1,5 @@
 import type { LiveLeague } from '@dev/league/liveLeague';
-import { publish } from '@dev/league/publish';
+import { Publisher } from '@dev/league/Publisher';
 import { addDays, leagueDate } from '@league/calendar';
 import { gamesReplySchema, MAX_DAYS } from '@league/replies';
 import { openDatabase } from '@server/db/open';
@@ -10,13 +10,14 @@ import { createTestDatabase } from '@test/support/database';
 export async function startDevBackend(league: LiveLeague, now: number) {
   const database = await createTestDatabase();
   const db = await openDatabase(database.url);
+  const publisher = new Publisher(db, league);
   const refusals = jest.spyOn(console, 'error');
   let server: RunningServer | undefined;
 
   /** A server started after the import has nothing stale in its cache, so there is no waiting. */
   async function moveTo(instant: number) {
     await server?.close();
-    await publish(db, league, instant);
+    await publisher.publishUntil(instant);
     server = await startServer(database.url, { port: 0 });
   }
 
@@ -24,6 +25,7 @@ export async function startDevBackend(league: LiveLeague, now: number) {
 
   await moveTo(now);
   return {
+    publisher,
     moveTo,
     get,
     getGames: async () =>

@@ -6,25 +6,31 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import { openingNight } from '@dev/league/openingNight';
 import { actionsBy, tipOf } from '@dev/league/timeline';
-import { HOUR, MINUTE, SECOND } from '@league/calendar';
+import { DAY, HOUR, MINUTE, SECOND } from '@league/calendar';
 import { isInLastMinutes } from '@league/clock';
 import { homeMargin, involvesAny } from '@league/game';
 import { teamStatsSchema } from '@league/model';
-import { BOS, NOW } from '@test/fixtures/model';
+import { LEADER_STATS } from '@league/season/model';
+import { BOS, DEN, NOW } from '@test/fixtures/model';
 import { startDevBackend, type DevBackend } from './devBackend';
 
 // With no zone in them, these are wall times wherever the tests run.
 describe.each([
-  ['on a July morning', '2025-07-15T09:20'],
-  ['just after midnight, as a new season begins', '2025-10-01T00:02'],
-  ['in the last minute of the year', '2025-12-31T23:59:30'],
-])('the league, opened %s,', (_, wallTime) => {
+  ['on a July morning', '2025-07-15T09:20', 48],
+  ['just after midnight, as a new season begins', '2025-10-01T00:02', 2],
+  ['in the last minute of the year', '2025-12-31T23:59:30', 2],
+])('the league, opened %s,', (_, wallTime, roundCount) => {
   const now = Date.parse(wallTime);
   let backend: DevBackend;
   beforeAll(async () => {
-    backend = await startDevBackend(openingNight(now), now);
+    // The importer derives updates only from games that are recent by its own clock.
+    jest.spyOn(Date, 'now').mockReturnValue(now);
+    backend = await startDevBackend(openingNight(now, roundCount), now);
   });
-  afterAll(() => backend.stop());
+  afterAll(async () => {
+    await backend.stop();
+    jest.restoreAllMocks();
+  });
 
   async function gamesOn(daysAway: number) {
     const { games } = await backend.getGames();
@@ -121,9 +127,34 @@ describe.each([
     ]);
   });
 
-  it('has standings from most of a season', async () => {
+  it('has standings that count the earlier results', async () => {
     const { standings } = await backend.get('/standings');
-    expect(standings.filter(({ wins, losses }) => wins + losses >= 48)).toHaveLength(30);
+    expect(standings.filter(({ wins, losses }) => wins + losses >= roundCount)).toHaveLength(30);
+  });
+
+  it('has ten leaders for every stat', async () => {
+    const { leaders } = await backend.get('/leaders');
+    expect(LEADER_STATS.map((stat) => leaders[stat].length)).toEqual(Array(6).fill(10));
+  });
+
+  it('has a game log that reaches back before the last week', async () => {
+    const { leaders } = await backend.get('/leaders');
+    const { games } = await backend.get(`/players/${leaders.pts[0].playerId}`);
+    expect(Date.parse(games.at(-1).game.date)).toBeLessThan(now - 8 * DAY);
+  });
+
+  it('has averages for a team’s rotation', async () => {
+    expect((await backend.get(`/teams/${BOS}`)).averages.players.length).toBeGreaterThanOrEqual(10);
+  });
+
+  it('has a derived depth chart only in the West', async () => {
+    const [east, west] = [await backend.get(`/teams/${BOS}`), await backend.get(`/teams/${DEN}`)];
+    expect([east.depthChartDerived, west.depthChartDerived]).toEqual([undefined, true]);
+  });
+
+  it.each(['Lineup', 'Trade'])('has a derived %s item', async (type) => {
+    const { updates } = await backend.get('/updates');
+    expect(updates).toContainEqual(expect.objectContaining({ type, derived: true }));
   });
 
   it('has rosters, depth charts and all three kinds of update, about its own players', async () => {
@@ -132,9 +163,11 @@ describe.each([
     expect([roster.length, depthChart.length]).toEqual([15, 15]);
     expect((await backend.get('/players')).players).toHaveLength(450);
     expect(Object.keys(countBy(updates, 'type')).sort()).toEqual(['Injury', 'Lineup', 'Trade']);
-    expect(updates.filter((item) => !item.playerId || Date.parse(item.publishedAt) > now)).toEqual(
-      [],
-    );
+    expect(
+      updates.filter(
+        (item) => (item.playerName && !item.playerId) || Date.parse(item.publishedAt) > now,
+      ),
+    ).toEqual([]);
   });
 });
 
@@ -142,7 +175,7 @@ describe('the league, opened at any instant,', () => {
   const instants = fc.integer({ min: Date.parse('2026-01-01'), max: Date.parse('2030-01-01') });
   const leagues = fc
     .sample(fc.noBias(instants), { seed: 7, numRuns: 5 })
-    .map((now) => ({ now, ...openingNight(now) }));
+    .map((now) => ({ now, ...openingNight(now, 1) }));
 
   it('has a game in play for the next seven hours', () => {
     for (const { now, broadcasts } of leagues) {
@@ -166,7 +199,7 @@ describe('the league, opened at any instant,', () => {
   });
 
   it('shares no game id with the run just before it', () => {
-    const idsAt = (now) => openingNight(now).broadcasts.map(({ game }) => game.box.gameId);
+    const idsAt = (now) => openingNight(now, 1).broadcasts.map(({ game }) => game.box.gameId);
     expect(intersection(idsAt(Date.parse(NOW)), idsAt(Date.parse(NOW) + 5 * SECOND))).toEqual([]);
   });
 });

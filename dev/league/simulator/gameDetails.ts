@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import { gameTypeOf } from '@league/gameId';
 import type { Team } from '@league/model';
 import { fullName, shortName } from '@league/names';
 import { TEAMS } from '@league/teams';
@@ -90,7 +91,7 @@ export function inventScheduleDetails({ gameId, away, home }: GamePlan): Schedul
   const { conference } = home.team;
   const details: ScheduleDetails = {};
   if (id % 4 === 0) details.nationalTvChannel = random.pick(TV_CHANNELS);
-  if (id % 3 === 0 && away.team.conference === conference) {
+  if (id % 3 === 0 && gameTypeOf(id) === 'Regular' && away.team.conference === conference) {
     details.gameLabel = 'NBA Cup';
     details.gameSubLabel = `${conference} Group ${random.pick(CUP_GROUPS)}`;
   }

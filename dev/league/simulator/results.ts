@@ -4,9 +4,11 @@ import { addDays, leagueDate } from '@league/calendar';
 import type { Score } from '@league/model';
 import { seasonGameId } from '../gameIds';
 import { Random } from '../random';
-import { ROSTERS, type Roster } from './rosters';
+import { EARLIER_ROSTERS } from './earlierRosters';
+import type { Roster } from './rosters';
 import type { Matchup } from './season';
 
+export const GAMES_PER_TEAM = 82;
 const ROUNDS = 48;
 
 export interface Result extends Matchup, Score {
@@ -14,7 +16,7 @@ export interface Result extends Matchup, Score {
   date: string;
 }
 
-function drawScore({ away, home }: Matchup, random: Random): Score {
+export function drawScore({ away, home }: Matchup, random: Random): Score {
   const points = ({ athletes }: Roster): number =>
     Math.round(94 + meanBy(athletes, 'touch') * 160) + random.whole(0, 22) + random.whole(0, 22);
   const score = { awayScore: points(away), homeScore: points(home) + 2 };
@@ -38,7 +40,7 @@ function getRoundRobinMatchups(rosters: readonly Roster[], round: number): Match
  */
 export function drawResults(now: number, daysAgo: number, rounds = ROUNDS): Result[] {
   const random = new Random(rounds);
-  const rosters = random.shuffle(ROSTERS);
+  const rosters = random.shuffle(EARLIER_ROSTERS);
   const lastDate = addDays(leagueDate(now), -daysAgo);
   return range(rounds - 1, -1)
     .flatMap((roundsLeft) =>

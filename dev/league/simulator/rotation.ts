@@ -7,9 +7,8 @@ import { findHotHand } from './steering';
 
 export const FOUL_LIMIT = 6;
 
-function isGarbageTime(court: Court): boolean {
-  const minutesLeft = court.secondsLeft / 60;
-  return minutesLeft < 7 && Math.abs(court.getLead(court.home)) > 13 + 2 * minutesLeft;
+export function isGarbageTime(minutesLeft: number, margin: number): boolean {
+  return minutesLeft < 7 && Math.abs(margin) > 13 + 2 * minutesLeft;
 }
 
 /** Returns the lineup for the current time: one player for each starter's role. */
@@ -17,7 +16,7 @@ function chooseFive(court: Court, squad: Squad): Athlete[] {
   const hasFoulsLeft = ({ id }: Athlete): boolean => court.book.getCounts(id).pf < FOUL_LIMIT;
   const minuteOfHalf = ((2 - (court.period % 2)) * periodSeconds(court.period) - court.clock) / 60;
   const allowsRest = !isOvertime(court.period);
-  const usesReserves = isGarbageTime(court);
+  const usesReserves = isGarbageTime(court.secondsLeft / 60, court.getLead(court.home));
 
   const choices = squad.rotations.map(({ depth, restFrom, restUntil }) => {
     const eligible = depth.filter(hasFoulsLeft);
