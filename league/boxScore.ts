@@ -22,6 +22,7 @@ export interface BoxEntry {
 
 export interface TeamBox {
   starters: BoxEntry[];
+  /** Everyone who played, if the starters are unknown. */
   bench: BoxEntry[];
   /** Available, but not used so far. */
   didNotPlay: BoxEntry[];
@@ -30,6 +31,11 @@ export interface TeamBox {
 }
 
 const UNNAMED = { firstName: '', lastName: 'Unknown player', jersey: '' };
+
+/** False for lines from a player games file, which does not say who started. */
+export function hasStarters(lines: readonly PlayerGameLine[]): boolean {
+  return lines.some(({ starter }) => starter);
+}
 
 /** What a team's players add up to, so without team rebounds and turnovers. */
 export function teamTotals(lines: readonly PlayerGameLine[], teamId: number): Totals {

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { featsOf } from '../badges';
+import { hasStarters } from '../boxScore';
 import { clockSeconds, formatClock, periodSeconds } from '../clock';
 import type { RosterEntry } from '../lineups';
 import type { Badge, Game, Play, Player, PlayerGameLine } from '../model';
@@ -60,7 +61,7 @@ export function rewindGame(detail: GameDetail, seq: number): GameDetail {
   const plays = getPlaysUpTo(detail.plays, { seq });
   const game = rewindScore(detail.game, plays);
   const rewound = { updatedAt, game, players, arena, officials, plays, lines: [], badges: [] };
-  if (!hasTypedPlays(plays) || detail.lines.length === 0) return rewound;
+  if (!hasTypedPlays(plays) || !hasStarters(detail.lines)) return rewound;
 
   const { lines, teamStats } = rebuildBoxScore(game, sortRoster(detail, plays), plays);
   return {

@@ -33,6 +33,13 @@ test('the end of the second quarter is half-time', () => {
   expect(rewindTo(STATS, 2, '0:00').game.status).toBe('Halftime');
 });
 
+test('lines with no starters are not rebuilt', () => {
+  const lines = STATS.lines.map((line) => ({ ...line, starter: false }));
+  const rewound = rewindTo({ ...STATS, lines }, 2, '11:20');
+  expect(rewound.lines).toEqual([]);
+  expect(rewound.teamStats).toBeUndefined();
+});
+
 test('a badge appears at the play that earns it', () => {
   const lines = [
     ...Array(5).fill('Q1 9:00 layup 101'),

@@ -2,7 +2,7 @@ import compact from 'lodash/compact';
 import { getColumns, type Column, type RowStats } from '@/format/columns';
 import { formatFoulStatus } from '@/format/stats';
 import type { GameDetail } from '@/store/gameDetail';
-import type { BoxEntry, TeamBox } from '@league/boxScore';
+import { hasStarters, type BoxEntry, type TeamBox } from '@league/boxScore';
 import { getBoxScoreTime } from '@league/boxScoreTime';
 import { isInPlay } from '@league/game';
 import type { Badge, Game, TeamStats } from '@league/model';
@@ -54,7 +54,7 @@ export function buildBoxRows(
   const hasTeamRow = teamReb !== undefined || teamTov !== undefined;
   return compact([
     ...starters.map(buildPlayerRow),
-    bench.length > 0 && buildRow('heading', 'Bench', {}),
+    bench.length > 0 && hasStarters(detail.lines) && buildRow('heading', 'Bench', {}),
     ...bench.map(buildPlayerRow),
     hasTeamRow && buildRow('team', 'Team', { reb: teamReb, tov: teamTov }),
     buildRow('totals', 'Totals', totals),
