@@ -1,4 +1,5 @@
 import { BOS, DEN, LAL, NYK } from '@test/fixtures/model';
+import { buildPlayerGames } from '@test/fixtures/playerGames';
 
 const createCsvBuilder =
   (header: string) =>
@@ -24,6 +25,18 @@ export const FRAME_SAMPLES = {
   seasonTable: buildSeasonTable(
     ['0022500061', '2025-10-22', BOS, NYK, 132, 109, 3],
     ['0022500062', '2025-11-04', LAL, DEN, 98, 103, 3],
+  ),
+  playerGames: buildPlayerGames(
+    { gameId: 22500061, pts: 132, plusMinus: 23 },
+    {
+      gameId: 22500061,
+      playerId: 201,
+      teamId: NYK,
+      firstName: 'Teo',
+      lastName: 'Đurković',
+      pts: 109,
+      plusMinus: -23,
+    },
   ),
   playerIndex: buildPlayerIndex(
     [101, 'Quill', 'Marlon', BOS, '7', 'G', '1.0'],

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { Client } from 'pg';
 import { openDatabase } from '@server/db/open';
 import { readGameDetail } from '@server/db/read/gameDetail';
+import { readPlayer } from '@server/db/read/player';
 import { inSnapshot } from '@server/db/read/snapshot';
 import type { Database } from '@server/db/schema';
 import { startServer } from '@server/http/startServer';
@@ -37,7 +38,7 @@ const readSample = (name: string) => readFile(path.join(__dirname, name), 'utf8'
 async function runSql(statements: string) {
   const client = new Client(database.url);
   await client.connect();
-  await client.query(statements).finally(() => client.end());
+  return client.query(statements).finally(() => client.end());
 }
 
 it('migrates once when several processes start together', async () => {
@@ -120,7 +121,25 @@ describe('a database saved by the first version', () => {
   });
 });
 
-const DATABASE_SAMPLES = ['firstVersion.sql', 'secondVersion.sql', 'thirdVersion.sql'];
+it('keeps every value of fourthVersion.sql through the later migrations', async () => {
+  const sample = await readSample('fourthVersion.sql');
+  const tables = [...sample.matchAll(/^CREATE TABLE public\.(?!kysely)(\w+)/gm)];
+  const readTables = async () => {
+    const results = await runSql(tables.map(([, name]) => `table ${name} order by ${name}::text`).join(';'));
+    return results.map(({ rows }) => rows);
+  };
+  await runSql(sample);
+  const expected = await readTables();
+  await open();
+  expect(await readTables()).toMatchObject(expected);
+});
+
+const DATABASE_SAMPLES = [
+  'firstVersion.sql',
+  'secondVersion.sql',
+  'thirdVersion.sql',
+  'fourthVersion.sql',
+];
 
 describe.each(DATABASE_SAMPLES)('the database of %s', (sampleName) => {
   beforeEach(async () => {
@@ -137,6 +156,14 @@ describe.each(DATABASE_SAMPLES)('the database of %s', (sampleName) => {
     expect(await injury.execute()).toEqual([{ ...saved, teamId: DEN }]);
   });
 
+  it('averages its final box scores without reading them again', async () => {
+    const { reply } = await inSnapshot(await open(), (snapshot) => readPlayer(snapshot, 101));
+    expect(reply).toMatchObject({
+      seasons: [{ season: '2026-27', gamesPlayed: 1, perGame: { min: 30, pts: 12, reb: 11 } }],
+      games: [{ gameId: GAME_ID }],
+    });
+  });
+
   it('reads its files again without changing a stored value', async () => {
     const db = await open();
     const { boxScores, ...saved } = await dumpServedData(db);
@@ -147,8 +174,9 @@ describe.each(DATABASE_SAMPLES)('the database of %s', (sampleName) => {
     expect(await dumpServedData(db)).toMatchObject(saved);
   });
 
+  const lacksPlayTypes = sampleName !== 'fourthVersion.sql';
   describe.each([
-    ['playByPlay', SAMPLES.playByPlay, 'plays[0].type', '2pt'],
+    ...(lacksPlayTypes ? [['playByPlay', SAMPLES.playByPlay, 'plays[0].type', '2pt']] : []),
     ['boxScore', buildDetailedBoxScore(aFinalGame()), 'teamStats.away', TEAM_STATS],
     ['boxScore', buildDetailedBoxScore(aFinalGame()), 'arena', ARENA],
   ])('after its %s file is read again', (name, text, field, expected) => {
