@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import type { Game } from '@league/model';
 import { TEAMS } from '@league/teams';
@@ -15,8 +16,11 @@ export interface TeamMembership {
   seenAt: number;
 }
 
+// Memoized, because a time zone conversion is slow and a season's lines share few dates.
+const getUsualTipTime = memoize((date: string) => leagueInstant(date, USUAL_TIP_TIME));
+
 export function estimateTipTime({ date, tipTime }: Pick<Game, 'date' | 'tipTime'>): number {
-  return tipTime ? Date.parse(tipTime) : leagueInstant(date, USUAL_TIP_TIME);
+  return tipTime ? Date.parse(tipTime) : getUsualTipTime(date);
 }
 
 /** Returns each player's memberships of the 30 teams, oldest first, by player id. */
