@@ -16,7 +16,9 @@ interface TeamSchedule {
 }
 
 /** Returns the games of the latest season and, until that season has a Final, of the one before. */
-export function selectCurrentSeasonGames(games: readonly Game[]): Game[] {
+export function selectCurrentSeasonGames<T extends Pick<Game, 'id' | 'status'>>(
+  games: readonly T[],
+): T[] {
   const latestSeason = max(games.map(({ id }) => seasonOf(id)));
   if (latestSeason === undefined) return [];
   const hasFinal = games.some(

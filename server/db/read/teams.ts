@@ -30,17 +30,29 @@ function readRosters(snapshot: Snapshot, teamIds: number[]): Promise<Player[]> {
     .execute();
 }
 
-async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]> {
-  const latestFirst = await snapshot
+async function readScheduleIds(snapshot: Snapshot, teamId: number): Promise<number[]> {
+  const games = await snapshot
     .selectFrom('games')
-    .selectAll()
+    .select(['id', 'status'])
     .where((eb) => eb.or({ homeTeamId: teamId, awayTeamId: teamId }))
     .orderBy('date', 'desc')
     .orderBy('id', 'desc')
     .limit(GAME_QUERY_LIMIT)
     .execute();
-  const games = latestFirst.reverse().map(toGame);
-  return games.length > MAX_UNTRIMMED_GAMES ? selectCurrentSeasonGames(games) : games;
+  const listed = games.length > MAX_UNTRIMMED_GAMES ? selectCurrentSeasonGames(games) : games;
+  return listed.map(({ id }) => id);
+}
+
+/** The ids are read first, so that no whole row of a trimmed season is parsed. */
+async function readSchedule(snapshot: Snapshot, teamId: number): Promise<Game[]> {
+  const rows = await snapshot
+    .selectFrom('games')
+    .selectAll()
+    .where('id', '=', anyOf(await readScheduleIds(snapshot, teamId)))
+    .orderBy('date')
+    .orderBy('id')
+    .execute();
+  return rows.map(toGame);
 }
 
 /** A player's averages include the games that he played for other teams. */
