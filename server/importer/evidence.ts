@@ -17,6 +17,12 @@ export interface Result extends Score, Pick<Listing, 'date' | 'homeTeamId' | 'aw
   fileTime: number;
 }
 
+/** Identifies one of a game's rows in the `playerGames` table, and that row's content. */
+export interface PlayerGamesSource {
+  teamPoints: TeamPoints;
+  digest: string;
+}
+
 /**
  * What the files state about one game. The game's row is derived from this, so it can move in any
  * direction, or be deleted, when the evidence changes. It is stored as JSON: a change of shape
@@ -32,8 +38,8 @@ export interface Evidence {
   preGameBoxScore?: Observation;
   /** The source of the stored lines and box score details. */
   lines?: Observation;
-  /** The source of the stored lines, in place of `lines`: a row of the `playerGames` table. */
-  playerGames?: { teamPoints: TeamPoints; digest: string };
+  /** The source of the stored lines, in place of `lines`. */
+  playerGames?: PlayerGamesSource & { periodCount: number };
   /** The source of the stored plays. */
   plays?: Observation & { endedAt: string | null };
 }

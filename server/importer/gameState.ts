@@ -78,7 +78,9 @@ function derivePeriodScores(evidence: Evidence, game: Progress): Game['periodSco
 }
 
 function deriveBoxScoreTime({ lines, playerGames }: Evidence, game: Progress): BoxScoreTime | null {
-  if (playerGames) return { period: game.period, clock: '', final: true };
+  if (playerGames) {
+    return { period: Math.max(game.period, playerGames.periodCount), clock: '', final: true };
+  }
   if (!lines) return null;
   const { period, secondsLeft } = lines.progress;
   // A box score that declared the game over too early trails it like any other.

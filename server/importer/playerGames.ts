@@ -1,14 +1,21 @@
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import sumBy from 'lodash/sumBy';
+import { periodSeconds, REGULATION_PERIODS } from '@league/clock';
 import type { Database, PlayerGamesLine, TeamPoints } from '@server/db/schema';
 import { anyOf } from '@server/db/write/statements';
 import type { BoxLine } from '@server/feed/boxScore';
-import type { Evidence } from './evidence';
+import type { Evidence, PlayerGamesSource } from './evidence';
 import type { GameDraft } from './gameDrafts';
 import { deriveGameState } from './gameState';
-import { deleteLines, getStatsChangedAt, replaceLines } from './lines';
+import { deleteLines, getStatsChangedAt, replaceLines, type LinesReplacement } from './lines';
 import { estimateTipTime } from './teamHistory';
+
+const PLAYERS_ON_COURT = 10;
+
+/** By game id. */
+type Sources = Map<number, PlayerGamesSource | undefined>;
 
 /** The points that player games must add up to. Undefined unless a Final lacks a final box score. */
 function getRequiredPoints(evidence: Evidence): TeamPoints | undefined {
@@ -37,33 +44,51 @@ function createBoxLines(gameId: number, lines: PlayerGamesLine[]): BoxLine[] {
   }));
 }
 
-/** Replaces each game's lines, and any unfinished box score, with its `evidence.playerGames`. */
-async function copyLines(db: Database, drafts: GameDraft[]): Promise<void> {
+/** A result does not say whether its game had overtime, but pace depends on it. */
+function countPeriods(lines: PlayerGamesLine[]): number {
+  const gameSeconds = sumBy(lines, 'deciseconds') / 10 / PLAYERS_ON_COURT;
+  const overtimeSeconds = Math.max(0, gameSeconds - REGULATION_PERIODS * periodSeconds(1));
+  return REGULATION_PERIODS + Math.round(overtimeSeconds / periodSeconds(REGULATION_PERIODS + 1));
+}
+
+/** Replaces each game's lines, and any unfinished box score, with the lines of its source. */
+async function copyLines(db: Database, drafts: GameDraft[], sources: Sources): Promise<void> {
   if (drafts.length === 0) return;
   const gameIds = drafts.map(({ id }) => id);
   const rows = await db
     .selectFrom('playerGames')
-    .select(['gameId', 'lines', 'fileTime'])
+    .selectAll()
     .where('gameId', '=', anyOf(gameIds))
-    .where('digest', '=', anyOf(drafts.map(({ evidence }) => evidence.playerGames!.digest)))
+    .where('digest', '=', anyOf(gameIds.map((id) => sources.get(id)!.digest)))
     .execute();
   const rowsByGame = keyBy(rows, 'gameId');
 
-  const replacements = drafts.map((draft) => {
-    const { lines, fileTime } = rowsByGame[draft.id]!;
+  const replacements: LinesReplacement[] = [];
+  for (const draft of drafts) {
+    const { teamPoints, digest, lines, fileTime } = rowsByGame[draft.id]!;
+    const playerGames = { teamPoints, digest, periodCount: countPeriods(lines) };
+    draft.evidence = {
+      ...draft.evidence,
+      lines: undefined,
+      preGameBoxScore: undefined,
+      playerGames,
+    };
+
     const tipTime = estimateTipTime(deriveGameState(draft.evidence)!);
     const statsChangedAt = getStatsChangedAt(Date.parse(fileTime), tipTime);
-    return { draft, lines: createBoxLines(draft.id, lines), isFinal: true, statsChangedAt };
-  });
+    replacements.push({
+      draft,
+      lines: createBoxLines(draft.id, lines),
+      isFinal: true,
+      statsChangedAt,
+    });
+  }
   await replaceLines(db, replacements);
   await db.deleteFrom('boxScores').where('gameId', '=', anyOf(gameIds)).execute();
 }
 
-/** Returns the stored player games that each game can use, by game id. */
-async function findSources(
-  db: Database,
-  drafts: GameDraft[],
-): Promise<Map<number, Evidence['playerGames']>> {
+/** Returns the stored player games that each game can use. */
+async function findSources(db: Database, drafts: GameDraft[]): Promise<Sources> {
   const games = drafts
     .map(({ id, evidence }) => ({ id, requiredPoints: getRequiredPoints(evidence) }))
     .filter(({ requiredPoints }) => requiredPoints);
@@ -78,7 +103,7 @@ async function findSources(
   return new Map(
     games.map(({ id, requiredPoints }) => {
       const row = rowsByGame[id]?.find(({ teamPoints }) => isEqual(teamPoints, requiredPoints));
-      return [id, row && { teamPoints: row.teamPoints, digest: row.digest }];
+      return [id, row];
     }),
   );
 }
@@ -91,12 +116,10 @@ export async function applyPlayerGames(db: Database, drafts: GameDraft[]): Promi
   const sources = await findSources(db, drafts);
   const draftsToFill: GameDraft[] = [];
   for (const draft of drafts) {
-    const playerGames = sources.get(draft.id);
-    if (playerGames?.digest === draft.evidence.playerGames?.digest) continue;
+    const source = sources.get(draft.id);
+    if (source?.digest === draft.evidence.playerGames?.digest) continue;
 
-    if (playerGames) {
-      const { lines, preGameBoxScore, ...evidence } = draft.evidence;
-      draft.evidence = { ...evidence, playerGames };
+    if (source) {
       draftsToFill.push(draft);
     } else {
       draft.evidence = { ...draft.evidence, playerGames: undefined };
@@ -104,5 +127,5 @@ export async function applyPlayerGames(db: Database, drafts: GameDraft[]): Promi
       if (!isReplacedByBoxScore) await deleteLines(db, draft);
     }
   }
-  await copyLines(db, draftsToFill);
+  await copyLines(db, draftsToFill, sources);
 }

@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import { MINUTE } from '@league/calendar';
 import { inSnapshot } from '@server/db/read/snapshot';
 import { importPaths } from '@server/importer/importPaths';
@@ -44,6 +45,16 @@ describe('player games', () => {
   it('count as a final box score', async () => {
     await league.put(RESULT, PLAYER_GAMES);
     expect((await league.game()).boxScoreAt).toEqual({ period: 4, clock: '', final: true });
+  });
+
+  it('give the box score the overtime that their minutes show', async () => {
+    const scoreless = range(8).map((index) => ({
+      playerId: 300 + index,
+      teamId: index < 4 ? BOS : NYK,
+    }));
+    const rows = [AWAY_ROW, HOME_ROW, ...scoreless].map((row) => ({ ...row, min: '53:00' }));
+    await league.put(RESULT, buildPlayerGames(...rows));
+    expect((await league.game()).boxScoreAt.period).toBe(5);
   });
 
   it.each([
