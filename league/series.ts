@@ -7,7 +7,7 @@ import { parsePlayoffId } from './gameId';
 import type { Game, Score } from './model';
 
 export const WINS_NEEDED = 4;
-export const MAX_SERIES_GAMES = 2 * WINS_NEEDED - 1;
+const MAX_GAMES = 2 * WINS_NEEDED - 1;
 
 type SeriesGame = Score & Pick<Game, 'status' | 'homeTeamId' | 'awayTeamId'>;
 
@@ -21,11 +21,16 @@ export function getSeriesId(gameId: number): number {
   return Math.floor(gameId / 10);
 }
 
+/** False while the game may not be needed. */
+export function isGameSeven({ id, ifNecessary }: Game): boolean {
+  return parsePlayoffId(id) !== undefined && getGameNumber(id) === MAX_GAMES && !ifNecessary;
+}
+
 /** Returns the ids of all seven games in the series of `gameId`, or none outside the playoffs. */
 export function getSeriesGameIds(gameId: number): number[] {
   if (!parsePlayoffId(gameId)) return [];
   const firstGameId = gameId - getGameNumber(gameId) + 1;
-  return range(firstGameId, firstGameId + MAX_SERIES_GAMES);
+  return range(firstGameId, firstGameId + MAX_GAMES);
 }
 
 /** Counts the Finals among `games` by the id of the team that won. */
@@ -65,4 +70,9 @@ export function getSeriesWins(
 
   const winsByTeam = countWinsByTeam([...compact(earlierGames), game]);
   return { away: winsByTeam[game.awayTeamId] ?? 0, home: winsByTeam[game.homeTeamId] ?? 0 };
+}
+
+/** Whether `seriesWins` counts every game before this one, so that only this one can change it. */
+export function hasAllEarlierResults({ id, seriesWins }: Game): boolean {
+  return seriesWins !== undefined && seriesWins.away + seriesWins.home >= getGameNumber(id) - 1;
 }

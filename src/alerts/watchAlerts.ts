@@ -6,10 +6,11 @@ import { useFavourites } from '@/store/favourites';
 import { useLedger, type PastAlert } from '@/store/ledger';
 import { usePrefs } from '@/store/prefs';
 import { useReplies } from '@/store/replies';
+import type { Cover } from '@/store/spoilers/cover';
 import { useVisible } from '@/store/spoilers/visible';
 import { useTrackers } from '@/store/trackers';
 import { DAY } from '@league/calendar';
-import { isEventCovered } from './hiddenAlerts';
+import { hasOpenSeriesScore, isAlertHidden, isEventCovered } from './hiddenAlerts';
 import { getReconciler } from './reconciler';
 import { TargetGameSubscriptions } from './targets';
 import { watchBanners } from './watchBanners';
@@ -22,8 +23,17 @@ async function dismissDelivered(
   await Promise.allSettled(alerts.map(({ id }) => push?.dismiss?.(id)));
 }
 
-function canHaveScore({ type }: PastAlert): boolean {
-  return type === 'end' || type === 'close';
+function canHaveScore({ type, event }: PastAlert): boolean {
+  const { cover } = useVisible.getState();
+  return type === 'end' || type === 'close' || hasOpenSeriesScore(event, cover);
+}
+
+/** Whether `cover` hides something in the text of `alert` that `previousCover` did not. */
+function isNewlyCovered(alert: PastAlert, cover: Cover, previousCover: Cover): boolean {
+  const { type, event } = alert;
+  if (isAlertHidden(alert, cover) && !isAlertHidden(alert, previousCover)) return true;
+  if (hasOpenSeriesScore(event, previousCover) && !hasOpenSeriesScore(event, cover)) return true;
+  return type !== 'start' && isEventCovered(event, cover) && !isEventCovered(event, previousCover);
 }
 
 /** Reconciles now, after every change and as alerts fall due, until the result is called. */
@@ -58,9 +68,7 @@ export function watchAlerts(services: Services): () => void {
     }),
     useVisible.subscribe(({ cover }, previous) => {
       if (cover === previous.cover) return;
-      const isNewlyCovered = ({ event }: PastAlert): boolean =>
-        isEventCovered(event, cover) && !isEventCovered(event, previous.cover);
-      void dismissDelivered(services, (alert) => alert.type !== 'start' && isNewlyCovered(alert));
+      void dismissDelivered(services, (alert) => isNewlyCovered(alert, cover, previous.cover));
       void runPass();
     }),
     useDevice.subscribe(({ foreground }, previous) => {

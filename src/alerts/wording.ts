@@ -1,12 +1,27 @@
+import compact from 'lodash/compact';
+import {
+  formatGameNumber,
+  formatPlayInOutcome,
+  formatPlayInStakes,
+  formatSeriesScore,
+} from '@/format/series';
 import { formatWallTime, type LocalClock } from '@/format/time';
 import type { AlertLink } from '@/services/PushGateway';
-import type { AlertEvent, GameFields, ScoreFields, UnfinishedStatus } from '@/store/alertEvent';
+import type {
+  AlertEvent,
+  EventOfKind,
+  GameFields,
+  ScoreFields,
+  UnfinishedStatus,
+} from '@/store/alertEvent';
 import type { LedgerAlert } from '@/store/ledger';
 import type { Prefs } from '@/store/prefs';
 import type { Cover } from '@/store/spoilers/cover';
 import { isOvertime, periodName } from '@league/clock';
+import { isPostseason } from '@league/gameId';
+import { getGameLabel } from '@league/gameLabel';
 import { teamById } from '@league/teams';
-import { isEventCovered } from './hiddenAlerts';
+import { hasOpenSeriesScore, isEventCovered } from './hiddenAlerts';
 import { timeOfDay } from './wallClock';
 
 export interface WordingContext {
@@ -30,8 +45,8 @@ const UNFINISHED_PHRASES: Record<UnfinishedStatus, string> = {
   Removed: 'the game was taken off the schedule',
 };
 
-function formatMatchup({ awayName, homeName }: GameFields): string {
-  return `${awayName} at ${homeName}`;
+function formatMatchup({ gameId, awayName, homeName }: GameFields): string {
+  return compact([`${awayName} at ${homeName}`, formatGameNumber(gameId)]).join(' · ');
 }
 
 /** `Celtics 102, Knicks 99`, with the leader first. */
@@ -58,9 +73,13 @@ export function formatTitle(event: AlertEvent): string {
   }
 }
 
-function formatBody({ event, teamId }: LedgerAlert, context: WordingContext): string {
-  const { prefs, clock, cover } = context;
-  const showsScore = prefs.showScores && !isEventCovered(event, cover);
+function canShowScore(event: AlertEvent, { prefs, cover }: WordingContext): boolean {
+  return prefs.showScores && !isEventCovered(event, cover);
+}
+
+function formatEvent({ event, teamId }: LedgerAlert, context: WordingContext): string {
+  const { clock } = context;
+  const showsScore = canShowScore(event, context);
   switch (event.kind) {
     case 'start':
       return {
@@ -94,6 +113,31 @@ function formatBody({ event, teamId }: LedgerAlert, context: WordingContext): st
     case 'text':
       return showsScore ? event.body : (event.bodyWithoutScore ?? event.body);
   }
+}
+
+/** The series score, or a play-in game's stakes or outcome. */
+function formatPostseasonDetail(
+  event: EventOfKind<'start' | 'result'>,
+  context: WordingContext,
+): string | undefined {
+  if (event.seriesTeams) {
+    const isShown = context.prefs.showScores && hasOpenSeriesScore(event, context.cover);
+    return isShown ? formatSeriesScore(event.seriesTeams) : undefined;
+  }
+  if (event.kind === 'start') return formatPlayInStakes(event.gameId);
+  if (!canShowScore(event, context)) return undefined;
+  return event.homeScore > event.awayScore
+    ? formatPlayInOutcome(event.gameId, event.homeName, event.awayName)
+    : formatPlayInOutcome(event.gameId, event.awayName, event.homeName);
+}
+
+function formatBody(alert: LedgerAlert, context: WordingContext): string {
+  const { event } = alert;
+  const text = formatEvent(alert, context);
+  const isStartOrResult = event.kind === 'start' || event.kind === 'result';
+  if (!isStartOrResult || !isPostseason(event.gameId)) return text;
+  const detail = formatPostseasonDetail(event, context);
+  return compact([text, getGameLabel(event.gameId), detail]).join(' · ');
 }
 
 export function getAlertLink(event: AlertEvent): AlertLink {

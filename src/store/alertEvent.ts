@@ -13,6 +13,9 @@ const scoreFields = {
   period: z.int(),
 };
 
+/** A playoff series' score as of the event. It counts every earlier game of the series. */
+const seriesTeams = z.array(z.object({ name: z.string(), wins: z.int() })).optional();
+
 /** The states in which a game is not over. */
 const unfinishedStatusSchema = z.enum([
   'Scheduled',
@@ -30,6 +33,7 @@ export const alertEventSchema = z.discriminatedUnion('kind', [
     ...gameFields,
     tipAt: z.number(),
     state: z.enum(['scheduled', 'presumedLive', 'live']),
+    seriesTeams,
   }),
   z.object({ kind: z.literal('tipMoved'), ...gameFields, tipAt: z.number() }),
   z.object({
@@ -41,7 +45,7 @@ export const alertEventSchema = z.discriminatedUnion('kind', [
     /** Set after delivery, if the game turned out not to be over. */
     actualStatus: unfinishedStatusSchema.optional(),
   }),
-  z.object({ kind: z.literal('result'), ...scoreFields, isCorrection: z.boolean() }),
+  z.object({ kind: z.literal('result'), ...scoreFields, isCorrection: z.boolean(), seriesTeams }),
   z.object({ kind: z.literal('resultWithdrawn'), ...gameFields, status: unfinishedStatusSchema }),
   z.object({ kind: z.literal('close'), ...scoreFields, clock: z.string() }),
   z.object({

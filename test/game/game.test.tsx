@@ -23,6 +23,7 @@ import {
   NYK,
 } from '@test/fixtures/model';
 import { playsOf, playsScoring } from '@test/fixtures/plays';
+import { buildEastFinals } from '@test/fixtures/series';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { createLayoutEvent, getListCells, scrollList } from '@test/support/listLayout';
 import { pass, renderApp } from '@test/support/renderApp';
@@ -191,6 +192,25 @@ describe('the Summary before the tip', () => {
     fireEvent.press(getSection('Season Series').getByText('BOS 102–99'));
     await pass();
     expect(app.getPathname()).toBe(`/game/${MEETING.id}`);
+  });
+
+  describe('of a playoff game', () => {
+    beforeEach(async () => {
+      const game = buildEastFinals('BBN')[3];
+      const league = new FixedLeague().putGame(game).putGame(MEETING);
+      league.standings = [aStanding()];
+      await renderApp(`/game/${game.id}`, { league });
+    });
+
+    test('shows the round, game number and series score in place of records', () => {
+      expect(getScoreboard().getByText('East Finals · Game 4')).toBeOnTheScreen();
+      expect(getScoreboard().getByText('BOS leads 2-1')).toBeOnTheScreen();
+      expect(getScoreboard().queryByText('27-11')).toBeNull();
+    });
+
+    test('says that the season series is from the regular season', () => {
+      expect(getSection('Regular Season Meetings').getByText('Celtics won 1–0')).toBeOnTheScreen();
+    });
   });
 
   test('offers Retry under the tip time if the matchup fails to load', async () => {

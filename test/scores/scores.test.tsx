@@ -16,6 +16,7 @@ import {
   NYK,
   teamId,
 } from '@test/fixtures/model';
+import { buildEastFinals } from '@test/fixtures/series';
 import { putSlate, SLATE } from '@test/fixtures/slate';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { pass, renderApp, setAppState } from '@test/support/renderApp';
@@ -93,6 +94,33 @@ test('a score change re-renders only its own card', async () => {
   await pass();
   expect(describeGame.mock.calls.map(([{ id }]) => id)).toEqual([GAME_ID]);
   describeGame.mockRestore();
+});
+
+describe('a postseason card', () => {
+  function renderGames(games) {
+    const league = new FixedLeague();
+    league.standings = [aStanding({ teamId: BOS }), aStanding({ teamId: NYK })];
+    games.forEach((game) => league.putGame(game));
+    return renderApp('/', { league });
+  }
+
+  test('has the round, game number and series score in place of records', async () => {
+    await renderGames(buildEastFinals('BBN'));
+    expect(screen.getByTestId('game-card')).toHaveTextContent(/East Finals · Game 4BOS leads 2-1$/);
+    expect(cards()).toEqual(['Celtics at Knicks, 7:30 PM, East Finals, Game 4, BOS leads 2-1']);
+    expect(screen.queryByText('27-11')).toBeNull();
+  });
+
+  test('is tagged for a Game 7', async () => {
+    await renderGames(buildEastFinals('BBNNBN'));
+    expect(screen.getByText('Win or go home')).toBeOnTheScreen();
+  });
+
+  test('has the stakes of a play-in game in place of records', async () => {
+    await renderGames([aGame({ id: 52600111, label: 'Play-In' })]);
+    expect(cards()).toEqual(['Celtics at Knicks, 7:30 PM, Play-In, Loser is eliminated']);
+    expect(screen.queryByText('27-11')).toBeNull();
+  });
 });
 
 describe('a card with a label and a broadcaster', () => {

@@ -1,8 +1,10 @@
+import { getSeriesTeams, type SeriesTeam } from '@/format/series';
 import type { AlertType } from '@/services/PushGateway';
 import type { AlertEvent, GameFields, ScoreFields } from '@/store/alertEvent';
 import type { Ledger } from '@/store/ledger';
 import { DAY } from '@league/calendar';
 import type { Game, Update } from '@league/model';
+import { hasAllEarlierResults } from '@league/series';
 import { clubOf } from '@league/teams';
 import type { PlannerInput } from '../plannerInput';
 import { getTeamKey } from '../subscriptions';
@@ -63,4 +65,16 @@ export function getGameFields(game: Game): GameFields {
 export function getScoreFields(game: Game): ScoreFields {
   const { awayScore, homeScore, period } = game;
   return { awayScore, homeScore, period, ...getGameFields(game) };
+}
+
+/** Empty until every earlier game is Final, because a closed app cannot update a scheduled text. */
+export function getSeriesFields(game: Game): { seriesTeams?: SeriesTeam[] } {
+  return hasAllEarlierResults(game) ? { seriesTeams: getSeriesTeams(game) } : {};
+}
+
+export function createResultEvent(
+  game: Game,
+  { isCorrection }: { isCorrection: boolean },
+): AlertEvent {
+  return { kind: 'result', isCorrection, ...getScoreFields(game), ...getSeriesFields(game) };
 }

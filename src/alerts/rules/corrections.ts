@@ -5,7 +5,7 @@ import { isInPlay, leader } from '@league/game';
 import type { Game, Score } from '@league/model';
 import { getSentAlert, updateHistory } from '../history';
 import { isConfirmedInPlay, toDeviceTime, type PlannerInput } from '../plannerInput';
-import { defineGameRule, getGameFields, getScoreFields } from './candidate';
+import { createResultEvent, defineGameRule, getGameFields } from './candidate';
 import { getEndAlertIds } from './end';
 import { getStartId } from './start';
 
@@ -51,7 +51,7 @@ function getUnfinishedStatus(game: Game, now: number): UnfinishedStatus | undefi
 function findResultCorrection(sent: AlertEvent, game: Game, now: number): AlertEvent | undefined {
   if (game.status === 'Final') {
     const isWrong = sent.kind === 'result' && isDifferentResult(sent, game);
-    return isWrong ? { kind: 'result', isCorrection: true, ...getScoreFields(game) } : undefined;
+    return isWrong ? createResultEvent(game, { isCorrection: true }) : undefined;
   }
   const status = getUnfinishedStatus(game, now);
   return status && { kind: 'resultWithdrawn', status, ...getGameFields(game) };

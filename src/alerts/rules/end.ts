@@ -8,9 +8,9 @@ import { getSentAlert } from '../history';
 import { isConfirmedInPlay, toDeviceTime, type PlannerInput } from '../plannerInput';
 import { QUARTER_HOUR, roundDown } from '../wallClock';
 import {
+  createResultEvent,
   defineGameRule,
   getGameFields,
-  getScoreFields,
   PLANNING_HORIZON,
   type GameCandidate,
 } from './candidate';
@@ -77,7 +77,7 @@ function findResult(
     occursAt,
     holdUntil: Infinity,
     replacesSentAlert: wasReminderWrong,
-    getEvent: () => ({ kind: 'result', isCorrection: false, ...getScoreFields(game) }),
+    getEvent: () => createResultEvent(game, { isCorrection: false }),
   };
 }
 

@@ -3,7 +3,7 @@ import { HOUR, MINUTE } from '@league/calendar';
 import { isInPlay } from '@league/game';
 import type { Game } from '@league/model';
 import { isConfirmed, isConfirmedInPlay, type PlannerInput } from '../plannerInput';
-import { defineGameRule, getGameFields, PLANNING_HORIZON } from './candidate';
+import { defineGameRule, getGameFields, getSeriesFields, PLANNING_HORIZON } from './candidate';
 
 /** No game is over sooner than this after its listed tip. */
 const MIN_GAME_DURATION = 2 * HOUR;
@@ -49,6 +49,7 @@ export const startRule = defineGameRule('start', (game, input) => {
       tipAt,
       state: getState(game, tipAt, deliveryTime, input),
       ...getGameFields(game),
+      ...getSeriesFields(game),
     }),
   };
 });

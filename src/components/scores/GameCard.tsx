@@ -8,6 +8,7 @@ import { Bone, Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
+import { formatGameLabel, formatPostseasonStatus } from '@/format/series';
 import { describeGame } from '@/format/status';
 import { formatDay } from '@/format/time';
 import { useIsOverdue } from '@/hooks/useIsOverdue';
@@ -26,6 +27,7 @@ import {
   type TeamResult,
 } from '@league/game';
 import type { Game, Side } from '@league/model';
+import { isGameSeven } from '@league/series';
 import { clubOf } from '@league/teams';
 import { CardTag } from './CardTag';
 import { GameCardFooter } from './GameCardFooter';
@@ -77,6 +79,12 @@ function ResultLetter({ result }: { result: TeamResult }): ReactNode {
   );
 }
 
+function getTag(game: Game, isWatchable: boolean, isWorthWatching = false): string | undefined {
+  if (isInClutchTime(game)) return 'Clutch time';
+  if (isWorthWatching) return 'Worth watching';
+  return isWatchable && isGameSeven(game) ? 'Win or go home' : undefined;
+}
+
 interface Props {
   game: Game;
   /** The team whose win or loss a finished game is marked with. */
@@ -94,15 +102,17 @@ export const GameCard = memo(function GameCard(props: Props): ReactNode {
   const isOverdue = useIsOverdue(game);
   const followed = useFavourites((state) => involvesAny(game, favouriteIds(state)));
   const result = teamId === undefined ? undefined : getTeamResult(game, teamId);
-  const tag = isInClutchTime(game) ? 'Clutch time' : isWorthWatching && 'Worth watching';
   const isWatchable = isInPlay(game) || (game.status === 'Scheduled' && !isOverdue);
   const broadcaster = isWatchable ? game.broadcaster : undefined;
+  const tag = getTag(game, isWatchable, isWorthWatching);
+  const postseasonStatus = formatPostseasonStatus(game);
   const accessibilityLabel = compact([
     describeGame(game, localClock, isOverdue),
     tag && tag.toLowerCase(),
     result,
     showDate && !isInPlay(game) && formatDay(localDay(game, localClock.zone), today),
-    game.label,
+    formatGameLabel(game, ', '),
+    postseasonStatus,
     broadcaster && `on ${broadcaster}`,
     followed && 'favourite',
   ]).join(', ');
@@ -122,7 +132,11 @@ export const GameCard = memo(function GameCard(props: Props): ReactNode {
         </View>
         <CardSide game={game} side="home" />
       </View>
-      <GameCardFooter label={game.label} broadcaster={broadcaster} />
+      <GameCardFooter
+        label={formatGameLabel(game)}
+        postseasonStatus={postseasonStatus}
+        broadcaster={broadcaster}
+      />
       {tag && <CardTag label={tag} />}
     </Touchable>
   );

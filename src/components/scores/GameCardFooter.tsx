@@ -3,18 +3,26 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { SPACE } from '@/constants/theme';
-import type { Game } from '@league/model';
 
-export function GameCardFooter({
-  label,
-  broadcaster,
-}: Pick<Game, 'label' | 'broadcaster'>): ReactNode {
+interface Props {
+  label: string;
+  /** Only a game with a `label` has one. */
+  postseasonStatus?: string;
+  broadcaster?: string;
+}
+
+export function GameCardFooter({ label, postseasonStatus, broadcaster }: Props): ReactNode {
   if (!label && !broadcaster) return null;
   return (
     <View style={styles.footer}>
       {label ? (
         <Text size={12} weight={500} align="center" maxFontSizeMultiplier={1.4} style={styles.text}>
           {label}
+        </Text>
+      ) : null}
+      {postseasonStatus ? (
+        <Text size={12} weight={700} align="center" maxFontSizeMultiplier={1.4} style={styles.text}>
+          {postseasonStatus}
         </Text>
       ) : null}
       {broadcaster ? (

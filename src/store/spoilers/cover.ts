@@ -4,6 +4,7 @@ import { leagueDate } from '@league/calendar';
 import { involvesAny } from '@league/game';
 import { gameTypeOf } from '@league/gameId';
 import type { Game } from '@league/model';
+import { getSeriesGameIds } from '@league/series';
 import { hasTippedRecently, revealsCoveredResult } from '@league/spoilers/cover';
 import { TEAMS } from '@league/teams';
 import { hasLoaded, type Games } from '../games';
@@ -32,6 +33,20 @@ export const NO_COVER: Cover = {
 
 export function isCovered(cover: Cover, gameId: number): boolean {
   return cover.isCoveredByGameId[gameId] ?? cover.coversUnknownGames;
+}
+
+/** Whether `gameId` is covered only because the app does not have it. */
+export function isCoveredAsUnknown(cover: Cover, gameId: number): boolean {
+  return cover.coversUnknownGames && !(gameId in cover.isCoveredByGameId);
+}
+
+/**
+ * Whether any of the first `gameCount` games in the series of `gameId` is covered. One that the
+ * loaded dates lack is too old to be.
+ */
+export function isSeriesCovered(cover: Cover, gameId: number, gameCount: number): boolean {
+  const countedGameIds = getSeriesGameIds(gameId).slice(0, gameCount);
+  return countedGameIds.some((id) => cover.isCoveredByGameId[id] ?? cover.mayLackGames);
 }
 
 export function computeCover(

@@ -1,9 +1,9 @@
 import { hasScore } from '@league/game';
 import type { Game } from '@league/model';
-import { getSeriesGameIds } from '@league/series';
+import { getGameNumber } from '@league/series';
 import { hasTippedRecently, maskGame } from '@league/spoilers/cover';
 import { getServerTime } from '../serverClock';
-import { isCovered, type Cover } from './cover';
+import { isCovered, isCoveredAsUnknown, isSeriesCovered, type Cover } from './cover';
 
 type GameMask = (game: Game) => Game;
 
@@ -26,14 +26,15 @@ export function isGameCovered(game: Game, cover: Cover): boolean {
   return isCovered(cover, game.id) && (isKnown || hasTippedRecently(game, getServerTime()));
 }
 
-function isSeriesScoreCovered(gameId: number, cover: Cover): boolean {
-  const countedGameIds = getSeriesGameIds(gameId).filter((id) => id <= gameId);
-  return cover.mayLackGames || countedGameIds.some((id) => cover.isCoveredByGameId[id]);
+function isSeriesScoreCovered(game: Game, cover: Cover): boolean {
+  // A scoreboard that lacks an unplayed game may also lack the recent games that it counts.
+  if (!hasScore(game) && isCoveredAsUnknown(cover, game.id)) return true;
+  return isSeriesCovered(cover, game.id, getGameNumber(game.id));
 }
 
 export function getVisibleGame(game: Game, cover: Cover): Game {
   if (hasScore(game) && isGameCovered(game, cover)) return maskResult(game);
-  return game.seriesWins && isSeriesScoreCovered(game.id, cover) ? maskSeriesWins(game) : game;
+  return game.seriesWins && isSeriesScoreCovered(game, cover) ? maskSeriesWins(game) : game;
 }
 
 export function getVisibleGames(games: readonly Game[], cover: Cover): Game[] {

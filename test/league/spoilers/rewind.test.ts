@@ -29,6 +29,11 @@ test('a Final is live with the score and quarters of its cursor', () => {
   });
 });
 
+test('a playoff Final loses the series score that counts it', () => {
+  const game = aFinalGame({ id: 42600301, seriesWins: { away: 1, home: 0 } });
+  expect(rewindTo(STATS, 2, '11:20', game).game.seriesWins).toBeUndefined();
+});
+
 test('the end of the second quarter is half-time', () => {
   expect(rewindTo(STATS, 2, '0:00').game.status).toBe('Halftime');
 });

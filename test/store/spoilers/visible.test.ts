@@ -5,6 +5,7 @@ import { standingsResource, teamResource, updatesResource } from '@/store/resour
 import { getCachedGames } from '@/store/scoreboard';
 import { revealGames } from '@/store/spoilers/choices';
 import { useVisible } from '@/store/spoilers/visible';
+import { getVisibleGame } from '@/store/spoilers/visibleGames';
 import { DAY, MINUTE } from '@league/calendar';
 import { gameIdOf } from '@league/gameId';
 import { startScenario } from '@test/alerts/support/scenario';
@@ -22,6 +23,7 @@ import {
   NOW,
   NYK,
 } from '@test/fixtures/model';
+import { buildEastFinals } from '@test/fixtures/series';
 import { DERIVED_MOVE } from '@test/fixtures/updates';
 
 const NOW_MS = Date.parse(NOW);
@@ -186,6 +188,72 @@ describe('a series at 2–2', () => {
     expect(getPending('start')).toHaveLength(1);
   });
 });
+
+describe('seriesWins', () => {
+  const [GAME_1, GAME_2, GAME_3, GAME_4] = buildEastFinals('BNB', NOW_MS + DAY);
+  const GAMES = [GAME_1, GAME_2, GAME_3, GAME_4];
+
+  const getNumbersWithWins = () =>
+    getVisibleGames()
+      .filter(({ seriesWins }) => seriesWins)
+      .map(({ id }) => id % 10);
+
+  test.each([
+    [[], []],
+    [
+      [1, 2],
+      [1, 2],
+    ],
+    [[1, 3], [1]],
+    [
+      [1, 2, 3],
+      [1, 2, 3, 4],
+    ],
+  ])('with games %j of 3 revealed is on games %j', async (revealedNumbers, expectedNumbers) => {
+    const revealedGameIds = revealedNumbers.map((gameNumber) => GAMES[gameNumber - 1].id);
+    await startHiding(GAMES, { revealedGameIds });
+    expect(getNumbersWithWins()).toEqual(expectedNumbers);
+  });
+
+  test('is only on the games before one in Watch along', async () => {
+    await startHiding(GAMES, {
+      hideScores: false,
+      watchAlongs: { [GAME_2.id]: { seq: 0, time: 0 } },
+    });
+    expect(getNumbersWithWins()).toEqual([1]);
+  });
+
+  test('is kept if the earlier games are too old for the scoreboard', async () => {
+    await startHiding([GAME_3, GAME_4], { revealedGameIds: [GAME_3.id] });
+    expect(getNumbersWithWins()).toEqual([3, 4]);
+  });
+
+  test('is absent from an unplayed game whose series the scoreboard does not have yet', async () => {
+    await startHiding([]);
+    expect(getVisibleGame(GAME_4, useVisible.getState().cover).seriesWins).toBeUndefined();
+  });
+
+  test('is kept on a Final that is too old for the scoreboard', async () => {
+    await startHiding([]);
+    const oldGame = { ...GAME_3, ...buildTipFields(NOW_MS - 40 * DAY) };
+    expect(getVisibleGame(oldGame, useVisible.getState().cover)).toBe(oldGame);
+  });
+});
+
+test.each(['B', 'BB', 'BBB', 'BBN', 'BBNN', 'BBNNB'])(
+  'after the winners %s, the listed games do not depend on who won the next, covered game',
+  async (revealedWinners) => {
+    async function listGames(coveredWinner) {
+      const games = buildEastFinals(revealedWinners + coveredWinner, NOW_MS + DAY);
+      const revealedGameIds = games.slice(0, revealedWinners.length).map(({ id }) => id);
+      await startHiding(games, { revealedGameIds });
+      return getVisibleGames().map(({ revision, updatedAt, ...game }) => game);
+    }
+
+    const expected = await listGames('B');
+    expect(await listGames('N')).toEqual(expected);
+  },
+);
 
 test.each([
   ['playoff', { id: gameIdOf('Playoffs', 2026, 107) }, { id: gameIdOf('Playoffs', 2026, 201) }],

@@ -13,6 +13,7 @@ import type { Game, Side } from '@league/model';
 import { getSituation } from '@league/situation';
 import { clubOf, teamById, type Club } from '@league/teams';
 import { WatchAlongLink } from '../watchAlong/WatchAlongLink';
+import { GameLabel } from './GameLabel';
 import { LineScore } from './LineScore';
 import { BonusMark, PossessionMark, TimeoutMarks } from './SituationMarks';
 
@@ -79,11 +80,7 @@ export function Scoreboard({
 }: Props & Pick<ViewProps, 'onLayout'>): ReactNode {
   return (
     <View testID="game-scoreboard" onLayout={onLayout}>
-      {game.label && (
-        <Text size={12} weight={500} tone="secondary" align="center" style={styles.label}>
-          {game.label}
-        </Text>
-      )}
+      <GameLabel game={game} />
       <View style={styles.matchup}>
         <ScoreboardSide game={game} detail={detail} side="away" />
         <View>
@@ -98,7 +95,6 @@ export function Scoreboard({
 }
 
 const styles = StyleSheet.create({
-  label: { paddingTop: 8 },
   matchup: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -8,6 +8,7 @@ import { formatStatus } from '@/format/status';
 import { useIsOverdue } from '@/hooks/useIsOverdue';
 import { useLocalClock } from '@/store/device';
 import { getOtherSide, leader, winner } from '@league/game';
+import { isPostseason } from '@league/gameId';
 import { getSeasonSeries } from '@league/matchup';
 import type { Game, Side } from '@league/model';
 import { clubOf } from '@league/teams';
@@ -49,7 +50,7 @@ export function SeasonSeries({
   const isOver = games.every(({ status }) => status === 'Final');
   const otherMeetings = games.filter(({ id }) => id !== game.id);
   return (
-    <Section title="Season Series">
+    <Section title={isPostseason(game.id) ? 'Regular Season Meetings' : 'Season Series'}>
       <Text size={18} weight={700} align="center" style={styles.score}>
         {isCovered ? 'Series score hidden' : formatSeriesScore(game, wins, isOver)}
       </Text>
