@@ -1,8 +1,12 @@
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import map from 'lodash/map';
 import maxBy from 'lodash/maxBy';
+import reject from 'lodash/reject';
 import uniq from 'lodash/uniq';
+import { addDays, leagueDate } from '@league/calendar';
 import type { Player } from '@league/model';
 import { TEAMS } from '@league/teams';
 import { teamTopic } from '@server/db/changes';
@@ -34,7 +38,11 @@ interface Appearance extends Player {
  * Returns each player's latest line from a box score, and his latest from player games. Omits lines
  * for All-Star sides and guest clubs, which move nobody.
  */
-async function loadLatestLines(db: Database, playerIds: number[]): Promise<Appearance[]> {
+async function queryLatestLines(
+  db: Database,
+  playerIds: number[],
+  firstDate = '-infinity',
+): Promise<Appearance[]> {
   const lines = await db
     .selectFrom('lines')
     .innerJoin('games', 'games.id', 'gameId')
@@ -43,6 +51,7 @@ async function loadLatestLines(db: Database, playerIds: number[]): Promise<Appea
     .select(['fromPlayerGames', 'date', 'tipTime'])
     .where('playerId', '=', anyOf(playerIds))
     .where('teamId', '=', anyOf(TEAM_IDS))
+    .where('date', '>=', firstDate)
     .orderBy('playerId')
     .orderBy('fromPlayerGames')
     .orderBy('date', 'desc')
@@ -52,6 +61,18 @@ async function loadLatestLines(db: Database, playerIds: number[]): Promise<Appea
     ...player,
     seenAt: estimateTipTime({ date, tipTime }),
   }));
+}
+
+/** By player id. Reads a whole career only for a player with no box score since yesterday. */
+async function loadLatestLines(
+  { db, at }: Write,
+  playerIds: number[],
+): Promise<Record<number, Appearance[]>> {
+  const yesterday = addDays(leagueDate(Date.parse(at)), -1);
+  const recentLines = await queryLatestLines(db, playerIds, yesterday);
+  const otherIds = difference(playerIds, map(reject(recentLines, 'fromPlayerGames'), 'id'));
+  const careerLines = otherIds.length > 0 ? await queryLatestLines(db, otherIds) : [];
+  return { ...groupBy(recentLines, 'id'), ...groupBy(careerLines, 'id') };
 }
 
 /** Returns the file time of each team's current roster, by the team's `roster:` item. */
@@ -99,7 +120,7 @@ async function refreshPlayerRows(write: Write, playerIds: number[]): Promise<voi
     await entryQuery.orderBy('fileTime').orderBy('importedAt').execute(),
     'id',
   );
-  const latestLines = groupBy(await loadLatestLines(db, ids), 'id');
+  const latestLines = await loadLatestLines(write, ids);
   const rosterTimes = await loadRosterTimes(db);
 
   const changes = ids

@@ -8,7 +8,7 @@ import type { GamesTable } from '@server/db/schema';
 import { noteChange } from '@server/db/write/gameChanges';
 import { anyOf, upsert } from '@server/db/write/statements';
 import type { Write } from '@server/db/write/transaction';
-import { reviewCareerHighs } from './careerHighs';
+import { findPlayersToReview, reviewCareerHighs } from './careerHighs';
 import { affectsDerivedUpdates, refreshDerivedUpdates } from './derivedUpdates';
 import { deriveEndTime } from './endTime';
 import type { GameDraft, GameDrafts } from './gameDrafts';
@@ -112,7 +112,7 @@ export async function saveGameDrafts(write: Write, draftsById: GameDrafts): Prom
   const movedPlayerIds = await findPlayersOfMovedGames(write, changes);
   const withNewPlayers = drafts.filter(({ playersChanged }) => playersChanged);
   await refreshPlayers(write, [...movedPlayerIds, ...getAffectedPlayerIds(withNewPlayers)]);
-  await reviewCareerHighs(write, [...movedPlayerIds, ...getAffectedPlayerIds(drafts)]);
+  await reviewCareerHighs(write, [...movedPlayerIds, ...(await findPlayersToReview(db, drafts))]);
   if (drafts.some((draft) => affectsDerivedUpdates(write, draft, listedGames.get(draft.id)))) {
     await refreshDerivedUpdates(write);
   }
