@@ -17,7 +17,7 @@ const POSITIONS = [...POSITION_NAMES.keys()];
 
 const DEPTHS = ['Starter', '2nd', '3rd'] as const;
 
-export interface Place {
+export interface DepthSlot {
   depth: (typeof DEPTHS)[number];
   /** Absent when the chart names nobody, or a player who has left. */
   player?: Player;
@@ -27,7 +27,7 @@ export type InjuriesByPlayerId = Partial<Record<number, Update>>;
 
 interface PositionDepth {
   position: string;
-  places: Place[];
+  slots: DepthSlot[];
 }
 
 /** `G-F` as `Guard-Forward`. */
@@ -46,7 +46,7 @@ export function depthByPosition(
 ): PositionDepth[] {
   const positions = Object.entries(groupBy(chart, 'position')).map(([position, entries]) => ({
     position,
-    places: DEPTHS.map((depth, index) => {
+    slots: DEPTHS.map((depth, index) => {
       const entry = entries.find(({ order }) => order === index + 1);
       return { depth, player: roster.find(({ id }) => id === entry?.playerId) };
     }),
@@ -54,10 +54,10 @@ export function depthByPosition(
   return sortBy(positions, ({ position }) => [...POSITIONS, position].indexOf(position));
 }
 
-/** Returns each player's latest injury item. */
+/** A player's new injury item replaces his earlier one, so he has at most one. */
 export function getInjuriesByPlayerId(updates: readonly Update[]): InjuriesByPlayerId {
   const injuries = updates.filter(
     ({ type, playerId }) => type === 'Injury' && playerId !== undefined,
   );
-  return keyBy(sortBy(injuries, 'publishedAt'), 'playerId');
+  return keyBy(injuries, 'playerId');
 }

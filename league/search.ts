@@ -17,6 +17,10 @@ function getTeamText(teamId: number): string {
   return team ? [fullTeamName(team), team.abbreviation, ...getTeamAliases(team)].join(' ') : '';
 }
 
+function getPlayerText(player: Player): string {
+  return `${fullName(player)} ${getTeamText(player.teamId)}`;
+}
+
 function getUpdateText(update: Update): string {
   const { type, playerName = '', headline } = update;
   return [
@@ -32,7 +36,18 @@ function getUpdateText(update: Update): string {
 export const searchTeams: Search<Team> = createSearch(TEAMS, ({ id }) => getTeamText(id));
 
 export function createPlayerSearch(players: readonly Player[]): Search<Player> {
-  return createSearch(players, (player) => `${fullName(player)} ${getTeamText(player.teamId)}`);
+  return createSearch(players, getPlayerText);
+}
+
+export function isPlayer(item: Team | Player): item is Player {
+  return 'teamId' in item;
+}
+
+/** One index for both, so that an exact match of one kind excludes near matches of the other. */
+export function createTeamAndPlayerSearch(players: readonly Player[]): Search<Team | Player> {
+  return createSearch([...TEAMS, ...players], (item) =>
+    isPlayer(item) ? getPlayerText(item) : getTeamText(item.id),
+  );
 }
 
 export function createUpdateSearch(updates: readonly Update[]): Search<Update> {

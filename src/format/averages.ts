@@ -1,6 +1,11 @@
 import round from 'lodash/round';
 import { rate } from '@league/boxScore';
-import type { AveragedGameType, PerGame, SeasonAverages } from '@league/season/model';
+import type {
+  AveragedGameType,
+  PerGame,
+  RosterAverages,
+  SeasonAverages,
+} from '@league/season/model';
 import { describeStats, SHOT_STATS, type Column } from './columns';
 import { formatCount, formatPercentage, formatTenths } from './stats';
 
@@ -63,4 +68,8 @@ export function formatCoverage({ season, gameType, gamesPlayed }: SeasonAverages
 
 export function describeSeasonAverages(averages: SeasonAverages): string {
   return `${formatCoverage(averages)}: ${describeStats(averages.perGame, SEASON_TABLE_COLUMNS)}`;
+}
+
+export function describeRosterAverages({ gamesPlayed, perGame }: RosterAverages): string {
+  return `averages in ${formatCount(gamesPlayed, 'game')}: ${describeStats(perGame, ROSTER_COLUMNS)}`;
 }

@@ -8,7 +8,7 @@ import { getMatchup } from '@league/season/gameLog';
 import { getPlayerStatus } from '@league/tracker/playerStatus';
 import type { TargetResult } from '@league/tracker/targetResults';
 import { getUpdateCategory } from '@league/updates';
-import { formatCount, formatStatsAsOf } from './stats';
+import { formatStatsAsOf } from './stats';
 import { formatDay } from './time';
 import { formatPlayerStatus } from './tracker';
 
@@ -53,7 +53,9 @@ export function formatLineStatus(
 
 export function formatTargetSummary(results: readonly TargetResult[]): string {
   const reachedCount = results.filter(({ isReached }) => isReached).length;
-  return `Reached in ${reachedCount} of ${formatCount(results.length, 'game')}.`;
+  if (results.length === 1)
+    return `${reachedCount === 1 ? 'Reached' : 'Not reached'} in his last game.`;
+  return `Reached in ${reachedCount} of his last ${results.length} games.`;
 }
 
 /** `Jan 9, Knicks: 31, reached`. */

@@ -1,7 +1,7 @@
 import type { Browser, Page, Request } from '@playwright/test';
 import { TEAMS } from '@league/teams';
 import { aTracker } from '@test/fixtures/fan';
-import { aLiveGame, DEN, GAME_ID, LAL, NOW } from '@test/fixtures/model';
+import { aLine, aLiveGame, aPlayer, DEN, GAME_ID, LAL, NOW } from '@test/fixtures/model';
 import { putSlate } from '@test/fixtures/slate';
 import { FixedLeague } from '@test/standIns/FixedLeague';
 import { serveLeague } from '@test/standIns/serveLeague';
@@ -134,6 +134,54 @@ test('fans with different favourites, prefs, zones and tokens send the server th
 
   expect(getServerMessages(berlinTraffic).size).toBeGreaterThan(4);
   expect(getServerMessages(berlinTraffic)).toEqual(getServerMessages(losAngelesTraffic));
+});
+
+test.describe("a player's id or name", () => {
+  // Long enough not to occur by chance in a port or a digest.
+  const player = aPlayer({ id: 1629873 });
+
+  /** Returns a function that lists the paths at which the league server is told of `player`. */
+  function recordPlayerPaths(page: Page, appUrl: string) {
+    const messages = recordMessages(page);
+    const pattern = new RegExp(`${player.id}|${player.lastName}`, 'i');
+    return async () =>
+      (await Promise.all(messages))
+        .filter(({ url }) => getHost(url) !== getHost(appUrl))
+        .filter((message) => pattern.test(JSON.stringify(message)))
+        .map(({ url }) => new URL(url).pathname);
+  }
+
+  let getPlayerPaths: () => Promise<string[]>;
+
+  test.beforeEach(async ({ page, league, openApp, appUrl }) => {
+    getPlayerPaths = recordPlayerPaths(page, appUrl);
+    league.players = [player];
+    league.putGame(aLiveGame(), {
+      players: [player],
+      lines: [aLine({ playerId: player.id, pts: 14 })],
+    });
+    const tracker = aTracker({ playerId: player.id, target: 25 });
+    await openApp('/tracker', { saved: buildSavedTrackers(tracker) });
+    await page.getByText('14/25').waitFor();
+  });
+
+  test('is not sent by the Tracker, the Teams search or a roster', async ({ page }) => {
+    await page.getByRole('tab', { name: 'Teams' }).click();
+    await page.getByRole('button', { name: 'Search' }).click();
+    await page.getByRole('searchbox').fill(player.lastName);
+    await page.getByText('Celtics · G · #7').waitFor();
+    await page.getByRole('searchbox').fill('Celtics');
+    await page.getByRole('button', { name: 'Boston Celtics' }).click();
+    await page.getByRole('tab', { name: 'Roster' }).click();
+    await expect(page.getByTestId('roster-row')).toBeInViewport();
+    expect(await getPlayerPaths()).toEqual([]);
+  });
+
+  test('is sent only in the request for his page', async ({ page }) => {
+    await page.getByRole('button', { name: /^Marlon Quill/ }).click();
+    await page.getByTestId('player-line').waitFor();
+    expect(await getPlayerPaths()).toEqual([`/players/${player.id}`]);
+  });
 });
 
 test.describe('the stream frames that the app sends', () => {

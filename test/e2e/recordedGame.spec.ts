@@ -30,7 +30,7 @@ test('a real pre-game box score fills the Summary before the tip', async ({ page
   await waitForRoute('/games/22500775/preview');
   await openApp('/game/22500775', { leagueUrl: backend.url });
 
-  await expect(page.getByTestId('section Starters').getByRole('group')).toHaveCount(10);
+  await expect(page.getByTestId('section Starters').getByRole('button')).toHaveCount(10);
   await expect(page.getByTestId('section Out')).toContainText(/suspension/i);
   await expect(page.getByTestId('section Game Info')).toContainText(/Arena.*Charlotte.*Officials/);
 });

@@ -81,6 +81,7 @@ export const SCREENS: Record<string, Screen> = {
     readyText: 'Seconds',
   },
   Teams: { path: '/teams', readyText: 'Atlanta Hawks' },
+  'Teams search': { path: '/teams', control: ['button', 'Search'], readyText: 'Atlanta Hawks' },
   'Team games': { path: TEAM_PATH, readyText: 'Knicks' },
   'Team roster': { path: TEAM_PATH, control: ['tab', 'Roster'], readyText: '#44' },
   'Team depth chart': { path: TEAM_PATH, control: ['tab', /Depth/], readyText: 'Starter' },
@@ -118,7 +119,7 @@ export function populateLeague(league: FixedLeague) {
   const { game, stats } = buildLiveGame(buildPlays(...OPENING_PLAYS));
   putSlate(league)
     .putGame(game, { ...stats, badges: GAME_STATS.badges })
-    .putUpdates(UPDATES);
+    .putUpdates([{ ...UPDATES[0], playerId: 101 }, ...UPDATES.slice(1)]);
   league.putGame(
     aFinalGame({ id: FINAL_GAME_ID, date: '2026-12-20', tipTime: null, endedAt: null }),
     stats,
@@ -132,6 +133,7 @@ export function populateLeague(league: FixedLeague) {
   league.leaders = { pts: [buildLeader()] };
   league.playoffs = buildBracket(POSTSEASON_GAMES);
   league.depthChart = [{ teamId: BOS, position: 'PG', order: 1, playerId: 101 }];
+  league.depthChartDerived = true;
   league.putCareer(101, {
     seasons: [
       buildSeasonAverages(),

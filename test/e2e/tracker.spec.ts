@@ -67,6 +67,11 @@ test.describe('after a left swipe on a row', () => {
     await swipeRowLeft(row);
   });
 
+  test("the player's name under the pointer has not opened his page", async ({ page }) => {
+    await expect(row.getByText('14/25')).not.toBeInViewport();
+    await expect(page).toHaveURL('/tracker');
+  });
+
   test('Edit changes that tracker', async ({ page }) => {
     await row.getByText('Edit').click();
     await page.getByRole('textbox', { name: 'Target' }).fill('20,5');

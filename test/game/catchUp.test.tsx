@@ -54,7 +54,7 @@ describe.each([
     await pressControl('tab', 'Box score');
     expect(screen.getByText('Stats as of Q1 6:00')).toBeOnTheScreen();
     expect(screen.getByText('Last updated 9:00 PM')).toBeOnTheScreen();
-    expect(screen.queryByText(/Did not play/)).toBeNull();
+    expect(screen.queryByText('Did Not Play')).toBeNull();
   });
 
   test('is from before the tip shows the error with Retry offline', async () => {

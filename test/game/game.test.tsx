@@ -162,7 +162,7 @@ describe('the Summary before the tip', () => {
   test("lists the two teams' injuries until the starters are known", async () => {
     const otherInjury = anUpdate({ id: 'other', teamId: LAL });
     await openPreview((league) => league.putUpdates([anUpdate(), otherInjury]));
-    expect(getSection('Injury Report').getByRole('group')).toHaveAccessibleName(
+    expect(getSection('Injury Report').getByRole('button')).toHaveAccessibleName(
       'Marlon Quill, Out, Left Ankle; Sprain',
     );
   });
@@ -296,7 +296,7 @@ describe('the box score', () => {
     await openBoxScore(LIVE.game, LIVE.stats);
     await pressControl('tab', 'Knicks');
     expectLabels('Jem Voss, Left Ankle; Sprain');
-    expect(screen.getByText('Has not played: Hal Rourke')).toBeOnTheScreen();
+    expect(getSection('Has Not Played').getByLabelText('Hal Rourke')).toBeOnTheScreen();
   });
 
   test("opens a sheet with a player's line and his own plays", async () => {
@@ -380,7 +380,7 @@ describe('a Final over a box score from Q2 8:00', () => {
 
   test('does not say that a player did not play', async () => {
     await openTrailingGame();
-    expect(screen.getByText('Has not played: Sol Brandt')).toBeOnTheScreen();
+    expect(getSection('Has Not Played').getByLabelText('Sol Brandt')).toBeOnTheScreen();
   });
 
   test('has a dash for each quarter whose full score is unknown', async () => {
@@ -401,7 +401,7 @@ describe('a Final over a box score from Q2 8:00', () => {
     await pass();
     await pass();
     expect(screen.queryByText(NOTICE)).toBeNull();
-    expect(screen.getByText('Did not play: Sol Brandt')).toBeOnTheScreen();
+    expect(getSection('Did Not Play').getByLabelText('Sol Brandt')).toBeOnTheScreen();
   });
 });
 
@@ -435,7 +435,7 @@ describe('the segments', () => {
       '42 points',
     );
     expect(screen.getByText('FG 54.0% · 3P 33.3% · FT 75.0%')).toBeOnTheScreen();
-    expect(screen.getByText('Did not play: Sol Brandt')).toBeOnTheScreen();
+    expect(getSection('Did Not Play').getByLabelText('Sol Brandt')).toBeOnTheScreen();
     expect(screen.queryByText('S. Brandt')).toBeNull();
   });
 

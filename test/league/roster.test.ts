@@ -1,5 +1,5 @@
-import { byJersey, depthByPosition, positionName } from '@league/roster';
-import { aPlayer, BOS } from '@test/fixtures/model';
+import { byJersey, depthByPosition, getInjuriesByPlayerId, positionName } from '@league/roster';
+import { anUpdate, aPlayer, BOS } from '@test/fixtures/model';
 
 const entry = (position: string, order = 1, playerId = 1) => ({
   teamId: BOS,
@@ -35,12 +35,18 @@ test('a depth chart runs from point guard to centre, and then any other position
   expect(positions).toEqual(['PG', 'SG', 'SF', 'PF', 'C', '6TH']);
 });
 
-test('a position has three places, and nobody is promoted into an empty one', () => {
+test('a position has three slots, and nobody is promoted into an empty one', () => {
   const [second, third, fourth] = [2, 3, 4].map((id) => aPlayer({ id }));
   const chart = [entry('C', 4, 4), entry('C', 3, 3), entry('C', 2, 2)];
-  expect(depthByPosition(chart, [second, third, fourth])[0].places).toEqual([
+  expect(depthByPosition(chart, [second, third, fourth])[0].slots).toEqual([
     { depth: 'Starter', player: undefined },
     { depth: '2nd', player: second },
     { depth: '3rd', player: third },
   ]);
+});
+
+test('only an injury item with a player id marks a player', () => {
+  const injury = anUpdate();
+  const others = [anUpdate({ type: 'Trade', playerId: 102 }), anUpdate({ playerId: undefined })];
+  expect(getInjuriesByPlayerId([injury, ...others])).toEqual({ 101: injury });
 });

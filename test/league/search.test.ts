@@ -1,7 +1,12 @@
 import { readFileSync } from 'node:fs';
 import Papa from 'papaparse';
 import { foldName } from '@league/names';
-import { createPlayerSearch, createUpdateSearch, searchTeams } from '@league/search';
+import {
+  createPlayerSearch,
+  createTeamAndPlayerSearch,
+  createUpdateSearch,
+  searchTeams,
+} from '@league/search';
 import { fullTeamName, TEAMS } from '@league/teams';
 import { anUpdate, aPlayer, teamId } from '@test/fixtures/model';
 import { describeRecorded, recordedPath } from '@test/fixtures/recorded';
@@ -171,5 +176,23 @@ describeRecorded('recorded rosters', () => {
       const roster = players.filter((player) => player.teamId === team.id);
       expect(searchPlayers(fullTeamName(team))).toEqual({ items: roster, fuzzy: false });
     }
+  });
+});
+
+describe('createTeamAndPlayerSearch', () => {
+  const players = [aPlayer(), aPlayer({ id: 102, lastName: 'Bakers', teamId: teamId('DEN') })];
+  const findIds = (query: string) =>
+    createTeamAndPlayerSearch(players)(query).items.map(({ id }) => id);
+
+  test('lists a team before its players', () => {
+    expect(findIds('celtics')).toEqual([teamId('BOS'), 101]);
+  });
+
+  test('finds a player despite a typo', () => {
+    expect(findIds('qiull')).toEqual([101]);
+  });
+
+  test('omits a team that is a near match of a player who matches exactly', () => {
+    expect(findIds('bakers')).toEqual([102]);
   });
 });

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { openPlayer } from '@/components/player/openPlayer';
 import { Portrait } from '@/components/ui/Portrait';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -9,6 +10,7 @@ import { formatCount } from '@/format/stats';
 import { themedStyles } from '@/hooks/useTheme';
 
 export interface PlayerItem {
+  /** Absent for a name on the injury report that is on no roster. */
   id?: number;
   name: string;
   jersey?: string;
@@ -21,11 +23,12 @@ export interface PlayerItem {
 }
 
 interface Props extends PlayerItem {
+  /** Defaults to opening the player's page. */
   onPress?(playerId: number): void;
 }
 
 export const PlayerRow = memo(function PlayerRow(props: Props): ReactNode {
-  const { id, name, jersey, reason, points, status, isWarning, onPress } = props;
+  const { id, name, jersey, reason, points, status, isWarning, onPress = openPlayer } = props;
   const styles = useStyles();
   const spokenPoints = points !== undefined && formatCount(points, 'point');
   const label = compact([name, spokenPoints, status, reason]).join(', ');
@@ -67,7 +70,7 @@ export const PlayerRow = memo(function PlayerRow(props: Props): ReactNode {
     </>
   );
 
-  if (id === undefined || !onPress) {
+  if (id === undefined) {
     return (
       <View accessible role="group" aria-label={label} style={styles.row}>
         {content}

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import compact from 'lodash/compact';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { openPlayer } from '@/components/player/openPlayer';
 import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -17,7 +17,7 @@ export function LeaderRow({ leader }: { leader: RankedLeader }): ReactNode {
     <Touchable
       testID="leader-row"
       aria-label={describeLeader(leader)}
-      onPress={() => router.navigate(`/player/${playerId}`)}
+      onPress={() => openPlayer(playerId)}
       style={styles.row}
     >
       <Text tone="secondary" maxFontSizeMultiplier={1.2} style={styles.rank}>

@@ -55,13 +55,13 @@ function GameLine({ game, player }: Props): ReactNode {
   const line = detail.lines.find(({ playerId }) => playerId === player.id);
   return (
     <>
+      <Note text={formatLineStatus(line, detail, game)} />
       {line?.played && (
         <>
           <StatGrid testID="player-line" stats={line} columns={BOX_SCORE_COLUMNS} />
           <BadgeRow badges={getBoxEntry(detail, line).badges} isCentred />
         </>
       )}
-      <Note text={formatLineStatus(line, detail, game)} />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Crest } from '@/components/ui/Crest';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { describeStats, GAME_LOG_COLUMNS } from '@/format/columns';
+import { formatGameLabel } from '@/format/series';
 import { formatScoreFor } from '@/format/stats';
 import { formatDay } from '@/format/time';
 import { themedStyles } from '@/hooks/useTheme';
@@ -48,7 +49,7 @@ export const GameLogRow = memo(function GameLogRow({ entry }: { entry: GameLogEn
   const score = formatScoreFor(game, side);
   const accessibilityLabel = compact([
     day,
-    game.label,
+    formatGameLabel(game, ', '),
     `${side === 'home' ? 'against' : 'at'} ${opponent.name}`,
     `${result} ${score}`,
     describeStats(entry, GAME_LOG_COLUMNS),
@@ -78,7 +79,7 @@ export const GameLogRow = memo(function GameLogRow({ entry }: { entry: GameLogEn
             </Text>
           </View>
           <Text size={12} tone="secondary" maxFontSizeMultiplier={1.4}>
-            {compact([day, game.label]).join(' · ')}
+            {compact([day, formatGameLabel(game)]).join(' · ')}
           </Text>
         </View>
         {GAME_LOG_COLUMNS.map(({ label, width, format }) => (

@@ -89,6 +89,7 @@ function SeasonTable({ gameType, rows }: TableProps): ReactNode {
 
 /** Every season's averages, with the regular season and the playoffs in separate tables. */
 export function SeasonTables({ seasons }: { seasons: readonly SeasonAverages[] }): ReactNode {
+  const styles = useStyles();
   return (
     <Section title="Season Averages">
       {AVERAGED_GAME_TYPES.map((gameType) => (
@@ -98,6 +99,9 @@ export function SeasonTables({ seasons }: { seasons: readonly SeasonAverages[] }
           rows={seasons.filter((averages) => averages.gameType === gameType)}
         />
       ))}
+      <Text aria-hidden size={12} tone="secondary" style={styles.note}>
+        Per game. Scroll sideways for shooting and more.
+      </Text>
     </Section>
   );
 }
@@ -113,4 +117,5 @@ const useStyles = themedStyles(({ colours }) => ({
     borderColor: colours.rowRule,
   },
   headings: { backgroundColor: colours.card },
+  note: { paddingVertical: 8, paddingHorizontal: SPACE.gutter },
 }));

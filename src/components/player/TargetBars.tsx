@@ -15,6 +15,8 @@ export const TARGET_BARS_HEIGHT = 170;
 const PLOT = { left: 26, top: 8, bottom: TARGET_BARS_HEIGHT - 46 };
 const BAR_GAP = 6;
 const MAX_BAR_WIDTH = 32;
+/** In a narrower slot, dates of the usual size would touch. */
+const NARROW_SLOT_WIDTH = 27;
 
 interface Props {
   results: readonly TargetResult[];
@@ -36,7 +38,11 @@ export function TargetBars({ results, target, teamId, width }: Props): ReactNode
   const slotWidth = (width - PLOT.left) / results.length;
   const barWidth = Math.min(slotWidth - BAR_GAP, MAX_BAR_WIDTH);
   const figure = { fill: colours.ink, fontFamily: FONT_FAMILIES[600], fontSize: 13 };
-  const caption = { fill: colours.secondary, fontFamily: FONT_FAMILIES[400], fontSize: 10 };
+  const caption = {
+    fill: colours.secondary,
+    fontFamily: FONT_FAMILIES[400],
+    fontSize: slotWidth < NARROW_SLOT_WIDTH ? 9 : 10,
+  };
 
   return (
     <Svg width={width} height={TARGET_BARS_HEIGHT}>

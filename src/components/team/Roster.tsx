@@ -1,43 +1,27 @@
+import pick from 'lodash/pick';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { HiddenAveragesNotice } from '@/components/player/HiddenAveragesNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Portrait } from '@/components/ui/Portrait';
 import { Text } from '@/components/ui/Text';
-import { teamInk } from '@/constants/teamColours';
-import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles, useTheme } from '@/hooks/useTheme';
+import { useUncoverable } from '@/hooks/unmasked/useUncoverable';
+import { useInjuries } from '@/hooks/useInjuries';
+import { teamResource } from '@/store/resources';
 import type { Player } from '@league/model';
-import { fullName } from '@league/names';
-import { byJersey, positionName } from '@league/roster';
+import { byJersey } from '@league/roster';
+import { RosterRow } from './RosterRow';
 
-function RosterRow({ player }: { player: Player }): ReactNode {
-  const styles = useStyles();
-  const ink = { color: teamInk(player.teamId, useTheme()) };
-  const name = fullName(player);
-
-  return (
-    <View accessible testID="roster-row" style={styles.card}>
-      <Portrait name={name} />
-      <View style={styles.words}>
-        <Text size={16} weight={700} maxFontSizeMultiplier={1.4} style={ink}>
-          {name}
-        </Text>
-        {player.position !== '' && (
-          <Text size={13} tone="secondary">
-            {positionName(player.position)}
-          </Text>
-        )}
-      </View>
-      {player.jersey !== '' && (
-        <Text size={16} weight={700} maxFontSizeMultiplier={1.4} style={ink}>
-          #{player.jersey}
-        </Text>
-      )}
-    </View>
-  );
+interface Props {
+  teamId: number;
+  roster: readonly Player[];
 }
 
-export function Roster({ roster }: { roster: readonly Player[] }): ReactNode {
+export function Roster({ teamId, roster }: Props): ReactNode {
+  const injuries = useInjuries();
+  const { data, uncover } = useUncoverable(teamResource(teamId), (team) =>
+    pick(team, 'averages', 'isCovered'),
+  );
+  const averages = data?.averages;
+
   if (roster.length === 0) {
     return (
       <EmptyState
@@ -47,18 +31,18 @@ export function Roster({ roster }: { roster: readonly Player[] }): ReactNode {
       />
     );
   }
-  return byJersey(roster).map((player) => <RosterRow key={player.id} player={player} />);
+  return (
+    <>
+      {data?.isCovered && <HiddenAveragesNotice onShow={uncover} />}
+      {averages && <Text tone="secondary">Per game in the {averages.season} regular season</Text>}
+      {byJersey(roster).map((player) => (
+        <RosterRow
+          key={player.id}
+          player={player}
+          averages={averages?.players.find(({ playerId }) => playerId === player.id)}
+          injury={injuries[player.id]}
+        />
+      ))}
+    </>
+  );
 }
-
-const useStyles = themedStyles(({ colours }) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.gutter,
-    paddingVertical: SPACE.gutter,
-    paddingHorizontal: 16,
-    borderRadius: RADIUS.card,
-    backgroundColor: colours.card,
-  },
-  words: { flex: 1 },
-}));

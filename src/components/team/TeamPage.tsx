@@ -8,7 +8,7 @@ import type { TeamReply } from '@league/replies';
 
 export type FetchedTeam = Fetched<TeamReply>;
 
-type Squad = Pick<TeamReply, 'roster' | 'depthChart'>;
+type Squad = Pick<TeamReply, 'roster' | 'depthChart' | 'depthChartDerived'>;
 
 interface Props {
   from: FetchedTeam;

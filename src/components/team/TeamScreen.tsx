@@ -26,7 +26,7 @@ function KnownTeam({ team }: { team: Team }): ReactNode {
           Games: <TeamGames teamId={team.id} from={fetched} />,
           Roster: (
             <TeamPage from={fetched} subject="the roster">
-              {({ roster }) => <Roster roster={roster} />}
+              {({ roster }) => <Roster teamId={team.id} roster={roster} />}
             </TeamPage>
           ),
           Depth: (

@@ -1,38 +1,58 @@
 import { Stack } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Header, SettingsButton } from '@/components/navigation/Header';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { List, type ListRef } from '@/components/ui/List';
-import { NearMatchNotice } from '@/components/ui/NearMatchNotice';
+import { List } from '@/components/ui/List';
 import { SearchField } from '@/components/ui/SearchField';
 import { SectionHeading } from '@/components/ui/SectionHeading';
 import { SPACE } from '@/constants/theme';
-import type { Team } from '@league/model';
-import { searchTeams } from '@league/search';
+import { TEAMS } from '@league/teams';
 import { FavouritesRail } from './FavouritesRail';
+import { SearchResults } from './SearchResults';
 import { TeamRow } from './TeamRow';
 
-export function TeamsScreen(): ReactNode {
-  /** Null while the search is closed. */
-  const [query, setQuery] = useState<string | null>(null);
-  const searching = query !== null;
-  const { items: teams, fuzzy } = searchTeams(query ?? '');
+function Search(): ReactNode {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField autoFocus label="Search teams and players" value={query} onChange={setQuery} />
+      </View>
+      <SearchResults query={deferredQuery} />
+    </>
+  );
+}
 
-  const list = useRef<ListRef<Team>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+function AllTeams({ onFindTeam }: { onFindTeam(): void }): ReactNode {
+  return (
+    <List
+      gap={SPACE.gutter}
+      data={TEAMS}
+      keyExtractor={({ abbreviation }) => abbreviation}
+      renderItem={({ item }) => <TeamRow team={item} />}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          <FavouritesRail onFindTeam={onFindTeam} />
+          <SectionHeading title="All Teams" />
+        </View>
+      }
+    />
+  );
+}
+
+export function TeamsScreen(): ReactNode {
+  const [isSearching, setIsSearching] = useState(false);
 
   const header = (): ReactNode => (
     <Header
       title="Teams"
       left={
         <IconButton
-          icon={searching ? 'close' : 'search-outline'}
-          label={searching ? 'Close search' : 'Search'}
-          onPress={() => setQuery(searching ? null : '')}
+          icon={isSearching ? 'close' : 'search-outline'}
+          label={isSearching ? 'Close search' : 'Search'}
+          onPress={() => setIsSearching(!isSearching)}
         />
       }
       right={<SettingsButton />}
@@ -42,39 +62,12 @@ export function TeamsScreen(): ReactNode {
   return (
     <>
       <Stack.Screen options={{ header }} />
-      {searching && (
-        <View style={styles.search}>
-          <SearchField autoFocus label="Search teams" value={query} onChange={setQuery} />
-          {fuzzy && <NearMatchNotice />}
-        </View>
-      )}
-      <List
-        ref={list}
-        gap={SPACE.gutter}
-        data={teams}
-        keyExtractor={({ abbreviation }) => abbreviation}
-        renderItem={({ item }) => <TeamRow team={item} />}
-        ListHeaderComponent={
-          searching ? null : (
-            <View style={styles.listHeader}>
-              <FavouritesRail onFindTeam={() => setQuery('')} />
-              <SectionHeading title="All Teams" />
-            </View>
-          )
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="search-outline"
-            title="No team found"
-            message="Try a city, a nickname or a three-letter code."
-          />
-        }
-      />
+      {isSearching ? <Search /> : <AllTeams onFindTeam={() => setIsSearching(true)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   listHeader: { gap: SPACE.gutter },
-  search: { gap: 8, paddingHorizontal: SPACE.gutter, paddingBottom: 4 },
+  search: { paddingHorizontal: SPACE.gutter, paddingBottom: 4 },
 });

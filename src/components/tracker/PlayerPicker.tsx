@@ -1,40 +1,22 @@
-import compact from 'lodash/compact';
 import { useDeferredValue, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { PlayerLabel } from '@/components/player/PlayerLabel';
+import { StyleSheet, View } from 'react-native';
+import { PlayerOption } from '@/components/player/PlayerOption';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List, type ListRef } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
 import { NearMatchNotice } from '@/components/ui/NearMatchNotice';
 import { SearchField } from '@/components/ui/SearchField';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { useResource } from '@/hooks/useResource';
-import { themedStyles } from '@/hooks/useTheme';
 import { playersResource } from '@/store/resources';
 import type { TrackedPlayer } from '@/store/trackerDraft';
 import type { Player } from '@league/model';
 import { fullName } from '@league/names';
 import { createPlayerSearch } from '@league/search';
-import { teamById } from '@league/teams';
 
 interface Props {
   onPick(player: TrackedPlayer): void;
-}
-
-function PlayerOption({ player, onPick }: Props & { player: Player }): ReactNode {
-  const { id, teamId, position, jersey } = player;
-  const playerName = fullName(player);
-  const facts = compact([teamById(teamId)?.name, position, jersey && `#${jersey}`]);
-  return (
-    <Touchable
-      onPress={() => onPick({ playerId: id, playerName, teamId })}
-      style={useStyles().option}
-    >
-      <PlayerLabel name={playerName} teamId={teamId} caption={facts.join(' · ')} />
-    </Touchable>
-  );
 }
 
 function PlayerList({
@@ -57,7 +39,14 @@ function PlayerList({
       gutter={SPACE.form}
       data={items}
       keyExtractor={({ id }) => String(id)}
-      renderItem={({ item }) => <PlayerOption player={item} onPick={onPick} />}
+      renderItem={({ item }) => (
+        <PlayerOption
+          player={item}
+          onPress={() =>
+            onPick({ playerId: item.id, playerName: fullName(item), teamId: item.teamId })
+          }
+        />
+      )}
       ListHeaderComponent={fuzzy ? <NearMatchNotice /> : null}
       ListEmptyComponent={
         <EmptyState
@@ -75,7 +64,6 @@ function PlayerList({
 }
 
 export function PlayerPicker({ onPick }: Props): ReactNode {
-  const styles = useStyles();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const fetched = useResource(playersResource);
@@ -95,7 +83,4 @@ export function PlayerPicker({ onPick }: Props): ReactNode {
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
-  search: { paddingHorizontal: SPACE.form, paddingVertical: 4 },
-  option: { paddingVertical: 10, borderBottomWidth: 1, borderColor: colours.rowRule },
-}));
+const styles = StyleSheet.create({ search: { paddingHorizontal: SPACE.form, paddingVertical: 4 } });

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
+import { SwipeContent } from './SwipeContent';
 
 const ACTIONS = {
   Edit: { icon: 'pencil-outline', fill: 'ink', tone: 'page' },
@@ -65,7 +66,7 @@ export function SwipeActions({ onEdit, onDelete, children }: Props): ReactNode {
         </View>
       )}
     >
-      {children}
+      <SwipeContent>{children}</SwipeContent>
     </Swipeable>
   );
 }

@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { BadgeRow } from '@/components/player/BadgeRow';
+import { openPlayer } from '@/components/player/openPlayer';
 import { PlayerLabel } from '@/components/player/PlayerLabel';
 import { withPremium } from '@/components/premium/gate';
-import { BadgePill } from '@/components/ui/BadgePill';
 import { Notice } from '@/components/ui/Notice';
 import { Bone } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACE } from '@/constants/theme';
+import { MISSING_LINE_NOTES } from '@/format/player';
 import { formatStatsAsOf } from '@/format/stats';
 import { formatLine, formatMatchup } from '@/format/tracker';
 import { useDevice, useLocalClock } from '@/store/device';
@@ -16,16 +20,30 @@ import { TrackerProgress } from './TrackerProgress';
 import { TrackerStatus } from './TrackerStatus';
 
 const GAPS = {
-  covered: 'Hidden until you reveal the game',
-  failed: 'Stats not loaded',
+  ...MISSING_LINE_NOTES,
   noGame: 'No game in the next week',
-  noStats: 'Stats not yet available',
   inactive: 'Out for this game',
 };
 
 interface Props {
   tracker: Tracker;
   menu: ReactNode;
+}
+
+function CardHeader({
+  tracker,
+  menu,
+  teamId,
+  caption,
+}: Props & { teamId: number; caption?: string }): ReactNode {
+  return (
+    <View style={styles.header}>
+      <Touchable onPress={() => openPlayer(tracker.playerId)} style={styles.player}>
+        <PlayerLabel name={tracker.playerName} teamId={teamId} caption={caption} />
+      </Touchable>
+      {menu}
+    </View>
+  );
 }
 
 export function LiveTracker({ tracker, menu }: Props): ReactNode {
@@ -35,11 +53,11 @@ export function LiveTracker({ tracker, menu }: Props): ReactNode {
   const { teamId, matchup, progress, playerStatus, statsAsOf, badges, gap } = reading;
   return (
     <>
-      <PlayerLabel
-        name={tracker.playerName}
+      <CardHeader
+        tracker={tracker}
         teamId={teamId}
         caption={matchup && formatMatchup(matchup, clock, today)}
-        trailing={menu}
+        menu={menu}
       />
       {matchup && <TrackerStatus matchup={matchup} playerStatus={playerStatus} />}
       {progress && <TrackerProgress tracker={tracker} progress={progress} />}
@@ -58,26 +76,19 @@ export function LiveTracker({ tracker, menu }: Props): ReactNode {
           <Text tone="secondary">{GAPS[gap]}</Text>
         </View>
       )}
-      {badges.length > 0 && (
-        <View style={styles.wrapping}>
-          {badges.map((badge) => (
-            <BadgePill key={badge.label} badge={badge} />
-          ))}
-        </View>
-      )}
+      <BadgeRow badges={badges} />
     </>
   );
 }
 
 export function LockedTracker({ tracker, menu }: Props): ReactNode {
-  const { playerName, teamId } = tracker;
   return (
     <>
-      <PlayerLabel
-        name={playerName}
-        teamId={teamId}
+      <CardHeader
+        tracker={tracker}
+        teamId={tracker.teamId}
         caption={formatLine(tracker)}
-        trailing={menu}
+        menu={menu}
       />
       <Notice
         icon="lock-closed-outline"
@@ -89,6 +100,8 @@ export function LockedTracker({ tracker, menu }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
+  player: { flex: 1, justifyContent: 'center' },
   bones: { gap: 10, paddingVertical: 6 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 });

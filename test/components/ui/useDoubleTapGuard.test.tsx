@@ -65,7 +65,7 @@ describe('a double tap', () => {
     await renderApp('/teams');
     await tap(getButton('Search'));
     await tap(getButton('Close search'), SECOND_TAP);
-    expect(screen.getByLabelText('Search teams')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Search teams and players')).toBeOnTheScreen();
   });
 });
 

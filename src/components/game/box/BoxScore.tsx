@@ -5,15 +5,25 @@ import { teamAccent } from '@/constants/teamColours';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { describeShooting, getColumns } from '@/format/columns';
 import { useTheme } from '@/hooks/useTheme';
-import { teamBox } from '@league/boxScore';
+import { teamBox, type BoxEntry } from '@league/boxScore';
 import { isBoxScoreFinal } from '@league/boxScoreTime';
 import { fullName } from '@league/names';
 import { clubOf } from '@league/teams';
+import type { PlayerItem } from '../PlayerRow';
 import { PlayersSection } from '../PlayersSection';
 import type { SegmentProps } from '../segmentTypes';
 import { buildBoxRows } from './boxRows';
 import { BoxTable } from './BoxTable';
 import { OnCourtMark } from './OnCourtMark';
+
+function toPlayerItem({ player, line }: BoxEntry): PlayerItem {
+  return {
+    id: line.playerId,
+    name: fullName(player),
+    jersey: player.jersey,
+    reason: line.inactiveReason,
+  };
+}
 
 export function BoxScore({ game, detail, view }: SegmentProps): ReactNode {
   const theme = useTheme();
@@ -22,12 +32,6 @@ export function BoxScore({ game, detail, view }: SegmentProps): ReactNode {
   const box = teamBox(detail, club.id);
   const totals = detail.teamStats?.[side] ?? box.totals;
   const rows = buildBoxRows(game, detail, box, totals);
-  const unusedNames = box.didNotPlay.map(({ player }) => fullName(player)).join(', ');
-  const inactivePlayers = box.inactive.map(({ player, line }) => ({
-    name: fullName(player),
-    jersey: player.jersey,
-    reason: line.inactiveReason,
-  }));
 
   return (
     <View testID={`box-${side}`} style={styles.sections}>
@@ -42,11 +46,6 @@ export function BoxScore({ game, detail, view }: SegmentProps): ReactNode {
           <Text size={13} weight={500}>
             {describeShooting(totals)}
           </Text>
-          {unusedNames !== '' && (
-            <Text size={13} tone="secondary">
-              {isBoxScoreFinal(detail, game) ? 'Did not play' : 'Has not played'}: {unusedNames}
-            </Text>
-          )}
           {rows.some(({ onCourt }) => onCourt) && (
             <View aria-hidden style={styles.legend}>
               <OnCourtMark />
@@ -57,7 +56,14 @@ export function BoxScore({ game, detail, view }: SegmentProps): ReactNode {
           )}
         </View>
       </View>
-      <PlayersSection title="Inactive" groups={[{ club, players: inactivePlayers }]} />
+      <PlayersSection
+        title={isBoxScoreFinal(detail, game) ? 'Did Not Play' : 'Has Not Played'}
+        groups={[{ club, players: box.didNotPlay.map(toPlayerItem) }]}
+      />
+      <PlayersSection
+        title="Inactive"
+        groups={[{ club, players: box.inactive.map(toPlayerItem) }]}
+      />
     </View>
   );
 }

@@ -2,7 +2,9 @@ import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { openPlayer } from '@/components/player/openPlayer';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { getLabelTone } from '@/constants/matchupColours';
 import { formatGameTime, formatSigned } from '@/format/stats';
 import { themedStyles, useTheme } from '@/hooks/useTheme';
@@ -38,10 +40,9 @@ export const StintRow = memo(function StintRow(props: Props): ReactNode {
   const stintDescriptions = player.stints.map(describeStint).join('; ');
 
   return (
-    <View
-      accessible
-      role="group"
+    <Touchable
       aria-label={`${name}: ${describeTotals(player)}. On court ${stintDescriptions}`}
+      onPress={() => openPlayer(player.playerId)}
       style={styles.row}
     >
       <View style={styles.labels}>
@@ -75,7 +76,7 @@ export const StintRow = memo(function StintRow(props: Props): ReactNode {
           );
         })}
       </View>
-    </View>
+    </Touchable>
   );
 }, isEqual);
 

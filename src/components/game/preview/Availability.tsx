@@ -39,6 +39,7 @@ function InjuryReport({ game, updates }: Omit<Props, 'preview'>): ReactNode {
   const injuries = updates.filter(({ type }) => type === 'Injury');
   const items = sortBy(injuries, ({ severity }) => severity && SEVERITIES.indexOf(severity)).map(
     (injury) => ({
+      id: injury.playerId,
       teamId: injury.teamId,
       name: injury.playerName ?? injury.headline,
       reason: getAilment(injury),

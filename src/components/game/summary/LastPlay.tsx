@@ -2,10 +2,12 @@ import findLastIndex from 'lodash/findLastIndex';
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { openPlayer } from '@/components/player/openPlayer';
 import { Crest } from '@/components/ui/Crest';
 import { Portrait } from '@/components/ui/Portrait';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { SPACE } from '@/constants/theme';
 import { formatGameTime, formatPlayText, formatScore } from '@/format/stats';
 import { swingsOf } from '@league/clutch';
@@ -30,30 +32,41 @@ const LastPlayPanel = memo(function LastPlayPanel({
   player,
   club,
 }: PanelProps): ReactNode {
+  const content = (
+    <>
+      <View style={[styles.row, styles.play]}>
+        {player && <Portrait name={fullName(player)} size={PORTRAIT_SIZE} />}
+        <Text
+          size={16}
+          weight={scored ? 500 : 400}
+          tone={scored ? 'green' : 'ink'}
+          style={styles.grow}
+        >
+          {formatPlayText(play.text)}
+        </Text>
+      </View>
+      <View style={styles.row}>
+        <Text size={13} tone="secondary" style={styles.grow}>
+          {formatGameTime(play)}
+        </Text>
+        {club && <Crest teamId={club.id} code={club.abbreviation} size={18} />}
+        <Text size={13} tone="secondary">
+          {formatScore(play)}
+        </Text>
+      </View>
+    </>
+  );
   return (
     <Section title="Last Play">
-      <View accessible style={styles.panel}>
-        <View style={[styles.row, styles.play]}>
-          {player && <Portrait name={fullName(player)} size={PORTRAIT_SIZE} />}
-          <Text
-            size={16}
-            weight={scored ? 500 : 400}
-            tone={scored ? 'green' : 'ink'}
-            style={styles.grow}
-          >
-            {formatPlayText(play.text)}
-          </Text>
+      {player ? (
+        <Touchable onPress={() => openPlayer(player.id)} style={styles.panel}>
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.panel}>
+          {content}
         </View>
-        <View style={styles.row}>
-          <Text size={13} tone="secondary" style={styles.grow}>
-            {formatGameTime(play)}
-          </Text>
-          {club && <Crest teamId={club.id} code={club.abbreviation} size={18} />}
-          <Text size={13} tone="secondary">
-            {formatScore(play)}
-          </Text>
-        </View>
-      </View>
+      )}
     </Section>
   );
 }, isEqual);

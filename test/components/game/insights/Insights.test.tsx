@@ -49,7 +49,7 @@ function renderWithLayout(element) {
   });
 }
 
-const getStintRow = (name: string) => screen.getByRole('group', { name: new RegExp(`^${name}:`) });
+const getStintRow = (name: string) => screen.getByRole('button', { name: new RegExp(`^${name}:`) });
 const getUnitLabels = () => screen.getAllByTestId('unit').map(({ props }) => props['aria-label']);
 const getPlot = () => screen.UNSAFE_getByType(MarginChart).props.plot;
 
