@@ -81,6 +81,15 @@ describe('a career high', () => {
   });
 
   it.each([
+    ['lowers', { pts: 12 }],
+    ['deletes', { playerId: 102 }],
+  ])('passes to a later game when a correction %s the line', async (_, correctedRow) => {
+    await league.put(highs(30), night(1, { pts: 38 }), night(2, { pts: 35 }));
+    await league.put(night(1, correctedRow));
+    expect(await marks()).toEqual([[], ['PTS']]);
+  });
+
+  it.each([
     ['preseason', 12600010],
     ['All-Star', 32600001],
   ])('is neither earned nor set in a %s game', async (_, id) => {
