@@ -35,9 +35,14 @@ export function dropDatabase(name: ScratchDatabase): Promise<void> {
   return administer(`drop database if exists ${escapeIdentifier(name)} with (force)`);
 }
 
-/** Makes the database anew, empty, and returns its address. */
-export async function recreateDatabase(name: ScratchDatabase): Promise<string> {
+/** Creates the database again, empty or as a copy of `template`, and returns its address. */
+export async function recreateDatabase(
+  name: ScratchDatabase,
+  template = 'template0',
+): Promise<string> {
   await dropDatabase(name);
-  await administer(`create database ${escapeIdentifier(name)} encoding 'UTF8' template template0`);
+  await administer(
+    `create database ${escapeIdentifier(name)} encoding 'UTF8' template ${escapeIdentifier(template)}`,
+  );
   return addressOf(name);
 }

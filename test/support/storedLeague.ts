@@ -7,8 +7,8 @@ import { createTestDatabase } from './database';
 const UNLIMITED = String(Number.MAX_SAFE_INTEGER);
 
 /** A test database that is filled from this process, and served by any number of others. */
-export async function createStoredLeague() {
-  const database = await createTestDatabase();
+export async function createStoredLeague(template?: string) {
+  const database = await createTestDatabase(template);
   const db = await openDatabase(database.url);
   const servers: Command[] = [];
 
@@ -39,7 +39,10 @@ export async function createStoredLeague() {
 
 export type StoredLeague = Awaited<ReturnType<typeof createStoredLeague>>;
 
-export async function withStoredLeague<T>(work: (league: StoredLeague) => Promise<T>) {
-  const league = await createStoredLeague();
+export async function withStoredLeague<T>(
+  work: (league: StoredLeague) => Promise<T>,
+  template?: string,
+) {
+  const league = await createStoredLeague(template);
   return work(league).finally(league.close);
 }
