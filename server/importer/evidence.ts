@@ -38,7 +38,7 @@ export interface Evidence {
   preGameBoxScore?: Observation;
   /** The source of the stored lines and box score details. */
   lines?: Observation;
-  /** The source of the stored lines, in place of `lines`. */
+  /** The source of the stored lines, instead of `lines`. */
   playerGames?: PlayerGamesSource & { periodCount: number };
   /** The source of the stored plays. */
   plays?: Observation & { endedAt: string | null };
