@@ -85,7 +85,7 @@ describe('the import command', () => {
   it('commits the current file before it exits on SIGTERM under --watch', async () => {
     await folder.write('box.json', SAMPLES.boxScore);
 
-    const importer = await holdTableLock(league.db(), 'players', async () => {
+    const importer = await holdTableLock(league.db(), 'rosterEntries', async () => {
       const command = start(['--watch', '.']);
       await waitForBlockedConnection(league.db());
       process.kill(command.pid, 'SIGTERM');
@@ -132,7 +132,7 @@ describe('a night with a fault ends with the same data as an undisturbed one:', 
 
   /** Holds the importer inside the box score's transaction, its lines written, for the fault. */
   function midFile(fault: (importer: Command, connection: number) => Promise<unknown>) {
-    return holdTableLock(league.db(), 'players', async () => {
+    return holdTableLock(league.db(), 'rosterEntries', async () => {
       await writeNight();
       const importer = start(['.']);
       await fault(importer, await waitForBlockedConnection(league.db()));
