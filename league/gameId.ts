@@ -1,4 +1,4 @@
-import type { Team } from './model';
+import type { Conference } from './model';
 
 // An id is a type digit, the season's two digits and a five-digit serial: 2 24 00740.
 export const SERIALS = 100_000;
@@ -51,7 +51,7 @@ export function isPostseason(gameId: number): boolean {
 export interface PlayoffSlot {
   roundNumber: number;
   /** Absent in round 4. */
-  conference?: Team['conference'];
+  conference?: Conference;
   /** Counts from 0 within the round and the conference. */
   seriesIndex: number;
 }
@@ -77,7 +77,7 @@ export function parsePlayoffId(gameId: number): PlayoffSlot | undefined {
 }
 
 export interface PlayInSlot {
-  conference: Team['conference'];
+  conference: Conference;
   /** Absent for a conference's last game, whose teams come from its other two. */
   seeds?: { home: number; away: number };
   /** The playoff seed that the winner earns. Absent for the game between 9 and 10. */
@@ -85,7 +85,7 @@ export interface PlayInSlot {
 }
 
 /** The single play-in game of 2019-20 had another format, and a serial that now means East 9v10. */
-const FIRST_PLAY_IN_SEASON = 2020;
+export const FIRST_PLAY_IN_SEASON = 2020;
 
 const PLAY_IN_SLOTS_BY_SERIAL: Record<number, PlayInSlot> = {
   101: { conference: 'East', seeds: { home: 7, away: 8 }, winnerSeed: 7 },

@@ -7,9 +7,9 @@ import {
   UNPLAYED_SERIES_LINE,
   type BracketSlot,
 } from '@/format/bracket';
+import { formatGameNumber } from '@/format/series';
 import { useDevice } from '@/store/device';
 import type { Series } from '@league/season/model';
-import { getGameNumber } from '@league/series';
 import { MatchupCard } from './MatchupCard';
 
 export function SeriesCard({ series }: { series: Series }): ReactNode {
@@ -19,7 +19,7 @@ export function SeriesCard({ series }: { series: Series }): ReactNode {
   const caption = useDevice(
     ({ clock, today }) =>
       currentGame &&
-      `Game ${getGameNumber(currentGame.id)} · ${formatBracketStatus(currentGame, clock, today)}`,
+      `${formatGameNumber(currentGame.id)} · ${formatBracketStatus(currentGame, clock, today)}`,
   );
   return (
     <MatchupCard

@@ -4,7 +4,7 @@ import { BackHeader, Header, SettingsButton } from '@/components/navigation/Head
 import { ScoresHeader } from '@/components/scores/ScoresHeader';
 import { TrackerHeader } from '@/components/tracker/TrackerScreen';
 
-// Every tab has its own stack of games, teams, players and updates, with its list at the bottom.
+// Every tab has its own stack of detail screens, with its list at the bottom.
 export const unstable_settings = {
   scores: { anchor: 'index' },
   standings: { anchor: 'standings' },
