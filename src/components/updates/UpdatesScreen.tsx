@@ -44,7 +44,7 @@ export function UpdatesScreen(): ReactNode {
   const [filter, setFilter] = useState(NO_FILTER);
   const [choosing, setChoosing] = useState(false);
   const focused = useIsFocused();
-  // The field shows each keystroke before the results are rendered.
+  // The field shows each keystroke before the list renders, so the list must not read `query`.
   const deferredQuery = useDeferredValue(query);
   const feed = useUpdateFeed(deferredQuery, filter);
   const filtering = isFiltering(filter);
@@ -64,7 +64,7 @@ export function UpdatesScreen(): ReactNode {
   function renderEmptyState(): ReactElement {
     if (onlyMyTeams && !hasFavourites) return <NoFavourites />;
     const hasFilter = filtering || onlyMyTeams;
-    if (!hasFilter && !query.trim()) return <NoUpdates />;
+    if (!hasFilter && !deferredQuery.trim()) return <NoUpdates />;
     return (
       <EmptyState
         icon="search-outline"
