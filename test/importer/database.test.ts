@@ -125,7 +125,9 @@ it('keeps every value of fourthVersion.sql through the later migrations', async 
   const sample = await readSample('fourthVersion.sql');
   const tables = [...sample.matchAll(/^CREATE TABLE public\.(?!kysely)(\w+)/gm)];
   const readTables = async () => {
-    const results = await runSql(tables.map(([, name]) => `table ${name} order by ${name}::text`).join(';'));
+    const results = await runSql(
+      tables.map(([, name]) => `table ${name} order by ${name}::text`).join(';'),
+    );
     return results.map(({ rows }) => rows);
   };
   await runSql(sample);
